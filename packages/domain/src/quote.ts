@@ -1,0 +1,110 @@
+import { deliversTo, type Point } from './distance';
+import type { Availability } from './hours';
+import { type Centavos, sumOf } from './money';
+import { areChoicesValid } from './options';
+import { type CartLine, type OrderableItem, type OrderLine, priceLine } from './order-line';
+import {
+  discountFor,
+  PROMOTION_PROBLEMS,
+  type PromotionOffer,
+  promotionProblem,
+} from './promotion';
+
+export const QUOTE_PROBLEMS = [
+  'restaurant-paused',
+  'restaurant-closed',
+  'address-required',
+  'out-of-range',
+  'item-unavailable',
+  'invalid-options',
+  'below-minimum',
+  ...PROMOTION_PROBLEMS,
+] as const;
+
+export interface QuoteProblem {
+  code: (typeof QUOTE_PROBLEMS)[number];
+  /** The cart line to flag. */
+  lineIndex?: number;
+  itemId?: string;
+  /** The minimum order or minimum spend that was missed. */
+  minimum?: Centavos;
+  opensAt?: string;
+}
+
+export interface QuoteInput {
+  restaurant: Point &
+    Availability & { radiusKm: number; deliveryFee: Centavos; minOrder: Centavos };
+  address: Point | null;
+  items: readonly OrderableItem[];
+  lines: readonly CartLine[];
+  /** `unknown` when the customer's code matches no promotion. */
+  promotion: PromotionOffer | 'unknown' | null;
+  now: Date;
+}
+
+export interface Quote {
+  lines: OrderLine[];
+  subtotal: Centavos;
+  deliveryFee: Centavos;
+  discount: Centavos;
+  total: Centavos;
+  /** Everything that blocks the order. Empty when it can be placed. */
+  problems: QuoteProblem[];
+}
+
+/** The one pricing function: the app previews with it and the server decides with it. */
+export function quote(input: QuoteInput): Quote {
+  const { restaurant, promotion } = input;
+  const itemsById = new Map(input.items.map((item) => [item.id, item]));
+  const lines = input.lines.map((line) => priceLine(line, itemsById.get(line.itemId)));
+  const subtotal = sumOf(lines.map(({ lineTotal }) => lineTotal));
+  const { deliveryFee } = restaurant;
+
+  const promoProblems = problemsOfPromotion(input, subtotal);
+  const isDiscounted = promotion !== null && promotion !== 'unknown' && promoProblems.length === 0;
+  const discount = isDiscounted ? discountFor(promotion, subtotal, deliveryFee) : 0;
+
+  const problems = [
+    ...problemsOfAvailability(restaurant),
+    ...problemsOfAddress(input),
+    ...input.lines.flatMap((line, index) =>
+      problemsOfLine(line, index, itemsById.get(line.itemId)),
+    ),
+    ...problemsOfSubtotal(subtotal, restaurant.minOrder),
+    ...promoProblems,
+  ];
+  const total = subtotal + deliveryFee - discount;
+  return { lines, subtotal, deliveryFee, discount, total, problems };
+}
+
+function problemsOfAvailability({ isOpen, isPaused, opensAt }: Availability): QuoteProblem[] {
+  if (isPaused) return [{ code: 'restaurant-paused' }];
+  return isOpen ? [] : [{ code: 'restaurant-closed', opensAt: opensAt ?? undefined }];
+}
+
+function problemsOfAddress({ restaurant, address }: QuoteInput): QuoteProblem[] {
+  if (!address) return [{ code: 'address-required' }];
+  return deliversTo(restaurant, address) ? [] : [{ code: 'out-of-range' }];
+}
+
+function problemsOfLine(
+  { itemId, choiceIds }: CartLine,
+  lineIndex: number,
+  item: OrderableItem | undefined,
+): QuoteProblem[] {
+  if (!item?.available) return [{ code: 'item-unavailable', lineIndex, itemId }];
+  if (areChoicesValid(item.optionGroups, choiceIds)) return [];
+  return [{ code: 'invalid-options', lineIndex, itemId }];
+}
+
+function problemsOfSubtotal(subtotal: Centavos, minimum: Centavos): QuoteProblem[] {
+  return subtotal < minimum ? [{ code: 'below-minimum', minimum }] : [];
+}
+
+function problemsOfPromotion({ promotion, now }: QuoteInput, subtotal: Centavos): QuoteProblem[] {
+  if (promotion === null) return [];
+  if (promotion === 'unknown') return [{ code: 'promo-not-found' }];
+  const code = promotionProblem(promotion, subtotal, now);
+  if (code === 'promo-min-spend') return [{ code, minimum: promotion.minSpend }];
+  return code ? [{ code }] : [];
+}
