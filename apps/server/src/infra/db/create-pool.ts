@@ -1,0 +1,27 @@
+import pg from 'pg';
+
+const WAIT_FOR_CONNECTION_MS = 10_000;
+
+const types = new pg.TypeOverrides();
+// Counts and sums of centavos stay far below 2^53.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A calendar date has no time zone, so it must not become a Date at local midnight.
+types.setTypeParser(pg.types.builtins.DATE, String);
+
+/** A pool that reads values and handles lost connections the same way on both engines. */
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
+    types,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this hook
+    onConnect: (client) => client.query("set time zone 'UTC'; set statement_timeout = '60s'"),
+    ...config,
+  });
+  // An 'error' event with no listener ends the process. The pool replaces a lost client by
+  // itself, and whoever was using that client learns of the loss from their query.
+  const tolerateLostClient = () => undefined;
+  pool.on('error', tolerateLostClient);
+  pool.on('connect', (client) => client.on('error', tolerateLostClient));
+  return pool;
+}
