@@ -1,0 +1,56 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { APP_ID = 'org.fooddelivery.app', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
+
+const config: ExpoConfig = {
+  name: 'Food Delivery',
+  slug: 'food-delivery',
+  version: '0.1.0',
+  scheme: 'fooddelivery',
+  icon: './public/icons/icon-512.png',
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android', 'web'],
+  extra: EXPO_PROJECT_ID ? { eas: { projectId: EXPO_PROJECT_ID } } : {},
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSPhotoLibraryUsageDescription: 'Choose photos of your restaurant and its dishes.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    // Location fixes reach the app as persisted jobs, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', lang: 'en' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location sets the delivery pin. For riders, it shows the customer where their order is during a delivery.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { sounds: ['./assets/sounds/new_order.wav'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    '@maplibre/maplibre-react-native',
+  ],
+};
+
+export default config;

@@ -1,0 +1,36 @@
+import { cachedPhoto } from './photo-cache';
+import { appFile, appPage, dropOtherBuilds, storeThisBuild } from './shell-cache';
+
+declare const self: ServiceWorkerGlobalScope;
+
+// There is no skipWaiting: a new worker waits for the old build's pages to close, so they can still
+// load their code. Pages come from the network first, so a reload shows a new build all the same.
+self.addEventListener('install', (event) => event.waitUntil(storeThisBuild()));
+
+self.addEventListener('activate', (event) => {
+  event.waitUntil(dropOtherBuilds().then(() => self.clients.claim()));
+});
+
+// Everything else, and so every API reply, passes by untouched.
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  const isWholeRead = request.method === 'GET' && !request.headers.has('range');
+  if (origin !== self.location.origin || !isWholeRead) return;
+
+  if (request.mode === 'navigate') event.respondWith(appPage(request));
+  else if (pathname.startsWith('/app/')) event.respondWith(appFile(request));
+  else if (pathname.startsWith('/photos/')) event.respondWith(cachedPhoto(event));
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(showApp(event.notification.data));
+});
+
+async function showApp(tap: unknown) {
+  const [openWindow] = await self.clients.matchAll({ type: 'window' });
+  const appWindow = openWindow ?? (await self.clients.openWindow(self.registration.scope));
+  appWindow?.postMessage(tap);
+  await appWindow?.focus();
+}

@@ -1,0 +1,5 @@
+import { ToastHost } from './platform/toast';
+
+export function App() {
+  return <ToastHost />;
+}

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './app';
+import { keepShellOffline } from './platform/offline-shell';
+
+registerRootComponent(App);
+keepShellOffline();

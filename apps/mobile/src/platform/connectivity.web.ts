@@ -1,0 +1,14 @@
+import type * as Native from './connectivity';
+
+export { onForegroundChange } from './foreground';
+
+export const onConnectivityChange: typeof Native.onConnectivityChange = (listener) => {
+  const report = () => listener(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+};

@@ -1,0 +1,2 @@
+/** Lets the app open with no network. A phone's build already carries all of its code. */
+export const keepShellOffline: () => void = () => undefined;

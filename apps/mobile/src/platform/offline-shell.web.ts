@@ -1,0 +1,12 @@
+import type * as Native from './offline-shell';
+
+export const keepShellOffline: typeof Native.keepShellOffline = () => {
+  // The development server builds no worker, and plain-http origins may not have one.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+
+  // After the load, so that filling the cache does not compete with the first screen.
+  window.addEventListener('load', () => {
+    // The app works without it, and the next visit tries again.
+    navigator.serviceWorker.register('/app/service-worker.js').catch(() => undefined);
+  });
+};

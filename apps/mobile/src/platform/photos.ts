@@ -1,0 +1,37 @@
+import { File } from 'expo-file-system';
+import ImagePicker from 'react-native-image-crop-picker';
+
+import type { PickedPhoto } from './picked-photo';
+
+export { photoForm, type PickedPhoto } from './picked-photo';
+
+type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
+
+/** Lets the person choose a photo, cropped and resized to the given size in pixels. */
+export async function pickPhoto(size: {
+  width: number;
+  height: number;
+}): Promise<PickedPhoto | NoPhoto> {
+  try {
+    const { path } = await ImagePicker.openPicker({
+      ...size,
+      mediaType: 'photo',
+      cropping: true,
+      forceJpg: true,
+      compressImageQuality: 0.85,
+    });
+    // Android answers with a URI, and iOS with a bare path.
+    const uri = path.startsWith('/') ? `file://${path}` : path;
+    // Expo's fetch refuses React Native's { uri } form parts. It sends a File by reading its bytes.
+    return { uri, file: new File(uri) };
+  } catch (error) {
+    return whyNoPhoto(error);
+  }
+}
+
+function whyNoPhoto(error: unknown): NoPhoto {
+  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  if (code === 'E_PICKER_CANCELLED') return 'cancelled';
+  if (code === 'E_NO_LIBRARY_PERMISSION') return 'denied';
+  return 'unreadable';
+}
