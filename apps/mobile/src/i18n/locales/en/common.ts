@@ -28,6 +28,7 @@ export const common = {
     done: 'done',
     current: 'now',
     upcoming: 'still to come',
+    stopped: 'ended here',
   },
   status: {
     placed: 'Placed',

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { radius, space } from './tokens';
+
+const largestShown = 99;
+
+export function Count({ value, tone = 'accent' }: { value: number; tone?: 'accent' | 'neutral' }) {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].solid }]}>
+      <Text variant="caption" tone="onSolid" isTabular maxFontSizeMultiplier={1.4}>
+        {value > largestShown ? `${largestShown}+` : value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minWidth: 20,
+    minHeight: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.full,
+  },
+});

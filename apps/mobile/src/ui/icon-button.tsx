@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { buttonInk, useButtonFills, type ButtonVariant } from './button-variants';
+import { Icon } from './icon';
+import { Pressable } from './pressable';
+import { disabledOpacity, radius } from './tokens';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** What a screen reader says, since there is no text to read. */
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, label, variant = 'quiet', ...props }: IconButtonProps) {
+  const fills = useButtonFills();
+  return (
+    <Pressable
+      {...props}
+      aria-label={label}
+      style={[styles.button, fills[variant], props.isDisabled && styles.disabled]}
+    >
+      <Icon icon={icon} tone={variant === 'quiet' ? 'default' : buttonInk[variant]} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
+  disabled: { opacity: disabledOpacity },
+});

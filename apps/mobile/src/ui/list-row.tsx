@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import type { Tone } from './palette';
+import { Pressable } from './pressable';
+import { Stack } from './stack';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { radius, space, stroke, target } from './tokens';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Stands where the icon would, such as a picture. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  tone?: Tone;
+  /** Adds a chevron. A row that can be pressed must hold no other control. */
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  tone = 'neutral',
+  onPress,
+}: ListRowProps) {
+  const { tones } = useTheme();
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
+          <Icon icon={icon} tone={tone} />
+        </View>
+      )}
+      <Stack gap="none" fills>
+        <Text variant="strong" tone={tone === 'danger' ? tone : 'default'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon icon={ChevronRight} tone="muted" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: target.large,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    // The card around a row would clip a focus ring drawn outside it.
+    outlineOffset: -stroke.thick,
+  },
+  disc: { padding: space.sm, borderRadius: radius.full },
+});

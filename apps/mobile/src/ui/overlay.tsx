@@ -1,0 +1,92 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface OverlayProps {
+  label: string;
+  placement: 'bottom' | 'centre';
+  maxWidth: number;
+  /** Called for Escape, Android's back button and a press outside the panel. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The dimmed backdrop and the panel that sheets and dialogs share. */
+export function Overlay({ label, placement, maxWidth, onClose, children }: OverlayProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entrance = useEntrance();
+  const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [space.xxxl, 0] });
+  const isAtBottom = placement === 'bottom';
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={[styles.stage, styles[placement], { paddingTop: insets.top + space.xl }]}>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              isAtBottom && [styles.docked, { paddingBottom: insets.bottom }],
+              { maxWidth, transform: [{ translateY }] },
+            ]}
+          >
+            {children}
+          </Animated.View>
+          {/* Comes last, so that a browser's focus lands in the panel. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function useEntrance() {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: 200,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+  return progress;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+  centre: { justifyContent: 'center', padding: space.xl },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderRadius: radius.xl,
+    boxShadow: `0 12px 48px ${colors.shadow}`,
+  },
+  docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+}));

@@ -1,0 +1,71 @@
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  Pressable as NativePressable,
+  Platform,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { makeStyles } from './theme';
+import { stroke, target } from './tokens';
+
+interface PressableProps extends AccessibilityProps {
+  onPress: () => void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** react-native-web answers Space only on buttons, but people expect it of every control. */
+function pressOnSpace(onPress: () => void) {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ' || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      if (!event.repeat) onPress();
+    },
+  };
+}
+
+export function Pressable({
+  role = 'button',
+  onPress,
+  isDisabled = false,
+  style,
+  ...props
+}: PressableProps) {
+  const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !isDisabled;
+
+  return (
+    <NativePressable
+      {...props}
+      {...(needsSpaceKey ? pressOnSpace(onPress) : undefined)}
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        !isDisabled && (isHovered || pressed) && styles.washed,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: {
+    minHeight: target.normal,
+    minWidth: target.normal,
+    // The browser draws the ring itself, and only for keyboard focus.
+    outlineColor: colors.text,
+    outlineOffset: stroke.thick,
+  },
+  // An inset shadow tints any background and follows any corner.
+  washed: { boxShadow: `inset 0 0 0 999px ${colors.touch}` },
+  pressed: { opacity: 0.75 },
+}));

@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { DialogHost } from './dialog-host';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Row } from './row';
+import { Stack } from './stack';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { contentWidth, space, stroke } from './tokens';
+import { useIsWide } from './use-breakpoint';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view above the keyboard, and holds the primary action. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  if (!isOpen) return null;
+
+  return (
+    <Overlay
+      label={title}
+      placement={isWide ? 'centre' : 'bottom'}
+      maxWidth={contentWidth.sheet}
+      onClose={onClose}
+    >
+      <Row style={styles.header}>
+        <Stack fills>
+          <Text variant="title" headingLevel={2} numberOfLines={3}>
+            {title}
+          </Text>
+        </Stack>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <DialogHost isInSheet />
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: stroke.thin,
+    borderColor: colors.line,
+  },
+}));
