@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -64,7 +64,7 @@ export interface Availability {
   /** Taking orders now: within its hours and not paused. */
   isOpen: boolean;
   isPaused: boolean;
-  /** Set while its hours are what keeps it closed. */
+  /** Set while its hours keep it closed. It has the restaurant's offset: no phone needs zone data. */
   opensAt: string | null;
 }
 
@@ -74,6 +74,7 @@ export function availabilityAt(
 ): Availability {
   if (restaurant.isPaused) return { isOpen: false, isPaused: true, opensAt: null };
   if (isOpenAt(restaurant, now)) return { isOpen: true, isPaused: false, opensAt: null };
-  const opensAt = nextOpening(restaurant, now)?.toISOString() ?? null;
+  const opening = nextOpening(restaurant, now);
+  const opensAt = opening && DateTime.fromJSDate(opening, { zone: restaurant.timezone }).toISO();
   return { isOpen: false, isPaused: false, opensAt };
 }

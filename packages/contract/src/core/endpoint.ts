@@ -1,0 +1,43 @@
+import type { InferType, AnyObjectSchema } from 'yup';
+
+/**
+ * Who may call an endpoint. `staff` and `owner` are of the restaurant in the path; `order-party` is
+ * the customer or the staff of the order in the path.
+ */
+export type Access = 'anyone' | 'signed-in' | 'order-party' | 'staff' | 'owner';
+
+export interface Endpoint {
+  summary: string;
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  access: Access;
+  query?: AnyObjectSchema;
+  body?: AnyObjectSchema;
+  /** The body is a multipart form with one field, `file`. */
+  upload?: true;
+  /** A JSON reply. With neither this nor `mediaType`, the reply is an empty 204. */
+  output?: AnyObjectSchema;
+  mediaType?: string;
+  status?: 201;
+  /** Takes an `Idempotency-Key` header, and repeats its first outcome for that key. */
+  idempotent?: true;
+}
+
+export type Endpoints = Record<string, Endpoint>;
+
+export function defineEndpoints<const Group extends Endpoints>(group: Group): Group {
+  return group;
+}
+
+type ParamName<Segment> = Segment extends `:${infer Name}` ? Name : never;
+type ParamNames<Path> = Path extends `${infer Segment}/${infer Rest}`
+  ? ParamName<Segment> | ParamNames<Rest>
+  : ParamName<Path>;
+
+type Inferred<E, Key extends string> =
+  E extends Record<Key, infer S extends AnyObjectSchema> ? InferType<S> : undefined;
+
+export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>;
+export type QueryOf<E extends Endpoint> = Inferred<E, 'query'>;
+export type BodyOf<E extends Endpoint> = Inferred<E, 'body'>;
+export type OutputOf<E extends Endpoint> = Inferred<E, 'output'>;

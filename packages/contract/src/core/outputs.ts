@@ -1,0 +1,27 @@
+import { array, boolean, type ISchema, number, string } from 'yup';
+import { shape } from './fields';
+
+/** The parts of a reply. They declare and document it; the server sends no other field. */
+export const out = {
+  text: string().defined(),
+  /** ISO 8601. */
+  time: string()
+    .defined()
+    .meta({ jsonSchema: { description: 'ISO 8601' } }),
+  number: number().defined(),
+  integer: number().integer().defined(),
+  money: number()
+    .integer()
+    .defined()
+    .meta({ jsonSchema: { description: 'Centavos' } }),
+  flag: boolean().defined(),
+  list: <Item>(item: ISchema<Item>) => array(item).defined(),
+};
+
+export const page = <Item>(item: ISchema<Item>) =>
+  shape({ items: out.list(item), nextCursor: out.text.nullable() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

@@ -1,0 +1,97 @@
+import type { QuoteProblem } from '@food-delivery/domain';
+import { describeFieldError, type FieldError } from './field-errors';
+
+/** Every way in which a request can fail: its stable code, HTTP status and title. */
+const PROBLEMS = {
+  'bad-request': [400, 'The request could not be read'],
+  'invalid-input': [400, 'Some fields are not valid'],
+  unauthenticated: [401, 'Sign in first'],
+  'wrong-credentials': [401, 'The email or password is wrong'],
+  forbidden: [403, 'You are not allowed to do this'],
+  'staff-only': [403, "Only this restaurant's staff can do this"],
+  'owner-only': [403, 'Only the owner can do this'],
+  'invite-for-another': [403, 'This invite is for another email address'],
+  'not-found': [404, 'There is no such thing here'],
+  'invite-invalid': [404, 'This invite was used, was withdrawn or has expired'],
+  'email-taken': [409, 'An account with this email already exists'],
+  'order-conflict': [409, 'The order has changed, and this no longer applies'],
+  'order-expired': [409, 'The time to accept this order has run out'],
+  'rider-taken': [409, 'Another rider has this order'],
+  'total-changed': [409, 'The total is not the one that was expected'],
+  'category-not-empty': [409, "Say which category this one's dishes move to"],
+  'too-large': [413, 'The request is too large'],
+  'unsupported-media-type': [415, 'This kind of body is not accepted here'],
+  'idempotency-key-reused': [422, 'This Idempotency-Key was used for another request'],
+  'limit-reached': [422, 'No more of these can be added'],
+  'profile-incomplete': [422, 'Add your name and phone number first'],
+  'too-many-waiting-orders': [422, 'Too many of your orders are unpaid or unanswered'],
+  'payment-method-unavailable': [422, 'This way to pay is not offered'],
+  'restaurant-paused': [422, 'The restaurant has paused orders'],
+  'restaurant-closed': [422, 'The restaurant is closed'],
+  'address-required': [422, 'A delivery address is needed'],
+  'out-of-range': [422, 'The address is outside the delivery area'],
+  'item-unavailable': [422, 'A dish is no longer available'],
+  'invalid-options': [422, "A dish's options are not valid"],
+  'below-minimum': [422, 'Minimum order not reached'],
+  'promo-not-found': [422, 'There is no such promo code'],
+  'promo-not-started': [422, 'The promotion has not started'],
+  'promo-ended': [422, 'The promotion has ended'],
+  'promo-used-up': [422, 'The promotion is used up'],
+  'promo-already-used': [422, 'You have already used this promotion'],
+  'promo-min-spend': [422, 'Minimum spend not reached'],
+  'rate-limited': [429, 'Too many tries; wait a little'],
+  internal: [500, 'The server could not finish this'],
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+interface ProblemExtras {
+  errors?: FieldError[];
+  /** Everything that blocks a checkout; the problem's `code` is that of the first. */
+  problems?: QuoteProblem[];
+  /** The server's total, with `total-changed`. */
+  total?: number;
+  limit?: number;
+}
+
+/** RFC 9457. Callers branch on `code`, never on wording. */
+export interface ProblemDocument extends ProblemExtras {
+  type: string;
+  title: string;
+  status: number;
+  detail: string;
+  code: ProblemCode;
+}
+
+export const problemTitle = (code: ProblemCode): string => PROBLEMS[code][1];
+
+/** A refusal: thrown by the server's handlers, and thrown again by the client that receives it. */
+export class Problem extends Error {
+  readonly code: ProblemCode;
+  readonly status: number;
+
+  constructor(readonly document: ProblemDocument) {
+    super(document.detail);
+    this.code = document.code;
+    this.status = document.status;
+  }
+}
+
+export function problem(code: ProblemCode, extras: ProblemExtras = {}): Problem {
+  const [status, title] = PROBLEMS[code];
+  const detail = extras.errors?.map(describeFieldError).join('; ') ?? title;
+  return new Problem({ type: `/problems/${code}`, title, status, detail, code, ...extras });
+}
+
+export function invalidField(field: string, code: FieldError['code'], limit?: number): Problem {
+  return problem('invalid-input', { errors: [{ field, code, limit }] });
+}
+
+export function isProblem(error: unknown, ...codes: ProblemCode[]): error is Problem {
+  return error instanceof Problem && (codes.length === 0 || codes.includes(error.code));
+}
+
+/** The server has decided against the request, so sending it again unchanged is pointless. */
+export function isRefusal(error: unknown): error is Problem {
+  return error instanceof Problem && error.status < 500 && ![401, 429].includes(error.status);
+}

@@ -1,0 +1,27 @@
+import { accountEndpoints } from './accounts';
+import { authEndpoints } from './auth';
+import { checkoutEndpoints } from './checkout';
+import { deliveryEndpoints } from './delivery';
+import { mediaEndpoints } from './media';
+import { menuEndpoints } from './menu';
+import { notificationEndpoints } from './notifications';
+import { orderEndpoints } from './orders';
+import { promotionEndpoints } from './promotions';
+import { restaurantEndpoints } from './restaurants';
+import { staffEndpoints } from './staff';
+import { systemEndpoints } from './system';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...checkoutEndpoints,
+  ...deliveryEndpoints,
+  ...mediaEndpoints,
+  ...menuEndpoints,
+  ...notificationEndpoints,
+  ...orderEndpoints,
+  ...promotionEndpoints,
+  ...restaurantEndpoints,
+  ...staffEndpoints,
+  ...systemEndpoints,
+};

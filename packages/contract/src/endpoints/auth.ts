@@ -1,0 +1,63 @@
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { email, rawText, shape } from '../core/fields';
+import { out } from '../core/outputs';
+import { profileFields, user } from './accounts';
+
+/**
+ * A browser sends this header with the value `cookie`, and its refresh token then travels only in
+ * an HttpOnly cookie. No other site can add the header, so no other site can use the cookie.
+ */
+export const SESSION_TRANSPORT_HEADER = 'x-session-transport';
+
+export const session = shape({
+  accessToken: out.text,
+  /** Seconds for which the access token is good. */
+  expiresIn: out.integer,
+  refreshToken: out.text.optional(),
+  user,
+});
+export type Session = InferType<typeof session>;
+
+const password = rawText(200).min(1, 'required');
+const newPassword = rawText(200).min(8, 'too-short');
+
+export const signUpInput = shape({ ...profileFields, email: email(), password: newPassword });
+export const signInInput = shape({ email: email(), password });
+
+const refreshInput = shape({ refreshToken: rawText(200).optional() });
+
+export const authEndpoints = defineEndpoints({
+  signUp: {
+    summary: 'Create an account',
+    method: 'POST',
+    path: '/auth/signUp',
+    access: 'anyone',
+    body: signUpInput,
+    output: session,
+    status: 201,
+  },
+  signIn: {
+    summary: 'Sign in with a password',
+    method: 'POST',
+    path: '/auth/signIn',
+    access: 'anyone',
+    body: signInInput,
+    output: session,
+  },
+  refreshSession: {
+    summary: 'Trade a refresh token for new tokens; it works until its successor is used',
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'anyone',
+    body: refreshInput,
+    output: session,
+  },
+  signOut: {
+    summary: 'End the session of a refresh token, and forget its device',
+    method: 'POST',
+    path: '/auth/signOut',
+    access: 'anyone',
+    body: refreshInput,
+  },
+});

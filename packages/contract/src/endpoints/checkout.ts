@@ -1,0 +1,87 @@
+import {
+  MAX_QUANTITY,
+  normalisePromoCode,
+  PAYMENT_METHODS,
+  QUOTE_PROBLEMS,
+} from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { id, integer, list, oneOf, shape, text, tidied } from '../core/fields';
+import { out } from '../core/outputs';
+import { order, pricing } from './order';
+import { promotionTerms } from './promotions';
+
+export const MAX_CART_LINES = 100;
+export const MAX_NOTE_LENGTH = 300;
+const MAX_PICKS_A_LINE = 100;
+
+const note = text(MAX_NOTE_LENGTH).default('');
+
+const cartFields = {
+  restaurantId: id(),
+  lines: list(
+    shape({
+      itemId: id(),
+      qty: integer(1, MAX_QUANTITY),
+      choiceIds: list(id(), MAX_PICKS_A_LINE).default([]),
+      note,
+    }),
+    MAX_CART_LINES,
+  ).min(1, 'too-few'),
+  promoCode: text(40).transform(tidied(normalisePromoCode)).nullable().default(null),
+};
+
+const quoteInput = shape({ ...cartFields, addressId: id().nullable().default(null) });
+export type QuoteRequest = InferType<typeof quoteInput>;
+
+export const orderInput = shape({
+  ...cartFields,
+  addressId: id(),
+  paymentMethod: oneOf(PAYMENT_METHODS),
+  note,
+  /** The total that the customer saw. If the server's differs, the order is refused. */
+  expectedTotal: integer(0, Number.MAX_SAFE_INTEGER).optional(),
+});
+export type OrderRequest = InferType<typeof orderInput>;
+
+const quote = shape({
+  ...pricing,
+  problems: out.list(
+    shape({
+      code: oneOf(QUOTE_PROBLEMS),
+      title: out.text,
+      lineIndex: out.integer.optional(),
+      itemId: out.text.optional(),
+      minimum: out.money.optional(),
+      opensAt: out.time.optional(),
+    }),
+  ),
+  /** The terms behind the code, with which the app prices cart edits at once. */
+  promotion: shape({
+    ...promotionTerms,
+    active: out.flag,
+    usesLeft: out.integer.nullable(),
+    customerUsesLeft: out.integer.nullable(),
+  }).nullable(),
+});
+
+export const checkoutEndpoints = defineEndpoints({
+  quoteCart: {
+    summary: 'Price a cart, and list everything that would block the order',
+    method: 'POST',
+    path: '/quotes',
+    access: 'signed-in',
+    body: quoteInput,
+    output: quote,
+  },
+  placeOrder: {
+    summary: 'Place an order',
+    method: 'POST',
+    path: '/orders',
+    access: 'signed-in',
+    idempotent: true,
+    body: orderInput,
+    output: order,
+    status: 201,
+  },
+});

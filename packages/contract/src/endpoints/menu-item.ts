@@ -1,0 +1,76 @@
+import type { InferType } from 'yup';
+import {
+  flag,
+  id,
+  integer,
+  label,
+  list,
+  money,
+  photoUrl,
+  shape,
+  signedMoney,
+  text,
+} from '../core/fields';
+import { out } from '../core/outputs';
+
+export const MAX_GROUPS = 12;
+export const MAX_CHOICES = 50;
+
+export const menuItem = shape({
+  id: out.text,
+  restaurantId: out.text,
+  categoryId: out.text,
+  name: out.text,
+  description: out.text,
+  price: out.money,
+  photoUrl: out.text.nullable(),
+  available: out.flag,
+  optionGroups: out.list(
+    shape({
+      id: out.text,
+      name: out.text,
+      required: out.flag,
+      minPick: out.integer,
+      maxPick: out.integer,
+      choices: out.list(shape({ id: out.text, name: out.text, priceDelta: out.money })),
+    }),
+  ),
+});
+export type MenuItem = InferType<typeof menuItem>;
+
+/** A group or choice keeps its id, and so its place in carts, when its id or name is unchanged. */
+const optionGroupInput = shape({
+  id: id().optional(),
+  name: label(60),
+  required: flag().default(false),
+  /** 1 if required and otherwise 0, when left out. */
+  minPick: integer(0, MAX_CHOICES).optional(),
+  maxPick: integer(1, MAX_CHOICES).default(1),
+  choices: list(
+    shape({ id: id().optional(), name: label(60), priceDelta: signedMoney().default(0) }),
+    MAX_CHOICES,
+  ).min(1, 'too-few'),
+});
+export type OptionGroupInput = InferType<typeof optionGroupInput>;
+
+const itemFields = {
+  categoryId: id(),
+  name: label(100),
+  description: text(500),
+  price: money(),
+  photoUrl: photoUrl(),
+  available: flag(),
+  optionGroups: list(optionGroupInput, MAX_GROUPS),
+};
+
+export const itemInput = shape({
+  ...itemFields,
+  description: itemFields.description.default(''),
+  photoUrl: itemFields.photoUrl.default(null),
+  available: itemFields.available.default(true),
+  optionGroups: itemFields.optionGroups.default([]),
+});
+export type ItemInput = InferType<typeof itemInput>;
+
+export const itemChanges = shape(itemFields).partial();
+export type ItemChanges = InferType<typeof itemChanges>;

@@ -1,0 +1,105 @@
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { flag, id, label, list, shape } from '../core/fields';
+import { out } from '../core/outputs';
+import { itemChanges, itemInput, menuItem } from './menu-item';
+import { restaurant } from './restaurants';
+
+export const MAX_CATEGORIES = 200;
+export const MAX_ITEMS = 5_000;
+
+const categoryFields = {
+  id: out.text,
+  restaurantId: out.text,
+  name: out.text,
+  sortOrder: out.integer,
+};
+const category = shape(categoryFields);
+
+const menu = shape({
+  restaurant,
+  categories: out.list(shape({ ...categoryFields, items: out.list(menuItem) })),
+});
+export type Menu = InferType<typeof menu>;
+export type MenuCategory = Menu['categories'][number];
+
+export const categoryInput = shape({ name: label(60) });
+
+export const menuEndpoints = defineEndpoints({
+  getMenu: {
+    summary: 'A restaurant and its menu, unavailable dishes included',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/menu',
+    access: 'anyone',
+    output: menu,
+  },
+  createCategory: {
+    summary: 'Add a category at the end of the menu',
+    method: 'POST',
+    path: '/restaurants/:restaurantId/categories',
+    access: 'owner',
+    body: categoryInput,
+    output: category,
+    status: 201,
+  },
+  renameCategory: {
+    summary: 'Rename a category',
+    method: 'PATCH',
+    path: '/restaurants/:restaurantId/categories/:categoryId',
+    access: 'owner',
+    body: categoryInput,
+    output: category,
+  },
+  deleteCategory: {
+    summary: 'Delete a category; one that has dishes needs `moveTo`',
+    method: 'DELETE',
+    path: '/restaurants/:restaurantId/categories/:categoryId',
+    access: 'owner',
+    query: shape({ moveTo: id().optional() }),
+  },
+  sortCategories: {
+    summary: 'Put categories in this order; any left out go last',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/category-order',
+    access: 'owner',
+    body: shape({ ids: list(id(), MAX_CATEGORIES) }),
+  },
+  sortItems: {
+    summary: "Put a category's dishes in this order; any left out go last",
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/categories/:categoryId/item-order',
+    access: 'owner',
+    body: shape({ ids: list(id(), MAX_ITEMS) }),
+  },
+  createItem: {
+    summary: 'Add a dish at the end of its category',
+    method: 'POST',
+    path: '/restaurants/:restaurantId/items',
+    access: 'owner',
+    body: itemInput,
+    output: menuItem,
+    status: 201,
+  },
+  updateItem: {
+    summary: 'Change a dish',
+    method: 'PATCH',
+    path: '/restaurants/:restaurantId/items/:itemId',
+    access: 'owner',
+    body: itemChanges,
+    output: menuItem,
+  },
+  setItemAvailability: {
+    summary: 'Mark a dish available or not',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/items/:itemId/availability',
+    access: 'staff',
+    body: shape({ available: flag() }),
+    output: menuItem,
+  },
+  deleteItem: {
+    summary: 'Take a dish off the menu; past orders keep it',
+    method: 'DELETE',
+    path: '/restaurants/:restaurantId/items/:itemId',
+    access: 'owner',
+  },
+});

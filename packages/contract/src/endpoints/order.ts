@@ -1,0 +1,99 @@
+import {
+  CANCEL_REASONS,
+  ORDER_STATUSES,
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+  REFUND_STATUSES,
+} from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { oneOf, shape } from '../core/fields';
+import { out } from '../core/outputs';
+
+export const pricing = {
+  lines: out.list(
+    shape({
+      itemId: out.text,
+      name: out.text,
+      unitPrice: out.money,
+      qty: out.integer,
+      options: out.list(
+        shape({ choiceId: out.text, groupName: out.text, name: out.text, priceDelta: out.money }),
+      ),
+      note: out.text,
+      lineTotal: out.money,
+    }),
+  ),
+  subtotal: out.money,
+  deliveryFee: out.money,
+  discount: out.money,
+  total: out.money,
+};
+
+const reachedAt = out.time.optional();
+
+export const orderFields = {
+  id: out.text,
+  /** Short, and counted per restaurant and day. */
+  number: out.text,
+  /** Rises with every change, so that a client can tell the newer of two copies. */
+  version: out.integer,
+  status: oneOf(ORDER_STATUSES),
+
+  restaurantId: out.text,
+  restaurantSnapshot: shape({
+    name: out.text,
+    phone: out.text,
+    addressLine: out.text,
+    logoUrl: out.text.nullable(),
+    lat: out.number,
+    lng: out.number,
+  }),
+  /** Null, like the address, once the customer has deleted their account. */
+  customerId: out.text.nullable(),
+  customerName: out.text,
+  customerPhone: out.text,
+  addressSnapshot: shape({
+    label: out.text,
+    line: out.text,
+    notes: out.text,
+    lat: out.number,
+    lng: out.number,
+  }).nullable(),
+  distanceKm: out.number,
+  note: out.text,
+
+  ...pricing,
+  promoId: out.text.nullable(),
+  promoCode: out.text,
+  paymentMethod: oneOf(PAYMENT_METHODS),
+  paymentStatus: oneOf(PAYMENT_STATUSES),
+  lastPaymentFailed: out.flag,
+  refundStatus: oneOf(REFUND_STATUSES).nullable(),
+
+  prepMinutes: out.integer.nullable(),
+  rejectReason: out.text,
+  cancelReason: oneOf(CANCEL_REASONS).nullable(),
+  riderId: out.text.nullable(),
+  riderName: out.text,
+  receiptIssued: out.flag,
+  receiptNumber: out.text,
+
+  placedAt: out.time,
+  submittedAt: out.time.nullable(),
+  expiresAt: out.time.nullable(),
+  closedAt: out.time.nullable(),
+  updatedAt: out.time,
+  timeline: shape({
+    placed: reachedAt,
+    accepted: reachedAt,
+    preparing: reachedAt,
+    ready: reachedAt,
+    out: reachedAt,
+    delivered: reachedAt,
+    rejected: reachedAt,
+    cancelled: reachedAt,
+  }),
+};
+
+export const order = shape(orderFields);
+export type Order = InferType<typeof order>;

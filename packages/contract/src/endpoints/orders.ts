@@ -1,0 +1,81 @@
+import { ORDER_RULES, ORDER_STATUSES, type OrderCommandType } from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { flag, id, label, oneOf, pageQuery, shape, text } from '../core/fields';
+import { out, page } from '../core/outputs';
+import { order } from './order';
+import { prepMinutes } from './restaurants';
+
+const orderEvent = shape({
+  type: oneOf(['place', ...(Object.keys(ORDER_RULES) as OrderCommandType[])]),
+  /** The order's status and version after the event. */
+  status: oneOf(ORDER_STATUSES),
+  version: out.integer,
+  /** Null for the server's own steps, and for someone who has since deleted their account. */
+  actorName: out.text.nullable(),
+  at: out.time,
+});
+export type OrderEvent = InferType<typeof orderEvent>;
+
+export const acceptInput = shape({ prepMinutes });
+export const rejectInput = shape({ reason: label(200) });
+export const receiptInput = shape({ receiptIssued: flag(), receiptNumber: text(40).default('') });
+
+const command = <Name extends string>(name: Name, summary: string) =>
+  ({
+    summary,
+    method: 'POST',
+    path: `/orders/:orderId/${name}`,
+    access: 'order-party',
+    idempotent: true,
+    output: order,
+  }) as const;
+
+export const orderEndpoints = defineEndpoints({
+  listMyOrders: {
+    summary: "The customer's orders, newest first",
+    method: 'GET',
+    path: '/orders',
+    access: 'signed-in',
+    query: shape(pageQuery),
+    output: page(order),
+  },
+  listBoardOrders: {
+    summary: 'The board: every active order and those that ended today, newest first',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/orders',
+    access: 'staff',
+    query: shape(pageQuery),
+    output: page(order),
+  },
+  getOrder: {
+    summary: 'One order',
+    method: 'GET',
+    path: '/orders/:orderId',
+    access: 'order-party',
+    output: order,
+  },
+  listOrderEvents: {
+    summary: 'Who did what to an order, and when; for staff',
+    method: 'GET',
+    path: '/orders/:orderId/events',
+    access: 'order-party',
+    output: page(orderEvent),
+  },
+  acceptOrder: { ...command('accept', 'Accept, with a prep time'), body: acceptInput },
+  rejectOrder: { ...command('reject', 'Reject, with a reason'), body: rejectInput },
+  cancelOrder: command('cancel', 'Cancel, as the customer and before acceptance'),
+  prepareOrder: command('prepare', 'Start preparing'),
+  readyOrder: command('ready', 'Mark ready'),
+  assignOrder: {
+    ...command('assign', 'Give the order to a rider, or claim it as one'),
+    body: shape({ riderId: id() }),
+  },
+  dispatchOrder: command('dispatch', 'Start the delivery; a rider claims an unassigned order'),
+  deliverOrder: command('deliver', 'Mark delivered; cash is then collected'),
+  recordReceipt: {
+    ...command('receipt', 'Note whether an official receipt was issued separately'),
+    body: receiptInput,
+  },
+  switchToCash: command('switchToCash', 'Pay an unpaid online order in cash instead'),
+});

@@ -1,0 +1,115 @@
+import { normalisePromoCode, PROMOTION_TYPES } from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import {
+  decimal,
+  flag,
+  instant,
+  integer,
+  label,
+  money,
+  oneOf,
+  pageQuery,
+  shape,
+  tidied,
+} from '../core/fields';
+import { out, page } from '../core/outputs';
+
+export const promotionTerms = {
+  code: out.text,
+  type: oneOf(PROMOTION_TYPES),
+  /** A percentage for `percent`, centavos for `fixed`. */
+  value: out.number,
+  minSpend: out.money,
+  maxDiscount: out.money.nullable(),
+  startsAt: out.time,
+  endsAt: out.time,
+};
+
+const promotion = shape({
+  id: out.text,
+  restaurantId: out.text,
+  ...promotionTerms,
+  maxUses: out.integer.nullable(),
+  perCustomerLimit: out.integer.nullable(),
+  usedCount: out.integer,
+  /** Whether it shows in Deals and on Home. An unlisted code works all the same. */
+  listed: out.flag,
+  active: out.flag,
+});
+export type Promotion = InferType<typeof promotion>;
+
+/** A listed promotion as customers see it. */
+export const deal = shape({ id: out.text, ...promotionTerms });
+export type Deal = InferType<typeof deal>;
+
+const promotionFields = {
+  code: label(24)
+    .transform(tidied(normalisePromoCode))
+    .matches(/^[\p{L}\d_-]*$/u, 'invalid-promo-code'),
+  type: oneOf(PROMOTION_TYPES),
+  value: decimal(0, Number.MAX_SAFE_INTEGER),
+  minSpend: money(),
+  maxDiscount: money().nullable(),
+  startsAt: instant(),
+  endsAt: instant(),
+  maxUses: integer(1, 1_000_000).nullable(),
+  perCustomerLimit: integer(1, 1_000).nullable(),
+  listed: flag(),
+  active: flag(),
+};
+
+const isPercentage = (value: number) => value <= 100 && Number(value.toFixed(2)) === value;
+
+export const promotionInput = shape({
+  ...promotionFields,
+  value: promotionFields.value.default(0),
+  minSpend: promotionFields.minSpend.default(0),
+  maxDiscount: promotionFields.maxDiscount.default(null),
+  maxUses: promotionFields.maxUses.default(null),
+  perCustomerLimit: promotionFields.perCustomerLimit.default(null),
+  listed: promotionFields.listed.default(true),
+  active: promotionFields.active.default(true),
+})
+  .test(({ type, value }, { createError }) => {
+    if (type === 'freeDelivery' || !Number.isFinite(value)) return true;
+    if (value === 0) return createError({ path: 'value', message: 'required' });
+    if (type === 'fixed') {
+      return money().isValidSync(value) || createError({ path: 'value', message: 'invalid' });
+    }
+    return isPercentage(value) || createError({ path: 'value', message: 'invalid-percentage' });
+  })
+  .test(
+    ({ startsAt, endsAt }, { createError }) =>
+      !(Date.parse(endsAt) < Date.parse(startsAt)) ||
+      createError({ path: 'endsAt', message: 'ends-before-start' }),
+  );
+export type PromotionInput = InferType<typeof promotionInput>;
+
+export const promotionEndpoints = defineEndpoints({
+  listPromotions: {
+    summary: "A restaurant's promotions, newest first",
+    method: 'GET',
+    path: '/restaurants/:restaurantId/promotions',
+    access: 'owner',
+    query: shape(pageQuery),
+    output: page(promotion),
+  },
+  createPromotion: {
+    summary: 'Create a promotion',
+    method: 'POST',
+    path: '/restaurants/:restaurantId/promotions',
+    access: 'owner',
+    body: promotionInput,
+    output: promotion,
+    status: 201,
+  },
+  updatePromotion: {
+    summary: 'Change a promotion, or end it with `active: false`',
+    method: 'PATCH',
+    path: '/restaurants/:restaurantId/promotions/:promotionId',
+    access: 'owner',
+    body: shape(promotionFields).partial(),
+    output: promotion,
+  },
+});

@@ -1,0 +1,125 @@
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import {
+  decimal,
+  flag,
+  integer,
+  label,
+  money,
+  pageQuery,
+  photoUrl,
+  point,
+  shape,
+  text,
+} from '../core/fields';
+import { out, page } from '../core/outputs';
+import { hours } from './hours';
+import { deal } from './promotions';
+
+const storefront = {
+  id: out.text,
+  name: out.text,
+  cuisine: out.text,
+  logoUrl: out.text.nullable(),
+  coverUrl: out.text.nullable(),
+  lat: out.number,
+  lng: out.number,
+  radiusKm: out.number,
+  deliveryFee: out.money,
+  minOrder: out.money,
+  prepMinutes: out.integer,
+  /** Taking orders now: within its hours and not paused. */
+  isOpen: out.flag,
+  isPaused: out.flag,
+  /** With the restaurant's own offset. Null unless its hours keep it closed. */
+  opensAt: out.time.nullable(),
+  deals: out.list(deal),
+};
+
+export const restaurant = shape({
+  ...storefront,
+  ownerId: out.text.nullable(),
+  phone: out.text,
+  addressLine: out.text,
+  hours,
+  timezone: out.text,
+  posNoticeAcceptedAt: out.time,
+});
+export type Restaurant = InferType<typeof restaurant>;
+
+const nearbyRestaurant = shape({ ...storefront, distanceKm: out.number, etaMinutes: out.integer });
+export type NearbyRestaurant = InferType<typeof nearbyRestaurant>;
+
+export const MAX_RADIUS_KM = 100;
+export const prepMinutes = integer(1, 240);
+
+const restaurantFields = {
+  name: label(80),
+  cuisine: label(40),
+  phone: label(30),
+  addressLine: label(200),
+  logoUrl: photoUrl(),
+  coverUrl: photoUrl(),
+  ...point,
+  radiusKm: decimal(0.1, MAX_RADIUS_KM),
+  deliveryFee: money(),
+  minOrder: money(),
+  prepMinutes,
+  hours,
+  /** Taken from the pin when left out. */
+  timezone: label(60).optional(),
+};
+
+export const restaurantInput = shape({
+  ...restaurantFields,
+  logoUrl: photoUrl().default(null),
+  coverUrl: photoUrl().default(null),
+  prepMinutes: prepMinutes.default(20),
+  posNoticeAccepted: flag()
+    .default(false)
+    .test({ message: 'acknowledgment-required', test: (isAccepted) => isAccepted }),
+});
+export type RestaurantInput = InferType<typeof restaurantInput>;
+
+export const restaurantEndpoints = defineEndpoints({
+  listRestaurants: {
+    summary: 'The restaurants that deliver to a point: open ones first, then the nearest',
+    method: 'GET',
+    path: '/restaurants',
+    access: 'anyone',
+    query: shape({ ...point, q: text(80).optional(), cuisine: text(40).optional(), ...pageQuery }),
+    output: page(nearbyRestaurant),
+  },
+  getRestaurant: {
+    summary: 'One restaurant',
+    method: 'GET',
+    path: '/restaurants/:restaurantId',
+    access: 'anyone',
+    output: restaurant,
+  },
+  createRestaurant: {
+    summary: 'Register a restaurant; for accounts with the role `owner`',
+    method: 'POST',
+    path: '/restaurants',
+    access: 'signed-in',
+    body: restaurantInput,
+    output: restaurant,
+    status: 201,
+  },
+  updateRestaurant: {
+    summary: "Change a restaurant's profile or hours",
+    method: 'PATCH',
+    path: '/restaurants/:restaurantId',
+    access: 'owner',
+    body: shape({ ...restaurantFields, isPaused: flag() }).partial(),
+    output: restaurant,
+  },
+  pauseRestaurant: {
+    summary: 'Stop or resume taking orders',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/pause',
+    access: 'staff',
+    body: shape({ isPaused: flag() }),
+    output: restaurant,
+  },
+});

@@ -1,0 +1,72 @@
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { email, flag, label, oneOf, shape } from '../core/fields';
+import { out, page } from '../core/outputs';
+
+const memberFields = {
+  id: out.text,
+  restaurantId: out.text,
+  /** Null, and the name empty, until the invite is taken up. */
+  userId: out.text.nullable(),
+  name: out.text,
+  invitedEmail: out.text,
+  isOwner: out.flag,
+  isRider: out.flag,
+  status: oneOf(['invited', 'active']),
+  inviteExpiresAt: out.time.nullable(),
+};
+const staffMember = shape(memberFields);
+export type StaffMember = InferType<typeof staffMember>;
+
+const rider = shape({ userId: out.text, name: out.text, isOwner: out.flag });
+export type Rider = InferType<typeof rider>;
+
+export const inviteInput = shape({ email: email(), isRider: flag().default(false) });
+
+export const staffEndpoints = defineEndpoints({
+  listStaff: {
+    summary: 'The owner, the staff and open invites',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/staff',
+    access: 'owner',
+    output: page(staffMember),
+  },
+  listRiders: {
+    summary: 'Those who can be given a delivery',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/riders',
+    access: 'staff',
+    output: page(rider),
+  },
+  inviteStaff: {
+    summary: 'Invite someone by email; inviting them again replaces the earlier invite',
+    method: 'POST',
+    path: '/restaurants/:restaurantId/staff',
+    access: 'owner',
+    body: inviteInput,
+    output: shape({ ...memberFields, inviteToken: out.text, inviteUrl: out.text }),
+    status: 201,
+  },
+  updateStaff: {
+    summary: 'Set or clear the rider flag',
+    method: 'PATCH',
+    path: '/restaurants/:restaurantId/staff/:staffId',
+    access: 'owner',
+    body: shape({ isRider: flag() }),
+    output: staffMember,
+  },
+  removeStaff: {
+    summary: 'Remove someone or withdraw an invite; their deliveries are freed',
+    method: 'DELETE',
+    path: '/restaurants/:restaurantId/staff/:staffId',
+    access: 'owner',
+  },
+  joinStaff: {
+    summary: 'Take up an invite, signed in with the invited address',
+    method: 'POST',
+    path: '/staff/join',
+    access: 'signed-in',
+    body: shape({ inviteToken: label(100) }),
+    output: staffMember,
+  },
+});

@@ -1,0 +1,35 @@
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { oneOf, shape } from '../core/fields';
+import { out } from '../core/outputs';
+
+export const PAYMENT_MODES = ['none', 'test'] as const;
+
+const serverInfo = shape({
+  country: out.text,
+  currency: out.text,
+  /** How online payments are taken, if at all. */
+  payments: oneOf(PAYMENT_MODES),
+  canSendMail: out.flag,
+  isDemo: out.flag,
+  /** Where people reach this server, for links that they pass on. */
+  publicUrl: out.text,
+});
+export type ServerInfo = InferType<typeof serverInfo>;
+
+export const systemEndpoints = defineEndpoints({
+  getHealth: {
+    summary: 'Whether the server and its database answer',
+    method: 'GET',
+    path: '/healthz',
+    access: 'anyone',
+    output: shape({ status: oneOf(['ok']) }),
+  },
+  getServerInfo: {
+    summary: 'What the app needs to know about this server',
+    method: 'GET',
+    path: '/info',
+    access: 'anyone',
+    output: serverInfo,
+  },
+});

@@ -1,0 +1,47 @@
+import type { OrderStatus } from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { label, oneOf, shape } from './core/fields';
+import type { ProblemCode } from './core/problems';
+import type { RiderLocation } from './endpoints/delivery';
+
+export const LIVE_PATH = '/live';
+
+export const topics = {
+  /** Every order of a restaurant, for its staff. */
+  board: (restaurantId: string) => `order:${restaurantId}`,
+  /** The rider's position, for the order's customer and the restaurant. */
+  rider: (orderId: string) => `rider:${orderId}`,
+  /** A person's own orders and notifications. */
+  user: (userId: string) => `user:${userId}`,
+};
+
+export const clientMessage = shape({
+  type: oneOf(['auth', 'subscribe', 'unsubscribe', 'ping']),
+  token: label(2_000).optional(),
+  topic: label(60).optional(),
+});
+export type ClientMessage = InferType<typeof clientMessage>;
+
+export type NotificationKind = 'order-new' | 'order-status';
+
+export interface OrderNotice {
+  orderId: string;
+  status: OrderStatus;
+  restaurantName: string;
+}
+
+/** What is published on a topic. Events are hints to refetch: the database is the truth. */
+export type LiveEvent =
+  | { type: 'order'; orderId: string; status: OrderStatus; version: number }
+  | ({ type: 'rider' } & RiderLocation)
+  | ({ type: 'notification'; kind: NotificationKind } & OrderNotice);
+
+export type ServerMessage =
+  | (LiveEvent & { topic: string })
+  | { type: 'authenticated' }
+  | { type: 'subscribed'; topic: string }
+  | { type: 'error'; code: ProblemCode; topic?: string }
+  /** The server's time, by which a phone with a wrong clock still counts down truly. */
+  | { type: 'pong'; now: string }
+  /** Events may have been missed, or the person's rights have changed: refetch everything. */
+  | { type: 'resync' };
