@@ -31,6 +31,21 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
+    // The import rules cannot see a query built on a connection that was passed in.
+    files: ['apps/server/src/**/*.ts'],
+    ignores: ['**/*-store.ts', '**/*.test.ts', 'apps/server/src/infra/**', '**/migrations/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name=/^(selectFrom|selectNoFrom|insertInto|updateTable|deleteFrom|mergeInto)$/]',
+          message: "Queries belong in the feature's *-store.ts file.",
+        },
+      ],
+    },
+  },
+  {
     // Tests carry no annotations, and read response bodies that have no static type.
     files: ['**/*.{test,spec}.{ts,tsx}', '**/test/**', 'e2e/**'],
     rules: {

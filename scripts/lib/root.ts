@@ -1,5 +1,4 @@
-import { fileURLToPath } from 'node:url';
 import path from 'node:path';
 
 /** The repository's top folder. */
-export const ROOT = path.resolve(fileURLToPath(import.meta.url), '../../..');
+export const ROOT = path.resolve(__dirname, '../..');

@@ -1,0 +1,67 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  startServer,
+  type RunningServer,
+  type ServerOptions,
+} from '../../scripts/lib/start-server';
+import { watchErrors, type ExpectedError } from './watch-errors';
+
+export { expect };
+
+const DEVICES = {
+  phone: { viewport: { width: 360, height: 740 }, isMobile: true, hasTouch: true },
+  tablet: { viewport: { width: 1280, height: 800 }, hasTouch: true },
+} satisfies Record<string, BrowserContextOptions>;
+
+interface Person {
+  page: Page;
+  /** From here on, lets this one kind of error through in this person's browser. */
+  expectError: (error: ExpectedError) => void;
+}
+
+interface TestFixtures {
+  /** Opens the app in a browser of its own. Any unexpected error in it fails the test. */
+  openApp: (device: keyof typeof DEVICES, options?: BrowserContextOptions) => Promise<Person>;
+}
+
+interface WorkerFixtures {
+  /** Set at the top of a file: `test.use({ serverOptions: { command, settings } })`. */
+  serverOptions: ServerOptions;
+  /** The built server, shared by the tests that one worker runs with the same options. */
+  server: RunningServer;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  serverOptions: [{}, { scope: 'worker', option: true }],
+
+  server: [
+    async ({ serverOptions }, use) => {
+      const server = await startServer(serverOptions);
+      await use(server);
+      await server.remove();
+    },
+    { scope: 'worker', timeout: 150_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  openApp: async ({ browser, server }, use, testInfo) => {
+    const opened: { page: Page; unexpected: string[] }[] = [];
+
+    await use(async (device, options) => {
+      const context = await browser.newContext({ ...DEVICES[device], ...options });
+      const { unexpected, expectError } = watchErrors(context);
+      const page = await context.newPage();
+      opened.push({ page, unexpected });
+      await page.goto('/app/');
+      return { page, expectError };
+    });
+
+    const errors = opened.flatMap(({ unexpected }) => unexpected);
+    for (const { page } of opened) await page.context().close();
+    if (errors.length > 0 || testInfo.status !== testInfo.expectedStatus) {
+      await testInfo.attach('server output', { body: server.output() });
+    }
+    expect(errors, 'errors in the browser').toEqual([]);
+  },
+});

@@ -1,0 +1,47 @@
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../../package.json';
+import { ROOT } from '../lib/root';
+
+const SHEBANG = '#!/usr/bin/env node\n';
+
+// Bundled CommonJS libraries still call `require` for Node's own modules.
+const REQUIRE_BANNER = `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+export async function buildServer() {
+  const outdir = path.join(ROOT, 'dist');
+  const { outputFiles } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: {
+      cli: 'apps/server/src/cli/main.ts',
+      'database-worker': 'apps/server/src/infra/db/embedded/worker.ts',
+    },
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    // Chunks sit beside the entries, so `import.meta.url` leads to the same files from any of them.
+    chunkNames: '[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    banner: { js: REQUIRE_BANNER },
+    // These load native code or WebAssembly from their own folders.
+    external: Object.keys(manifest.dependencies),
+    logLevel: 'warning',
+    write: false,
+  });
+
+  await mkdir(outdir, { recursive: true });
+  const oldChunks = (await readdir(outdir)).filter((name) => name.endsWith('.mjs'));
+  await Promise.all(oldChunks.map((name) => rm(path.join(outdir, name))));
+  for (const file of outputFiles) {
+    if (path.basename(file.path) === 'cli.mjs') {
+      await writeFile(file.path, SHEBANG + file.text.replace(SHEBANG, ''), { mode: 0o755 });
+    } else {
+      await writeFile(file.path, file.contents);
+    }
+  }
+}
