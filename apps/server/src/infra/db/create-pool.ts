@@ -14,8 +14,6 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
     types,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this hook
-    onConnect: (client) => client.query("set time zone 'UTC'; set statement_timeout = '60s'"),
     ...config,
   });
   // An 'error' event with no listener ends the process. The pool replaces a lost client by

@@ -6,7 +6,12 @@ import { describeFailure } from './describe-failure';
 const OLDEST_VERSION = 15;
 
 export async function openPostgres(databaseUrl: string) {
-  const pool = createPool({ connectionString: databaseUrl, keepAlive: true });
+  const pool = createPool({
+    connectionString: databaseUrl,
+    keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this hook
+    onConnect: (client) => client.query("set time zone 'UTC'; set statement_timeout = '60s'"),
+  });
   try {
     await checkVersion(pool);
   } catch (cause) {
