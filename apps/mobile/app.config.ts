@@ -2,12 +2,19 @@ import type { ExpoConfig } from 'expo/config';
 
 const { APP_ID = 'org.fooddelivery.app', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
 
+const brandColor = '#D3361A';
+
+const interFaces = ['400Regular', '600SemiBold', '800ExtraBold'].map((face) => ({
+  path: `@expo-google-fonts/inter/${face}/Inter_${face}.ttf`,
+  weight: parseInt(face),
+}));
+
 const config: ExpoConfig = {
   name: 'Food Delivery',
   slug: 'food-delivery',
   version: '0.1.0',
   scheme: 'fooddelivery',
-  icon: './public/icons/icon-512.png',
+  icon: './assets/icons/icon.png',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
   extra: EXPO_PROJECT_ID ? { eas: { projectId: EXPO_PROJECT_ID } } : {},
@@ -20,6 +27,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/monochrome-icon.png',
+      backgroundColor: brandColor,
+    },
     googleServicesFile: GOOGLE_SERVICES_FILE,
     // Location fixes reach the app as persisted jobs, which Android refuses without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
@@ -31,6 +43,13 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'en' },
   experiments: { baseUrl: '/app' },
   plugins: [
+    [
+      'expo-font',
+      {
+        ios: { fonts: interFaces.map((face) => face.path) },
+        android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: interFaces }] },
+      },
+    ],
     [
       'expo-location',
       {
@@ -47,7 +66,14 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-notifications', { sounds: ['./assets/sounds/new_order.wav'] }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/icons/notification-icon.png',
+        color: brandColor,
+        sounds: ['./assets/sounds/new_order.wav'],
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     '@maplibre/maplibre-react-native',
   ],

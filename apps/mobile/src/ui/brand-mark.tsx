@@ -10,7 +10,7 @@ export function BrandMark({ size = 'sm' }: { size?: keyof typeof pictureSize }) 
   return (
     <View accessible role="img" aria-label={t('common.appName')}>
       <Svg width={side} height={side} viewBox={`0 0 ${brand.size} ${brand.size}`}>
-        <Rect width={brand.size} height={brand.size} rx={brand.size * 0.28} fill={brand.ground} />
+        <Rect width={brand.size} height={brand.size} rx={brand.corner} fill={brand.ground} />
         {brand.shapes.map(({ path, fill }) => (
           <Path key={path} d={path} fill={fill} fillRule="evenodd" />
         ))}

@@ -1,6 +1,7 @@
 /** A map pin dropping into a bowl, on a 96-unit square. The app icons are drawn from it too. */
 export const brand = {
   size: 96,
+  corner: 27,
   ground: '#D3361A',
   shapes: [
     {

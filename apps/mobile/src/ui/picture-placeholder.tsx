@@ -19,7 +19,7 @@ export function PicturePlaceholder({ name }: { name: string }) {
         <Circle r={33} fill={colors.surface} />
         <Circle r={25} fill="none" stroke={solid} strokeOpacity={0.2} />
         <Text
-          y={10}
+          dy={10}
           fill={solid}
           fontFamily={fontFamily}
           fontWeight={fontWeight.heavy}

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,7 +35,7 @@ export function Screen({
   const accent = useInk('accent');
   const insets = useSafeAreaInsets();
   // A tab bar below the screen already keeps it clear of the home bar.
-  const bottomInset = use(BottomTabBarHeightContext) ? 0 : insets.bottom;
+  const bottomInset = use(TabBarLayoutContext)?.height ? 0 : insets.bottom;
   const column = [styles.column, width !== 'full' && { maxWidth: contentWidth[width] }];
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 

@@ -1,0 +1,8 @@
+// The package has no types, and the community's lack `keepFeatures`.
+declare module 'subset-font' {
+  export default function subsetFont(
+    font: Buffer,
+    characters: string,
+    options: { targetFormat: 'woff2'; keepFeatures: string[] },
+  ): Promise<Buffer>;
+}
