@@ -1,3 +1,5 @@
+import { projects as phones } from './apps/mobile/jest.config.mjs';
+
 /** @satisfies {import('jest').Config} */
 const node = {
   transform: {
@@ -31,5 +33,6 @@ export default {
     { ...node, displayName: 'packages', roots: ['<rootDir>/packages'] },
     server('postgres', 'embedded'),
     server('embedded', 'postgres'),
+    ...phones,
   ],
 };

@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const rootDir = path.dirname(fileURLToPath(import.meta.url));
+
+/** The libraries with native code. Each has a file in test/fakes, named without its scope. */
+const faked = [
+  '@maplibre/maplibre-react-native',
+  '@react-native-community/netinfo',
+  'burnt',
+  'expo-audio',
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-file-system',
+  'expo-location',
+  'expo-notifications',
+  'expo-secure-store',
+  'expo-sharing',
+  'expo-task-manager',
+  'expo-web-browser',
+  'react-native-image-crop-picker',
+  'react-native-mmkv',
+];
+
+/**
+ * @param {'ios' | 'android'} platform
+ * @returns {import('jest').Config}
+ */
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  testEnvironment: '<rootDir>/test/environment.mjs',
+  setupFilesAfterEnv: ['<rootDir>/test/set-up.ts'],
+  transform: {
+    // The preset's own entry, which finds no Babel config when Jest runs from the repository's root.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: path.join(rootDir, 'babel.config.js'),
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|partysocket)',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    // The build that Metro picks. The CommonJS one exports a module object as its WebSocket.
+    '^partysocket$': '<rootDir>/../../node_modules/partysocket/dist/index.js',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    ...Object.fromEntries(
+      faked.map((name) => [`^${name}$`, `<rootDir>/test/fakes/${path.posix.basename(name)}`]),
+    ),
+  },
+});
+
+export const projects = [project('ios'), project('android')];
+
+export default { testTimeout: 60_000, projects };

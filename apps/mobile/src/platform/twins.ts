@@ -1,0 +1,21 @@
+/* eslint-disable @typescript-eslint/consistent-type-imports -- whole modules are compared */
+// The compiler follows `./x` to the phone's module only. This makes it check that each web twin
+// exports everything that the phone's does. Nothing imports it, and a new twin belongs in the list.
+type Twin<Native, Web extends Native> = Web;
+
+export type Twins = [
+  Twin<typeof import('./connectivity'), typeof import('./connectivity.web')>,
+  Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,
+  Twin<typeof import('./links'), typeof import('./links.web')>,
+  Twin<typeof import('./location-sharing'), typeof import('./location-sharing.web')>,
+  Twin<typeof import('./location'), typeof import('./location.web')>,
+  Twin<typeof import('./notifications'), typeof import('./notifications.web')>,
+  Twin<typeof import('./offline-shell'), typeof import('./offline-shell.web')>,
+  Twin<typeof import('./photos'), typeof import('./photos.web')>,
+  Twin<typeof import('./secrets'), typeof import('./secrets.web')>,
+  Twin<typeof import('./server-url'), typeof import('./server-url.web')>,
+  Twin<typeof import('./share'), typeof import('./share.web')>,
+  Twin<typeof import('./sound'), typeof import('./sound.web')>,
+  Twin<typeof import('./storage'), typeof import('./storage.web')>,
+  Twin<typeof import('./toast-host'), typeof import('./toast-host.web')>,
+];

@@ -1,0 +1,81 @@
+import { act } from '@testing-library/react-native';
+
+import { toLocation } from './fakes/expo-location';
+import { cutSockets } from './network';
+import { newPhoneState, type Permission, phone, type ShownNotification } from './phone';
+
+function emit(event: string, payload: unknown) {
+  act(() => void phone.events.emit(event, payload));
+}
+
+function setOnline(isOnline: boolean) {
+  if (phone.isOnline === isOnline) return;
+  phone.isOnline = isOnline;
+  if (!isOnline) cutSockets();
+  emit('network', { isConnected: isOnline });
+}
+
+function setInFront(isInFront: boolean) {
+  if (phone.isInFront === isInFront) return;
+  phone.isInFront = isInFront;
+  emit('appState', isInFront ? 'active' : 'background');
+}
+
+/** The phone that the app runs on. It is reset before each test. */
+export const device = {
+  goOffline: () => setOnline(false),
+  goOnline: () => setOnline(true),
+  sendToBackground: () => setInFront(false),
+  bringToFront: () => setInFront(true),
+  openLink: (url: string) => emit('url', { url }),
+
+  /** Moves `Date.now()` ahead. Timers are not affected. */
+  passTime(milliseconds: number) {
+    phone.clockAheadMs += milliseconds;
+  },
+
+  permission: (name: keyof typeof phone.permissions) => phone.permissions[name],
+  setPermission(name: keyof typeof phone.permissions, permission: Permission) {
+    phone.permissions[name] = permission;
+  },
+  setKeychainFailing(isFailing: boolean) {
+    phone.isKeychainFailing = isFailing;
+  },
+
+  /** Puts the phone there and tells any running location task. Until then it has no position. */
+  async emitPosition(position: { lat: number; lng: number }) {
+    phone.position = position;
+    const body = { data: { locations: [toLocation(position)] }, error: null };
+    await act(async () => {
+      for (const name of phone.locationTasks) await phone.tasks.get(name)?.(body);
+    });
+  },
+  isSharingLocation: () => phone.locationTasks.size > 0,
+
+  /** What the photo picker returns. With none, it is cancelled. */
+  setPhotoToPick(bytes: Uint8Array | null) {
+    phone.photoToPick = bytes;
+  },
+
+  notifications: () => [...phone.notifications],
+  tapNotification({ data }: Pick<ShownNotification, 'data'>) {
+    phone.lastNotificationResponse = { notification: { request: { content: { data } } } };
+    emit('notificationResponse', phone.lastNotificationResponse);
+  },
+
+  paymentPageUrl: () => phone.paymentPage?.url,
+  closePaymentPage: () => phone.paymentPage?.close(),
+
+  toasts: () => [...phone.toasts],
+  isRinging: () => phone.isRinging,
+  sharedFiles: () => [...phone.sharedFiles],
+  sharedMessages: () => [...phone.sharedMessages],
+  openedUrls: () => [...phone.openedUrls],
+  clipboard: () => phone.clipboard,
+
+  reset() {
+    setOnline(true);
+    setInFront(true);
+    Object.assign(phone, newPhoneState());
+  },
+};

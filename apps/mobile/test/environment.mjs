@@ -1,0 +1,40 @@
+import { TestEnvironment } from 'jest-environment-node';
+import { WebSocket } from 'ws';
+
+/** React Native's test environment, with a way to the real network: the preset's fetch is a stub. */
+export default class NetworkedEnvironment extends TestEnvironment {
+  /** @override */
+  customExportConditions = ['require', 'react-native'];
+
+  /** @override */
+  async setup() {
+    await super.setup();
+    this.global.realNetwork = { fetch, WebSocket };
+    this.global.setTimeout = this.#tracked(setTimeout);
+    this.global.setInterval = this.#tracked(setInterval);
+  }
+
+  /** @override */
+  async teardown() {
+    // The app's heartbeat and cache timers run for as long as it does, and would keep Jest alive.
+    for (const timer of this.#timers) clearTimeout(timer);
+    await super.teardown();
+  }
+
+  /** @type {Set<NodeJS.Timeout>} */
+  #timers = new Set();
+
+  /**
+   * @template {typeof setTimeout | typeof setInterval} Schedule
+   * @param {Schedule} schedule
+   */
+  #tracked(schedule) {
+    return new Proxy(schedule, {
+      apply: (target, _, args) => {
+        const timer = Reflect.apply(target, undefined, args);
+        this.#timers.add(timer);
+        return timer;
+      },
+    });
+  }
+}

@@ -1,0 +1,1 @@
+export { randomFillSync as getRandomValues } from 'node:crypto';

@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import { phone } from '../phone';
+
+export const Paths = { cache: 'file:///cache' };
+
+/** One of Node's files, so that Node's fetch can upload it as Expo's fetch does the real one. */
+export class File extends globalThis.File {
+  readonly uri: string;
+
+  constructor(...parts: string[]) {
+    const uri = parts.join('/');
+    if (!uri.startsWith('file://')) throw new Error(`URI is not absolute: ${uri}`);
+    const type = uri.endsWith('.jpg') ? 'image/jpeg' : '';
+    super([Uint8Array.from(phone.files.get(uri) ?? [])], path.posix.basename(uri), { type });
+    this.uri = uri;
+  }
+
+  create({ overwrite = false } = {}) {
+    if (phone.files.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
+    this.write(new Uint8Array());
+  }
+
+  write(bytes: Uint8Array) {
+    phone.files.set(this.uri, bytes);
+  }
+}

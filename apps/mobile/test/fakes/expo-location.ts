@@ -1,0 +1,33 @@
+import { askPermission, phone } from '../phone';
+
+export const Accuracy = { High: 4 };
+export const ActivityType = { OtherNavigation: 4 };
+
+export const toLocation = ({ lat, lng }: { lat: number; lng: number }) => ({
+  coords: { latitude: lat, longitude: lng },
+});
+
+export const requestForegroundPermissionsAsync = () => Promise.resolve(askPermission('location'));
+
+export const hasServicesEnabledAsync = () => Promise.resolve(true);
+
+export const getCurrentPositionAsync = () =>
+  phone.position
+    ? Promise.resolve(toLocation(phone.position))
+    : Promise.reject(new Error('Current location is unavailable'));
+
+export const hasStartedLocationUpdatesAsync = (task: string) =>
+  Promise.resolve(phone.locationTasks.has(task));
+
+export function startLocationUpdatesAsync(task: string) {
+  if (process.env.EXPO_OS === 'android' && !phone.isInFront) {
+    return Promise.reject(new Error('A foreground service cannot start in the background'));
+  }
+  phone.locationTasks.add(task);
+  return Promise.resolve();
+}
+
+export const stopLocationUpdatesAsync = (task: string) =>
+  phone.locationTasks.delete(task)
+    ? Promise.resolve()
+    : Promise.reject(new Error(`Task '${task}' not found`));

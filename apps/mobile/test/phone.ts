@@ -1,0 +1,83 @@
+import { EventEmitter } from 'node:events';
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+export interface ShownNotification {
+  id: string;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+  channelId?: string;
+}
+
+interface PhoneState {
+  isOnline: boolean;
+  isInFront: boolean;
+  /** Someone who is asked says yes, so only 'denied' refuses. */
+  permissions: Record<'location' | 'notifications' | 'photos', Permission>;
+  /** Null until the phone has a fix. */
+  position: { lat: number; lng: number } | null;
+  locationTasks: Set<string>;
+  storage: Map<string, string>;
+  keychain: Map<string, string>;
+  isKeychainFailing: boolean;
+  files: Map<string, Uint8Array>;
+  photoToPick: Uint8Array | null;
+  sharedFiles: { name: string; mimeType: string; text: string }[];
+  sharedMessages: string[];
+  openedUrls: string[];
+  paymentPage: { url: string; close(): void } | null;
+  clipboard: string;
+  toasts: { title: string; kind: string }[];
+  notifications: ShownNotification[];
+  notificationChannels: Set<string>;
+  lastNotificationResponse: unknown;
+  isRinging: boolean;
+  clockAheadMs: number;
+}
+
+export const newPhoneState = (): PhoneState => ({
+  isOnline: true,
+  isInFront: true,
+  permissions: { location: 'undetermined', notifications: 'undetermined', photos: 'undetermined' },
+  position: null,
+  locationTasks: new Set(),
+  storage: new Map(),
+  keychain: new Map(),
+  isKeychainFailing: false,
+  files: new Map(),
+  photoToPick: null,
+  sharedFiles: [],
+  sharedMessages: [],
+  openedUrls: [],
+  paymentPage: null,
+  clipboard: '',
+  toasts: [],
+  notifications: [],
+  notificationChannels: new Set(),
+  lastNotificationResponse: null,
+  isRinging: false,
+  clockAheadMs: 0,
+});
+
+/** What the fakes share. Tests go through `device`. */
+export const phone = {
+  ...newPhoneState(),
+  events: new EventEmitter().setMaxListeners(0),
+  tasks: new Map<string, (body: unknown) => Promise<void>>(),
+};
+
+export function listen(event: string, listener: Parameters<EventEmitter['on']>[1]) {
+  phone.events.on(event, listener);
+  return { remove: () => void phone.events.off(event, listener) };
+}
+
+export function askPermission(name: keyof PhoneState['permissions']) {
+  if (phone.permissions[name] === 'undetermined') phone.permissions[name] = 'granted';
+  return readPermission(name);
+}
+
+export function readPermission(name: keyof PhoneState['permissions']) {
+  const status = phone.permissions[name];
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+}

@@ -1,0 +1,29 @@
+import { device } from './device';
+import * as reactNative from './fakes/react-native';
+import { cutSockets, phoneFetch, PhoneWebSocket } from './network';
+import * as phoneModule from './phone';
+
+Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneWebSocket });
+
+const realNow = Date.now;
+Date.now = () => realNow() + phoneModule.phone.clockAheadMs;
+
+// The same phone after jest.resetModules(), so that a test can restart the app and keep its storage.
+jest.doMock('./phone', () => phoneModule);
+
+const asDefault = (value: object) => () => ({ __esModule: true, default: value });
+jest.doMock('react-native/Libraries/AppState/AppState', asDefault(reactNative.AppState));
+jest.doMock('react-native/Libraries/Linking/Linking', asDefault(reactNative.Linking));
+jest.doMock('react-native/Libraries/Share/Share', asDefault(reactNative.Share));
+jest.doMock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', asDefault({ LONG: 1 }));
+jest.doMock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => device.reset());
+
+afterAll(() => {
+  phoneModule.phone.isOnline = false;
+  cutSockets();
+});
