@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, space, stroke } from './tokens';
 
 interface OverlayProps {
   label: string;
@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
     borderRadius: radius.xl,
-    boxShadow: `0 12px 48px ${colors.shadow}`,
+    boxShadow: `0 0 0 ${stroke.thin}px ${colors.line}, 0 12px 48px ${colors.shadow}`,
   },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

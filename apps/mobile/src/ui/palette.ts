@@ -11,7 +11,7 @@ export type Tone = 'neutral' | 'accent' | 'info' | 'success' | 'warning' | 'dang
 const lightHues = {
   stone: { solid: '#5C524A', soft: '#F0E9E0' },
   tomato: { solid: '#C42E14', soft: '#FFECE5' },
-  mango: { solid: '#855000', soft: '#FFEFC2' },
+  mango: { solid: '#8F5400', soft: '#FFEFC2' },
   pandan: { solid: '#1A6E35', soft: '#DEF3DD' },
   lagoon: { solid: '#056A73', soft: '#D7F2F1' },
   sky: { solid: '#1B58C2', soft: '#E3EDFF' },
@@ -60,7 +60,7 @@ const darkColors: Colors = {
   muted: '#B5A99D',
   onSolid: '#1B110C',
   touch: 'rgba(255, 255, 255, 0.08)',
-  scrim: 'rgba(0, 0, 0, 0.68)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };
 

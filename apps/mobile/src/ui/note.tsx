@@ -1,0 +1,20 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { Icon } from './icon';
+import { Row } from './row';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius } from './tokens';
+
+/** A customer's own words, loud enough that a cook or a rider cannot miss them. */
+export function Note({ text }: { text: string }) {
+  return (
+    <Row padding="md" align="flex-start" style={useStyles().note}>
+      <Icon icon={MessageSquareText} size="lg" tone="warning" />
+      <Text variant="large">{text}</Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ tones }) => ({
+  note: { backgroundColor: tones.warning.soft, borderRadius: radius.md },
+}));
