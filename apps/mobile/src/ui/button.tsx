@@ -46,6 +46,7 @@ export function Button({
         styles.button,
         styles[size],
         fills[variant],
+        Boolean(trailing) && styles.wraps,
         isDisabled && variant !== 'quiet' && fills.disabled,
       ]}
     >
@@ -75,6 +76,8 @@ const useStyles = makeStyles(() => ({
   },
   normal: { borderRadius: radius.md },
   large: { minHeight: target.large, borderRadius: radius.lg, paddingHorizontal: space.xl },
+  // With very large text the price drops to a line of its own.
+  wraps: { flexWrap: 'wrap', justifyContent: 'flex-start', alignContent: 'center', rowGap: 0 },
   centred: { textAlign: 'center' },
   leading: { flexGrow: 1 },
   trailing: { flexShrink: 0 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable } from './pressable';
-import { Stack } from './stack';
+import { Subtitled } from './subtitled';
 import { Text } from './text';
 import { disabledOpacity, radius, space } from './tokens';
 
@@ -30,14 +30,9 @@ export function ChoiceRow({ label, hint, trailing, mark, isChecked, ...props }: 
       style={[styles.row, props.isDisabled && styles.disabled]}
     >
       {!isMarkLast && mark}
-      <Stack gap="none" fills>
+      <Subtitled subtitle={hint}>
         <Text>{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </Stack>
+      </Subtitled>
       {trailing ? (
         <Text variant="small" tone="muted" isTabular>
           {trailing}

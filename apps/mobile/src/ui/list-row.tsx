@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { Tone } from './palette';
 import { Pressable } from './pressable';
-import { Stack } from './stack';
+import { Subtitled } from './subtitled';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radius, space, stroke, target } from './tokens';
@@ -40,16 +40,11 @@ export function ListRow({
           <Icon icon={icon} tone={tone} />
         </View>
       )}
-      <Stack gap="none" fills>
+      <Subtitled subtitle={subtitle}>
         <Text variant="strong" tone={tone === 'danger' ? tone : 'default'}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
+      </Subtitled>
       {trailing}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row } from './row';
 import { Stack } from './stack';
+import { Subtitled } from './subtitled';
 import { Text } from './text';
 
 interface SectionProps {
@@ -15,16 +16,11 @@ export function Section({ title, subtitle, trailing, children }: SectionProps) {
   return (
     <Stack>
       <Row>
-        <Stack gap="none" fills>
+        <Subtitled subtitle={subtitle}>
           <Text variant="heading" headingLevel={2}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Stack>
+        </Subtitled>
         {trailing}
       </Row>
       {children}
