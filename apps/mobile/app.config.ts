@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const { APP_ID = 'org.fooddelivery.app', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
 
@@ -23,6 +24,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos of your restaurant and its dishes.',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
@@ -79,4 +81,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager adds background fetch, which the app never uses and App Review would ask about.
+export default withInfoPlist(config, (infoPlist) => {
+  infoPlist.modResults.UIBackgroundModes = ['location'];
+  return infoPlist;
+});

@@ -21,7 +21,12 @@ async function runAll(commands: Command[]) {
 const afterBuilding = (targets: string[], runTests: () => Promise<Tally>) => () =>
   buildStale(targets).then(runTests);
 
-const TYPE_CHECKS = ['tsconfig.source.json', 'apps/mobile/tsconfig.source.json', 'e2e'];
+const TYPE_CHECKS = [
+  'tsconfig.source.json',
+  'apps/mobile/tsconfig.source.json',
+  'apps/mobile/service-worker',
+  'e2e',
+];
 const SOURCE_FOLDERS = ['apps/server/src', 'apps/mobile/src', 'packages'];
 
 // Hermes's compiler is published for Linux on x64 only.
