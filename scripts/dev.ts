@@ -18,7 +18,8 @@ runScript(async () => {
       env: { PORT: String(ports.server), PUBLIC_URL: `http://127.0.0.1:${port}` },
     }),
     launch(tool('expo', ['start', 'apps/mobile', '--localhost', `--port=${ports.metro}`]), {
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      // Headless keeps Expo from downloading its desktop debugger.
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     }),
   ];
   console.log(`Open http://127.0.0.1:${port}/app/`);

@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import { createServer, request, type IncomingMessage } from 'node:http';
 import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
@@ -5,6 +6,9 @@ import { pipeline } from 'node:stream';
 // The page, then Metro's bundles, assets and reload sockets.
 const METRO_PATHS =
   /^\/(app|_expo|apps|assets|hot|logs|message|node_modules|packages|symbolicate)\b/;
+
+// Metro does not emit this. The build copies it beside the app, and here it is read in place.
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
 /** Sends the app's requests to Metro and all others to the server, WebSockets included. */
 export function createDevProxy(ports: { server: number; metro: number }) {
@@ -14,7 +18,14 @@ export function createDevProxy(ports: { server: number; metro: number }) {
       : { host: '127.0.0.1', port: ports.server };
 
   const proxy = createServer((incoming, reply) => {
-    const { method, url: path, headers } = incoming;
+    const { method, url, headers } = incoming;
+    if (url === `/app/${MAP_WORKER}`) {
+      reply.writeHead(200, { 'content-type': 'text/javascript' });
+      createReadStream(require.resolve(`maplibre-gl/dist/${MAP_WORKER}`)).pipe(reply);
+      return;
+    }
+    // Metro serves the app's public folder from its root.
+    const path = url?.replace(/^\/app\//, '/');
     const outgoing = request({ ...target(incoming), method, path, headers }, (response) => {
       reply.writeHead(response.statusCode ?? 502, response.rawHeaders);
       pipeline(response, reply, () => reply.end());
