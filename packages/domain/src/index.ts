@@ -10,3 +10,4 @@ export * from './order-line';
 export * from './permissions';
 export * from './promotion';
 export * from './quote';
+export * from './search';

@@ -52,6 +52,7 @@ interface ProblemExtras {
   /** The server's total, with `total-changed`. */
   total?: number;
   limit?: number;
+  retryAfterSeconds?: number;
 }
 
 /** RFC 9457. Callers branch on `code`, never on wording. */

@@ -8,6 +8,8 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A calendar date has no time zone, so it must not become a Date at local midnight.
 types.setTypeParser(pg.types.builtins.DATE, String);
+// Times are ISO 8601 text in rows, as they are in the API.
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
 /** A pool that reads values and handles lost connections the same way on both engines. */
 export function createPool(config: pg.PoolConfig): pg.Pool {

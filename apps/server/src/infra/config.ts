@@ -1,0 +1,78 @@
+import { PAYMENT_MODES } from '@food-delivery/contract';
+import { isSupportedCountry } from 'libphonenumber-js';
+import { type InferType, number, object, string, ValidationError } from 'yup';
+import { StartupError } from './startup-error';
+
+// No message repeats a setting's value, which may hold a password.
+
+const wholeNumber = (min: number, max: number) => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return number()
+    .transform((_cast, raw: string) => (/^\d+$/.test(raw) ? Number(raw) : NaN))
+    .typeError(message)
+    .min(min, message)
+    .max(max, message);
+};
+
+const url = (...protocols: string[]) =>
+  string().test({
+    message: `must be a URL that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
+    test: (value) => !value || protocols.includes(URL.parse(value)?.protocol.slice(0, -1) ?? ''),
+  });
+
+const choice = <const Value extends string>(values: readonly Value[]) =>
+  string<Value>().oneOf(values, `must be one of ${values.join(', ')}`);
+
+const settings = object({
+  PORT: wholeNumber(1, 65_535).default(3000),
+  HOST: string().default('127.0.0.1'),
+  PUBLIC_URL: url('https', 'http').test({
+    message: 'must have no path: the server needs a host name of its own',
+    test: (value) => !value || (URL.parse(value)?.pathname ?? '/') === '/',
+  }),
+  DATA_DIR: string().default('data'),
+  DATABASE_URL: string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  COUNTRY: string()
+    .uppercase()
+    .test({
+      message: 'must be a two-letter country code such as PH',
+      test: (value) => !value || isSupportedCountry(value),
+    }),
+  CURRENCY: string()
+    .uppercase()
+    .test({
+      message: 'must be a three-letter currency code such as PHP',
+      test: (value) => !value || Intl.supportedValuesOf('currency').includes(value),
+    }),
+  PAYMENTS: choice(PAYMENT_MODES).default('none'),
+  PAYMENT_WEBHOOK_TOKEN: string(),
+  SMTP_URL: url('smtp', 'smtps'),
+  TOMTOM_API_KEY: string(),
+  ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),
+  MAX_WAITING_ORDERS: wholeNumber(1, 1_000_000).default(5),
+  LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),
+});
+
+export type Config = InferType<typeof settings> & { PUBLIC_URL: string };
+
+/** Validates the settings. One that is blank counts as not set. */
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const given = Object.keys(settings.fields).map(
+    (name) => [name, environment[name]?.trim()] as const,
+  );
+  try {
+    const config = settings.validateSync(Object.fromEntries(given.filter(([, value]) => value)));
+    return { ...config, PUBLIC_URL: publicUrlOf(config) };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new StartupError(`The setting ${error.path ?? ''} ${error.message}.`);
+  }
+}
+
+function publicUrlOf({ PUBLIC_URL, HOST, PORT }: InferType<typeof settings>): string {
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
+  const address = PUBLIC_URL ?? `http://${host.includes(':') ? `[${host}]` : host}:${PORT}`;
+  const origin = URL.parse(address)?.origin;
+  if (!origin) throw new StartupError('The setting HOST must be a host name or an IP address.');
+  return origin;
+}

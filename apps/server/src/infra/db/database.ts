@@ -1,0 +1,28 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { AccountTables } from './tables/accounts';
+import type { InfraTables } from './tables/infra';
+import type { OrderTables } from './tables/orders';
+import type { RestaurantTables } from './tables/restaurants';
+
+export type Tables = AccountTables & InfraTables & OrderTables & RestaurantTables;
+
+/** The pool, or a transaction: a store works the same with either. */
+export type Db = Kysely<Tables>;
+
+export function createDb(pool: pg.Pool): Db {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+const UNIQUE_VIOLATION = '23505';
+
+export function isDuplicate(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
+}
+
+export async function ping(db: Db): Promise<void> {
+  await db.selectNoFrom((query) => query.lit(1).as('one')).execute();
+}

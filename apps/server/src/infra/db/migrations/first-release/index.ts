@@ -1,0 +1,6 @@
+import { accounts } from './accounts';
+import { infra } from './infra';
+import { orders } from './orders';
+import { restaurants } from './restaurants';
+
+export const firstRelease = [infra, accounts, restaurants, orders].join('\n');

@@ -1,0 +1,80 @@
+export const orders = /* sql */ `
+create table order_counters (
+  restaurant_id uuid not null references restaurants,
+  day date not null,
+  last_number integer not null,
+  primary key (restaurant_id, day)
+);
+
+create table orders (
+  id uuid primary key default gen_random_uuid(),
+  number text not null,
+  version integer not null,
+  status text not null check (status in
+    ('placed', 'accepted', 'preparing', 'ready', 'out', 'delivered', 'rejected', 'cancelled')),
+
+  restaurant_id uuid not null references restaurants,
+  restaurant_snapshot jsonb not null,
+  customer_id uuid references users,
+  customer_name text not null,
+  customer_phone text not null,
+  address_snapshot jsonb,
+  distance_km double precision not null,
+  note text not null,
+
+  lines jsonb not null,
+  subtotal bigint not null,
+  delivery_fee bigint not null,
+  discount bigint not null,
+  total bigint not null check (total >= 0 and total = subtotal + delivery_fee - discount),
+  promo_id uuid references promotions,
+  promo_code text not null,
+  payment_method text not null check (payment_method in ('cod', 'online')),
+  payment_status text not null check (payment_status in
+    ('pending', 'paid', 'failed', 'refunded', 'collected')),
+  last_payment_failed boolean not null,
+  refund_status text check (refund_status in ('due', 'done')),
+
+  prep_minutes integer,
+  reject_reason text not null,
+  cancel_reason text,
+  rider_id uuid references users,
+  rider_name text not null,
+  receipt_issued boolean not null,
+  receipt_number text not null,
+
+  placed_at timestamptz not null,
+  submitted_at timestamptz,
+  expires_at timestamptz,
+  closed_at timestamptz,
+  updated_at timestamptz not null,
+  timeline jsonb not null
+);
+create index orders_of_customer on orders (customer_id, placed_at, id);
+create index orders_on_board on orders (restaurant_id, closed_at);
+create index orders_of_rider on orders (rider_id) where rider_id is not null;
+create index orders_by_deadline on orders (expires_at) where expires_at is not null;
+create index orders_waiting on orders (customer_id) where status = 'placed';
+create index orders_holding_promotion on orders (promo_id) where status = 'placed';
+
+create table order_events (
+  order_id uuid not null references orders,
+  version integer not null,
+  restaurant_id uuid not null,
+  type text not null,
+  status text not null,
+  actor_id uuid references users on delete set null,
+  at timestamptz not null,
+  primary key (order_id, version)
+);
+create index on order_events (actor_id);
+
+create table rider_locations (
+  order_id uuid primary key references orders,
+  restaurant_id uuid not null,
+  rider_id uuid not null,
+  lat double precision not null,
+  lng double precision not null,
+  at timestamptz not null
+);
+`;

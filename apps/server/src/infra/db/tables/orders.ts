@@ -1,0 +1,23 @@
+import type { Order, OrderEvent } from '@food-delivery/contract';
+import type { OrderLine } from '@food-delivery/domain';
+import type { Generated } from 'kysely';
+import type { JsonList, Timestamp } from './columns';
+
+export interface OrderTables {
+  orderCounters: { restaurantId: string; day: string; lastNumber: number };
+  /** A row is the order as the API gives it, so that reading one needs no join. */
+  orders: Omit<Order, 'id' | 'lines'> & { id: Generated<string>; lines: JsonList<OrderLine> };
+  orderEvents: Omit<OrderEvent, 'actorName'> & {
+    orderId: string;
+    restaurantId: string;
+    actorId: string | null;
+  };
+  riderLocations: {
+    orderId: string;
+    restaurantId: string;
+    riderId: string;
+    lat: number;
+    lng: number;
+    at: Timestamp;
+  };
+}

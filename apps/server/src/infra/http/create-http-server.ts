@@ -1,0 +1,71 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { problem } from '@food-delivery/contract';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { version } from '../../../package.json';
+import { replyWithProblem } from './problem-replies';
+
+const MAX_JSON_BYTES = 512 * 1024;
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 4 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const contentSecurityPolicy = {
+  directives: {
+    // react-native-web and MapLibre write their styles, pictures and workers at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    workerSrc: ["'self'", 'blob:'],
+    fontSrc: ["'self'"],
+    // A town may well try this on plain HTTP inside its own network.
+    upgradeInsecureRequests: null,
+  },
+};
+
+/** Fastify with its plugins and limits, and no route of the product yet. */
+export async function createHttpServer(log: FastifyBaseLogger): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: log,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithProblem,
+  });
+  app.setErrorHandler(replyWithProblem);
+  app.setNotFoundHandler((request, reply) =>
+    replyWithProblem(problem('not-found'), request, reply),
+  );
+  acceptEmptyJsonBodies(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy,
+    strictTransportSecurity: { includeSubDomains: false },
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(cookie);
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Food Delivery Restaurant Manager', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  return app;
+}
+
+/** Many HTTP clients label every POST as JSON, even a command that has no body. */
+function acceptEmptyJsonBodies(app: FastifyInstance) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => parseJson(request, text || '{}', done),
+  );
+}

@@ -1,0 +1,13 @@
+import { type Order, problem, type User } from '@food-delivery/contract';
+import { type Actor, actorIn } from '@food-delivery/domain';
+import { membershipOf } from './routes';
+
+/** The `order-party` access rule. To anyone else the order does not exist. */
+export function partyTo(
+  order: Pick<Order, 'restaurantId' | 'customerId' | 'submittedAt'>,
+  user: User,
+): Actor {
+  const actor = actorIn(order, user, membershipOf(user, order.restaurantId));
+  if (actor.roles.length === 0) throw problem('not-found');
+  return actor;
+}

@@ -1,0 +1,24 @@
+import type { Page } from '@food-delivery/contract';
+
+const DEFAULT_PAGE_SIZE = 50;
+
+export interface PageQuery {
+  /** The id of the last item on the page before. */
+  cursor?: string;
+  limit?: number;
+}
+
+/** One more than a page holds: the extra row shows that another page follows. */
+export function rowsToRead({ limit = DEFAULT_PAGE_SIZE }: PageQuery): number {
+  return limit + 1;
+}
+
+export function toPage<Item extends { id: string }>(rows: Item[], query: PageQuery): Page<Item> {
+  const items = rows.slice(0, rowsToRead(query) - 1);
+  return { items, nextCursor: rows.length > items.length ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** For a list that its own limit keeps short. */
+export function onlyPage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,86 @@
+import { check, type Endpoint, invalidField, isId, problem } from '@food-delivery/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { AnyObjectSchema } from 'yup';
+import { sha256 } from '../digest';
+import type { Services } from '../services';
+import { routeSchema } from './route-schema';
+import { type Caller, membershipOf, type Route } from './routes';
+
+const MAX_KEY_LENGTH = 200;
+
+type Identify = (services: Services, request: FastifyRequest) => Promise<Caller | undefined>;
+type Params = Record<string, string>;
+
+/** Every request passes through here: access rule, then input, then its handler. */
+export function registerRoutes(
+  app: FastifyInstance,
+  routes: Route[],
+  services: Services,
+  identify: Identify,
+): void {
+  // The schemas that fastify is given document and serialise; yup does the validating.
+  app.setValidatorCompiler(() => () => true);
+
+  for (const { name, endpoint, handler } of routes) {
+    app.route<{ Params: Params }>({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: routeSchema(name, endpoint),
+      async handler(request, reply) {
+        const { params } = request;
+        const caller =
+          endpoint.access === 'anyone'
+            ? undefined
+            : authorise(endpoint, params, await identify(services, request));
+        assertIdsWellFormed(params);
+        const query = parse(endpoint.query, request.query);
+        const body = parse(endpoint.body, request.body ?? {});
+        const idempotency = caller && endpoint.idempotent && idempotencyOf(request, caller, body);
+
+        reply.header('cache-control', 'no-store');
+        const call = { params, query, body, caller, idempotency, request, reply };
+        const result = await handler(call as never, services);
+        if (endpoint.mediaType) return reply.type(endpoint.mediaType).send(result);
+        return endpoint.output
+          ? reply.code(endpoint.status ?? 200).send(result)
+          : reply.code(204).send();
+      },
+    });
+  }
+}
+
+/** `order-party` needs the order's row, so its handlers finish the check as they read that row. */
+function authorise({ access }: Endpoint, { restaurantId }: Params, caller: Caller | undefined) {
+  if (!caller) throw problem('unauthenticated');
+  const membership = membershipOf(caller, restaurantId);
+  if (access === 'owner' && !membership?.isOwner) throw problem('owner-only');
+  if (access === 'staff' && !membership) throw problem('staff-only');
+  return caller;
+}
+
+function assertIdsWellFormed(params: Params) {
+  for (const [name, value] of Object.entries(params)) {
+    if (name.endsWith('Id') ? !isId(value) : value.includes('\0')) throw problem('not-found');
+  }
+}
+
+function parse(schema: AnyObjectSchema | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const checked = check(schema, input);
+  if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
+  return checked.value;
+}
+
+function idempotencyOf({ headers, url }: FastifyRequest, caller: Caller, body: unknown) {
+  const key = headers['idempotency-key'];
+  if (typeof key !== 'string' || key === '') return undefined;
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalidField('Idempotency-Key', 'too-long', MAX_KEY_LENGTH);
+  return { userId: caller.id, key, fingerprint: sha256(JSON.stringify([url, body], sortKeys)) };
+}
+
+/** The same body with its fields in another order is the same request. */
+function sortKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}

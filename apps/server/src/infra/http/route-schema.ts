@@ -1,0 +1,35 @@
+import type { Endpoint } from '@food-delivery/contract';
+import { convertSchema } from '@sodaru/yup-to-json-schema';
+import type { FastifySchema } from 'fastify';
+
+const UPLOAD = {
+  consumes: ['multipart/form-data'],
+  body: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } },
+};
+
+const IDEMPOTENCY_HEADER = {
+  type: 'object',
+  properties: { 'Idempotency-Key': { type: 'string' } },
+};
+
+/** An endpoint in JSON Schema: for the OpenAPI document, and to send only the declared fields. */
+export function routeSchema(operationId: string, endpoint: Endpoint): FastifySchema {
+  const { summary, access, query, body } = endpoint;
+  return {
+    operationId,
+    summary,
+    description: `Access: ${access}.`,
+    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    ...(query && { querystring: convertSchema(query) }),
+    ...(body && { body: convertSchema(body) }),
+    ...(endpoint.upload && UPLOAD),
+    ...(endpoint.idempotent && { headers: IDEMPOTENCY_HEADER }),
+    response: responseOf(endpoint),
+  };
+}
+
+function responseOf({ output, mediaType, status }: Endpoint) {
+  if (output) return { [status ?? 200]: convertSchema(output) };
+  if (mediaType) return { 200: { content: { [mediaType]: { schema: { type: 'string' } } } } };
+  return { 204: { type: 'null' } };
+}

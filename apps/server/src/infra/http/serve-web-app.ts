@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import serveStatic from '@fastify/static';
+import { problem } from '@food-delivery/contract';
+import type { FastifyInstance } from 'fastify';
+
+/** Expo puts a hash of their content in the names of the files under these folders. */
+const HASHED_FILES = /^(_expo|assets)\//;
+
+/** Serves the app's web build under /app/. Every screen has a URL, and each gets the same page. */
+export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
+  if (!existsSync(root)) return;
+  await app.register(serveStatic, { root, serve: false, preCompressed: true, cacheControl: false });
+
+  const hidden = { schema: { hide: true } };
+  app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
+    const name = request.params['*'];
+    if (name.includes('\0')) throw problem('not-found');
+    const file = path.extname(name) ? name : 'index.html';
+    const caching = HASHED_FILES.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    return reply.header('cache-control', caching).sendFile(file);
+  });
+}

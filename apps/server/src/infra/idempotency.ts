@@ -1,0 +1,71 @@
+import { isRefusal, Problem, problem, type ProblemDocument } from '@food-delivery/contract';
+import { DAY, secondsAfter } from './clock';
+import type { Services } from './services';
+import { transact, type Tx } from './transaction';
+
+/** Longer than a phone plausibly stays offline with a checkout in doubt. */
+const KEPT_SECONDS = 30 * DAY;
+
+export interface Idempotency {
+  userId: string;
+  key: string;
+  /** A hash of the request, to tell a repeat from a key that is used for something else. */
+  fingerprint: string;
+}
+
+type Outcome<Reply> = { orderId: string; reply: Reply } | { refusal: ProblemDocument };
+
+class AlreadyDecided extends Error {}
+
+/**
+ * Runs an order's transaction at most once for a key, and repeats that outcome ever after.
+ *
+ * The key is written last, in the same transaction: a first request costs one extra statement, and
+ * a repeat is rolled back. Refusals are kept too, or a request that was delayed on the network
+ * could succeed after its retry had told the customer that it failed.
+ */
+export async function transactOnce<Reply extends { id: string }>(
+  services: Services,
+  idempotency: Idempotency | undefined,
+  work: (tx: Tx) => Promise<Reply>,
+): Promise<Reply> {
+  if (!idempotency) return transact(services, work);
+  try {
+    return await transact(services, async (tx) => {
+      const reply = await work(tx);
+      if (await record(tx, idempotency, { orderId: reply.id, reply })) return reply;
+      throw new AlreadyDecided();
+    });
+  } catch (error) {
+    if (error instanceof AlreadyDecided) return firstOutcome(services, idempotency);
+    if (!isRefusal(error)) throw error;
+    if (await record(services, idempotency, { refusal: error.document })) throw error;
+    return firstOutcome(services, idempotency);
+  }
+}
+
+async function record({ db, clock }: Services, idempotency: Idempotency, outcome: Outcome<object>) {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('idempotencyKeys')
+    .values({ ...idempotency, ...outcome, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+async function firstOutcome<Reply>({ db }: Services, { userId, key, fingerprint }: Idempotency) {
+  const first = await db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'reply', 'refusal'])
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+  if (first.fingerprint !== fingerprint) throw problem('idempotency-key-reused');
+  if (first.refusal) throw new Problem(first.refusal);
+  return first.reply as Reply;
+}
+
+export async function forgetOldOutcomes({ db, clock }: Services): Promise<void> {
+  const cutoff = secondsAfter(clock.now(), -KEPT_SECONDS);
+  await db.deleteFrom('idempotencyKeys').where('createdAt', '<', cutoff.toISOString()).execute();
+}

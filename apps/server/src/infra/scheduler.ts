@@ -1,0 +1,40 @@
+import type { Services } from './services';
+
+/** Work that every instance repeats. It must be safe for several to run it at once. */
+export interface Routine {
+  name: string;
+  everySeconds: number;
+  run: (services: Services) => Promise<void>;
+}
+
+/** Runs a routine now, on its interval and when a job of its name is committed; never twice at once. */
+export function startRoutine(routine: Routine, services: Services): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  let isWanted = false;
+
+  async function runWhileWanted() {
+    while (isWanted) {
+      isWanted = false;
+      await routine.run(services).catch((error: unknown) => {
+        services.log.error({ err: error, routine: routine.name }, 'A routine failed');
+      });
+    }
+    running = undefined;
+  }
+
+  function wake() {
+    isWanted = true;
+    running ??= runWhileWanted();
+  }
+
+  const timer = setInterval(wake, routine.everySeconds * 1000);
+  services.newJobs.on(routine.name, wake);
+  wake();
+
+  return async function stop() {
+    clearInterval(timer);
+    services.newJobs.off(routine.name, wake);
+    isWanted = false;
+    await running;
+  };
+}

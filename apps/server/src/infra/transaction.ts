@@ -1,0 +1,34 @@
+import type { LiveEvent } from '@food-delivery/contract';
+import type { Db } from './db/database';
+import type { Services } from './services';
+
+/**
+ * The services inside one transaction: `db` is the transaction itself, so nothing can reach for the
+ * pool and deadlock the embedded database. No outside call is made while one is open.
+ */
+export interface Tx extends Services {
+  now: Date;
+  afterCommit: (effect: () => void) => void;
+}
+
+export async function transact<Result>(
+  services: Services,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const afterCommit = (effect: () => void) => void effects.push(effect);
+  const run = (db: Db) => work({ ...services, db, now: services.clock.now(), afterCommit });
+
+  const result = await services.db.transaction().execute(run);
+  for (const effect of effects) effect();
+  return result;
+}
+
+export function publish(tx: Tx, topic: string, event: LiveEvent): void {
+  tx.afterCommit(() => tx.live.publish(topic, event));
+}
+
+/** Has every open socket of this person checked again, on every instance. */
+export function announceRightsChange(tx: Tx, userId: string): void {
+  tx.afterCommit(() => tx.live.announceRightsChange(userId));
+}
