@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { accountRoutes } from './features/accounts';
+import { authRoutes, identifyRequest } from './features/auth';
+import { checkoutRoutes } from './features/checkout';
+import { deliveryRoutes } from './features/delivery';
+import { registerLiveChannel } from './features/live';
+import { mediaRoutes } from './features/media';
+import { menuRoutes } from './features/menu';
+import { notificationRoutes } from './features/notifications';
+import { orderRoutes } from './features/orders';
+import { promotionRoutes } from './features/promotions';
+import { restaurantRoutes } from './features/restaurants';
+import { staffRoutes } from './features/staff';
+import { systemRoutes } from './features/system';
+import { createHttpServer } from './infra/http/create-http-server';
+import { registerRoutes } from './infra/http/register-routes';
+import type { Route } from './infra/http/routes';
+import type { Services } from './infra/services';
+
+const routes = [
+  accountRoutes,
+  authRoutes,
+  checkoutRoutes,
+  deliveryRoutes,
+  mediaRoutes,
+  menuRoutes,
+  notificationRoutes,
+  orderRoutes,
+  promotionRoutes,
+  restaurantRoutes,
+  staffRoutes,
+  systemRoutes,
+].flat();
+
+/** The whole API. It does not listen, and starts no background work. */
+export async function buildApp(
+  services: Services,
+  extraRoutes: Route[] = [],
+): Promise<FastifyInstance> {
+  const app = await createHttpServer(services.log);
+  registerRoutes(app, [...routes, ...extraRoutes], services, identifyRequest);
+  registerLiveChannel(app, services);
+  return app;
+}

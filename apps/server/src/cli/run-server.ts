@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from '../app';
+import type { Config } from '../infra/config';
+import { describeFailure } from '../infra/db/describe-failure';
+import type { Route } from '../infra/http/routes';
+import { serveWebApp } from '../infra/http/serve-web-app';
+import { type Routine, startRoutine } from '../infra/scheduler';
+import type { Services } from '../infra/services';
+import { StartupError } from '../infra/startup-error';
+import { routines } from '../routines';
+
+interface ServerOptions {
+  webRoot: string;
+  extraRoutes?: Route[];
+  extraRoutines?: Routine[];
+  onReady: () => void;
+}
+
+/** Serves until the process is told to stop, and then finishes the work in hand. */
+export async function runServer(
+  services: Services,
+  { webRoot, extraRoutes, extraRoutines = [], onReady }: ServerOptions,
+): Promise<void> {
+  const app = await buildApp(services, extraRoutes);
+  await serveWebApp(app, webRoot);
+  await listen(app, services.config);
+  const stops = [...routines, ...extraRoutines].map((routine) => startRoutine(routine, services));
+  const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  onReady();
+
+  await told;
+  await Promise.all(stops.map((stop) => stop()));
+  await app.close();
+}
+
+async function listen(app: FastifyInstance, { HOST, PORT }: Config) {
+  await app.ready();
+  try {
+    await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    const isBusy = error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
+    throw new StartupError(
+      isBusy
+        ? `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${describeFailure(error)}.`,
+    );
+  }
+}

@@ -1,0 +1,10 @@
+export { findAddress } from './address-store';
+export { accountRoutes } from './routes';
+export {
+  findCaller,
+  findCredentials,
+  findUser,
+  insertUser,
+  lockUser,
+  updateUser,
+} from './user-store';

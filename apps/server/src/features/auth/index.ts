@@ -1,0 +1,3 @@
+export { identifyRequest } from './identify';
+export { authRoutes } from './routes';
+export { forgetExpiredSessions } from './session-store';

@@ -1,0 +1,53 @@
+import { type Order, type OrderRequest, problem } from '@food-delivery/contract';
+import { distanceKm } from '@food-delivery/domain';
+import type { Tx } from '../../infra/transaction';
+import { lockUser } from '../accounts';
+import { countWaitingOrders, createOrder } from '../orders';
+import { priceCart } from './price-cart';
+
+export async function placeOrder(
+  tx: Tx,
+  customerId: string,
+  request: OrderRequest,
+): Promise<Order> {
+  const customer = await admitCustomer(tx, customerId);
+  const cart = await priceCart(tx, request, { customerId, shouldHold: true });
+  const { restaurant, address, promotion } = cart;
+  const { problems, ...pricing } = cart.priced;
+
+  if (problems[0]) throw problem(problems[0].code, { problems });
+  if (!address) throw problem('address-required');
+  if (request.expectedTotal !== undefined && request.expectedTotal !== pricing.total) {
+    throw problem('total-changed', { total: pricing.total });
+  }
+  if (request.paymentMethod === 'online') throw problem('payment-method-unavailable');
+
+  const { name, phone, addressLine, logoUrl, lat, lng } = restaurant;
+  const { label, line, notes } = address;
+  const draft = {
+    ...pricing,
+    restaurantId: restaurant.id,
+    restaurantSnapshot: { name, phone, addressLine, logoUrl, lat, lng },
+    customerId,
+    customerName: customer.name,
+    customerPhone: customer.phone,
+    addressSnapshot: { label, line, notes, lat: address.lat, lng: address.lng },
+    distanceKm: distanceKm(restaurant, address),
+    note: request.note,
+    promoId: promotion?.id ?? null,
+    promoCode: promotion?.code ?? '',
+    paymentMethod: request.paymentMethod,
+  };
+  return createOrder(tx, draft, restaurant.timezone);
+}
+
+/** The lock makes one customer's checkouts take turns, so that no limit is passed in a race. */
+async function admitCustomer({ db, config }: Tx, customerId: string) {
+  const customer = await lockUser(db, customerId);
+  if (!customer) throw problem('unauthenticated');
+  if (!customer.name || !customer.phone) throw problem('profile-incomplete');
+  if ((await countWaitingOrders(db, customerId)) >= config.MAX_WAITING_ORDERS) {
+    throw problem('too-many-waiting-orders', { limit: config.MAX_WAITING_ORDERS });
+  }
+  return customer;
+}

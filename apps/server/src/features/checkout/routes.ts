@@ -1,0 +1,20 @@
+import { checkoutEndpoints, problemTitle } from '@food-delivery/contract';
+import { implement } from '../../infra/http/routes';
+import { transactOnce } from '../../infra/idempotency';
+import { placeOrder } from './place-order';
+import { priceCart } from './price-cart';
+
+export const checkoutRoutes = implement(checkoutEndpoints, {
+  async quoteCart({ caller, body }, services) {
+    const customer = { customerId: caller.id, shouldHold: false };
+    const { priced, promotion } = await priceCart(services, body, customer);
+    const problems = priced.problems.map((found) => ({
+      ...found,
+      title: problemTitle(found.code),
+    }));
+    return { ...priced, problems, promotion };
+  },
+
+  placeOrder: ({ caller, body, idempotency }, services) =>
+    transactOnce(services, idempotency, (tx) => placeOrder(tx, caller.id, body)),
+});

@@ -1,0 +1,2 @@
+export { deleteRiderLocation } from './location-store';
+export { deliveryRoutes } from './routes';

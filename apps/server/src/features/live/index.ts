@@ -1,0 +1,1 @@
+export { registerLiveChannel } from './live-channel';

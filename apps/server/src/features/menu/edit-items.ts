@@ -1,0 +1,53 @@
+import {
+  invalidField,
+  type ItemChanges,
+  type ItemInput,
+  MAX_ITEMS,
+  type MenuItem,
+  problem,
+} from '@food-delivery/contract';
+import { lowestPrice } from '@food-delivery/domain';
+import { found } from '../../infra/http/found';
+import type { Tx } from '../../infra/transaction';
+import { findCategory, type MenuKey } from './category-store';
+import { countItems, findItems, insertItem, updateItem } from './item-store';
+import { resolveOptionGroups } from './option-groups';
+
+export async function createItem(
+  tx: Tx,
+  restaurantId: string,
+  input: ItemInput,
+): Promise<MenuItem> {
+  if ((await countItems(tx.db, restaurantId)) >= MAX_ITEMS) {
+    throw problem('limit-reached', { limit: MAX_ITEMS });
+  }
+  const item = {
+    ...input,
+    restaurantId,
+    optionGroups: resolveOptionGroups(input.optionGroups, []),
+  };
+  await assertValid(tx, item);
+  return insertItem(tx.db, item);
+}
+
+export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Promise<MenuItem> {
+  const [row] = await findItems(tx.db, key.restaurantId, [key.id]);
+  const stored = found(row);
+  const optionGroups = resolveOptionGroups(
+    changes.optionGroups ?? stored.optionGroups,
+    stored.optionGroups,
+  );
+  await assertValid(tx, { ...stored, ...changes, optionGroups });
+
+  const categoryId = changes.categoryId === stored.categoryId ? undefined : changes.categoryId;
+  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups }));
+}
+
+async function assertValid(
+  tx: Tx,
+  { restaurantId, categoryId, price, optionGroups }: Omit<MenuItem, 'id'>,
+) {
+  const category = await findCategory(tx.db, { restaurantId, id: categoryId });
+  if (!category) throw invalidField('categoryId', 'unknown');
+  if (lowestPrice(price, optionGroups) < 0) throw invalidField('price', 'price-below-zero');
+}

@@ -1,0 +1,2 @@
+export { findItems } from './item-store';
+export { menuRoutes } from './routes';

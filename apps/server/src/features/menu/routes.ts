@@ -1,0 +1,61 @@
+import { menuEndpoints } from '@food-delivery/contract';
+import { found } from '../../infra/http/found';
+import { implement } from '../../infra/http/routes';
+import type { Services } from '../../infra/services';
+import { transact, type Tx } from '../../infra/transaction';
+import { lockRestaurant } from '../restaurants';
+import {
+  createCategory,
+  deleteCategory,
+  renameCategory,
+  sortCategories,
+  sortItems,
+} from './edit-categories';
+import { changeItem, createItem } from './edit-items';
+import { updateItem } from './item-store';
+import { readMenu } from './read-menu';
+
+/** Edits to one menu take turns, so that no dish lands in a category that is being deleted. */
+function editMenu<Result>(
+  services: Services,
+  restaurantId: string,
+  edit: (tx: Tx) => Promise<Result>,
+) {
+  return transact(services, async (tx) => {
+    found(await lockRestaurant(tx.db, restaurantId));
+    return edit(tx);
+  });
+}
+
+export const menuRoutes = implement(menuEndpoints, {
+  getMenu: ({ params }, services) => readMenu(services, params.restaurantId),
+
+  createCategory: ({ params: { restaurantId }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => createCategory(tx, restaurantId, body.name)),
+
+  renameCategory: ({ params: { restaurantId, categoryId: id }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => renameCategory(tx, { restaurantId, id }, body.name)),
+
+  deleteCategory: ({ params: { restaurantId, categoryId: id }, query }, services) =>
+    editMenu(services, restaurantId, (tx) =>
+      deleteCategory(tx, { restaurantId, id }, query.moveTo),
+    ),
+
+  sortCategories: ({ params: { restaurantId }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => sortCategories(tx, restaurantId, body.ids)),
+
+  sortItems: ({ params: { restaurantId, categoryId: id }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => sortItems(tx, { restaurantId, id }, body.ids)),
+
+  createItem: ({ params: { restaurantId }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => createItem(tx, restaurantId, body)),
+
+  updateItem: ({ params: { restaurantId, itemId: id }, body }, services) =>
+    editMenu(services, restaurantId, (tx) => changeItem(tx, { restaurantId, id }, body)),
+
+  setItemAvailability: async ({ params: { restaurantId, itemId: id }, body }, { db }) =>
+    found(await updateItem(db, { restaurantId, id }, body)),
+
+  deleteItem: async ({ params: { restaurantId, itemId: id } }, { db, clock }) =>
+    found(await updateItem(db, { restaurantId, id }, { deletedAt: clock.now() })),
+});

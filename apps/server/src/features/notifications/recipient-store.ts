@@ -1,0 +1,20 @@
+import type { Db, Tables } from '../../infra/db/database';
+
+export async function listMemberIds(db: Db, restaurantId: string): Promise<string[]> {
+  const members = await db
+    .selectFrom('staffMembers')
+    .select('userId')
+    .where('restaurantId', '=', restaurantId)
+    .execute();
+  return members.flatMap(({ userId }) => userId ?? []);
+}
+
+/** A device belongs to whoever signed in on it last, and a session has one device. */
+export async function saveDeviceToken(db: Db, device: Tables['deviceTokens']): Promise<void> {
+  await db.deleteFrom('deviceTokens').where('sessionId', '=', device.sessionId).execute();
+  await db
+    .insertInto('deviceTokens')
+    .values(device)
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
+    .execute();
+}

@@ -1,0 +1,13 @@
+import { notificationEndpoints } from '@food-delivery/contract';
+import { implement } from '../../infra/http/routes';
+import { transact } from '../../infra/transaction';
+import { lockUser } from '../accounts';
+import { saveDeviceToken } from './recipient-store';
+
+export const notificationRoutes = implement(notificationEndpoints, {
+  registerDevice: ({ caller, body }, services) =>
+    transact(services, async ({ db }) => {
+      await lockUser(db, caller.id);
+      await saveDeviceToken(db, { ...body, userId: caller.id, sessionId: caller.sessionId });
+    }),
+});

@@ -1,0 +1,67 @@
+import { type Order, problem } from '@food-delivery/contract';
+import {
+  type Actor,
+  changesOf,
+  newOrderState,
+  type OrderCommand,
+  type OrderState,
+  refusalOf,
+} from '@food-delivery/domain';
+import { DateTime } from 'luxon';
+import { secondsAfter } from '../../infra/clock';
+import type { Tx } from '../../infra/transaction';
+import { applyEffects } from './order-effects';
+import { insertEvents, insertOrder, updateOrder } from './order-store';
+
+type NewOrder = Omit<
+  Order,
+  keyof OrderState | 'id' | 'number' | 'version' | 'placedAt' | 'updatedAt'
+> &
+  Pick<Order, 'paymentMethod'>;
+
+/** The deadline of an order that starts waiting now, for payment or for the restaurant. */
+export function deadlineFrom({ now, config }: Tx): string {
+  return secondsAfter(now, config.ACCEPT_TIMEOUT_SECONDS).toISOString();
+}
+
+export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Promise<Order> {
+  const now = tx.now.toISOString();
+  const state = newOrderState(draft, { now, expiresAt: deadlineFrom(tx) });
+  const day = DateTime.fromJSDate(tx.now, { zone: timezone }).toFormat('yyyy-MM-dd');
+  const row = { ...draft, ...state, version: 1, placedAt: now, updatedAt: now };
+
+  const order = await insertOrder(tx.db, row, day);
+  await insertEvents(tx.db, order, order.customerId, [
+    { type: 'place', status: 'placed', version: 1 },
+  ]);
+  await applyEffects(tx, undefined, order);
+  return order;
+}
+
+/**
+ * The one writer: every change to an order comes through here, with the order's row locked.
+ * It checks the state table, stores the change, logs it and sets off what follows from it.
+ */
+export async function commandOrder(
+  tx: Tx,
+  before: Order,
+  command: OrderCommand,
+  actor: Actor,
+): Promise<Order> {
+  const refusal = refusalOf(before, command, actor, tx.now);
+  if (refusal) throw problem(refusal);
+
+  const changes = changesOf(before, command, actor, tx.now);
+  const skipsPreparing = command.type === 'ready' && before.status === 'accepted';
+  const steps = [
+    ...(skipsPreparing ? [{ type: 'prepare', status: 'preparing' } as const] : []),
+    { type: command.type, status: changes.status ?? before.status },
+  ].map((step, index) => ({ ...step, version: before.version + index + 1 }));
+  const stamp = { version: before.version + steps.length, updatedAt: tx.now.toISOString() };
+  const after = { ...before, ...changes, ...stamp };
+
+  await updateOrder(tx.db, before.id, { ...changes, ...stamp });
+  await insertEvents(tx.db, after, actor.id, steps);
+  await applyEffects(tx, before, after);
+  return after;
+}

@@ -1,0 +1,36 @@
+import {
+  check,
+  invalidField,
+  problem,
+  type Promotion,
+  promotionInput,
+  type PromotionInput,
+} from '@food-delivery/contract';
+import { isDuplicate } from '../../infra/db/database';
+import { found } from '../../infra/http/found';
+import type { Tx } from '../../infra/transaction';
+import { insertPromotion, lockPromotion, updatePromotion } from './promotion-store';
+
+function explainDuplicate(error: unknown): never {
+  throw isDuplicate(error) ? invalidField('code', 'taken') : error;
+}
+
+export function createPromotion(
+  tx: Tx,
+  restaurantId: string,
+  input: PromotionInput,
+): Promise<Promotion> {
+  return insertPromotion(tx.db, restaurantId, input, tx.now).catch(explainDuplicate);
+}
+
+export async function changePromotion(
+  tx: Tx,
+  key: { restaurantId: string; id: string },
+  changes: Partial<PromotionInput>,
+): Promise<Promotion> {
+  // Some rules span fields, so the promotion is checked whole, as it would be stored.
+  const stored = found(await lockPromotion(tx.db, key));
+  const checked = check(promotionInput, { ...stored, ...changes });
+  if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
+  return updatePromotion(tx.db, key.id, checked.value).catch(explainDuplicate);
+}

@@ -1,0 +1,2 @@
+export { countPromotionUse, findOffer, listDeals } from './offer-store';
+export { promotionRoutes } from './routes';

@@ -1,0 +1,68 @@
+import type { Promotion } from '@food-delivery/contract';
+import type { PromotionOffer } from '@food-delivery/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/db/database';
+
+/**
+ * An unanswered order holds one use. Holds are counted from the orders themselves, so there is
+ * nothing to release when one is rejected or cancelled.
+ */
+const usesLeft = sql<number | null>`case when max_uses is not null then
+  max_uses - used_count - (
+    select count(*) from orders where promo_id = promotions.id and status = 'placed'
+  ) end`;
+
+const customerUsesLeft = (customerId: string) => sql<number | null>`
+  case when per_customer_limit is not null then per_customer_limit - (
+    select count(*) from orders
+    where customer_id = ${customerId} and promo_id = promotions.id
+      and status not in ('rejected', 'cancelled')
+  ) end`;
+
+interface OfferQuery {
+  restaurantId: string;
+  code: string;
+  customerId: string;
+  /** Makes checkouts for a code with limited uses take turns until they commit. */
+  shouldHold: boolean;
+}
+
+export async function findOffer(
+  db: Db,
+  { restaurantId, code, customerId, shouldHold }: OfferQuery,
+): Promise<(Promotion & PromotionOffer) | undefined> {
+  const byCode = db.selectFrom('promotions').where((row) => row.and({ restaurantId, code }));
+  const read = () =>
+    byCode
+      .selectAll()
+      .select([usesLeft.as('usesLeft'), customerUsesLeft(customerId).as('customerUsesLeft')])
+      .executeTakeFirst();
+
+  const offer = await read();
+  if (!shouldHold || !offer?.maxUses) return offer;
+  await byCode.select('id').forNoKeyUpdate().execute();
+  // Only a statement that starts after the lock sees the orders of those who held it before.
+  return read();
+}
+
+export async function countPromotionUse(db: Db, id: string): Promise<void> {
+  await db
+    .updateTable('promotions')
+    .set((row) => ({ usedCount: row('usedCount', '+', 1) }))
+    .where('id', '=', id)
+    .execute();
+}
+
+/** The listed promotions that a customer could use now, newest first. */
+export function listDeals(db: Db, restaurantIds: string[], now: Date): Promise<Promotion[]> {
+  return db
+    .selectFrom('promotions')
+    .selectAll()
+    .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
+    .where((row) => row.and({ active: true, listed: true }))
+    .where('startsAt', '<=', now.toISOString())
+    .where('endsAt', '>=', now.toISOString())
+    .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`)
+    .orderBy('createdAt', 'desc')
+    .execute();
+}

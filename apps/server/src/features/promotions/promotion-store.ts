@@ -1,0 +1,55 @@
+import type { Promotion, PromotionInput } from '@food-delivery/contract';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/db/database';
+import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+
+export function listPromotions(
+  db: Db,
+  restaurantId: string,
+  page: PageQuery,
+): Promise<Promotion[]> {
+  return db
+    .selectFrom('promotions')
+    .selectAll()
+    .where('restaurantId', '=', restaurantId)
+    .$if(page.cursor !== undefined, (query) =>
+      query.where(
+        sql<boolean>`(created_at, id) < (select created_at, id from promotions where id = ${page.cursor})`,
+      ),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rowsToRead(page))
+    .execute();
+}
+
+export function lockPromotion(db: Db, key: { restaurantId: string; id: string }) {
+  return db
+    .selectFrom('promotions')
+    .selectAll()
+    .where((row) => row.and(key))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function insertPromotion(
+  db: Db,
+  restaurantId: string,
+  input: PromotionInput,
+  createdAt: Date,
+) {
+  return db
+    .insertInto('promotions')
+    .values({ ...input, restaurantId, createdAt })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updatePromotion(db: Db, id: string, input: PromotionInput): Promise<Promotion> {
+  return db
+    .updateTable('promotions')
+    .set(input)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

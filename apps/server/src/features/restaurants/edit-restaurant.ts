@@ -1,0 +1,53 @@
+import { invalidField, problem, type RestaurantInput, type User } from '@food-delivery/contract';
+import type { Point } from '@food-delivery/domain';
+import timezoneAt from '@photostructure/tz-lookup';
+import { IANAZone } from 'luxon';
+import { found } from '../../infra/http/found';
+import { normalisePhone } from '../../infra/phone';
+import type { Tx } from '../../infra/transaction';
+import { addOwner } from '../staff';
+import { insertRestaurant, lockRestaurant, updateRestaurant } from './restaurant-store';
+
+const MAX_RESTAURANTS_OF_AN_OWNER = 200;
+
+export async function registerRestaurant(
+  tx: Tx,
+  owner: User,
+  { posNoticeAccepted, ...input }: RestaurantInput,
+) {
+  if (owner.role !== 'owner') throw problem('owner-only');
+  if (owner.memberships.length >= MAX_RESTAURANTS_OF_AN_OWNER) {
+    throw problem('limit-reached', { limit: MAX_RESTAURANTS_OF_AN_OWNER });
+  }
+  const restaurant = await insertRestaurant(tx.db, {
+    ...input,
+    ownerId: owner.id,
+    phone: normalisePhone(input.phone, tx.installation),
+    timezone: input.timezone ? checkTimezone(input.timezone) : timezoneOf(input),
+    posNoticeAcceptedAt: tx.now,
+  });
+  await addOwner(tx, restaurant.id, owner);
+  return restaurant;
+}
+
+type Changes = Partial<Omit<RestaurantInput, 'posNoticeAccepted'> & { isPaused: boolean }>;
+
+export async function changeRestaurant(tx: Tx, id: string, changes: Changes) {
+  const stored = found(await lockRestaurant(tx.db, id));
+  // The zone follows the pin, unless the owner has chosen another.
+  const followsPin = stored.timezone === timezoneOf(stored);
+  const impliedZone = followsPin ? timezoneOf({ ...stored, ...changes }) : stored.timezone;
+  return updateRestaurant(tx.db, id, {
+    ...changes,
+    phone: changes.phone && normalisePhone(changes.phone, tx.installation),
+    timezone: changes.timezone ? checkTimezone(changes.timezone) : impliedZone,
+  });
+}
+
+const timezoneOf = ({ lat, lng }: Point) => timezoneAt(lat, lng);
+
+/** Bare offsets and abbreviations are refused: PostgreSQL and JavaScript read them differently. */
+function checkTimezone(name: string): string {
+  if (/^(\w+\/.+|UTC)$/i.test(name) && IANAZone.isValidZone(name)) return name;
+  throw invalidField('timezone', 'invalid-timezone');
+}

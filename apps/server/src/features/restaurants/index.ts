@@ -1,0 +1,3 @@
+export { findRestaurant, lockRestaurant, type RestaurantRow } from './restaurant-store';
+export { restaurantRoutes } from './routes';
+export { viewRestaurant } from './view-restaurant';

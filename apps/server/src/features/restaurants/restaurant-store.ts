@@ -1,0 +1,40 @@
+import { MAX_RADIUS_KM } from '@food-delivery/contract';
+import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import type { Db, Tables } from '../../infra/db/database';
+
+export type RestaurantRow = Selectable<Tables['restaurants']>;
+
+const selectListed = (db: Db) =>
+  db.selectFrom('restaurants').selectAll().where('isListed', '=', true);
+
+export function findRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
+  return selectListed(db).where('id', '=', id).executeTakeFirst();
+}
+
+/** Makes edits to one restaurant take turns. Checkouts do not wait for it. */
+export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
+  return selectListed(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}
+
+/** Those whose radius reaches the point's latitude: a superset of those that deliver there. */
+export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantRow[]> {
+  const widest = MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
+  return selectListed(db)
+    .where((row) => row.between('lat', lat - widest, lat + widest))
+    .where(sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= radius_km`)
+    .execute();
+}
+
+export function insertRestaurant(db: Db, restaurant: Insertable<Tables['restaurants']>) {
+  return db.insertInto('restaurants').values(restaurant).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateRestaurant(db: Db, id: string, changes: Updateable<Tables['restaurants']>) {
+  return db
+    .updateTable('restaurants')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,2 @@
+export { addOwner } from './members';
+export { staffRoutes } from './routes';

@@ -1,0 +1,20 @@
+import { forgetExpiredSessions } from './features/auth';
+import { mailRunner, noticeRunner } from './features/notifications';
+import { expiryRoutine } from './features/orders';
+import { HOUR } from './infra/clock';
+import { forgetOldOutcomes } from './infra/idempotency';
+import { forgetOldTries } from './infra/rate-limit';
+import type { Routine } from './infra/scheduler';
+
+const tidyUp: Routine = {
+  name: 'tidy-up',
+  everySeconds: HOUR,
+  async run(services) {
+    await forgetExpiredSessions(services);
+    await forgetOldOutcomes(services);
+    await forgetOldTries(services);
+  },
+};
+
+/** All of the server's background work. */
+export const routines = [expiryRoutine, noticeRunner, mailRunner, tidyUp];
