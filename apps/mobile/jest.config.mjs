@@ -32,6 +32,8 @@ const project = (platform) => ({
   rootDir,
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testEnvironment: '<rootDir>/test/environment.mjs',
+  globalSetup: '<rootDir>/test/start-shared-server.ts',
+  globalTeardown: '<rootDir>/test/remove-shared-server.ts',
   setupFilesAfterEnv: ['<rootDir>/test/set-up.ts'],
   transform: {
     // The preset's own entry, which finds no Babel config when Jest runs from the repository's root.

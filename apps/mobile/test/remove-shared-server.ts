@@ -1,0 +1,3 @@
+export default function removeSharedServer() {
+  return globalThis.sharedServer.remove();
+}
