@@ -51,7 +51,7 @@ const project = (platform) => ({
   ],
   moduleNameMapper: {
     // The build that Metro picks. The CommonJS one exports a module object as its WebSocket.
-    '^partysocket$': '<rootDir>/../../node_modules/partysocket/dist/index.js',
+    '^partysocket/ws$': '<rootDir>/../../node_modules/partysocket/dist/ws.js',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ...Object.fromEntries(

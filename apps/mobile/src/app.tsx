@@ -1,5 +1,21 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { persistOptions, queryClient } from './data/query-client';
+import './i18n';
+import { AppNavigation } from './navigation/app-navigation';
 import { ToastHost } from './platform/toast';
+import { DialogHost } from './ui/dialog-host';
 
 export function App() {
-  return <ToastHost />;
+  return (
+    <SafeAreaProvider>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <AppNavigation />
+      </PersistQueryClientProvider>
+      <DialogHost />
+      <ToastHost />
+      <StatusBar style="auto" />
+    </SafeAreaProvider>
+  );
 }

@@ -4,6 +4,8 @@ import { phone } from './phone';
 
 declare const realNetwork: { fetch: typeof fetch; WebSocket: typeof RealWebSocket };
 
+export const realFetch = realNetwork.fetch;
+
 const openSockets = new Set<RealWebSocket>();
 
 /** Node's fetch, failing while the phone is offline. A request already sent loses its reply. */

@@ -1,6 +1,12 @@
+import { auth } from './auth';
 import { common } from './common';
+import { errors } from './errors';
+import { navigation } from './navigation';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
+  auth,
   common,
+  errors,
+  navigation,
 };

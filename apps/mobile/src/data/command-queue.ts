@@ -1,0 +1,72 @@
+import type { Order, ProblemCode } from '@food-delivery/contract';
+import { i18n } from '../i18n';
+import { exclusively } from '../platform/exclusive';
+import { randomId } from '../platform/random-id';
+import { showToast } from '../platform/toast';
+import { api } from './api';
+import { useConnection } from './connection';
+import { catchUpOn, storeOrder } from './order-cache';
+import { type QueuedCommand, replayCommands, type StaffCommand } from './replay-commands';
+import { serverNow } from './server-time';
+import { createUserStore } from './user-store';
+
+/** A command that the server refused. It stays on show until someone dismisses it. */
+export interface DroppedCommand extends QueuedCommand {
+  code: ProblemCode;
+}
+
+const queue = createUserStore<{ pending: QueuedCommand[]; dropped: DroppedCommand[] }>('commands', {
+  pending: [],
+  dropped: [],
+});
+
+export const usePendingCommands = () => queue.use((state) => state.pending);
+export const useDroppedCommands = () => queue.use((state) => state.dropped);
+
+/** Online or not, a command is stored first and sent second, so the offline path runs every day. */
+export function giveCommand({ id, number }: Order, command: StaffCommand): void {
+  const queuedAt = serverNow().toISOString();
+  const queued = { key: randomId(), orderId: id, orderNumber: number, command, queuedAt };
+  queue.update(({ pending }) => ({ pending: [...pending, queued] }));
+  sendQueuedCommands();
+}
+
+export function dismissDropped(key: string): void {
+  queue.update(({ dropped }) => ({ dropped: dropped.filter((command) => command.key !== key) }));
+}
+
+function remove({ key }: QueuedCommand) {
+  queue.update(({ pending }) => ({ pending: pending.filter((command) => command.key !== key) }));
+}
+
+/** Later steps of the same order usually fall with the first, and one notice covers them all. */
+function drop(queued: QueuedCommand, code: ProblemCode) {
+  const isSameOrder = ({ orderId }: QueuedCommand) => orderId === queued.orderId;
+  const isFollowUp = queue.read().dropped.some(isSameOrder);
+  if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
+  remove(queued);
+  catchUpOn(queued.orderId);
+  showToast({
+    kind: 'error',
+    title: i18n.t('errors.commandDropped', { number: queued.orderNumber }),
+  });
+}
+
+let isWaitingForTurn = false;
+
+export function sendQueuedCommands(): void {
+  if (isWaitingForTurn || !useConnection.getState().isOnline) return;
+  if (queue.read().pending.length === 0) return;
+  isWaitingForTurn = true;
+  void exclusively('command-queue', () => {
+    isWaitingForTurn = false;
+    return replayCommands(api, {
+      list: () => queue.read().pending,
+      onDone(queued, order) {
+        storeOrder(order);
+        remove(queued);
+      },
+      onRefused: (queued, { code }) => drop(queued, code),
+    });
+  });
+}

@@ -1,0 +1,98 @@
+import { type ClientMessage, LIVE_PATH, type ServerMessage } from '@food-delivery/contract';
+import ReconnectingWebSocket from 'partysocket/ws';
+import { useEffect, useEffectEvent } from 'react';
+import { serverUrl } from '../platform/server-url';
+import { checkConnection, useConnection } from './connection';
+import { learnServerTime } from './server-time';
+import { accessToken, discardAccessToken } from './tokens';
+
+const HEARTBEAT_MS = 5_000;
+
+type Listener = (message: ServerMessage) => void;
+
+const listenersByTopic = new Map<string, Set<Listener>>();
+let send: ((message: ClientMessage) => void) | undefined;
+
+/**
+ * Hears a topic's events. `subscribed` comes first, and again after every gap in the feed: that is
+ * the moment to refetch.
+ */
+export function useLiveTopic(topic: string | undefined, listener: Listener): void {
+  const hear = useEffectEvent(listener);
+  useEffect(() => {
+    if (!topic) return;
+    const onMessage: Listener = (message) => hear(message);
+    const listeners = listenersByTopic.get(topic) ?? new Set();
+    if (listeners.size === 0) send?.({ type: 'subscribe', topic });
+    listenersByTopic.set(topic, listeners.add(onMessage));
+    return () => {
+      listeners.delete(onMessage);
+      if (listeners.size > 0) return;
+      listenersByTopic.delete(topic);
+      send?.({ type: 'unsubscribe', topic });
+    };
+  }, [topic]);
+}
+
+/** Keeps one socket up for the signed-in person until the returned function is called. */
+export function openLiveConnection(): () => void {
+  let token = '';
+  let isPongOwed = false;
+
+  async function address() {
+    token = await accessToken();
+    return serverUrl.replace(/^http/, 'ws') + LIVE_PATH;
+  }
+  const socket = new ReconnectingWebSocket(address, undefined, {
+    minReconnectionDelay: 500 + Math.random() * 1_000,
+    maxReconnectionDelay: 10_000,
+    connectionTimeout: 10_000,
+    maxEnqueuedMessages: 0,
+  });
+  const write = (message: ClientMessage) => socket.send(JSON.stringify(message));
+
+  function markDown() {
+    send = undefined;
+    isPongOwed = false;
+    useConnection.setState({ isLive: false });
+  }
+
+  socket.onopen = () => {
+    send = write;
+    write({ type: 'auth', token });
+    for (const topic of listenersByTopic.keys()) write({ type: 'subscribe', topic });
+    write({ type: 'ping' });
+  };
+
+  socket.onclose = () => {
+    if (send) checkConnection();
+    markDown();
+  };
+
+  socket.onmessage = ({ data }: { data: string }) => {
+    const message = JSON.parse(data) as ServerMessage;
+    isPongOwed = false;
+    if (message.type === 'pong') learnServerTime(message.now);
+    if (message.type === 'authenticated') useConnection.setState({ isLive: true, isOnline: true });
+    if (message.type === 'error' && message.code === 'unauthenticated') discardAccessToken(token);
+    if ('topic' in message && message.topic) {
+      for (const listener of listenersByTopic.get(message.topic) ?? []) listener(message);
+    }
+  };
+
+  // A connection that has died can look open for an hour.
+  const heartbeat = setInterval(() => {
+    if (isPongOwed) socket.reconnect();
+    else if (send) {
+      isPongOwed = true;
+      write({ type: 'ping' });
+    }
+  }, HEARTBEAT_MS);
+
+  return function close() {
+    clearInterval(heartbeat);
+    markDown();
+    socket.onclose = null;
+    socket.close();
+  };
+}

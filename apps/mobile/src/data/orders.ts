@@ -1,0 +1,76 @@
+import { everyPage, type Order } from '@food-delivery/contract';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from './api';
+import { useConnection } from './connection';
+import {
+  findListedOrder,
+  isMine,
+  isOnBoardOf,
+  newer,
+  orderKeys,
+  withLaterNews,
+} from './order-cache';
+
+const POLL_MS = 4_000;
+/** Even a healthy socket is not trusted for longer than this. */
+const SAFETY_POLL_MS = 60_000;
+const BOARD_PAGE_SIZE = 200;
+const HISTORY_PAGE_SIZE = 20;
+
+/** Query options for whatever the live channel keeps fresh. */
+export function useLivePolling() {
+  const isLive = useConnection((state) => state.isLive);
+  return { refetchInterval: isLive ? SAFETY_POLL_MS : POLL_MS };
+}
+
+export function useOrder(orderId: string) {
+  return useQuery({
+    ...useLivePolling(),
+    queryKey: orderKeys.one(orderId),
+    queryFn: () => api.getOrder({ params: { orderId } }),
+    initialData: () => findListedOrder(orderId),
+    structuralSharing: (known, heard) => newer(known as Order | undefined, heard as Order),
+  });
+}
+
+/** An unchanged order stays the same object, so that one event redraws one card. */
+function keepNewer(known: Order[] = [], heard: Order[]): Order[] {
+  const knownById = new Map(known.map((order) => [order.id, order]));
+  const merged = heard.map((order) => newer(knownById.get(order.id), order));
+  const isSame = merged.length === known.length && merged.every((order, at) => order === known[at]);
+  return isSame ? known : merged;
+}
+
+/** The board as the server has it. `useWithPending` adds what is still in the queue. */
+export function useBoardOrders(restaurantId: string) {
+  const fetchPage = (cursor?: string) =>
+    api.listBoardOrders({ params: { restaurantId }, query: { cursor, limit: BOARD_PAGE_SIZE } });
+  return useQuery({
+    ...useLivePolling(),
+    // A board in a tab behind another must still ring.
+    refetchIntervalInBackground: true,
+    queryKey: orderKeys.board(restaurantId),
+    async queryFn() {
+      const fetching = everyPage(fetchPage).then((items) => ({ items }));
+      return (await withLaterNews(fetching, isOnBoardOf(restaurantId))).items;
+    },
+    structuralSharing: (known, heard) => keepNewer(known as Order[] | undefined, heard as Order[]),
+  });
+}
+
+/** The customer's own orders, newest first. */
+export function useMyOrders() {
+  return useInfiniteQuery({
+    ...useLivePolling(),
+    queryKey: orderKeys.mine,
+    queryFn: ({ pageParam: cursor }: { pageParam: string | null }) => {
+      const fetching = api.listMyOrders({
+        query: { cursor: cursor ?? undefined, limit: HISTORY_PAGE_SIZE },
+      });
+      return cursor ? fetching : withLaterNews(fetching, isMine);
+    },
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+}

@@ -1,0 +1,35 @@
+import type { Order, User } from '@food-delivery/contract';
+import { type Actor, actorIn, canCommand, changesOf } from '@food-delivery/domain';
+import { useCallback } from 'react';
+import { usePendingCommands } from './command-queue';
+import { useUser } from './session-state';
+
+export function actorOf(order: Order, user: User): Actor {
+  const membership = user.memberships.find(
+    ({ restaurantId }) => restaurantId === order.restaurantId,
+  );
+  return actorIn(order, user, membership ?? null);
+}
+
+export type ShownOrder = Order & { isPending?: true };
+
+/**
+ * Shows an order as it will be once its queued commands arrive. Nothing is ever rolled back: a
+ * command that the server refuses leaves the queue, and the server's order shows again.
+ */
+export function useWithPending(): (order: Order) => ShownOrder {
+  const user = useUser();
+  const pending = usePendingCommands();
+  return useCallback(
+    (order) =>
+      pending
+        .filter(({ orderId }) => orderId === order.id)
+        .reduce<ShownOrder>((shown, { command, queuedAt }) => {
+          const actor = actorOf(shown, user);
+          if (!canCommand(shown, command.type, actor)) return shown;
+          const changes = changesOf(shown, command, actor, new Date(queuedAt));
+          return { ...shown, ...changes, isPending: true };
+        }, order),
+    [pending, user],
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  type Client,
+  isRefusal,
+  type Order,
+  type orderEndpoints,
+  type Problem,
+  Unreachable,
+} from '@food-delivery/contract';
+import type { OrderCommand } from '@food-delivery/domain';
+
+type WithInput = Extract<OrderCommand, { type: 'accept' | 'reject' | 'assign' | 'recordReceipt' }>;
+
+/** What staff and riders can do to an order. All of it goes through the queue. */
+export type StaffCommand = WithInput | { type: 'prepare' | 'ready' | 'dispatch' | 'deliver' };
+
+export interface QueuedCommand {
+  /** The idempotency key: however often it is sent, the command takes effect once. */
+  key: string;
+  orderId: string;
+  orderNumber: string;
+  command: StaffCommand;
+  queuedAt: string;
+}
+
+type OrderClient = Client<typeof orderEndpoints>;
+
+interface Queue {
+  list: () => QueuedCommand[];
+  onDone: (queued: QueuedCommand, order: Order) => void;
+  onRefused: (queued: QueuedCommand, refusal: Problem) => void;
+}
+
+/**
+ * Sends the queue's commands one at a time, oldest first, until it is empty or the server cannot be
+ * reached. A command that the server fails on holds up its own order and no other.
+ */
+export async function replayCommands(client: OrderClient, queue: Queue): Promise<void> {
+  const heldOrders = new Set<string>();
+  const next = () => queue.list().find(({ orderId }) => !heldOrders.has(orderId));
+
+  for (let queued = next(); queued; queued = next()) {
+    try {
+      queue.onDone(queued, await sendCommand(client, queued));
+    } catch (error) {
+      if (error instanceof Unreachable) return;
+      if (isRefusal(error)) queue.onRefused(queued, error);
+      else heldOrders.add(queued.orderId);
+    }
+  }
+}
+
+function sendCommand(client: OrderClient, { key, orderId, command }: QueuedCommand) {
+  const input = { params: { orderId }, idempotencyKey: key };
+  switch (command.type) {
+    case 'accept':
+      return client.acceptOrder({ ...input, body: command });
+    case 'reject':
+      return client.rejectOrder({ ...input, body: command });
+    case 'assign':
+      return client.assignOrder({ ...input, body: command });
+    case 'recordReceipt':
+      return client.recordReceipt({ ...input, body: command });
+    default:
+      return client[`${command.type}Order`](input);
+  }
+}

@@ -1,0 +1,19 @@
+import type { ServerInfo } from '@food-delivery/contract';
+import { create } from 'zustand';
+import { storage } from '../platform/storage';
+import { api } from './api';
+
+const KEY = 'server-info';
+
+const useStored = create(() => ({
+  info: JSON.parse(storage.get(KEY) ?? 'null') as ServerInfo | null,
+}));
+
+/** Null only before the server has ever answered, and so never for someone signed in. */
+export const useServerInfo = () => useStored((state) => state.info);
+
+export async function loadServerInfo(): Promise<void> {
+  const info = await api.getServerInfo();
+  storage.set(KEY, JSON.stringify(info));
+  useStored.setState({ info });
+}

@@ -1,0 +1,42 @@
+import type { User } from '@food-delivery/contract';
+import { create } from 'zustand';
+import { storage } from '../platform/storage';
+
+const KEY = 'user';
+
+interface SessionState {
+  /** Kept on the device, so that the app opens signed in with no network. It holds no secret. */
+  user: User | null;
+  /** The server ended the last session; the person did not choose to. */
+  wasForcedOut: boolean;
+}
+
+const readUser = () => JSON.parse(storage.get(KEY) ?? 'null') as User | null;
+
+export const useSession = create<SessionState>(() => ({ user: readUser(), wasForcedOut: false }));
+
+// Browser tabs share one refresh cookie, so they must agree on who is signed in.
+storage.onChange(KEY, () => useSession.setState({ user: readUser() }));
+
+export const currentUserId = () => useSession.getState().user?.id;
+
+export function setUser(user: User | null, { wasForcedOut = false } = {}): void {
+  const text = JSON.stringify(user);
+  if (text === JSON.stringify(useSession.getState().user)) return;
+  storage.set(KEY, text);
+  useSession.setState({ user, wasForcedOut });
+}
+
+/** Hears a sign-in, a sign-out or a switch of account, but not an edit to the profile. */
+export function onAccountChange(listener: (userId: string | undefined) => void): () => void {
+  return useSession.subscribe(({ user }, previous) => {
+    if (user?.id !== previous.user?.id) listener(user?.id);
+  });
+}
+
+/** For screens that the navigator shows only to someone signed in. */
+export function useUser(): User {
+  const user = useSession((state) => state.user);
+  if (!user) throw new Error('This screen needs someone to be signed in');
+  return user;
+}

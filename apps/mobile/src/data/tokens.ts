@@ -1,0 +1,92 @@
+import {
+  authEndpoints,
+  createClient,
+  isProblem,
+  problem,
+  type Session,
+} from '@food-delivery/contract';
+import { exclusively } from '../platform/exclusive';
+import { secrets } from '../platform/secrets';
+import { storage } from '../platform/storage';
+import { sendOnce } from './connection';
+import { currentUserId, setUser } from './session-state';
+
+const REFRESH_TOKEN = 'refresh-token';
+const REVOCATION_OWED = 'revocation-owed';
+const RENEW_EARLY_SECONDS = 60;
+
+const auth = createClient(authEndpoints, sendOnce);
+
+let access: { token: string; userId: string; renewAt: number } | undefined;
+let renewal: Promise<void> | undefined;
+
+/** Each step changes the refresh token, which other tabs and the location task share. */
+const inTurn = <Result>(step: () => Promise<Result>) => exclusively('session', step);
+
+async function presentRefreshToken() {
+  return { body: { refreshToken: (await secrets.get(REFRESH_TOKEN)) ?? undefined } };
+}
+
+async function keepTokens({ accessToken, expiresIn, refreshToken, user }: Session) {
+  if (refreshToken) await secrets.set(REFRESH_TOKEN, refreshToken);
+  const renewAt = Date.now() + (expiresIn - RENEW_EARLY_SECONDS) * 1000;
+  access = { token: accessToken, userId: user.id, renewAt };
+}
+
+/** Only the server's refusal signs anyone out: never the network, nor a locked keychain. */
+async function renew() {
+  if (!currentUserId()) return;
+  try {
+    const session = await auth.refreshSession(await presentRefreshToken());
+    await keepTokens(session);
+    if (currentUserId()) setUser(session.user);
+  } catch (error) {
+    if (isProblem(error, 'unauthenticated')) setUser(null, { wasForcedOut: true });
+    throw error;
+  }
+}
+
+/** A token for the person who is signed in. Concurrent callers share one renewal. */
+export async function accessToken(): Promise<string> {
+  const userId = currentUserId();
+  if (access?.userId !== userId || (access?.renewAt ?? 0) <= Date.now()) {
+    await (renewal ??= inTurn(renew).finally(() => (renewal = undefined)));
+  }
+  if (!access || access.userId !== userId) throw problem('unauthenticated');
+  return access.token;
+}
+
+export function discardAccessToken(token: string): void {
+  if (access?.token === token) access = undefined;
+}
+
+export function beginSession(request: () => Promise<Session>): Promise<Session> {
+  return inTurn(async () => {
+    await revokeIfOwed();
+    const session = await request();
+    await keepTokens(session);
+    setUser(session.user);
+    return session;
+  });
+}
+
+/** Signs out on the device at once. The server is told now or, with no network, later. */
+export function endSession(): void {
+  storage.set(REVOCATION_OWED, 'yes');
+  access = undefined;
+  setUser(null);
+  finishSignOut();
+}
+
+export function finishSignOut(): void {
+  // A failure leaves the debt on record for the next try.
+  inTurn(revokeIfOwed).catch(() => undefined);
+}
+
+async function revokeIfOwed() {
+  if (!storage.get(REVOCATION_OWED)) return;
+  await auth.signOut(await presentRefreshToken());
+  await secrets.remove(REFRESH_TOKEN);
+  access = undefined;
+  storage.remove(REVOCATION_OWED);
+}

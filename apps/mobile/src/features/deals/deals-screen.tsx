@@ -1,0 +1,4 @@
+// NOT BUILT YET
+export function DealsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// NOT BUILT YET
+export function OrderDetailScreen() {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { DateTime } from 'luxon';
+import { i18n } from '.';
+
+/** A UTC time shows in the device's zone. One with an offset, such as an opening time, keeps it. */
+function read(time: string | Date): DateTime {
+  const parsed =
+    typeof time === 'string'
+      ? DateTime.fromISO(time, { setZone: !time.endsWith('Z') })
+      : DateTime.fromJSDate(time);
+  return parsed.setLocale(i18n.language);
+}
+
+/** `6:05 PM`. */
+export const formatTime = (time: string | Date) => read(time).toFormat('h:mm a');
+
+/** `Jan 6, 2027`. */
+export const formatDate = (time: string | Date) => read(time).toFormat('LLL d, yyyy');
+
+/** `Jan 6, 6:05 PM`. */
+export const formatDateTime = (time: string | Date) => read(time).toFormat('LLL d, h:mm a');

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Bike from 'lucide-react-native/icons/bike';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
+import { useTranslation } from 'react-i18next';
+import { useWorkplace } from '../data/workplace';
+import { BoardScreen } from '../features/board/board-screen';
+import { MenuScreen } from '../features/menu-editing/menu-screen';
+import { MoreScreen } from '../features/more/more-screen';
+import { ReportsScreen } from '../features/reports/reports-screen';
+import { DeliveriesScreen } from '../features/rider/deliveries-screen';
+import { useIsWide } from '../ui/use-breakpoint';
+import type { KitchenTabParams } from './routes';
+import { TabNavigatorBar } from './tab-navigator-bar';
+
+const Tabs = createBottomTabNavigator<KitchenTabParams>();
+
+export function KitchenTabs() {
+  const { t } = useTranslation();
+  const { isRider, isOwner } = useWorkplace();
+  const tabs = {
+    Board: { label: t('navigation.Board'), icon: ClipboardList },
+    Deliveries: { label: t('navigation.Deliveries'), icon: Bike },
+    Menu: { label: t('navigation.Menu'), icon: UtensilsCrossed },
+    Reports: { label: t('navigation.Reports'), icon: ChartColumn },
+    More: { label: t('navigation.More'), icon: Ellipsis },
+  };
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={isRider && !isOwner ? 'Deliveries' : 'Board'}
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabNavigatorBar {...props} tabs={tabs} />}
+    >
+      <Tabs.Screen name="Board" component={BoardScreen} />
+      {isRider && <Tabs.Screen name="Deliveries" component={DeliveriesScreen} />}
+      <Tabs.Screen name="Menu" component={MenuScreen} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { serverUrl } from '../platform/server-url';
+import type { RootParams } from './routes';
+
+/** Every screen's URL. On a phone, `fooddelivery://app/…` opens the same screens. */
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: ['fooddelivery://', serverUrl],
+  config: {
+    path: 'app',
+    screens: {
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+
+      Ordering: { screens: { Home: 'home', Orders: 'orders', Deals: 'deals', Profile: 'profile' } },
+      AddressEdit: 'address/:addressId?',
+      Restaurant: 'restaurants/:restaurantId',
+      Checkout: 'checkout',
+      Tracking: 'orders/:orderId',
+      Account: 'account',
+
+      Setup: 'setup',
+      Kitchen: {
+        screens: {
+          Board: 'kitchen/orders',
+          Deliveries: 'kitchen/deliveries',
+          Menu: 'kitchen/menu',
+          Reports: 'kitchen/reports',
+          More: 'kitchen/more',
+        },
+      },
+      OrderDetail: 'kitchen/orders/:orderId',
+    },
+  },
+};

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type OrderingTabParams = Record<'Home' | 'Orders' | 'Deals' | 'Profile', undefined>;
+
+export type KitchenTabParams = Record<
+  'Board' | 'Deliveries' | 'Menu' | 'Reports' | 'More',
+  undefined
+>;
+
+interface Screens {
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Ordering: NavigatorScreenParams<OrderingTabParams> | undefined;
+  AddressEdit: { addressId?: string } | undefined;
+  Restaurant: { restaurantId: string };
+  Checkout: undefined;
+  Tracking: { orderId: string };
+  Account: undefined;
+
+  Setup: undefined;
+  Kitchen: NavigatorScreenParams<KitchenTabParams> | undefined;
+  OrderDetail: { orderId: string };
+}
+
+// React Navigation needs an index signature, which a mapped type has and an interface lacks.
+export type RootParams = { [Name in keyof Screens]: Screens[Name] };
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how `useNavigation` learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends RootParams {}
+  }
+}

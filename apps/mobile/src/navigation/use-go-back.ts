@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** A screen that was opened by a link or a reload has nothing under it, and goes to its side's tabs. */
+export function useGoBack(side: 'Ordering' | 'Kitchen'): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.reset({ routes: [{ name: side }] });
+  };
+}

@@ -1,0 +1,53 @@
+import { isRefusal } from '@food-delivery/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../i18n/describe-error';
+import { EmptyState } from '../ui/empty-state';
+import { ErrorState } from '../ui/error-state';
+import { SkeletonList } from '../ui/skeleton';
+
+interface QueryViewProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** The loading, offline, refused and failed states of a query. Data from the cache shows at once. */
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  children,
+}: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const { data, error, isPaused, refetch } = query;
+
+  // A refusal outranks the cache: the person's rights may have ended since it was filled.
+  if (isRefusal(error)) {
+    const icon = error.status === 403 ? Lock : SearchX;
+    return (
+      <EmptyState
+        icon={icon}
+        tone="neutral"
+        title={t('errors.refused')}
+        message={describeError(error)}
+      />
+    );
+  }
+  if (data !== undefined) return children(data);
+  if (isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title={t('errors.offline.title')}
+        message={t('errors.offlineAndEmpty')}
+      />
+    );
+  }
+  if (error) return <ErrorState message={describeError(error)} onRetry={() => void refetch()} />;
+  return skeleton;
+}

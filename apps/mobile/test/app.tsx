@@ -1,0 +1,41 @@
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { createTown, PASSWORD } from '../../../packages/contract/test/town';
+import { App } from '../src/app';
+import { api } from '../src/data/api';
+import { setOnline } from '../src/data/connection';
+import { queryClient } from '../src/data/query-client';
+import { signInWith } from '../src/data/session';
+import { setUser } from '../src/data/session-state';
+import { serverUrl } from '../src/platform/server-url';
+import { realFetch } from './network';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(() => {
+  act(() => {
+    setUser(null);
+    setOnline(true);
+  });
+  queryClient.clear();
+});
+
+/** Other people, who act through the API and stay online when this phone does not. */
+export const newTown = () => createTown(serverUrl, realFetch);
+
+export const user = userEvent.setup();
+
+/** Opens the whole app, signed in as this person or signed out. */
+export async function openApp(person?: { email: string }) {
+  if (person) {
+    await signInWith(() => api.signIn({ body: { email: person.email, password: PASSWORD } }));
+  }
+  render(<App />);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await user.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(label: string | RegExp, text: string) {
+  await user.paste(await screen.findByLabelText(label), text);
+}
