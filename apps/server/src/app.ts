@@ -8,6 +8,7 @@ import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
 import { notificationRoutes } from './features/notifications';
 import { orderRoutes } from './features/orders';
+import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { promotionRoutes } from './features/promotions';
 import { restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
@@ -26,6 +27,7 @@ const routes = [
   menuRoutes,
   notificationRoutes,
   orderRoutes,
+  paymentRoutes,
   promotionRoutes,
   restaurantRoutes,
   staffRoutes,
@@ -40,5 +42,6 @@ export async function buildApp(
   const app = await createHttpServer(services.log);
   registerRoutes(app, [...routes, ...extraRoutes], services, identifyRequest);
   registerLiveChannel(app, services);
+  if (services.config.PAYMENTS === 'test') await registerTestPayPage(app, services);
   return app;
 }

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { pino } from 'pino';
 import { createLocalNotifier } from './features/notifications';
+import { createTestProvider } from './features/payments';
 import { createAccessTokens } from './infra/access-tokens';
 import { type Clock, systemClock } from './infra/clock';
 import type { Config } from './infra/config';
@@ -45,6 +46,7 @@ export async function openServices({
       log,
       live: live.hub,
       notifier: createLocalNotifier(live.hub, sendMail),
+      payments: config.PAYMENTS === 'test' ? createTestProvider(config.PUBLIC_URL) : undefined,
       accessTokens: createAccessTokens(installation.tokenSecret, clock),
       newJobs: new EventEmitter(),
     };

@@ -1,6 +1,7 @@
 import { forgetExpiredSessions } from './features/auth';
 import { mailRunner, noticeRunner } from './features/notifications';
 import { expiryRoutine } from './features/orders';
+import { refundRunner } from './features/payments';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
 import { forgetOldTries } from './infra/rate-limit';
@@ -17,4 +18,4 @@ const tidyUp: Routine = {
 };
 
 /** All of the server's background work. */
-export const routines = [expiryRoutine, noticeRunner, mailRunner, tidyUp];
+export const routines = [expiryRoutine, refundRunner, noticeRunner, mailRunner, tidyUp];

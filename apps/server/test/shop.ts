@@ -60,7 +60,9 @@ export async function openShop(server: TestServer, fields: object = {}) {
   });
 
   async function order(customer: Customer, changes: object = {}) {
-    return (await customer.post('/orders', cart(customer, changes)).expect(201)).body as Order;
+    const { body } = await customer.post('/orders', cart(customer, changes)).expect(201);
+    const { invoice, ...placed } = body;
+    return placed as Order;
   }
 
   /** Has the owner give each command in turn, and returns the order after the last. */

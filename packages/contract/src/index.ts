@@ -15,6 +15,7 @@ export * from './endpoints/menu';
 export * from './endpoints/notifications';
 export * from './endpoints/order';
 export * from './endpoints/orders';
+export * from './endpoints/payments';
 export * from './endpoints/promotions';
 export * from './endpoints/restaurants';
 export * from './endpoints/staff';

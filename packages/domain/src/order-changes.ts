@@ -1,4 +1,4 @@
-import { isActive, type OrderState, type OrderStatus, stageOf } from './order';
+import { isActive, isLostSale, type OrderState, type OrderStatus, stageOf } from './order';
 import { ORDER_RULES, type OrderCommand } from './order-commands';
 import type { Actor } from './permissions';
 
@@ -15,7 +15,7 @@ export function changesOf(
   const { to } = ORDER_RULES[command.type];
   return {
     ...(to && changesOfStatus(order, to, at)),
-    ...((to === 'rejected' || to === 'cancelled') && changesOfLostSale(order)),
+    ...(to && isLostSale(to) && changesOfLostSale(order)),
     ...changesOfCommand(order, command, actor, at),
   };
 }
@@ -74,11 +74,12 @@ function changesOfCommand(
       return { lastPaymentFailed: true };
     case 'oweRefund':
       return { refundStatus: 'due' };
-    case 'completeRefund': {
+    case 'completeRefund':
       // Stray money returned on an order that goes ahead leaves that order's own payment alone.
-      const isLostSale = order.status === 'rejected' || order.status === 'cancelled';
-      return { refundStatus: 'done', ...(isLostSale && { paymentStatus: 'refunded' }) };
-    }
+      return {
+        refundStatus: 'done',
+        ...(isLostSale(order.status) && { paymentStatus: 'refunded' }),
+      };
   }
 }
 

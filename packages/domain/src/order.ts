@@ -45,6 +45,10 @@ export function isActive(status: OrderStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
 }
 
+export function isLostSale(status: OrderStatus): boolean {
+  return status === 'rejected' || status === 'cancelled';
+}
+
 export function lacksReceipt(order: Pick<OrderState, 'status' | 'receiptIssued'>): boolean {
   return order.status === 'delivered' && !order.receiptIssued;
 }

@@ -7,6 +7,7 @@ import type { Db } from './db/database';
 import type { Installation } from './installation';
 import type { LiveHub } from './live/hub';
 import type { Notifier } from './notifier';
+import type { PaymentProvider } from './payment-provider';
 
 /** Everything that a feature may reach outside itself. It is passed, never looked up. */
 export interface Services {
@@ -18,6 +19,8 @@ export interface Services {
   log: FastifyBaseLogger;
   live: LiveHub;
   notifier: Notifier;
+  /** Absent on a server that takes cash only. */
+  payments: PaymentProvider | undefined;
   accessTokens: AccessTokens;
   /** Emits a job's kind once one is committed, so that it runs now and not at the next poll. */
   newJobs: EventEmitter;

@@ -2,9 +2,10 @@ import type { InferType, AnyObjectSchema } from 'yup';
 
 /**
  * Who may call an endpoint. `staff` and `owner` are of the restaurant in the path; `order-party` is
- * the customer or the staff of the order in the path.
+ * the customer or the staff of the order in the path; `payment-provider` holds the webhook's token.
  */
-export type Access = 'anyone' | 'signed-in' | 'order-party' | 'staff' | 'owner';
+export type Access =
+  'anyone' | 'signed-in' | 'order-party' | 'staff' | 'owner' | 'payment-provider';
 
 export interface Endpoint {
   summary: string;

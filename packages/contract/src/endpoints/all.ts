@@ -6,6 +6,7 @@ import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
+import { paymentEndpoints } from './payments';
 import { promotionEndpoints } from './promotions';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
@@ -20,6 +21,7 @@ export const endpoints = {
   ...menuEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
+  ...paymentEndpoints,
   ...promotionEndpoints,
   ...restaurantEndpoints,
   ...staffEndpoints,

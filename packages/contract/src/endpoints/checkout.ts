@@ -8,7 +8,8 @@ import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { id, integer, list, oneOf, shape, text, tidied } from '../core/fields';
 import { out } from '../core/outputs';
-import { order, pricing } from './order';
+import { orderFields, pricing } from './order';
+import { invoice } from './payments';
 import { promotionTerms } from './promotions';
 
 export const MAX_CART_LINES = 100;
@@ -75,13 +76,13 @@ export const checkoutEndpoints = defineEndpoints({
     output: quote,
   },
   placeOrder: {
-    summary: 'Place an order',
+    summary: 'Place an order; `invoice` says where to pay it online, if the provider answered',
     method: 'POST',
     path: '/orders',
     access: 'signed-in',
     idempotent: true,
     body: orderInput,
-    output: order,
+    output: shape({ ...orderFields, invoice: invoice.nullable() }),
     status: 201,
   },
 });

@@ -20,7 +20,8 @@ export async function placeOrder(
   if (request.expectedTotal !== undefined && request.expectedTotal !== pricing.total) {
     throw problem('total-changed', { total: pricing.total });
   }
-  if (request.paymentMethod === 'online') throw problem('payment-method-unavailable');
+  if (request.paymentMethod === 'online' && !tx.payments)
+    throw problem('payment-method-unavailable');
 
   const { name, phone, addressLine, logoUrl, lat, lng } = restaurant;
   const { label, line, notes } = address;

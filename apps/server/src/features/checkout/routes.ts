@@ -1,6 +1,7 @@
 import { checkoutEndpoints, problemTitle } from '@food-delivery/contract';
 import { implement } from '../../infra/http/routes';
 import { transactOnce } from '../../infra/idempotency';
+import { invoiceOfCheckout } from '../payments';
 import { placeOrder } from './place-order';
 import { priceCart } from './price-cart';
 
@@ -15,6 +16,10 @@ export const checkoutRoutes = implement(checkoutEndpoints, {
     return { ...priced, problems, promotion };
   },
 
-  placeOrder: ({ caller, body, idempotency }, services) =>
-    transactOnce(services, idempotency, (tx) => placeOrder(tx, caller.id, body)),
+  async placeOrder({ caller, body, idempotency }, services) {
+    const order = await transactOnce(services, idempotency, (tx) =>
+      placeOrder(tx, caller.id, body),
+    );
+    return { ...order, invoice: await invoiceOfCheckout(services, order) };
+  },
 });

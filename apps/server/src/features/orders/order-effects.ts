@@ -1,8 +1,10 @@
 import { type Order, topics } from '@food-delivery/contract';
+import { isLostSale } from '@food-delivery/domain';
 import { publish, type Tx } from '../../infra/transaction';
 import { deleteRiderLocation } from '../delivery';
 import { noticeJob } from '../notifications';
 import { countPromotionUse } from '../promotions';
+import { openRefunds } from '../refunds';
 
 /** All that follows from a change to an order, in its transaction. A new order has no `before`. */
 export async function applyEffects(tx: Tx, before: Order | undefined, after: Order): Promise<void> {
@@ -11,6 +13,9 @@ export async function applyEffects(tx: Tx, before: Order | undefined, after: Ord
   }
   if (before?.status === 'out' && (after.status !== 'out' || after.riderId !== before.riderId)) {
     await deleteRiderLocation(tx.db, after.id);
+  }
+  if (before?.status !== after.status && isLostSale(after.status) && after.refundStatus === 'due') {
+    await openRefunds(tx, { orderId: after.id });
   }
   await notify(tx, before, after);
   publishChange(tx, after);

@@ -3,9 +3,10 @@ import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
 import type { InfraTables } from './tables/infra';
 import type { OrderTables } from './tables/orders';
+import type { PaymentTables } from './tables/payments';
 import type { RestaurantTables } from './tables/restaurants';
 
-export type Tables = AccountTables & InfraTables & OrderTables & RestaurantTables;
+export type Tables = AccountTables & InfraTables & OrderTables & PaymentTables & RestaurantTables;
 
 /** The pool, or a transaction: a store works the same with either. */
 export type Db = Kysely<Tables>;

@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { problem } from '@food-delivery/contract';
+import { problem, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { version } from '../../../package.json';
 import { replyWithProblem } from './problem-replies';
@@ -52,7 +52,12 @@ export async function createHttpServer(log: FastifyBaseLogger): Promise<FastifyI
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Food Delivery Restaurant Manager', version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          bearer: { type: 'http', scheme: 'bearer' },
+          webhook: { type: 'apiKey', in: 'header', name: WEBHOOK_TOKEN_HEADER },
+        },
+      },
     },
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

@@ -1,7 +1,14 @@
-import { check, type Endpoint, invalidField, isId, problem } from '@food-delivery/contract';
+import {
+  check,
+  type Endpoint,
+  invalidField,
+  isId,
+  problem,
+  WEBHOOK_TOKEN_HEADER,
+} from '@food-delivery/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema } from 'yup';
-import { sha256 } from '../digest';
+import { isSameSecret, sha256 } from '../digest';
 import type { Services } from '../services';
 import { routeSchema } from './route-schema';
 import { type Caller, membershipOf, type Route } from './routes';
@@ -21,6 +28,16 @@ export function registerRoutes(
   // The schemas that fastify is given document and serialise; yup does the validating.
   app.setValidatorCompiler(() => () => true);
 
+  async function admit(endpoint: Endpoint, request: FastifyRequest<{ Params: Params }>) {
+    if (endpoint.access === 'anyone') return undefined;
+    if (endpoint.access !== 'payment-provider') {
+      return authorise(endpoint, request.params, await identify(services, request));
+    }
+    const token = String(request.headers[WEBHOOK_TOKEN_HEADER] ?? '');
+    if (!isSameSecret(token, services.installation.webhookToken)) throw problem('unauthenticated');
+    return undefined;
+  }
+
   for (const { name, endpoint, handler } of routes) {
     app.route<{ Params: Params }>({
       method: endpoint.method,
@@ -28,10 +45,7 @@ export function registerRoutes(
       schema: routeSchema(name, endpoint),
       async handler(request, reply) {
         const { params } = request;
-        const caller =
-          endpoint.access === 'anyone'
-            ? undefined
-            : authorise(endpoint, params, await identify(services, request));
+        const caller = await admit(endpoint, request);
         assertIdsWellFormed(params);
         const query = parse(endpoint.query, request.query);
         const body = parse(endpoint.body, request.body ?? {});

@@ -19,7 +19,8 @@ export function routeSchema(operationId: string, endpoint: Endpoint): FastifySch
     operationId,
     summary,
     description: `Access: ${access}.`,
-    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    security:
+      access === 'anyone' ? [] : [{ [access === 'payment-provider' ? 'webhook' : 'bearer']: [] }],
     ...(query && { querystring: convertSchema(query) }),
     ...(body && { body: convertSchema(body) }),
     ...(endpoint.upload && UPLOAD),

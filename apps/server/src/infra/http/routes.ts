@@ -21,7 +21,7 @@ export interface Call<E extends Endpoint> {
   params: ParamsOf<E>;
   query: QueryOf<E>;
   body: BodyOf<E>;
-  caller: E['access'] extends 'anyone' ? undefined : Caller;
+  caller: E['access'] extends 'anyone' | 'payment-provider' ? undefined : Caller;
   idempotency: Idempotency | undefined;
   request: FastifyRequest;
   reply: FastifyReply;

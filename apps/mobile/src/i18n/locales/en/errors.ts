@@ -69,6 +69,7 @@ const problem = {
   'promo-already-used': 'You have already used this promotion',
   'promo-min-spend': 'Minimum spend not reached',
   'rate-limited': 'Too many tries. Wait a few minutes and try again.',
+  'payment-provider-unavailable': 'Online payment isn’t working right now. Try again, or pay cash.',
   internal: 'Something went wrong on the server. Please try again.',
 } as const satisfies Record<ProblemCode, string>;
 

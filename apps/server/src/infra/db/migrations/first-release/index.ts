@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { infra } from './infra';
 import { orders } from './orders';
+import { payments } from './payments';
 import { restaurants } from './restaurants';
 
-export const firstRelease = [infra, accounts, restaurants, orders].join('\n');
+export const firstRelease = [infra, accounts, restaurants, orders, payments].join('\n');
