@@ -12,6 +12,8 @@ const useStored = create(() => ({
 /** Null only before the server has ever answered, and so never for someone signed in. */
 export const useServerInfo = () => useStored((state) => state.info);
 
+export const currentServerInfo = () => useStored.getState().info;
+
 export async function loadServerInfo(): Promise<void> {
   const info = await api.getServerInfo();
   storage.set(KEY, JSON.stringify(info));

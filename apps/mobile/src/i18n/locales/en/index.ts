@@ -2,6 +2,8 @@ import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
 import { navigation } from './navigation';
+import { orderRecord } from './order-record';
+import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
@@ -9,4 +11,6 @@ export const en = {
   common,
   errors,
   navigation,
+  orderRecord,
+  tracking,
 };
