@@ -10,6 +10,7 @@ import { notificationRoutes } from './features/notifications';
 import { orderRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { promotionRoutes } from './features/promotions';
+import { reportRoutes } from './features/reports';
 import { restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
 import { systemRoutes } from './features/system';
@@ -29,6 +30,7 @@ const routes = [
   orderRoutes,
   paymentRoutes,
   promotionRoutes,
+  reportRoutes,
   restaurantRoutes,
   staffRoutes,
   systemRoutes,

@@ -17,6 +17,7 @@ export * from './endpoints/order';
 export * from './endpoints/orders';
 export * from './endpoints/payments';
 export * from './endpoints/promotions';
+export * from './endpoints/reports';
 export * from './endpoints/restaurants';
 export * from './endpoints/staff';
 export * from './endpoints/system';

@@ -23,6 +23,7 @@ const FIELD_CAUSES = {
   'invalid-image': 'is not a JPEG, PNG or WebP picture',
   'empty-span': 'must differ from the opening time; all day is 00:00 to 24:00',
   'ends-before-start': 'must not be before the start',
+  'range-too-long': 'must be at most {limit} days after the start',
   'pick-range': 'asks for more picks than the group allows',
   'price-below-zero': 'would fall below zero with the cheapest choices',
   'acknowledgment-required': 'must be accepted: this is not an accredited POS',

@@ -8,6 +8,7 @@ import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { promotionEndpoints } from './promotions';
+import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
 import { systemEndpoints } from './system';
@@ -23,6 +24,7 @@ export const endpoints = {
   ...orderEndpoints,
   ...paymentEndpoints,
   ...promotionEndpoints,
+  ...reportEndpoints,
   ...restaurantEndpoints,
   ...staffEndpoints,
   ...systemEndpoints,

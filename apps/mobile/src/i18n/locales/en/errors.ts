@@ -22,6 +22,7 @@ const field = {
   'invalid-image': 'Choose a JPEG, PNG or WebP picture',
   'empty-span': 'Closing time must differ from opening time',
   'ends-before-start': 'The end can’t be before the start',
+  'range-too-long': 'Choose at most {{limit}} days',
   'pick-range': 'That is more than customers can pick here',
   'price-below-zero': 'With the cheapest choices this would be below zero',
   'acknowledgment-required': 'Tick this acknowledgment to finish',

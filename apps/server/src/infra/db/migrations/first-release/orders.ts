@@ -52,6 +52,7 @@ create table orders (
 );
 create index orders_of_customer on orders (customer_id, placed_at, id);
 create index orders_on_board on orders (restaurant_id, closed_at);
+create index orders_sold on orders (restaurant_id, placed_at, id) where status = 'delivered';
 create index orders_of_rider on orders (rider_id) where rider_id is not null;
 create index orders_by_deadline on orders (expires_at) where expires_at is not null;
 create index orders_waiting on orders (customer_id) where status = 'placed';

@@ -1,0 +1,52 @@
+import type { Report } from '@food-delivery/contract';
+import { PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
+import type { Db } from '../../infra/db/database';
+import type { resolvePeriod } from './period';
+import { listMissingReceipts, listTopItems, sumByHourAndMethod } from './report-store';
+
+type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
+
+const total = (sums: Sums, figure: Exclude<keyof Sums[number], 'hour' | 'paymentMethod'>) =>
+  sumOf(sums.map((sum) => sum[figure]));
+
+const shareOf = (sums: Sums) => ({
+  sales: total(sums, 'sales'),
+  orderCount: total(sums, 'orderCount'),
+});
+
+function headlineOf(sums: Sums) {
+  const { sales: grossSales, orderCount } = shareOf(sums);
+  const averageOrderValue = orderCount === 0 ? 0 : Math.round(grossSales / orderCount);
+  return { grossSales, orderCount, averageOrderValue };
+}
+
+export async function buildReport(
+  db: Db,
+  { period, previous, ...dates }: ReturnType<typeof resolvePeriod>,
+): Promise<Report> {
+  const [sums, previousSums, topItems, missingReceipts] = await Promise.all([
+    sumByHourAndMethod(db, period),
+    sumByHourAndMethod(db, previous),
+    listTopItems(db, period),
+    listMissingReceipts(db, period),
+  ]);
+  return {
+    ...dates,
+    ...headlineOf(sums),
+    foodSales: total(sums, 'foodSales'),
+    deliveryFees: total(sums, 'deliveryFees'),
+    discounts: total(sums, 'discounts'),
+    previous: headlineOf(previousSums),
+    topItems,
+    salesByHour: Array.from({ length: 24 }, (_, hour) => ({
+      hour,
+      ...shareOf(sums.filter((sum) => sum.hour === hour)),
+    })),
+    byPaymentMethod: PAYMENT_METHODS.map((paymentMethod) => ({
+      paymentMethod,
+      ...shareOf(sums.filter((sum) => sum.paymentMethod === paymentMethod)),
+    })),
+    missingReceiptCount: total(sums, 'missingReceiptCount'),
+    missingReceipts,
+  };
+}

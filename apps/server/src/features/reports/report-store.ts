@@ -1,0 +1,85 @@
+import type { Report } from '@food-delivery/contract';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/db/database';
+import type { Period } from './period';
+
+const TOP_ITEMS = 10;
+const MISSING_RECEIPTS_LISTED = 50;
+
+const delivered = (db: Db, { restaurantId, start, end }: Period) =>
+  db
+    .selectFrom('orders')
+    .where('restaurantId', '=', restaurantId)
+    .where('status', '=', sql.lit('delivered'))
+    .where('placedAt', '>=', start)
+    .where('placedAt', '<', end);
+
+/** Every total comes from this one statement, so the figures of a report always add up. */
+export function sumByHourAndMethod(db: Db, period: Period) {
+  return delivered(db, period)
+    .select(({ fn }) => [
+      sql<number>`extract(hour from placed_at at time zone ${period.timezone})`.as('hour'),
+      'paymentMethod',
+      fn.countAll<number>().as('orderCount'),
+      fn.sum<number>('total').as('sales'),
+      fn.sum<number>('subtotal').as('foodSales'),
+      fn.sum<number>('deliveryFee').as('deliveryFees'),
+      fn.sum<number>('discount').as('discounts'),
+      fn.countAll<number>().filterWhere('receiptIssued', '=', false).as('missingReceiptCount'),
+    ])
+    .groupBy(['hour', 'paymentMethod'])
+    .execute();
+}
+
+/** Grouped by the dish's id and under its present name, so a renamed dish stays one row. */
+export async function listTopItems(db: Db, period: Period): Promise<Report['topItems']> {
+  const { rows } = await sql<Report['topItems'][number]>`
+    select sold.*, menu_items.name
+    from (
+      select line."itemId" as item_id, sum(line.qty) as qty, sum(line."lineTotal") as sales
+      from ${delivered(db, period).select('lines')} as orders,
+        jsonb_to_recordset(orders.lines) as line ("itemId" uuid, qty integer, "lineTotal" bigint)
+      group by 1
+    ) as sold
+    join menu_items on menu_items.id = sold.item_id
+    order by sold.qty desc, sold.sales desc, menu_items.name
+    limit ${TOP_ITEMS}`.execute(db);
+  return rows;
+}
+
+export function listMissingReceipts(db: Db, period: Period): Promise<Report['missingReceipts']> {
+  return delivered(db, period)
+    .select(['id', 'number', 'total', 'placedAt'])
+    .where('receiptIssued', '=', false)
+    .orderBy('placedAt', 'desc')
+    .limit(MISSING_RECEIPTS_LISTED)
+    .execute();
+}
+
+export type Sale = Awaited<ReturnType<typeof listSales>>[number];
+
+/** Selects nothing about the customer, so nothing about them can reach an export. */
+export function listSales(
+  db: Db,
+  period: Period,
+  after: { placedAt: string; id: string } | undefined,
+  limit: number,
+) {
+  return delivered(db, period)
+    .select(['id', 'number', 'placedAt', 'lines', 'subtotal', 'deliveryFee', 'discount', 'total'])
+    .select(['promoCode', 'paymentMethod', 'receiptIssued', 'receiptNumber'])
+    .select(
+      sql<string>`to_char(placed_at at time zone ${period.timezone}, 'YYYY-MM-DD HH24:MI')`.as(
+        'localTime',
+      ),
+    )
+    .$if(after !== undefined, (query) =>
+      query.where(
+        sql<boolean>`(placed_at, id) > (${after?.placedAt}::timestamptz, ${after?.id}::uuid)`,
+      ),
+    )
+    .orderBy('placedAt')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}

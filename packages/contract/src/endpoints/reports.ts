@@ -1,0 +1,56 @@
+import { PAYMENT_METHODS } from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { localDate, oneOf, shape } from '../core/fields';
+import { out } from '../core/outputs';
+
+/** Days in the restaurant's time zone, both included. `to` defaults to today, and `from` to `to`. */
+const dateRange = shape({ from: localDate().optional(), to: localDate().optional() });
+export type ReportQuery = InferType<typeof dateRange>;
+
+const headline = { grossSales: out.money, orderCount: out.integer, averageOrderValue: out.money };
+const share = { sales: out.money, orderCount: out.integer };
+
+const report = shape({
+  from: out.text,
+  to: out.text,
+  /** The restaurant's present date, from which the app works out its range presets. */
+  today: out.text,
+  ...headline,
+  /** Gross is food plus delivery fees less discounts. */
+  foodSales: out.money,
+  deliveryFees: out.money,
+  discounts: out.money,
+  /** The same number of days just before. */
+  previous: shape(headline),
+  topItems: out.list(
+    shape({ itemId: out.text, name: out.text, qty: out.integer, sales: out.money }),
+  ),
+  salesByHour: out.list(shape({ hour: out.integer, ...share })),
+  byPaymentMethod: out.list(shape({ paymentMethod: oneOf(PAYMENT_METHODS), ...share })),
+  missingReceiptCount: out.integer,
+  /** The newest of those whose "Receipt issued" box is unticked. */
+  missingReceipts: out.list(
+    shape({ id: out.text, number: out.text, total: out.money, placedAt: out.time }),
+  ),
+});
+export type Report = InferType<typeof report>;
+
+export const reportEndpoints = defineEndpoints({
+  getReport: {
+    summary: 'Sales of delivered orders, by the local day and hour in which they were placed',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/report',
+    access: 'owner',
+    query: dateRange,
+    output: report,
+  },
+  getReportCsv: {
+    summary: 'The same orders, one to a row, for a spreadsheet',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/report.csv',
+    access: 'owner',
+    query: dateRange,
+    mediaType: 'text/csv; charset=utf-8',
+  },
+});
