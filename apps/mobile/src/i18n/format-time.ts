@@ -18,3 +18,22 @@ export const formatDate = (time: string | Date) => read(time).toFormat('LLL d, y
 
 /** `Jan 6, 6:05 PM`. */
 export const formatDateTime = (time: string | Date) => read(time).toFormat('LLL d, h:mm a');
+
+/** `January 2027`. */
+export const formatMonth = (date: string) => read(date).toFormat('LLLL yyyy');
+
+/** `Wed`. */
+export const formatWeekday = (date: string) => read(date).toFormat('ccc');
+
+/** `6 PM`. */
+export const formatHour = (hour: number) =>
+  read('2000-01-01T00:00+00:00').set({ hour }).toFormat('h a');
+
+/** `Jan 1 – Jan 6, 2027`. */
+export function formatDateRange({ from, to }: { from: string; to: string }): string {
+  if (from === to) return formatDate(to);
+  const start = read(from).hasSame(read(to), 'year')
+    ? read(from).toFormat('LLL d')
+    : formatDate(from);
+  return `${start} – ${formatDate(to)}`;
+}

@@ -1,15 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Field, type FieldProps } from './field';
-import { Icon } from './icon';
-import { useInputStyles } from './input-styles';
-import { Pressable } from './pressable';
+import type { FieldProps } from './field';
+import { PickerBox } from './picker-box';
 import { RadioGroup, type RadioOption } from './radio-group';
 import { Sheet } from './sheet';
-import { Text } from './text';
-import { space } from './tokens';
 
 interface SelectProps<Value> extends FieldProps {
   options: readonly RadioOption<Value>[];
@@ -26,7 +21,6 @@ export function Select<Value extends string | number>({
   ...field
 }: SelectProps<Value>) {
   const { t } = useTranslation();
-  const inputStyles = useInputStyles();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t('common.choose');
@@ -37,24 +31,17 @@ export function Select<Value extends string | number>({
   }
 
   return (
-    <Field {...field}>
-      <Pressable
-        aria-label={t('common.labelWithValue', { label: field.label, value: shown })}
-        aria-haspopup="dialog"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(true)}
-        style={[inputStyles.box, styles.box, Boolean(field.error) && inputStyles.invalid]}
-      >
-        <Text tone={chosen ? 'default' : 'muted'}>{shown}</Text>
-        <Icon icon={ChevronDown} tone="muted" />
-      </Pressable>
+    <PickerBox
+      {...field}
+      shown={shown}
+      isPlaceholder={!chosen}
+      icon={ChevronDown}
+      isOpen={isOpen}
+      onOpen={() => setIsOpen(true)}
+    >
       <Sheet title={field.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <RadioGroup label={field.label} options={options} value={value} onChange={choose} />
       </Sheet>
-    </Field>
+    </PickerBox>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', padding: space.md },
-});

@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { orderRecord } from './order-record';
+import { reports } from './reports';
 import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
@@ -12,5 +13,6 @@ export const en = {
   errors,
   navigation,
   orderRecord,
+  reports,
   tracking,
 };

@@ -1,0 +1,56 @@
+import type { Report } from '@food-delivery/contract';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useTranslation } from 'react-i18next';
+import { Columns } from '../../ui/columns';
+import { EmptyState } from '../../ui/empty-state';
+import { HeadlineTiles } from './headline-tiles';
+import { HourlyChart } from './hourly-chart';
+import { MissingReceipts } from './missing-receipts';
+import { RankedBars } from './ranked-bars';
+
+export function ReportFigures({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  if (report.orderCount === 0) {
+    return (
+      <EmptyState
+        icon={ChartColumn}
+        title={t('reports.emptyTitle')}
+        message={t('reports.emptyMessage')}
+      />
+    );
+  }
+
+  const mostSold = Math.max(...report.topItems.map(({ qty }) => qty));
+  const topItems = report.topItems.map(({ itemId, name, qty, sales }) => ({
+    key: itemId,
+    label: name,
+    detail: t('reports.sold', { count: qty }),
+    sales,
+    share: qty / mostSold,
+  }));
+  const methods = report.byPaymentMethod.map(({ paymentMethod, orderCount, sales }) => ({
+    key: paymentMethod,
+    label: t(`reports.method.${paymentMethod}`),
+    detail: t('reports.orders', { count: orderCount }),
+    sales,
+    share: sales / (report.grossSales || 1),
+  }));
+
+  return (
+    <Columns
+      main={
+        <>
+          <HeadlineTiles report={report} />
+          <HourlyChart hours={report.salesByHour} />
+          {report.missingReceiptCount > 0 && <MissingReceipts report={report} />}
+        </>
+      }
+      side={
+        <>
+          <RankedBars title={t('reports.topItems')} rows={topItems} />
+          <RankedBars title={t('reports.byPayment')} rows={methods} />
+        </>
+      }
+    />
+  );
+}

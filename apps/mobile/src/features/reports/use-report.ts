@@ -1,0 +1,42 @@
+import { type ReportQuery, topics } from '@food-delivery/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '../../data/api';
+import { useLiveTopic } from '../../data/live';
+import { refetchAfresh } from '../../data/query-client';
+import { shareTextFile } from '../../platform/share';
+import { toastError } from '../../shell/toast-error';
+import type { DateRange } from '../../ui/range-calendar';
+
+/** Fetched again whenever the tab comes into view, and as deliveries and receipts come in. */
+export function useReport(restaurantId: string, range: ReportQuery) {
+  const isFocused = useIsFocused();
+  const queryKey = ['report', restaurantId, range];
+
+  useLiveTopic(isFocused ? topics.board(restaurantId) : undefined, (message) => {
+    if (message.type === 'order' && message.status === 'delivered') void refetchAfresh(queryKey);
+  });
+  return useQuery({
+    queryKey,
+    queryFn: () => api.getReport({ params: { restaurantId }, query: range }),
+    enabled: isFocused,
+  });
+}
+
+const BYTE_ORDER_MARK = '\ufeff';
+
+export function useCsvExport(restaurantId: string) {
+  return useMutation({
+    async mutationFn({ from, to }: DateRange) {
+      const csv = await api.getReportCsv({ params: { restaurantId }, query: { from, to } });
+      // Reading a reply as text drops the mark that Excel needs.
+      const text = BYTE_ORDER_MARK + csv.replace(BYTE_ORDER_MARK, '');
+      await shareTextFile({
+        name: `order-record-${from}-to-${to}.csv`,
+        mimeType: 'text/csv',
+        text,
+      });
+    },
+    onError: toastError,
+  });
+}
