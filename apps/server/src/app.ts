@@ -4,11 +4,13 @@ import { authRoutes, identifyRequest } from './features/auth';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
 import { registerLiveChannel } from './features/live';
+import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
 import { notificationRoutes } from './features/notifications';
 import { orderRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
+import { placeRoutes } from './features/places';
 import { promotionRoutes } from './features/promotions';
 import { reportRoutes } from './features/reports';
 import { restaurantRoutes } from './features/restaurants';
@@ -24,11 +26,13 @@ const routes = [
   authRoutes,
   checkoutRoutes,
   deliveryRoutes,
+  mapRoutes,
   mediaRoutes,
   menuRoutes,
   notificationRoutes,
   orderRoutes,
   paymentRoutes,
+  placeRoutes,
   promotionRoutes,
   reportRoutes,
   restaurantRoutes,

@@ -36,10 +36,11 @@ async function call(endpoint: Endpoint, input: CallInput): Promise<unknown> {
   const userId = currentUserId();
   const waits =
     isSafeToRepeat(endpoint) && useConnection.getState().isOnline ? [...BACKOFF_MS] : [];
-  const attempt = endpoint.access === 'anyone' ? sendOnce : sendSignedIn;
+  const isAnonymous =
+    endpoint.access === 'anyone' || (endpoint.access === 'optionally-signed-in' && !userId);
+  const attempt = isAnonymous ? sendOnce : sendSignedIn;
   const assertSamePerson = () => {
-    if (endpoint.access !== 'anyone' && currentUserId() !== userId)
-      throw problem('unauthenticated');
+    if (!isAnonymous && currentUserId() !== userId) throw problem('unauthenticated');
   };
 
   for (;;) {

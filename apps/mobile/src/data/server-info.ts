@@ -1,5 +1,6 @@
 import type { ServerInfo } from '@food-delivery/contract';
 import { create } from 'zustand';
+import { serverUrl } from '../platform/server-url';
 import { storage } from '../platform/storage';
 import { api } from './api';
 
@@ -12,7 +13,11 @@ const useStored = create(() => ({
 /** Null only before the server has ever answered, and so never for someone signed in. */
 export const useServerInfo = () => useStored((state) => state.info);
 
-export const currentServerInfo = () => useStored.getState().info;
+/** The server may know itself by another name than this device does, such as localhost. */
+export function withReachableUrls(text: string): string {
+  const publicUrl = useStored.getState().info?.publicUrl ?? serverUrl;
+  return text.replaceAll(`${publicUrl}/`, `${serverUrl}/`);
+}
 
 export async function loadServerInfo(): Promise<void> {
   const info = await api.getServerInfo();

@@ -6,9 +6,11 @@ type Twin<Native, Web extends Native> = Web;
 export type Twins = [
   Twin<typeof import('./connectivity'), typeof import('./connectivity.web')>,
   Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,
+  Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
   Twin<typeof import('./location-sharing'), typeof import('./location-sharing.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,
+  Twin<typeof import('./map'), typeof import('./map.web')>,
   Twin<typeof import('./notifications'), typeof import('./notifications.web')>,
   Twin<typeof import('./offline-shell'), typeof import('./offline-shell.web')>,
   Twin<typeof import('./photos'), typeof import('./photos.web')>,

@@ -19,3 +19,5 @@ export const contentWidth = { dialog: 420, sheet: 560, narrow: 680, wide: 1160 }
 export const breakpoints = { tablet: 720, desktop: 1080 } as const;
 
 export const disabledOpacity = 0.45;
+
+export const mapHeight = { compact: 168, phone: 260, wide: 380 } as const;

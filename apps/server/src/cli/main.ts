@@ -15,6 +15,18 @@ program
   .description('run the server; settings are environment variables')
   .action(async () => (await import('./serve')).serve(webRoot));
 
+program
+  .command('places')
+  .description('manage the streets and places in the map and the address search')
+  .command('import <file>')
+  .description('import an OpenStreetMap .osm.pbf extract, or a CSV of name,kind,area,city,lat,lng')
+  .option('--box <west,south,east,north>', 'keep only what lies inside these degrees')
+  .option('--credit <text>', "the credit to show for a CSV's data")
+  .option('--demo', "use the demo's data")
+  .action(async (file: string, options: object) =>
+    (await import('./import-places')).importPlaces(file, options),
+  );
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;

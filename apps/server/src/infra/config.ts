@@ -48,6 +48,7 @@ const settings = object({
   PAYMENT_WEBHOOK_TOKEN: string(),
   SMTP_URL: url('smtp', 'smtps'),
   TOMTOM_API_KEY: string(),
+  TOMTOM_URL: url('https', 'http').default('https://api.tomtom.com'),
   ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),
   MAX_WAITING_ORDERS: wholeNumber(1, 1_000_000).default(5),
   LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),

@@ -57,7 +57,7 @@ export interface Transport {
 }
 
 const TIMEOUT_MS = 10_000;
-const UPLOAD_TIMEOUT_MS = 60_000;
+const LARGE_TIMEOUT_MS = 120_000;
 
 /** Sends one request, once. Throws a `Problem` or `Unreachable`. */
 export async function send(
@@ -68,7 +68,7 @@ export async function send(
   const controller = new AbortController();
   const timer = setTimeout(
     () => controller.abort(),
-    endpoint.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+    endpoint.upload || endpoint.isLarge ? LARGE_TIMEOUT_MS : TIMEOUT_MS,
   );
   try {
     const response = await fetch(serverUrl + pathOf(endpoint, input), {

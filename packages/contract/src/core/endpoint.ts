@@ -5,7 +5,13 @@ import type { InferType, AnyObjectSchema } from 'yup';
  * the customer or the staff of the order in the path; `payment-provider` holds the webhook's token.
  */
 export type Access =
-  'anyone' | 'signed-in' | 'order-party' | 'staff' | 'owner' | 'payment-provider';
+  | 'anyone'
+  | 'optionally-signed-in'
+  | 'signed-in'
+  | 'order-party'
+  | 'staff'
+  | 'owner'
+  | 'payment-provider';
 
 export interface Endpoint {
   summary: string;
@@ -20,6 +26,8 @@ export interface Endpoint {
   output?: AnyObjectSchema;
   mediaType?: string;
   status?: 201;
+  /** The reply may take long to arrive on a weak signal. */
+  isLarge?: true;
   /** Takes an `Idempotency-Key` header, and repeats its first outcome for that key. */
   idempotent?: true;
 }

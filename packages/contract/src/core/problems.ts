@@ -41,6 +41,7 @@ const PROBLEMS = {
   'promo-min-spend': [422, 'Minimum spend not reached'],
   'rate-limited': [429, 'Too many tries; wait a little'],
   internal: [500, 'The server could not finish this'],
+  'map-unavailable': [502, "The map's provider did not answer"],
   'payment-provider-unavailable': [502, 'The payment provider did not answer'],
 } as const;
 

@@ -2,11 +2,13 @@ import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
 import { checkoutEndpoints } from './checkout';
 import { deliveryEndpoints } from './delivery';
+import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
+import { placeEndpoints } from './places';
 import { promotionEndpoints } from './promotions';
 import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
@@ -18,11 +20,13 @@ export const endpoints = {
   ...authEndpoints,
   ...checkoutEndpoints,
   ...deliveryEndpoints,
+  ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...paymentEndpoints,
+  ...placeEndpoints,
   ...promotionEndpoints,
   ...reportEndpoints,
   ...restaurantEndpoints,

@@ -51,6 +51,7 @@ export const reportEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/report.csv',
     access: 'owner',
     query: dateRange,
+    isLarge: true,
     mediaType: 'text/csv; charset=utf-8',
   },
 });

@@ -1,4 +1,67 @@
-// NOT BUILT YET
-export function TrackingScreen() {
-  return null;
+import type { Order } from '@food-delivery/contract';
+import { stageOf } from '@food-delivery/domain';
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../../data/orders';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/use-go-back';
+import { OfflineBanner } from '../../shell/offline-banner';
+import { QueryView } from '../../shell/query-view';
+import { Columns } from '../../ui/columns';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { PaymentActions } from '../payment/payment-actions';
+import { CancelButton } from './cancel-button';
+import { CustomerRecord } from './customer-record';
+import { DeliveryMap } from './delivery-map';
+import { OrderTimeline } from './order-timeline';
+import { RestaurantContact } from './restaurant-contact';
+import { StatusCard } from './status-card';
+
+export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
+  const { t } = useTranslation();
+  const goBack = useGoBack('Ordering');
+  const query = useOrder(route.params.orderId);
+  const order = query.data;
+
+  return (
+    <Screen
+      width="wide"
+      header={
+        <Header
+          title={order ? t('tracking.number', { number: order.number }) : t('tracking.title')}
+          subtitle={order?.restaurantSnapshot.name}
+          onBack={goBack}
+        />
+      }
+      banner={<OfflineBanner />}
+    >
+      <QueryView query={query}>{(loaded) => <Tracking order={loaded} />}</QueryView>
+    </Screen>
+  );
+}
+
+function Tracking({ order }: { order: Order }) {
+  const isUnpaid = stageOf(order) === 'unpaid';
+  const destination = order.closedAt === null && !isUnpaid ? order.addressSnapshot : null;
+
+  return (
+    <Columns
+      main={
+        <>
+          <StatusCard order={order}>
+            {isUnpaid && <PaymentActions order={order} />}
+            {order.status === 'placed' && <CancelButton orderId={order.id} />}
+          </StatusCard>
+          {destination && <DeliveryMap order={order} destination={destination} />}
+          <RestaurantContact restaurant={order.restaurantSnapshot} />
+        </>
+      }
+      side={
+        <>
+          <OrderTimeline order={order} />
+          <CustomerRecord order={order} />
+        </>
+      }
+    />
+  );
 }

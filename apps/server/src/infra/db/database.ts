@@ -4,9 +4,15 @@ import type { AccountTables } from './tables/accounts';
 import type { InfraTables } from './tables/infra';
 import type { OrderTables } from './tables/orders';
 import type { PaymentTables } from './tables/payments';
+import type { PlaceTables } from './tables/places';
 import type { RestaurantTables } from './tables/restaurants';
 
-export type Tables = AccountTables & InfraTables & OrderTables & PaymentTables & RestaurantTables;
+export type Tables = AccountTables &
+  InfraTables &
+  OrderTables &
+  PaymentTables &
+  PlaceTables &
+  RestaurantTables;
 
 /** The pool, or a transaction: a store works the same with either. */
 export type Db = Kysely<Tables>;

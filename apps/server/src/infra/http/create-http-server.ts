@@ -44,7 +44,11 @@ export async function createHttpServer(log: FastifyBaseLogger): Promise<FastifyI
     contentSecurityPolicy,
     strictTransportSecurity: { includeSubDomains: false },
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    customTypes: /^text\/|json|protobuf/,
+    globalDecompression: false,
+  });
   await app.register(cookie);
   await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });

@@ -30,6 +30,8 @@ export function registerRoutes(
 
   async function admit(endpoint: Endpoint, request: FastifyRequest<{ Params: Params }>) {
     if (endpoint.access === 'anyone') return undefined;
+    if (endpoint.access === 'optionally-signed-in' && !request.headers.authorization)
+      return undefined;
     if (endpoint.access !== 'payment-provider') {
       return authorise(endpoint, request.params, await identify(services, request));
     }

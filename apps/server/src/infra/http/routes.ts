@@ -21,7 +21,9 @@ export interface Call<E extends Endpoint> {
   params: ParamsOf<E>;
   query: QueryOf<E>;
   body: BodyOf<E>;
-  caller: E['access'] extends 'anyone' | 'payment-provider' ? undefined : Caller;
+  caller: E['access'] extends 'anyone' | 'payment-provider'
+    ? undefined
+    : Caller | (E['access'] extends 'optionally-signed-in' ? undefined : never);
   idempotency: Idempotency | undefined;
   request: FastifyRequest;
   reply: FastifyReply;

@@ -71,6 +71,7 @@ const problem = {
   'promo-min-spend': 'Minimum spend not reached',
   'rate-limited': 'Too many tries. Wait a few minutes and try again.',
   'payment-provider-unavailable': 'Online payment isn’t working right now. Try again, or pay cash.',
+  'map-unavailable': 'The map isn’t available right now.',
   internal: 'Something went wrong on the server. Please try again.',
 } as const satisfies Record<ProblemCode, string>;
 

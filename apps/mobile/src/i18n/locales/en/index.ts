@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { common } from './common';
 import { errors } from './errors';
+import { map } from './map';
 import { navigation } from './navigation';
 import { orderRecord } from './order-record';
 import { reports } from './reports';
@@ -11,6 +12,7 @@ export const en = {
   auth,
   common,
   errors,
+  map,
   navigation,
   orderRecord,
   reports,

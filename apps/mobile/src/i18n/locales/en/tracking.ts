@@ -28,6 +28,7 @@ export const tracking = {
   arrivalUnknown: 'Taking longer than expected',
   cashReady: 'Have {{amount}} ready in cash.',
   map: 'Map of your delivery',
+  deliveringTo: 'Delivering to {{address}}',
   riderMarker: 'Rider',
   homeMarker: 'Delivery address',
   noRiderPosition: 'The rider’s position isn’t being shared right now.',

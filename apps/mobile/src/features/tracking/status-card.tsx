@@ -1,0 +1,53 @@
+import type { Order } from '@food-delivery/contract';
+import { stageOf } from '@food-delivery/domain';
+import type { TFunction } from 'i18next';
+import Banknote from 'lucide-react-native/icons/banknote';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatTime } from '../../i18n/format-time';
+import { useMoney } from '../../shell/use-money';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { ArrivalTime } from './arrival-time';
+
+function detailOf(order: Order, t: TFunction): string {
+  const stage = stageOf(order);
+  if (stage === 'rejected') return t('tracking.rejected', { reason: order.rejectReason });
+  if (stage === 'cancelled') return t(`tracking.cancelled.${order.cancelReason ?? 'customer'}`);
+  if (stage === 'out' && order.riderName)
+    return t('tracking.outWithRider', { name: order.riderName });
+  if ((stage === 'unpaid' || stage === 'placed') && order.expiresAt) {
+    const deadline = t(`tracking.cancelsAt.${stage}`, { time: formatTime(order.expiresAt) });
+    return `${t(`tracking.detail.${stage}`)} ${deadline}`;
+  }
+  return t(`tracking.detail.${stage}`);
+}
+
+/** Where the order stands and when it arrives, large enough to read at a glance. */
+export function StatusCard({ order, children }: { order: Order; children: ReactNode }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const stage = stageOf(order);
+
+  return (
+    <Card status={order.status} padding="xl" gap="lg">
+      <Stack gap="xs" aria-live="polite">
+        <Text variant="display" headingLevel={2}>
+          {stage === 'unpaid' ? t('tracking.unpaid') : t(`common.status.${stage}`)}
+        </Text>
+        <Text tone="muted">{detailOf(order, t)}</Text>
+      </Stack>
+      {order.closedAt === null && <ArrivalTime order={order} />}
+      {stage === 'out' && order.paymentMethod === 'cod' && (
+        <Banner
+          tone="warning"
+          icon={Banknote}
+          message={t('tracking.cashReady', { amount: money(order.total) })}
+        />
+      )}
+      {children}
+    </Card>
+  );
+}

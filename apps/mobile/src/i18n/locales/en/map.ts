@@ -1,0 +1,20 @@
+export const map = {
+  unavailable: 'The map isn’t available right now.',
+  copyright: 'Map credits',
+  pin: 'Pin on the map',
+  pinHint: 'Drag the map, or tap it, to put the pin on the exact spot.',
+  pinMissing: 'Search for a place, use your location or tap the map',
+  pinMissingWithoutMap: 'Search for a place or use your location',
+  withoutMap:
+    'The map isn’t available right now. Type the address below, and pick a nearby place or use your location.',
+  pinSet: 'Location set',
+  search: 'Search for a street or place',
+  searching: 'Getting the list of places…',
+  searchFailed: 'The list of places couldn’t be loaded.',
+  noResults: 'Nothing by that name. Try a nearby street or landmark, then move the pin.',
+  useLocation: 'Use my location',
+  denied: 'Location is turned off for this app. Search for a place instead.',
+  noPosition: 'Your location couldn’t be found. Search for a place instead.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+} as const;

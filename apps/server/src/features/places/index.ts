@@ -1,0 +1,7 @@
+export { currentEdition } from './edition';
+export { ImportError } from './import-limits';
+export { listSources, type MapShape, replaceSource } from './place-store';
+export { readExtract } from './read-extract';
+export { readPlaceList } from './read-place-list';
+export { placeRoutes } from './routes';
+export { readTowns } from './towns';
