@@ -9,6 +9,7 @@ export * from './endpoints/all';
 export * from './endpoints/auth';
 export * from './endpoints/checkout';
 export * from './endpoints/delivery';
+export * from './endpoints/demo';
 export * from './endpoints/map';
 export * from './endpoints/media';
 export * from './endpoints/menu-item';

@@ -11,6 +11,12 @@ const program = new Command('food-delivery')
   .version(version);
 
 program
+  .command('demo')
+  .description('run the whole product with a fictional town and test payments')
+  .option('--host <address>', 'listen beyond this machine, such as on 0.0.0.0 for a phone')
+  .action(async (options: object) => (await import('./demo')).demo(webRoot, options));
+
+program
   .command('serve')
   .description('run the server; settings are environment variables')
   .action(async () => (await import('./serve')).serve(webRoot));

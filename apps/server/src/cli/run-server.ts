@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { FastifyInstance } from 'fastify';
+import { createServer } from 'node:net';
 import { buildApp } from '../app';
 import type { Config } from '../infra/config';
 import { describeFailure } from '../infra/db/describe-failure';
@@ -24,7 +24,7 @@ export async function runServer(
 ): Promise<void> {
   const app = await buildApp(services, extraRoutes);
   await serveWebApp(app, webRoot);
-  await listen(app, services.config);
+  await app.listen({ host: services.config.HOST, port: services.config.PORT });
   const stops = [...routines, ...extraRoutines].map((routine) => startRoutine(routine, services));
   const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   onReady();
@@ -34,10 +34,11 @@ export async function runServer(
   await app.close();
 }
 
-async function listen(app: FastifyInstance, { HOST, PORT }: Config) {
-  await app.ready();
+/** Fails at once, and not after the database has been opened or a town has been built. */
+export async function assertCanListen({ HOST, PORT }: Config): Promise<void> {
+  const probe = createServer((socket) => socket.destroy()).listen(PORT, HOST);
   try {
-    await app.listen({ host: HOST, port: PORT });
+    await once(probe, 'listening');
   } catch (error) {
     const isBusy = error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
     throw new StartupError(
@@ -46,4 +47,5 @@ async function listen(app: FastifyInstance, { HOST, PORT }: Config) {
         : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${describeFailure(error)}.`,
     );
   }
+  await once(probe.close(), 'close');
 }

@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
 import { checkoutEndpoints } from './checkout';
 import { deliveryEndpoints } from './delivery';
+import { demoEndpoints } from './demo';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
@@ -20,6 +21,7 @@ export const endpoints = {
   ...authEndpoints,
   ...checkoutEndpoints,
   ...deliveryEndpoints,
+  ...demoEndpoints,
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,

@@ -8,3 +8,4 @@ export {
   lockUser,
   updateUser,
 } from './user-store';
+export { saveAddress } from './save-address';

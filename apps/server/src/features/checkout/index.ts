@@ -1,1 +1,2 @@
 export { checkoutRoutes } from './routes';
+export { placeOrder } from './place-order';

@@ -23,11 +23,11 @@ async function spendQuota(services: Services, caller: Caller | undefined): Promi
 export const mapRoutes = implement(mapEndpoints, {
   async getMapStyle({ caller, query: { scheme } }, services) {
     const { TOMTOM_API_KEY, PUBLIC_URL } = services.config;
-    const { version, credit, middle, hasImport } = await currentEdition(services);
+    const { version, credit, middle, hasStreets } = await currentEdition(services);
     const view = {
       version: 8,
       center: [middle.lng, middle.lat],
-      zoom: hasImport ? TOWN_ZOOM : COUNTRY_ZOOM,
+      zoom: hasStreets ? TOWN_ZOOM : COUNTRY_ZOOM,
     };
     if (!TOMTOM_API_KEY)
       return JSON.stringify({ ...view, ...streetStyle(scheme, PUBLIC_URL, version, credit) });

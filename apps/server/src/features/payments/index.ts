@@ -1,5 +1,6 @@
-export { invoiceOfCheckout } from './open-invoice';
+export { invoiceOfCheckout, openAttempt } from './open-invoice';
 export { refundRunner } from './return-money';
 export { paymentRoutes } from './routes';
 export { registerTestPayPage } from './test-pay-routes';
 export { createTestProvider } from './test-provider';
+export { settlePayment } from './settle-payment';

@@ -35,7 +35,7 @@ export async function invoiceOfCheckout(services: Services, order: Order): Promi
   }
 }
 
-async function openAttempt({ db, now }: Tx, orderId: string): Promise<Payment> {
+export async function openAttempt({ db, now }: Tx, orderId: string): Promise<Payment> {
   const order = found(await lockOrder(db, orderId));
   if (stageOf(order) !== 'unpaid') throw problem('order-conflict');
 

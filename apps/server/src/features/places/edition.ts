@@ -32,6 +32,6 @@ export async function currentEdition(services: Services) {
     version: sha256(sources.map(({ version }) => version).join()).slice(0, 12),
     credit: [...new Set(sources.map(({ credit }) => credit).filter(Boolean))].join(', '),
     middle: { lat, lng },
-    hasImport: imported !== undefined,
+    hasStreets: imported !== undefined || services.isDemo,
   };
 }

@@ -1,2 +1,3 @@
 export { addOwner } from './members';
 export { staffRoutes } from './routes';
+export { acceptInvite, invite } from './invites';
