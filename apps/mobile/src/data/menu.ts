@@ -1,3 +1,4 @@
+import type { Menu } from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
 
@@ -7,3 +8,6 @@ export const menuQuery = (restaurantId: string) =>
     queryKey: ['menu', restaurantId],
     queryFn: () => api.getMenu({ params: { restaurantId } }),
   });
+
+export const dishesOf = (menu: Menu | undefined) =>
+  menu?.categories.flatMap(({ items }) => items) ?? [];

@@ -54,5 +54,13 @@ export function useContractForm<Schema extends AnyObjectSchema>(
   };
 
   const { errors, isSubmitting, isDirty } = form.formState;
-  return { ...form, submitWith, isSubmitting, isDirty, formError: errors.root?.message };
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+  return {
+    ...form,
+    submitWith,
+    isSubmitting,
+    isDirty,
+    hasFieldErrors,
+    formError: errors.root?.message,
+  };
 }

@@ -37,3 +37,12 @@ export function formatDateRange({ from, to }: { from: string; to: string }): str
     : formatDate(from);
   return `${start} – ${formatDate(to)}`;
 }
+
+/** `5:00 PM`, or `Fri 5:00 PM` when that is not today. */
+export function formatUpcoming(time: string, now: Date): string {
+  const then = read(time);
+  return then.toFormat(then.hasSame(read(now).setZone(then.zone), 'day') ? 'h:mm a' : 'ccc h:mm a');
+}
+
+/** `18:30` as `6:30 PM`. */
+export const formatTimeOfDay = (time: string) => formatTime(`2000-01-01T${time}+00:00`);

@@ -1,5 +1,4 @@
 import { isRefusal } from '@food-delivery/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,8 +9,15 @@ import { EmptyState } from '../ui/empty-state';
 import { ErrorState } from '../ui/error-state';
 import { SkeletonList } from '../ui/skeleton';
 
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => unknown };
+  query: QueryState<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

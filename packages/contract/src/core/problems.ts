@@ -18,6 +18,7 @@ const PROBLEMS = {
   'order-expired': [409, 'The time to accept this order has run out'],
   'rider-taken': [409, 'Another rider has this order'],
   'total-changed': [409, 'The total is not the one that was expected'],
+  'checkout-expired': [409, 'The order arrived too long after it was sent'],
   'category-not-empty': [409, "Say which category this one's dishes move to"],
   'too-large': [413, 'The request is too large'],
   'unsupported-media-type': [415, 'This kind of body is not accepted here'],

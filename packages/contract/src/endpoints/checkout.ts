@@ -6,7 +6,7 @@ import {
 } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, integer, list, oneOf, shape, text, tidied } from '../core/fields';
+import { id, instant, integer, list, oneOf, shape, text, tidied } from '../core/fields';
 import { out } from '../core/outputs';
 import { orderFields, pricing } from './order';
 import { invoice } from './payments';
@@ -42,11 +42,14 @@ export const orderInput = shape({
   note,
   /** The total that the customer saw. If the server's differs, the order is refused. */
   expectedTotal: integer(0, Number.MAX_SAFE_INTEGER).optional(),
+  /** From the quote. A request that first arrives later is refused: nobody wants yesterday's dinner. */
+  validUntil: instant().optional(),
 });
 export type OrderRequest = InferType<typeof orderInput>;
 
 const quote = shape({
   ...pricing,
+  validUntil: out.time,
   problems: out.list(
     shape({
       code: oneOf(QUOTE_PROBLEMS),

@@ -1,4 +1,53 @@
-// NOT BUILT YET
-export function RestaurantScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dishesOf, menuQuery } from '../../data/menu';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/use-go-back';
+import { OfflineBanner } from '../../shell/offline-banner';
+import { QueryView } from '../../shell/query-view';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { addToCart } from '../cart/cart';
+import { DishSheet } from '../cart/dish-sheet';
+import { useCartBar } from '../cart/use-cart-bar';
+import { MenuList } from './menu-list';
+
+export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
+  const { t } = useTranslation();
+  const { restaurantId } = route.params;
+  const goBack = useGoBack('Ordering');
+  const query = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() });
+  const [openId, setOpenId] = useState<string>();
+  const restaurant = query.data?.restaurant;
+  const openDish = dishesOf(query.data).find(({ id }) => id === openId);
+  const close = () => setOpenId(undefined);
+
+  return (
+    <Screen
+      isFixed
+      width="wide"
+      header={
+        <Header
+          title={restaurant?.name ?? t('restaurant.title')}
+          subtitle={restaurant?.cuisine}
+          onBack={goBack}
+        />
+      }
+      banner={<OfflineBanner />}
+      footer={useCartBar(restaurantId)}
+    >
+      <QueryView query={query}>{(menu) => <MenuList menu={menu} onOpen={setOpenId} />}</QueryView>
+      {restaurant && openDish && (
+        <DishSheet
+          item={openDish}
+          onClose={close}
+          onDone={(entry) =>
+            void addToCart(restaurant, entry).then((isAdded) => isAdded && close())
+          }
+        />
+      )}
+    </Screen>
+  );
 }

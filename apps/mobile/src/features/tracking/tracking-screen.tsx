@@ -9,6 +9,7 @@ import { QueryView } from '../../shell/query-view';
 import { Columns } from '../../ui/columns';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { ReorderButton } from '../order-history/reorder-button';
 import { PaymentActions } from '../payment/payment-actions';
 import { CancelButton } from './cancel-button';
 import { CustomerRecord } from './customer-record';
@@ -51,6 +52,7 @@ function Tracking({ order }: { order: Order }) {
           <StatusCard order={order}>
             {isUnpaid && <PaymentActions order={order} />}
             {order.status === 'placed' && <CancelButton orderId={order.id} />}
+            {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
           {destination && <DeliveryMap order={order} destination={destination} />}
           <RestaurantContact restaurant={order.restaurantSnapshot} />

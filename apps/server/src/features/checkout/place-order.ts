@@ -10,6 +10,8 @@ export async function placeOrder(
   customerId: string,
   request: OrderRequest,
 ): Promise<Order> {
+  if (request.validUntil && tx.now > new Date(request.validUntil))
+    throw problem('checkout-expired');
   const customer = await admitCustomer(tx, customerId);
   const cart = await priceCart(tx, request, { customerId, shouldHold: true });
   const { restaurant, address, promotion } = cart;

@@ -1,9 +1,12 @@
 import { checkoutEndpoints, problemTitle } from '@food-delivery/contract';
+import { MINUTE, secondsAfter } from '../../infra/clock';
 import { implement } from '../../infra/http/routes';
 import { transactOnce } from '../../infra/idempotency';
 import { invoiceOfCheckout } from '../payments';
 import { placeOrder } from './place-order';
 import { priceCart } from './price-cart';
+
+const QUOTE_SECONDS = 10 * MINUTE;
 
 export const checkoutRoutes = implement(checkoutEndpoints, {
   async quoteCart({ caller, body }, services) {
@@ -13,7 +16,8 @@ export const checkoutRoutes = implement(checkoutEndpoints, {
       ...found,
       title: problemTitle(found.code),
     }));
-    return { ...priced, problems, promotion };
+    const validUntil = secondsAfter(services.clock.now(), QUOTE_SECONDS).toISOString();
+    return { ...priced, problems, promotion, validUntil };
   },
 
   async placeOrder({ caller, body, idempotency }, services) {

@@ -47,6 +47,8 @@ const problem = {
   'order-expired': 'The time to accept this order ran out.',
   'rider-taken': 'Another rider has this order.',
   'total-changed': 'The total has changed. Check it, then place your order again.',
+  'checkout-expired':
+    'Your order didn’t reach the restaurant, and was not placed. Your cart is still here.',
   'category-not-empty': 'Choose where this category’s dishes go.',
   'too-large': 'That is too large to send.',
   'unsupported-media-type': 'That kind of file isn’t accepted.',

@@ -1,20 +1,34 @@
+import { addresses } from './addresses';
 import { auth } from './auth';
+import { cart } from './cart';
+import { checkout } from './checkout';
 import { common } from './common';
+import { deals } from './deals';
 import { errors } from './errors';
+import { history } from './history';
+import { home } from './home';
 import { map } from './map';
 import { navigation } from './navigation';
 import { orderRecord } from './order-record';
 import { reports } from './reports';
+import { restaurant } from './restaurant';
 import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
+  addresses,
   auth,
+  cart,
+  checkout,
   common,
+  deals,
   errors,
+  history,
+  home,
   map,
   navigation,
   orderRecord,
   reports,
+  restaurant,
   tracking,
 };

@@ -1,0 +1,102 @@
+import { isProblem, isRefusal, type OrderRequest } from '@food-delivery/contract';
+import type { PaymentMethod } from '@food-delivery/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../data/connection';
+import { menuQuery } from '../../data/menu';
+import { queryClient } from '../../data/query-client';
+import { FormError } from '../../forms/form-error';
+import { describeError } from '../../i18n/describe-error';
+import { toastError } from '../../shell/toast-error';
+import { useMoney } from '../../shell/use-money';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { cart } from '../cart/cart';
+import { openInvoice } from '../payment/open-invoice';
+import { CheckoutBlock } from './checkout-block';
+import { CHECKOUT_KEY, sendCheckout } from './send-checkout';
+import type { CartQuote } from './use-cart-quote';
+
+export function PlaceOrderFooter({
+  quote,
+  paymentMethod,
+}: {
+  quote: CartQuote;
+  paymentMethod: PaymentMethod;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const isOnline = useIsOnline();
+  const isInDoubt = cart.use((state) => state.inDoubt !== null);
+  const { request, priced, blocks, promoProblem, validUntil } = quote;
+
+  const { mutate, isPending, error, variables } = useMutation({
+    mutationKey: CHECKOUT_KEY,
+    mutationFn: (order: OrderRequest) => sendCheckout(order),
+    onSuccess(placed) {
+      if (!placed) return;
+      const {
+        order: { id: orderId },
+        invoice,
+      } = placed;
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Ordering' }, { name: 'Tracking', params: { orderId } }],
+      });
+      if (invoice) openInvoice(orderId, invoice).catch(toastError);
+    },
+    async onError(failure) {
+      if (!isRefusal(failure)) return;
+      void queryClient.invalidateQueries(menuQuery(request.restaurantId));
+      await quote.refetch();
+    },
+  });
+
+  function place() {
+    const { addressId } = request;
+    if (!addressId) return;
+    const promoCode = promoProblem ? null : request.promoCode;
+    mutate({
+      ...request,
+      addressId,
+      promoCode,
+      paymentMethod,
+      note: cart.read().note,
+      expectedTotal: priced.total,
+      validUntil,
+    });
+  }
+
+  function failure() {
+    if (isProblem(error, 'total-changed')) {
+      return t('checkout.totalChanged', {
+        from: money(variables?.expectedTotal ?? 0),
+        to: money(error.document.total ?? 0),
+      });
+    }
+    // A refusal for something in the cart shows through the fresh quote, and goes when that is mended.
+    if (isRefusal(error) && !error.document.problems) return describeError(error);
+    return quote.error && isOnline ? describeError(quote.error) : undefined;
+  }
+
+  return (
+    <>
+      {isInDoubt && !isPending && (
+        <Banner tone="warning" title={t('checkout.unsureTitle')} message={t('checkout.unsure')} />
+      )}
+      {!isInDoubt && !isOnline && <Banner tone="neutral" message={t('checkout.offline')} />}
+      <CheckoutBlock quote={quote} />
+      <FormError message={failure()} />
+      <Button
+        size="large"
+        label={t('checkout.place')}
+        trailing={money(priced.total)}
+        isLoading={isPending || isInDoubt}
+        isDisabled={!isOnline || !validUntil || blocks.length > 0}
+        onPress={place}
+      />
+    </>
+  );
+}

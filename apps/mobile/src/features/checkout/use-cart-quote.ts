@@ -1,0 +1,68 @@
+import type { Menu, QuoteRequest } from '@food-delivery/contract';
+import { PROMOTION_PROBLEMS, type Quote, quote, type QuoteProblem } from '@food-delivery/domain';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { api } from '../../data/api';
+import { dishesOf } from '../../data/menu';
+import { serverNow } from '../../data/server-time';
+import { useDeliveryAddress } from '../addresses/use-addresses';
+import { cart, usePromoCode } from '../cart/cart';
+
+const REFRESH_MS = 30_000;
+
+export const isAboutPromotion = ({ code }: QuoteProblem) =>
+  PROMOTION_PROBLEMS.some((known) => known === code);
+
+export type CartQuote = ReturnType<typeof useCartQuote>;
+
+/** An edit is priced at once on the device, with the same function; the server's answer follows. */
+export function useCartQuote(menu: Menu) {
+  const { restaurant } = menu;
+  const address = useDeliveryAddress();
+  const entries = cart.use((state) => state.lines);
+  const promoCode = usePromoCode(restaurant.id);
+  const lines = entries.map(({ itemId, qty, choiceIds, note }) => ({
+    itemId,
+    qty,
+    choiceIds,
+    note,
+  }));
+  const request: QuoteRequest = {
+    restaurantId: restaurant.id,
+    addressId: address?.id ?? null,
+    lines,
+    promoCode,
+  };
+
+  const { data, isPlaceholderData, isFetchedAfterMount, error, refetch } = useQuery({
+    queryKey: ['quote', request, address],
+    queryFn: () => api.quoteCart({ body: request }),
+    placeholderData: keepPreviousData,
+    refetchInterval: REFRESH_MS,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+
+  const promotion = promoCode && data?.promotion?.code === promoCode ? data.promotion : null;
+  const priced: Quote =
+    data && !isPlaceholderData && isFetchedAfterMount
+      ? data
+      : quote({
+          restaurant,
+          address: address ?? null,
+          items: dishesOf(menu),
+          lines,
+          promotion,
+          now: serverNow(),
+        });
+
+  return {
+    request,
+    priced,
+    /** A code that does not apply is left off the order, and blocks nothing. */
+    promoProblem: priced.problems.find(isAboutPromotion),
+    blocks: priced.problems.filter((problem) => !isAboutPromotion(problem)),
+    validUntil: data?.validUntil,
+    error,
+    refetch,
+  };
+}

@@ -1,0 +1,70 @@
+import type { NearbyRestaurant } from '@food-delivery/contract';
+import { useNavigation } from '@react-navigation/native';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pictureUri } from '../../data/connection';
+import { Badge } from '../../ui/badge';
+import { Card } from '../../ui/card';
+import { Picture } from '../../ui/picture';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { useDealWording } from '../deals/use-deal-wording';
+import { DeliveryFacts } from '../restaurant/delivery-facts';
+import { OpenState } from '../restaurant/open-state';
+
+export const RestaurantCard = memo(function RestaurantCard({
+  restaurant,
+}: {
+  restaurant: NearbyRestaurant;
+}) {
+  const navigation = useNavigation();
+  const wording = useDealWording();
+  const {
+    id,
+    name,
+    cuisine,
+    coverUrl,
+    logoUrl,
+    isOpen,
+    distanceKm,
+    deals: [deal],
+  } = restaurant;
+
+  return (
+    <Card
+      padding="none"
+      gap="none"
+      onPress={() => navigation.navigate('Restaurant', { restaurantId: id })}
+    >
+      <Picture
+        uri={pictureUri(coverUrl ?? logoUrl)}
+        name={name}
+        aspectRatio={2.3}
+        corner="none"
+        isDimmed={!isOpen}
+      />
+      <Stack gap="sm" padding="md">
+        <Text variant="heading" numberOfLines={1}>
+          {name}
+        </Text>
+        <Row wraps>
+          <OpenState restaurant={restaurant} />
+          <Text variant="small" tone="muted">
+            {cuisine}
+          </Text>
+        </Row>
+        <DeliveryFacts restaurant={restaurant} distanceKm={distanceKm} />
+      </Stack>
+      {deal && (
+        <View style={styles.deal}>
+          <Badge tone="accent" isSolid icon={TicketPercent} label={wording(deal).headline} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ deal: { position: 'absolute', top: space.md, left: space.md } });

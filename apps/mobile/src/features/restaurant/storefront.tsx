@@ -1,0 +1,90 @@
+import type { Restaurant } from '@food-delivery/contract';
+import { deliversTo, distanceKm } from '@food-delivery/domain';
+import Info from 'lucide-react-native/icons/info';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pictureUri } from '../../data/connection';
+import { useMoney } from '../../shell/use-money';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Picture } from '../../ui/picture';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/use-breakpoint';
+import { useDeliveryAddress } from '../addresses/use-addresses';
+import { setPromoCode, usePromoCode } from '../cart/cart';
+import { useDealWording } from '../deals/use-deal-wording';
+import { DeliveryFacts } from './delivery-facts';
+import { HoursSheet } from './hours-sheet';
+import { OpenState } from './open-state';
+
+/** The top of a menu: who this is, whether they can deliver, and their deals. */
+export function Storefront({ restaurant }: { restaurant: Restaurant }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const wording = useDealWording();
+  const address = useDeliveryAddress();
+  const promoCode = usePromoCode(restaurant.id);
+  const [isShowingHours, setIsShowingHours] = useState(false);
+  const { id, name, coverUrl, logoUrl, minOrder, deals } = restaurant;
+
+  return (
+    <>
+      <Card padding="none" gap="none">
+        <Picture
+          uri={pictureUri(coverUrl)}
+          name={name}
+          aspectRatio={useIsWide() ? 4.2 : 2.3}
+          corner="none"
+        />
+        <Stack padding="md">
+          <Row gap="md">
+            <Picture uri={pictureUri(logoUrl)} name={name} size="sm" />
+            <Stack gap="xs" fills>
+              <OpenState restaurant={restaurant} />
+              {minOrder > 0 && (
+                <Text variant="small" tone="muted">
+                  {t('restaurant.minOrder', { amount: money(minOrder) })}
+                </Text>
+              )}
+            </Stack>
+            <IconButton
+              icon={Info}
+              label={t('restaurant.hours')}
+              onPress={() => setIsShowingHours(true)}
+            />
+          </Row>
+          <DeliveryFacts
+            restaurant={restaurant}
+            distanceKm={address && distanceKm(restaurant, address)}
+          />
+        </Stack>
+      </Card>
+      {address && !deliversTo(restaurant, address) && (
+        <Banner tone="warning" message={t('errors.problem.out-of-range')} />
+      )}
+      {deals.map((deal) => (
+        <Banner
+          key={deal.id}
+          tone="success"
+          icon={TicketPercent}
+          title={wording(deal).headline}
+          message={
+            deal.code === promoCode ? t('deals.applied', { code: deal.code }) : wording(deal).terms
+          }
+          action={
+            deal.code === promoCode
+              ? undefined
+              : { label: t('deals.use'), onPress: () => setPromoCode(id, deal.code) }
+          }
+        />
+      ))}
+      {isShowingHours && (
+        <HoursSheet restaurant={restaurant} onClose={() => setIsShowingHours(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+export const cart = {
+  viewWithCount_one: 'View cart · {{count}} item',
+  viewWithCount_other: 'View cart · {{count}} items',
+  clearTitle: 'Clear your cart?',
+  clearMessage: 'It has items from {{current}}. An order can come from only one restaurant.',
+  clear: 'Clear cart',
+  keep: 'Keep cart',
+  full: 'A cart holds at most {{count}} different items',
+} as const;

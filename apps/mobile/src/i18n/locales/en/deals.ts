@@ -1,0 +1,15 @@
+export const deals = {
+  title: 'Deals',
+  percent: '{{percent}}% off',
+  fixed: '{{amount}} off',
+  freeDelivery: 'Free delivery',
+  minSpend: 'Spend {{amount}} or more',
+  cap: 'up to {{amount}}',
+  anyOrder: 'On any order',
+  until: 'Until {{date}}',
+  use: 'Use',
+  useNamed: 'Use {{code}} at {{name}}',
+  applied: '{{code}} will be applied at checkout',
+  emptyTitle: 'No deals near you right now',
+  emptyMessage: 'When a restaurant that delivers to you runs one, it shows up here.',
+} as const;

@@ -1,0 +1,15 @@
+export const history = {
+  title: 'Orders',
+  line: '{{count}}× {{name}}',
+  open: 'Order {{number}} from {{name}}, {{status}}',
+  reorder: 'Reorder',
+  reorderNamed: 'Reorder from {{name}}',
+  emptyTitle: 'No orders yet',
+  emptyMessage: 'Your orders show up here, ready to order again.',
+  changedTitle: 'Changed since last time',
+  repriced: '{{name}} was {{from}} and is now {{to}}.',
+  gone: '{{name}} is no longer available.',
+  optionsChanged: '{{name}} was left out, because its options have changed.',
+  nothingLeft: 'None of these dishes can be ordered now',
+  replaceMessage: 'Reordering replaces what is in it now.',
+} as const;

@@ -1,0 +1,17 @@
+export const home = {
+  search: 'Search restaurants',
+  cuisines: 'Cuisine',
+  all: 'All',
+  demo: 'A fictional sample town. Nothing here is real.',
+  noneTitle: 'No restaurants deliver here yet.',
+  noneMessage: 'Try another address, or check again soon.',
+  noMatchTitle: 'No restaurant matches',
+  showAll: 'Show all',
+  open: 'Open',
+  closed: 'Closed',
+  paused: 'Not taking orders right now',
+  opensAt: 'Closed · opens {{time}}',
+  distance: '{{km}} km',
+  freeDelivery: 'Free delivery',
+  track: 'Track',
+} as const;
