@@ -6,6 +6,7 @@ import './i18n';
 import { AppNavigation } from './navigation/app-navigation';
 import { ToastHost } from './platform/toast';
 import { DialogHost } from './ui/dialog-host';
+import { TapShield } from './ui/tap-shield';
 
 export function App() {
   return (
@@ -13,6 +14,7 @@ export function App() {
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <AppNavigation />
       </PersistQueryClientProvider>
+      <TapShield />
       <DialogHost />
       <ToastHost />
       <StatusBar style="auto" />

@@ -52,14 +52,15 @@ function drop(queued: QueuedCommand, code: ProblemCode) {
   });
 }
 
-let isWaitingForTurn = false;
+export const hasQueuedCommand = (orderId: string) =>
+  queue.read().pending.some((queued) => queued.orderId === orderId);
 
-export function sendQueuedCommands(): void {
-  if (isWaitingForTurn || !useConnection.getState().isOnline) return;
-  if (queue.read().pending.length === 0) return;
-  isWaitingForTurn = true;
-  void exclusively('command-queue', () => {
-    isWaitingForTurn = false;
+let nextReplay: Promise<void> | undefined;
+
+/** One replay runs at a time, in all tabs together. Callers who wait for it share the next. */
+export function replayQueue(): Promise<void> {
+  return (nextReplay ??= exclusively('command-queue', () => {
+    nextReplay = undefined;
     return replayCommands(api, {
       list: () => queue.read().pending,
       onDone(queued, order) {
@@ -68,5 +69,9 @@ export function sendQueuedCommands(): void {
       },
       onRefused: (queued, { code }) => drop(queued, code),
     });
-  });
+  }));
+}
+
+export function sendQueuedCommands(): void {
+  if (useConnection.getState().isOnline && queue.read().pending.length > 0) void replayQueue();
 }

@@ -48,9 +48,9 @@ export function useContractForm<Schema extends AnyObjectSchema>(
   }
 
   /** Makes the handler for the form's button and its last field. */
-  const submitWith = (save: (values: Values) => Promise<unknown>) => () => {
+  const submitWith = (save: (values: Values) => unknown) => () => {
     if (form.formState.isSubmitting) return;
-    void form.handleSubmit((values) => save(values).catch(showFailure))();
+    void form.handleSubmit((values) => Promise.resolve(save(values)).catch(showFailure))();
   };
 
   const { errors, isSubmitting, isDirty } = form.formState;

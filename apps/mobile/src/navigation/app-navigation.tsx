@@ -1,24 +1,36 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
 import { useTheme } from '../ui/theme';
 import { linking } from './linking';
+import { navigationRef } from './navigation-ref';
 import { RootNavigator } from './root-navigator';
+import { SignedInDuties } from './signed-in-duties';
 
 export function AppNavigation() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const userId = useSession((state) => state.user?.id);
   useBackgroundSync();
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <RootNavigator />
+      <View style={{ backgroundColor: colors.ground }}>
+        {userId && <SignedInDuties key={userId} />}
+      </View>
+      {/* Its own provider, so that a screen under the alarm's bar adds no second gap for the notch. */}
+      <SafeAreaProvider>
+        <RootNavigator />
+      </SafeAreaProvider>
     </NavigationContainer>
   );
 }

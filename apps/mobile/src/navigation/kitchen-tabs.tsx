@@ -7,10 +7,12 @@ import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../data/workplace';
 import { BoardScreen } from '../features/board/board-screen';
+import { useBoard } from '../features/board/use-board';
 import { MenuScreen } from '../features/menu-editing/menu-screen';
 import { MoreScreen } from '../features/more/more-screen';
 import { ReportsScreen } from '../features/reports/reports-screen';
 import { DeliveriesScreen } from '../features/rider/deliveries-screen';
+import { useDeliveries } from '../features/rider/use-deliveries';
 import { useIsWide } from '../ui/use-breakpoint';
 import type { KitchenTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
@@ -20,9 +22,11 @@ const Tabs = createBottomTabNavigator<KitchenTabParams>();
 export function KitchenTabs() {
   const { t } = useTranslation();
   const { isRider, isOwner } = useWorkplace();
+  const newCount = useBoard().data?.new.length;
+  const { ownCount } = useDeliveries();
   const tabs = {
-    Board: { label: t('navigation.Board'), icon: ClipboardList },
-    Deliveries: { label: t('navigation.Deliveries'), icon: Bike },
+    Board: { label: t('navigation.Board'), icon: ClipboardList, count: newCount },
+    Deliveries: { label: t('navigation.Deliveries'), icon: Bike, count: ownCount },
     Menu: { label: t('navigation.Menu'), icon: UtensilsCrossed },
     Reports: { label: t('navigation.Reports'), icon: ChartColumn },
     More: { label: t('navigation.More'), icon: Ellipsis },
@@ -35,7 +39,7 @@ export function KitchenTabs() {
       tabBar={(props) => <TabNavigatorBar {...props} tabs={tabs} />}
     >
       <Tabs.Screen name="Board" component={BoardScreen} />
-      {isRider && <Tabs.Screen name="Deliveries" component={DeliveriesScreen} />}
+      {(isRider || ownCount > 0) && <Tabs.Screen name="Deliveries" component={DeliveriesScreen} />}
       <Tabs.Screen name="Menu" component={MenuScreen} />
       <Tabs.Screen name="Reports" component={ReportsScreen} />
       <Tabs.Screen name="More" component={MoreScreen} />

@@ -1,4 +1,113 @@
-// NOT BUILT YET
-export function OrderDetailScreen() {
-  return null;
+import { canCommand } from '@food-delivery/domain';
+import Bike from 'lucide-react-native/icons/bike';
+import { useTranslation } from 'react-i18next';
+import { useOrder } from '../../data/orders';
+import { actorOf, type ShownOrder, useWithPending } from '../../data/pending-orders';
+import { useUser } from '../../data/session-state';
+import { formatDateTime } from '../../i18n/format-time';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/use-go-back';
+import { LoadingScreen } from '../../shell/loading-screen';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { Columns } from '../../ui/columns';
+import { Divider } from '../../ui/divider';
+import { Header } from '../../ui/header';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { OrderBadges } from '../board/order-badges';
+import { OrderClock } from '../board/order-clock';
+import { QueueNotices } from '../board/queue-notices';
+import { NextActions, useNextActions } from '../order-actions/next-actions';
+import { askAbout } from '../order-actions/order-sheet';
+import { OrderLines } from '../order-record/order-lines';
+import { OrderTotals } from '../order-record/order-totals';
+import { PaymentState } from '../order-record/payment-state';
+import { CustomerContact } from './customer-contact';
+import { EventLog } from './event-log';
+import { ReceiptFields } from './receipt-fields';
+
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
+  const { t } = useTranslation();
+  const goBack = useGoBack('Kitchen');
+  const query = useOrder(route.params.orderId);
+  const withPending = useWithPending();
+
+  if (!query.data)
+    return <LoadingScreen title={t('orderRecord.title')} onBack={goBack} query={query} />;
+  return <OrderDetail order={withPending(query.data)} onBack={goBack} />;
+}
+
+function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void }) {
+  const { t } = useTranslation();
+  const actor = actorOf(order, useUser());
+  const actions = useNextActions(order);
+  const canAssign = canCommand(order, 'assign', actor);
+  const subtitle = `${t('orderRecord.title')} · ${formatDateTime(order.placedAt)}`;
+
+  const record = (
+    <>
+      <Card status={order.status} gap="lg">
+        <Row justify="space-between" wraps>
+          <OrderBadges order={order} />
+          <OrderClock order={order} />
+        </Row>
+        {order.rejectReason ? (
+          <Banner
+            tone="neutral"
+            message={t('orderDetail.rejected', { reason: order.rejectReason })}
+          />
+        ) : null}
+        {order.cancelReason && (
+          <Banner tone="neutral" message={t(`orderDetail.cancelled.${order.cancelReason}`)} />
+        )}
+        <OrderLines order={order} />
+        {order.note ? <Note text={order.note} /> : null}
+        <Divider />
+        <OrderTotals order={order} />
+        <PaymentState order={order} />
+      </Card>
+      <CustomerContact order={order} />
+    </>
+  );
+  const handling = (
+    <>
+      {(canAssign || order.riderId) && (
+        <Section title={t('orderDetail.rider')}>
+          <ListCard>
+            <ListRow
+              icon={Bike}
+              title={order.riderName || t('orderDetail.noRider')}
+              onPress={canAssign ? () => askAbout(order, 'assign') : undefined}
+            />
+          </ListCard>
+        </Section>
+      )}
+      {canCommand(order, 'recordReceipt', actor) && (
+        <ReceiptFields key={order.receiptNumber} order={order} />
+      )}
+      <EventLog order={order} />
+    </>
+  );
+
+  return (
+    <Screen
+      width="wide"
+      header={
+        <Header
+          title={t('board.order', { number: order.number })}
+          subtitle={subtitle}
+          onBack={onBack}
+        />
+      }
+      banner={<QueueNotices />}
+      footer={actions.length > 0 && <NextActions order={order} actions={actions} />}
+    >
+      <Columns main={record} side={handling} />
+    </Screen>
+  );
 }

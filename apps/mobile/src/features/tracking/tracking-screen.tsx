@@ -9,6 +9,7 @@ import { QueryView } from '../../shell/query-view';
 import { Columns } from '../../ui/columns';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { NotificationPrompt } from '../notifications/notification-prompt';
 import { ReorderButton } from '../order-history/reorder-button';
 import { PaymentActions } from '../payment/payment-actions';
 import { CancelButton } from './cancel-button';
@@ -55,6 +56,7 @@ function Tracking({ order }: { order: Order }) {
             {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
           {destination && <DeliveryMap order={order} destination={destination} />}
+          {destination && <NotificationPrompt />}
           <RestaurantContact restaurant={order.restaurantSnapshot} />
         </>
       }

@@ -1,5 +1,6 @@
 import { addresses } from './addresses';
 import { auth } from './auth';
+import { board } from './board';
 import { cart } from './cart';
 import { checkout } from './checkout';
 import { common } from './common';
@@ -9,15 +10,19 @@ import { history } from './history';
 import { home } from './home';
 import { map } from './map';
 import { navigation } from './navigation';
+import { notifications } from './notifications';
+import { orderDetail } from './order-detail';
 import { orderRecord } from './order-record';
 import { reports } from './reports';
 import { restaurant } from './restaurant';
+import { rider } from './rider';
 import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
   addresses,
   auth,
+  board,
   cart,
   checkout,
   common,
@@ -27,8 +32,11 @@ export const en = {
   home,
   map,
   navigation,
+  notifications,
+  orderDetail,
   orderRecord,
   reports,
   restaurant,
+  rider,
   tracking,
 };

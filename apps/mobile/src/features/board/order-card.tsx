@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Bike from 'lucide-react-native/icons/bike';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ShownOrder } from '../../data/pending-orders';
+import { useMoney } from '../../shell/use-money';
+import { Card } from '../../ui/card';
+import { Fact } from '../../ui/fact';
+import { Pressable } from '../../ui/pressable';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { NextActions, useNextActions } from '../order-actions/next-actions';
+import { PaymentState } from '../order-record/payment-state';
+import { OrderBadges } from './order-badges';
+import { OrderClock } from './order-clock';
+import { TicketLines } from './ticket-lines';
+
+export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const actions = useNextActions(order);
+  const { id: orderId, number, status, customerName, riderName, closedAt } = order;
+
+  return (
+    <Card status={status} padding="md" aria-label={t('board.order', { number })}>
+      <Pressable
+        aria-label={t('board.openOrder', { number })}
+        onPress={() => navigation.navigate('OrderDetail', { orderId })}
+      >
+        <Stack gap="xs">
+          <Row justify="space-between" wraps>
+            <Text variant={closedAt ? 'title' : 'hero'} isTabular>
+              {t('board.number', { number })}
+            </Text>
+            <OrderClock order={order} />
+          </Row>
+          <OrderBadges order={order} />
+        </Stack>
+      </Pressable>
+      {!closedAt && <TicketLines order={order} />}
+      <Stack gap="xs">
+        <Row justify="space-between" wraps>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {customerName}
+          </Text>
+          <Text variant="strong" isTabular>
+            {money(order.total)}
+          </Text>
+        </Row>
+        <PaymentState order={order} />
+        {riderName && !closedAt ? <Fact icon={Bike} label={riderName} /> : null}
+      </Stack>
+      {actions.length > 0 && <NextActions order={order} actions={actions} />}
+    </Card>
+  );
+});

@@ -1,0 +1,44 @@
+import type { OrderStatus } from '@food-delivery/domain';
+import { useMemo } from 'react';
+import { useBoardOrders } from '../../data/orders';
+import { type ShownOrder, useWithPending } from '../../data/pending-orders';
+import { useWorkplace } from '../../data/workplace';
+
+export const COLUMNS = ['new', 'preparing', 'ready', 'out', 'done'] as const;
+export type Column = (typeof COLUMNS)[number];
+
+const COLUMN_OF: Record<OrderStatus, Column> = {
+  placed: 'new',
+  accepted: 'preparing',
+  preparing: 'preparing',
+  ready: 'ready',
+  out: 'out',
+  delivered: 'done',
+  rejected: 'done',
+  cancelled: 'done',
+};
+
+export type Board = Record<Column, ShownOrder[]>;
+
+const ascending = (a: string | null, b: string | null) =>
+  Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
+
+/** Work is taken oldest first, while the day's finished orders show the latest first. */
+function sortIntoColumns(orders: ShownOrder[]): Board {
+  const board: Board = { new: [], preparing: [], ready: [], out: [], done: [] };
+  for (const order of orders.sort((a, b) => ascending(a.submittedAt, b.submittedAt)))
+    board[COLUMN_OF[order.status]].push(order);
+  board.done.sort((a, b) => ascending(b.closedAt, a.closedAt));
+  return board;
+}
+
+/** The server's orders with this device's queued commands applied. */
+export function useBoard() {
+  const { data: orders, error, isPaused, refetch } = useBoardOrders(useWorkplace().restaurantId);
+  const withPending = useWithPending();
+  const data = useMemo(
+    () => orders && sortIntoColumns(orders.map(withPending)),
+    [orders, withPending],
+  );
+  return { data, error, isPaused, refetch };
+}

@@ -1,0 +1,57 @@
+import { acceptInput, type Order } from '@food-delivery/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormNumberField } from '../../forms/form-number-field';
+import { useContractForm } from '../../forms/use-contract-form';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/row';
+import { Sheet } from '../../ui/sheet';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { act, closeOrderSheet } from './order-sheet';
+
+const COMMON_MINUTES = [10, 15, 20, 30, 45, 60];
+
+export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinutes: number }) {
+  const { t } = useTranslation();
+  const { control, submitWith } = useContractForm(acceptInput, {});
+  const accept = (prepMinutes: number) => act(order, { type: 'accept', prepMinutes });
+  const submit = submitWith(({ prepMinutes }) => accept(prepMinutes));
+  const choices = [...new Set([...COMMON_MINUTES, usualMinutes])].sort((a, b) => a - b);
+
+  return (
+    <Sheet
+      title={t('board.acceptTitle', { number: order.number })}
+      isOpen
+      onClose={closeOrderSheet}
+    >
+      <Text variant="large">{t('board.prepQuestion')}</Text>
+      <Row wraps>
+        {choices.map((minutes) => (
+          <View key={minutes} style={styles.choice}>
+            <Button
+              size="large"
+              variant={minutes === usualMinutes ? 'primary' : 'secondary'}
+              label={t('common.minutes', { count: minutes })}
+              onPress={() => accept(minutes)}
+            />
+          </View>
+        ))}
+      </Row>
+      <Row align="flex-end">
+        <Stack fills>
+          <FormNumberField
+            control={control}
+            name="prepMinutes"
+            label={t('board.otherMinutes')}
+            inputMode="numeric"
+            onSubmitEditing={submit}
+          />
+        </Stack>
+        <Button variant="secondary" label={t('board.action.accept')} onPress={submit} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: '40%' } });

@@ -1,0 +1,70 @@
+import type { Order, Rider } from '@food-delivery/contract';
+import { useQuery } from '@tanstack/react-query';
+import Bike from 'lucide-react-native/icons/bike';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
+import { menuQuery } from '../../data/menu';
+import { useWorkplace } from '../../data/workplace';
+import { type QueryState, QueryView } from '../../shell/query-view';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { AcceptSheet } from './accept-sheet';
+import { act, closeOrderSheet, useOrderSheet } from './order-sheet';
+import { RejectSheet } from './reject-sheet';
+
+const FALLBACK_PREP_MINUTES = 20;
+
+/** Loads the riders and the usual prep time ahead, so that both questions can be asked offline. */
+export function OrderSheetHost() {
+  const { restaurantId } = useWorkplace();
+  const open = useOrderSheet((state) => state.open);
+  const { data: menu } = useQuery(menuQuery(restaurantId));
+  const riders = useQuery({
+    queryKey: ['riders', restaurantId],
+    queryFn: async () => (await api.listRiders({ params: { restaurantId } })).items,
+  });
+
+  const { refetch } = riders;
+  const isPickingRider = open?.kind === 'assign';
+  useEffect(() => {
+    if (isPickingRider) void refetch();
+  }, [isPickingRider, refetch]);
+
+  if (!open) return null;
+  if (open.kind === 'assign') return <RiderSheet order={open.order} riders={riders} />;
+  if (open.kind === 'reject') return <RejectSheet order={open.order} />;
+  return (
+    <AcceptSheet
+      order={open.order}
+      usualMinutes={menu?.restaurant.prepMinutes ?? FALLBACK_PREP_MINUTES}
+    />
+  );
+}
+
+function RiderSheet({ order, riders }: { order: Order; riders: QueryState<Rider[]> }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('board.riderTitle', { number: order.number })} isOpen onClose={closeOrderSheet}>
+      <QueryView query={riders}>
+        {(loaded) => (
+          <ListCard>
+            {[...loaded]
+              .sort((a, b) => Number(a.isOwner) - Number(b.isOwner))
+              .map(({ userId: riderId, name: riderName, isOwner }) => (
+                <ListRow
+                  key={riderId}
+                  icon={Bike}
+                  tone={riderId === order.riderId ? 'success' : 'neutral'}
+                  title={riderName}
+                  subtitle={isOwner ? t('board.owner') : undefined}
+                  onPress={() => act(order, { type: 'assign', riderId, riderName })}
+                />
+              ))}
+          </ListCard>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Order } from '@food-delivery/contract';
+import { create } from 'zustand';
+import { giveCommand } from '../../data/command-queue';
+import type { StaffCommand } from '../../data/replay-commands';
+import { onAccountChange } from '../../data/session-state';
+import { ignoreDoubleTap } from '../../ui/tap-shield';
+
+export type SheetKind = 'accept' | 'reject' | 'assign';
+
+/** Held apart from the cards, which move and are recycled while a question about one is open. */
+export const useOrderSheet = create<{ open?: { kind: SheetKind; order: Order } }>(() => ({}));
+
+export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined });
+onAccountChange(closeOrderSheet);
+
+export const askAbout = (order: Order, kind: SheetKind) =>
+  useOrderSheet.setState({ open: { kind, order } });
+
+export function act(order: Order, command: StaffCommand): void {
+  closeOrderSheet();
+  ignoreDoubleTap();
+  giveCommand(order, command);
+}

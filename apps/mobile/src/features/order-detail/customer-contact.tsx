@@ -1,0 +1,37 @@
+import type { Order } from '@food-delivery/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { CallButton } from '../../shell/call-button';
+import { Card } from '../../ui/card';
+import { Fact } from '../../ui/fact';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Subtitled } from '../../ui/subtitled';
+import { Text } from '../../ui/text';
+
+export function CustomerContact({
+  order: { customerName, customerPhone, addressSnapshot },
+}: {
+  order: Order;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('orderDetail.customer')}>
+      {addressSnapshot ? (
+        <Card>
+          <Row>
+            <Subtitled subtitle={customerPhone}>
+              <Text variant="large">{customerName}</Text>
+            </Subtitled>
+            <CallButton name={customerName} phone={customerPhone} />
+          </Row>
+          <Fact icon={MapPin} tone="default" label={addressSnapshot.line} />
+          {addressSnapshot.notes ? <Note text={addressSnapshot.notes} /> : null}
+        </Card>
+      ) : (
+        <Text tone="muted">{t('orderDetail.deletedCustomer')}</Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,94 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ShownOrder } from '../../data/pending-orders';
+import { useUser } from '../../data/session-state';
+import { openDirections } from '../../platform/open-directions';
+import { showToast } from '../../platform/toast';
+import { CallButton } from '../../shell/call-button';
+import { useMoney } from '../../shell/use-money';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Note } from '../../ui/note';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { OrderBadges } from '../board/order-badges';
+import { act } from '../order-actions/order-sheet';
+
+export const DeliveryCard = memo(function DeliveryCard({ order }: { order: ShownOrder }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const { number, status, customerName, customerPhone, addressSnapshot: address } = order;
+  if (!address) return null;
+
+  const navigate = () =>
+    void openDirections(address).catch(() =>
+      showToast({ kind: 'error', title: t('rider.cannotNavigate') }),
+    );
+  return (
+    <Card status={status} aria-label={t('board.order', { number })}>
+      <Row justify="space-between" wraps>
+        <Text variant="display" isTabular>
+          {t('board.number', { number })}
+        </Text>
+        <OrderBadges order={order} />
+      </Row>
+      <Stack gap="xs">
+        <Text variant="heading">{address.line}</Text>
+        <Text tone="muted">{`${customerName} · ${t('home.distance', { km: order.distanceKm.toFixed(1) })}`}</Text>
+      </Stack>
+      {address.notes ? <Note text={address.notes} /> : null}
+      {order.paymentMethod === 'cod' ? (
+        <Stack accessible gap="none">
+          <Text variant="label" tone="muted">
+            {t('rider.collect')}
+          </Text>
+          <Text variant="hero" isTabular>
+            {money(order.total)}
+          </Text>
+        </Stack>
+      ) : (
+        <Text variant="title" tone="success">
+          {t('rider.collectNothing')}
+        </Text>
+      )}
+      <Row>
+        <Stack fills>
+          <CallButton name={customerName} phone={customerPhone} />
+        </Stack>
+        <Stack fills>
+          <Button
+            variant="secondary"
+            icon={Navigation}
+            label={t('rider.navigate')}
+            onPress={navigate}
+          />
+        </Stack>
+      </Row>
+      <RiderAction order={order} />
+    </Card>
+  );
+});
+
+function RiderAction({ order }: { order: ShownOrder }) {
+  const { t } = useTranslation();
+  const { id: riderId, name: riderName } = useUser();
+  const button = (label: string, onPress: () => void) => (
+    <Button
+      size="large"
+      label={label}
+      aria-label={t('board.actionOn', { action: label, number: order.number })}
+      onPress={onPress}
+    />
+  );
+
+  if (order.riderId === null)
+    return button(t('rider.take'), () => act(order, { type: 'assign', riderId, riderName }));
+  if (order.status === 'ready')
+    return button(t('rider.start'), () => act(order, { type: 'dispatch' }));
+  if (order.status === 'out')
+    return button(t('rider.delivered'), () => act(order, { type: 'deliver' }));
+  return <Banner tone="neutral" message={t('rider.inKitchen')} />;
+}

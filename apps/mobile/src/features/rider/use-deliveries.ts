@@ -1,0 +1,13 @@
+import { useUser } from '../../data/session-state';
+import { useBoard } from '../board/use-board';
+
+/** The rider's own orders, the most pressing first, and then the ready ones that nobody has taken. */
+export function useDeliveries() {
+  const { id } = useUser();
+  const { data: board, ...query } = useBoard();
+  const mine = board
+    ? [...board.out, ...board.ready, ...board.preparing].filter(({ riderId }) => riderId === id)
+    : [];
+  const data = board && [...mine, ...board.ready.filter(({ riderId }) => riderId === null)];
+  return { ...query, data, ownCount: mine.length };
+}

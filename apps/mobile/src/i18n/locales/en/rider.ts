@@ -1,0 +1,21 @@
+export const rider = {
+  title: 'Deliveries',
+  emptyTitle: 'No deliveries for you yet',
+  emptyMessage: 'Orders that are given to you, and ready ones with no rider, show up here.',
+  collect: 'Collect in cash',
+  collectNothing: 'Paid. Collect nothing.',
+  navigate: 'Navigate',
+  cannotNavigate: 'No maps app could be opened',
+  start: 'Start delivery',
+  delivered: 'Delivered',
+  take: 'Take this order',
+  inKitchen: 'Still in the kitchen',
+  sharing: 'Your location is shared with the customer until you deliver.',
+  keepOpen:
+    'A browser can’t share your location in the background. Keep this page open while you ride.',
+  denied:
+    'Location is turned off, so the customer can’t see you on the map. You can still deliver.',
+  unavailable:
+    'Your location can’t be found, so the customer can’t see you on the map. You can still deliver.',
+  noticeTitle: 'Delivering an order',
+} as const;

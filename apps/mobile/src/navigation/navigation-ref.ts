@@ -1,0 +1,23 @@
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import type { RootParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+/** For what happens outside any screen, such as the tap on a notification that launched the app. */
+export function navigateWhenReady<Name extends keyof RootParams>(
+  name: Name,
+  params: RootParams[Name],
+): void {
+  function navigate() {
+    const isAllowed = navigationRef.getRootState()?.routeNames.includes(name);
+    if (isAllowed) navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
+  }
+  if (navigationRef.isReady()) {
+    navigate();
+    return;
+  }
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    navigate();
+  });
+}

@@ -1,0 +1,22 @@
+import { useWorkplaceIfAny } from '../data/workplace';
+import { NewOrderAlarm } from '../features/board/new-order-alarm';
+import { useCheckoutRecovery } from '../features/checkout/send-checkout';
+import { useOrderNotifications } from '../features/notifications/use-order-notifications';
+import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
+import { LocationSharer } from '../features/rider/location-sharer';
+import { navigateWhenReady } from './navigation-ref';
+
+/** What must go on whichever screen is open, for as long as someone is signed in. */
+export function SignedInDuties() {
+  useOrderNotifications();
+  useCheckoutRecovery((orderId) => navigateWhenReady('Tracking', { orderId }));
+  if (!useWorkplaceIfAny()) return null;
+
+  return (
+    <>
+      <NewOrderAlarm />
+      <LocationSharer />
+      <OrderSheetHost />
+    </>
+  );
+}

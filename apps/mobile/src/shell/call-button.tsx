@@ -1,0 +1,24 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { callPhone } from '../platform/links';
+import { showToast } from '../platform/toast';
+import { Button } from '../ui/button';
+
+export function CallButton({ name, phone }: { name: string; phone: string }) {
+  const { t } = useTranslation();
+
+  async function call() {
+    if ((await callPhone(phone)) === 'opened') return;
+    showToast({ kind: 'info', title: t('common.cannotCall', { phone }) });
+  }
+
+  return (
+    <Button
+      label={t('common.call')}
+      aria-label={t('common.callNamed', { name })}
+      icon={Phone}
+      variant="secondary"
+      onPress={() => void call()}
+    />
+  );
+}
