@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
+import { deletionRoutes } from './features/account-deletion';
 import { accountRoutes } from './features/accounts';
-import { authRoutes, identifyRequest } from './features/auth';
+import { authRoutes, credentialRoutes, identifyRequest } from './features/auth';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
 import { registerLiveChannel } from './features/live';
@@ -25,6 +26,8 @@ const routes = [
   accountRoutes,
   authRoutes,
   checkoutRoutes,
+  credentialRoutes,
+  deletionRoutes,
   deliveryRoutes,
   mapRoutes,
   mediaRoutes,

@@ -1,4 +1,4 @@
-import { forgetExpiredSessions } from './features/auth';
+import { deleteExpiredCodes, forgetExpiredSessions } from './features/auth';
 import { mailRunner, noticeRunner } from './features/notifications';
 import { expiryRoutine } from './features/orders';
 import { refundRunner } from './features/payments';
@@ -12,6 +12,7 @@ const tidyUp: Routine = {
   everySeconds: HOUR,
   async run(services) {
     await forgetExpiredSessions(services);
+    await deleteExpiredCodes(services.db, services.clock.now());
     await forgetOldOutcomes(services);
     await forgetOldTries(services);
   },

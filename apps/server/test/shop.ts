@@ -1,5 +1,5 @@
 import type { MenuItem, Order, Promotion } from '@food-delivery/contract';
-import { WEEKDAYS } from '@food-delivery/domain';
+import { ALL_DAY, everyDay } from '@food-delivery/domain';
 import { type Customer, signUp } from './people';
 import type { TestServer } from './test-server';
 
@@ -13,7 +13,7 @@ export const RESTAURANT = {
   radiusKm: 5,
   deliveryFee: 4900,
   minOrder: 0,
-  hours: Object.fromEntries(WEEKDAYS.map((day) => [day, [{ open: '00:00', close: '24:00' }]])),
+  hours: everyDay([ALL_DAY]),
   posNoticeAccepted: true,
 };
 

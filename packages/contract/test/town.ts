@@ -1,4 +1,4 @@
-import { WEEKDAYS, type WeeklyHours } from '@food-delivery/domain';
+import { ALL_DAY, everyDay } from '@food-delivery/domain';
 import {
   createClient,
   endpoints,
@@ -11,10 +11,6 @@ import {
 } from '../src';
 
 export const PASSWORD = 'sinigang-na-baboy';
-
-const ALWAYS_OPEN = Object.fromEntries(
-  WEEKDAYS.map((day) => [day, [{ open: '00:00', close: '24:00' }]]),
-) as WeeklyHours;
 
 const unique = () => Math.random().toString(36).slice(2);
 
@@ -72,7 +68,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         deliveryFee: 4900,
         minOrder: 0,
         prepMinutes: 20,
-        hours: ALWAYS_OPEN,
+        hours: everyDay([ALL_DAY]),
         posNoticeAccepted: true,
         ...fields,
       },

@@ -11,6 +11,15 @@ export interface HoursSpan {
 
 export type WeeklyHours = Record<Weekday, HoursSpan[]>;
 
+export const ALL_DAY: HoursSpan = { open: '00:00', close: '24:00' };
+
+export const isAllDay = ({ open, close }: HoursSpan) =>
+  open === ALL_DAY.open && close === ALL_DAY.close;
+
+export function everyDay(spans: HoursSpan[]): WeeklyHours {
+  return { mon: spans, tue: spans, wed: spans, thu: spans, fri: spans, sat: spans, sun: spans };
+}
+
 export interface Schedule {
   hours: WeeklyHours;
   timezone: string;

@@ -11,3 +11,4 @@ export * from './permissions';
 export * from './promotion';
 export * from './quote';
 export * from './search';
+export * from './time-of-day';

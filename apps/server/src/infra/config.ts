@@ -47,6 +47,7 @@ const settings = object({
   PAYMENTS: choice(PAYMENT_MODES).default('none'),
   PAYMENT_WEBHOOK_TOKEN: string(),
   SMTP_URL: url('smtp', 'smtps'),
+  MAIL_FROM: string(),
   TOMTOM_API_KEY: string(),
   TOMTOM_URL: url('https', 'http').default('https://api.tomtom.com'),
   ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),

@@ -1,5 +1,7 @@
 import { isRefusal, Problem, problem, type ProblemDocument } from '@food-delivery/contract';
+import { sql } from 'kysely';
 import { DAY, secondsAfter } from './clock';
+import type { Db } from './db/database';
 import type { Services } from './services';
 import { transact, type Tx } from './transaction';
 
@@ -63,6 +65,14 @@ async function firstOutcome<Reply>({ db }: Services, { userId, key, fingerprint 
   if (first.fingerprint !== fingerprint) throw problem('idempotency-key-reused');
   if (first.refusal) throw new Problem(first.refusal);
   return first.reply as Reply;
+}
+
+/** Stored replies are whole orders, and so hold people's details. */
+export async function forgetOutcomesOf(db: Db, userId: string, orderIds: string[]): Promise<void> {
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where(sql<boolean>`user_id = ${userId} or order_id = any(${orderIds})`)
+    .execute();
 }
 
 export async function forgetOldOutcomes({ db, clock }: Services): Promise<void> {

@@ -32,6 +32,8 @@ export const profileFields = {
   role: oneOf(['customer', 'owner']),
 };
 
+export const profileInput = shape(profileFields);
+
 const address = shape({
   id: out.text,
   userId: out.text,
@@ -60,7 +62,7 @@ export const accountEndpoints = defineEndpoints({
     method: 'PATCH',
     path: '/me',
     access: 'signed-in',
-    body: shape(profileFields).partial(),
+    body: profileInput.partial(),
     output: user,
   },
   listAddresses: {

@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
 import { checkoutEndpoints } from './checkout';
+import { credentialEndpoints, deletionEndpoints } from './credentials';
 import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
 import { mapEndpoints } from './map';
@@ -20,6 +21,8 @@ export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
   ...checkoutEndpoints,
+  ...credentialEndpoints,
+  ...deletionEndpoints,
   ...deliveryEndpoints,
   ...demoEndpoints,
   ...mapEndpoints,

@@ -19,8 +19,8 @@ export const session = shape({
 });
 export type Session = InferType<typeof session>;
 
-const password = rawText(200).min(1, 'required');
-const newPassword = rawText(200).min(8, 'too-short');
+export const password = rawText(200).min(1, 'required');
+export const newPassword = rawText(200).min(8, 'too-short');
 
 export const signUpInput = shape({ ...profileFields, email: email(), password: newPassword });
 export const signInInput = shape({ email: email(), password });

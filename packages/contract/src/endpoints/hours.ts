@@ -1,6 +1,6 @@
 import { label, list, shape, tidied } from '../core/fields';
 
-const MAX_SPANS_A_DAY = 6;
+export const MAX_SPANS_A_DAY = 6;
 
 const timeOfDay = (pattern: RegExp) =>
   label(5)

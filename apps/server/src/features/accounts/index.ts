@@ -1,6 +1,7 @@
 export { findAddress } from './address-store';
 export { accountRoutes } from './routes';
 export {
+  deleteUser,
   findCaller,
   findCredentials,
   findUser,

@@ -37,7 +37,7 @@ export function findCaller(db: Db, sessionId: string): Promise<Caller | undefine
 export function findCredentials(db: Db, email: string) {
   return db
     .selectFrom('users')
-    .select(['id', 'passwordHash'])
+    .select(['id', 'passwordHash', 'emailVerifiedAt'])
     .where('email', '=', email)
     .executeTakeFirst();
 }
@@ -69,4 +69,8 @@ export async function updateUser(db: Db, id: string, changes: Updateable<Tables[
     .set({ ...changes, id })
     .where('id', '=', id)
     .execute();
+}
+
+export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
 }

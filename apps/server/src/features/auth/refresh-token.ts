@@ -1,5 +1,4 @@
-import { createHmac } from 'node:crypto';
-import { isSameSecret } from '../../infra/digest';
+import { isSameSecret, sign } from '../../infra/digest';
 
 /**
  * A session's refresh tokens are numbered, and each is derived from its number. Presenting one twice
@@ -12,7 +11,7 @@ interface RefreshClaim {
 
 export function writeRefreshToken({ sessionId, generation }: RefreshClaim, secret: string): string {
   const claim = `${sessionId}.${generation}`;
-  return `${claim}.${createHmac('sha256', secret).update(`refresh:${claim}`).digest('base64url')}`;
+  return `${claim}.${sign(`refresh:${claim}`, secret)}`;
 }
 
 export function readRefreshToken(token: string, secret: string): RefreshClaim | undefined {

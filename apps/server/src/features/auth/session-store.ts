@@ -31,3 +31,15 @@ export function deleteSession(db: Db, id: string) {
 export async function forgetExpiredSessions({ db, clock }: Services): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<', clock.now().toISOString()).execute();
 }
+
+export async function deleteSessionsOf(
+  db: Db,
+  userId: string,
+  exceptId: string | undefined,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptId ?? null)
+    .execute();
+}

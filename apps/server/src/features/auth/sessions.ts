@@ -2,9 +2,10 @@ import { problem, type Session } from '@food-delivery/contract';
 import { ACCESS_TOKEN_SECONDS } from '../../infra/access-tokens';
 import { DAY, secondsAfter } from '../../infra/clock';
 import type { Services } from '../../infra/services';
+import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { findUser } from '../accounts';
 import { readRefreshToken, writeRefreshToken } from './refresh-token';
-import { advanceSession, deleteSession, insertSession } from './session-store';
+import { advanceSession, deleteSession, deleteSessionsOf, insertSession } from './session-store';
 
 /** Counted from the last refresh, so only a device that is left unused is signed out. */
 export const SESSION_SECONDS = 90 * DAY;
@@ -31,6 +32,11 @@ export async function endSession({ db, live, installation }: Services, token: st
   const claim = readRefreshToken(token, installation.tokenSecret);
   const session = claim && (await deleteSession(db, claim.sessionId));
   if (session) live.announceRightsChange(session.userId);
+}
+
+export async function endOtherSessions(tx: Tx, userId: string, keptId?: string): Promise<void> {
+  await deleteSessionsOf(tx.db, userId, keptId);
+  announceRightsChange(tx, userId);
 }
 
 async function issueTokens(

@@ -1,12 +1,10 @@
-import { createHmac } from 'node:crypto';
-import { isSameSecret } from '../../infra/digest';
+import { isSameSecret, sign } from '../../infra/digest';
 import type { Services } from '../../infra/services';
 import { findCaller } from '../accounts';
 
 /** A map cannot renew an access token, so its tiles carry a pass that is good for tiles alone. */
 export function tilePassOf({ installation }: Services, sessionId: string): string {
-  const signature = createHmac('sha256', installation.tokenSecret).update(`tiles:${sessionId}`);
-  return `${sessionId}.${signature.digest('base64url')}`;
+  return `${sessionId}.${sign(`tiles:${sessionId}`, installation.tokenSecret)}`;
 }
 
 export async function holderOfTilePass(services: Services, pass: string) {

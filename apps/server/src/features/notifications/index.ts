@@ -2,3 +2,4 @@ export { createLocalNotifier } from './local-notifier';
 export { mailJob, mailRunner } from './mail';
 export { noticeJob, noticeRunner } from './notices';
 export { notificationRoutes } from './routes';
+export { smtpSender } from './smtp';

@@ -4,3 +4,4 @@ export { countWaitingOrders, findOrder } from './order-list-store';
 export { lockOrder } from './order-store';
 export { orderRoutes } from './routes';
 export { commandOrder, createOrder, deadlineFrom } from './write-order';
+export { anonymiseOrders, listUnsettledOrders } from './anonymise-store';

@@ -5,7 +5,7 @@ import { IANAZone } from 'luxon';
 import { found } from '../../infra/http/found';
 import { normalisePhone } from '../../infra/phone';
 import type { Tx } from '../../infra/transaction';
-import { addOwner } from '../staff';
+import { addOwner, removeEveryone } from '../staff';
 import { insertRestaurant, lockRestaurant, updateRestaurant } from './restaurant-store';
 
 const MAX_RESTAURANTS_OF_AN_OWNER = 200;
@@ -42,6 +42,12 @@ export async function changeRestaurant(tx: Tx, id: string, changes: Changes) {
     phone: changes.phone && normalisePhone(changes.phone, tx.installation),
     timezone: changes.timezone ? checkTimezone(changes.timezone) : impliedZone,
   });
+}
+
+/** The row stays for its customers' past orders, but nobody can find it or work there. */
+export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
+  await updateRestaurant(tx.db, id, { isListed: false, ownerId: null, phone: '', addressLine: '' });
+  await removeEveryone(tx, id);
 }
 
 const timezoneOf = ({ lat, lng }: Point) => timezoneAt(lat, lng);

@@ -4,7 +4,13 @@ import { found } from '../../infra/http/found';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { findUser, updateUser } from '../accounts';
 import { freeDeliveries } from '../orders';
-import { deleteMember, type MemberKey, updateMember, upsertMember } from './staff-store';
+import {
+  deleteMember,
+  listMembers,
+  type MemberKey,
+  updateMember,
+  upsertMember,
+} from './staff-store';
 
 export async function addOwner(tx: Tx, restaurantId: string, owner: User): Promise<void> {
   await upsertMember(tx.db, {
@@ -38,4 +44,9 @@ export async function removeMember(tx: Tx, key: MemberKey): Promise<void> {
     await updateUser(tx.db, userId, { role: 'customer' });
   }
   announceRightsChange(tx, userId);
+}
+
+export async function removeEveryone(tx: Tx, restaurantId: string): Promise<void> {
+  for (const { id } of await listMembers(tx.db, restaurantId))
+    await removeMember(tx, { restaurantId, id });
 }

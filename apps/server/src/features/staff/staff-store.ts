@@ -77,3 +77,8 @@ export function deleteMember(db: Db, key: MemberKey): Promise<StaffMember | unde
     .returning(member)
     .executeTakeFirst();
 }
+
+/** Open invites to the address too. An account's address never changes, so it finds them all. */
+export async function deleteMembershipsOf(db: Db, invitedEmail: string): Promise<void> {
+  await db.deleteFrom('staffMembers').where('invitedEmail', '=', invitedEmail).execute();
+}

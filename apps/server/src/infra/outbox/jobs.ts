@@ -5,6 +5,8 @@ export interface JobKind<Payload extends object> {
   name: string;
   maxAttempts: number;
   enqueue: (tx: Tx, payload: Payload) => Promise<void>;
+  /** Removes the waiting jobs whose payloads have these values. */
+  withdraw: (tx: Tx, match: Partial<Payload>) => Promise<void>;
 }
 
 export function defineJob<Payload extends object>(
@@ -18,5 +20,8 @@ export function defineJob<Payload extends object>(
       .execute();
     tx.afterCommit(() => tx.newJobs.emit(name));
   }
-  return { name, maxAttempts, enqueue };
+  async function withdraw({ db }: Tx, match: object) {
+    await db.deleteFrom('outbox').where('kind', '=', name).where('payload', '@>', match).execute();
+  }
+  return { name, maxAttempts, enqueue, withdraw };
 }

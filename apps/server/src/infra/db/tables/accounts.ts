@@ -18,5 +18,6 @@ export interface AccountTables {
     createdAt: Timestamp;
     expiresAt: Timestamp;
   };
+  emailCodes: { email: string; codeHash: string; expiresAt: Timestamp };
   deviceTokens: { token: string; userId: string; sessionId: string; platform: string };
 }

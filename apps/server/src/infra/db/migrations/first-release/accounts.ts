@@ -31,6 +31,12 @@ create table sessions (
 );
 create index on sessions (user_id);
 
+create table email_codes (
+  email text primary key,
+  code_hash text not null,
+  expires_at timestamptz not null
+);
+
 create table device_tokens (
   token text primary key,
   user_id uuid not null references users on delete cascade,

@@ -1,0 +1,36 @@
+import { problem } from '@food-delivery/contract';
+import { forgetOutcomesOf } from '../../infra/idempotency';
+import { announceRightsChange, type Tx } from '../../infra/transaction';
+import { deleteUser, findUser, lockUser } from '../accounts';
+import { deleteCodeOf } from '../auth';
+import { mailJob } from '../notifications';
+import { anonymiseOrders, listUnsettledOrders } from '../orders';
+import { closeRestaurant } from '../restaurants';
+import { deleteMembershipsOf } from '../staff';
+
+/** Each feature clears its own tables. Addresses, sessions and device tokens go with the user's row. */
+export async function deleteAccount(tx: Tx, userId: string, despiteRefund = false): Promise<void> {
+  const { db } = tx;
+  // A checkout takes the same lock, so it either finishes first or finds nobody.
+  const user = (await lockUser(db, userId)) && (await findUser(db, userId));
+  if (!user) throw problem('unauthenticated');
+  const ownedIds = user.memberships
+    .filter(({ isOwner }) => isOwner)
+    .map(({ restaurantId }) => restaurantId);
+
+  // Before the check, so that nobody can hand this person a delivery after it.
+  await deleteMembershipsOf(db, user.email);
+  const unsettled = await listUnsettledOrders(db, userId, ownedIds);
+  if (unsettled.some(({ closedAt }) => closedAt === null)) throw problem('orders-active');
+  if (unsettled.some(({ restaurantId }) => ownedIds.includes(restaurantId)))
+    throw problem('refunds-owed');
+  if (!despiteRefund && unsettled.some(({ customerId }) => customerId === userId))
+    throw problem('refund-on-its-way');
+
+  for (const restaurantId of ownedIds) await closeRestaurant(tx, restaurantId);
+  await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId));
+  await mailJob.withdraw(tx, { to: user.email });
+  await deleteCodeOf(db, user.email);
+  await deleteUser(db, userId);
+  announceRightsChange(tx, userId);
+}

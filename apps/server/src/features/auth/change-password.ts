@@ -1,0 +1,57 @@
+import { invalidField } from '@food-delivery/contract';
+import type { Caller } from '../../infra/http/routes';
+import { forgiveTries, spendTry } from '../../infra/rate-limit';
+import type { Services } from '../../infra/services';
+import { transact } from '../../infra/transaction';
+import { findCredentials, updateUser } from '../accounts';
+import { withCode } from './email-codes';
+import { PASSWORD_TRIES } from './limits';
+import { hashPassword, isPasswordRight } from './passwords';
+import { endOtherSessions, startSession } from './sessions';
+
+/** For what a borrowed, unlocked phone must not be enough to do. */
+export async function confirmPassword(
+  services: Services,
+  { email }: Caller,
+  field: string,
+  password: string | undefined,
+) {
+  if (!password) throw invalidField(field, 'required');
+  await spendTry(services, PASSWORD_TRIES, email);
+  const account = await findCredentials(services.db, email);
+  if (!(await isPasswordRight(password, account?.passwordHash)))
+    throw invalidField(field, 'incorrect');
+  await forgiveTries(services, PASSWORD_TRIES, email);
+}
+
+export async function setPassword(
+  services: Services,
+  caller: Caller,
+  input: { password: string; currentPassword?: string },
+) {
+  if (caller.hasPassword)
+    await confirmPassword(services, caller, 'currentPassword', input.currentPassword);
+  const passwordHash = await hashPassword(input.password);
+  await transact(services, async (tx) => {
+    await updateUser(tx.db, caller.id, { passwordHash });
+    await endOtherSessions(tx, caller.id, caller.sessionId);
+  });
+}
+
+export async function resetPassword(
+  services: Services,
+  input: { email: string; code: string; password: string },
+) {
+  const passwordHash = await hashPassword(input.password);
+  return withCode(services, input, async (tx) => {
+    const account = await findCredentials(tx.db, input.email);
+    if (!account) throw invalidField('email', 'no-account');
+    await updateUser(tx.db, account.id, {
+      passwordHash,
+      emailVerifiedAt: account.emailVerifiedAt ?? tx.now,
+    });
+    await endOtherSessions(tx, account.id);
+    await forgiveTries(tx, PASSWORD_TRIES, input.email);
+    return startSession(tx, account.id);
+  });
+}

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Db } from '../../infra/db/database';
+
+/** The unfinished business of a person, as customer or rider, and of the restaurants they own. */
+export function listUnsettledOrders(db: Db, userId: string, restaurantIds: string[]) {
+  return db
+    .selectFrom('orders')
+    .select(['restaurantId', 'customerId', 'closedAt'])
+    .where(
+      sql<boolean>`(customer_id = ${userId} or rider_id = ${userId} or restaurant_id = any(${restaurantIds}))`,
+    )
+    .where((row) => row.or([row('closedAt', 'is', null), row('refundStatus', '=', 'due')]))
+    .execute();
+}
+
+const linesWithoutNotes = sql<string>`(
+  select jsonb_agg(line || '{"note": ""}' order by position)
+  from jsonb_array_elements(lines) with ordinality as listed (line, position)
+)`;
+
+/** Keeps every amount. The version rises so that boards drop their copies. Returns the orders' ids. */
+export async function anonymiseOrders(db: Db, userId: string): Promise<string[]> {
+  const update = db
+    .updateTable('orders')
+    .set((row) => ({ version: row('version', '+', 1) }))
+    .returning('id');
+  const ordered = await update
+    .set({ customerId: null, customerName: '', customerPhone: '', addressSnapshot: null })
+    .set({ distanceKm: 0, note: '', lines: linesWithoutNotes })
+    .where('customerId', '=', userId)
+    .execute();
+  const carried = await update
+    .set({ riderId: null, riderName: '' })
+    .where('riderId', '=', userId)
+    .execute();
+  return [...ordered, ...carried].map(({ id }) => id);
+}
