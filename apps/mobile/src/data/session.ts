@@ -6,7 +6,7 @@ import { beginSession, endSession } from './tokens';
 import { eraseUserStores } from './user-store';
 
 /** Starts the session that a sign-in endpoint returns. A failure leaves any present one alone. */
-export function signInWith(request: () => Promise<Session>): Promise<Session> {
+export function signInWith<Reply extends Session>(request: () => Promise<Reply>): Promise<Reply> {
   return beginSession(async () => {
     await loadServerInfo();
     return request();

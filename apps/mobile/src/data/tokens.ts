@@ -60,7 +60,7 @@ export function discardAccessToken(token: string): void {
   if (access?.token === token) access = undefined;
 }
 
-export function beginSession(request: () => Promise<Session>): Promise<Session> {
+export function beginSession<Reply extends Session>(request: () => Promise<Reply>): Promise<Reply> {
   return inTurn(async () => {
     await revokeIfOwed();
     const session = await request();

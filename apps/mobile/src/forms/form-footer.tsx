@@ -1,6 +1,10 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/button';
 import { FormError } from './form-error';
+
+/** The key of a mutation, such as a photo's upload, that a form must wait for before it is saved. */
+export const FILLING_FORM = ['filling-form'];
 
 interface FormFooterProps {
   form: { formError: string | undefined; hasFieldErrors: boolean; isSubmitting: boolean };
@@ -15,10 +19,17 @@ export function FormFooter({
   onPress,
 }: FormFooterProps) {
   const { t } = useTranslation();
+  const isFilling = useIsMutating({ mutationKey: FILLING_FORM }) > 0;
   return (
     <>
       <FormError message={hasFieldErrors ? t('errors.problem.invalid-input') : formError} />
-      <Button label={label} size="large" isLoading={isSubmitting} onPress={onPress} />
+      <Button
+        label={label}
+        size="large"
+        isLoading={isSubmitting}
+        isDisabled={isFilling}
+        onPress={onPress}
+      />
     </>
   );
 }

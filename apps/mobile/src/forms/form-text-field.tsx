@@ -5,7 +5,8 @@ export interface FormFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'error' | 'ref'
 > {
-  control: Control<Values>;
+  /** Left out inside a `FormProvider`. */
+  control?: Control<Values>;
   name: Path<Values>;
 }
 

@@ -44,7 +44,11 @@ export function useContractForm<Schema extends AnyObjectSchema>(
       const message = describeFieldError(fieldError);
       form.setError(fieldError.field as Path<Values>, { message }, { shouldFocus: index === 0 });
     });
-    if (shown.length === 0) form.setError('root', { message: describeFailure(error) });
+    if (shown.length > 0) return;
+    const [unplaced] = fieldErrors;
+    form.setError('root', {
+      message: unplaced ? describeFieldError(unplaced) : describeFailure(error),
+    });
   }
 
   /** Makes the handler for the form's button and its last field. */
@@ -63,4 +67,15 @@ export function useContractForm<Schema extends AnyObjectSchema>(
     hasFieldErrors,
     formError: errors.root?.message,
   };
+}
+
+/** Only what this person changed, so that a form left open does not undo another device's edit. */
+export function changedFields<Values extends object>(
+  values: Values,
+  before: object | undefined,
+): Partial<Values> {
+  const changed = Object.entries(values).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(get(before, name)),
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
 }

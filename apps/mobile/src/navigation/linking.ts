@@ -10,13 +10,16 @@ export const linking: LinkingOptions<RootParams> = {
     screens: {
       SignIn: 'sign-in',
       SignUp: 'sign-up',
+      EmailCode: 'sign-in/code',
+      ResetPassword: 'sign-in/reset',
+      CompleteProfile: 'welcome',
+      Join: 'join/:inviteToken',
 
       Ordering: { screens: { Home: 'home', Orders: 'orders', Deals: 'deals', Profile: 'profile' } },
       AddressEdit: 'address/:addressId?',
       Restaurant: 'restaurants/:restaurantId',
       Checkout: 'checkout',
       Tracking: 'orders/:orderId',
-      Account: 'account',
 
       Setup: 'setup',
       Kitchen: {
@@ -29,6 +32,12 @@ export const linking: LinkingOptions<RootParams> = {
         },
       },
       OrderDetail: 'kitchen/orders/:orderId',
+      ItemEdit: 'kitchen/dish/:itemId?',
+      RestaurantSettings: 'kitchen/settings',
+      Promotions: 'kitchen/promotions',
+      PromotionEdit: 'kitchen/promotion/:promotionId?',
+      Staff: 'kitchen/staff',
+      Account: 'kitchen/account',
     },
   },
 };

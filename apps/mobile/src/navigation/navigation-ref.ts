@@ -21,3 +21,14 @@ export function navigateWhenReady<Name extends keyof RootParams>(
     navigate();
   });
 }
+
+/** The restaurant side exists only from the render after someone becomes a member, so this waits. */
+export function openKitchen(): void {
+  function openIfThere() {
+    if (!navigationRef.getRootState()?.routeNames.includes('Kitchen')) return;
+    stop();
+    navigationRef.reset({ routes: [{ name: 'Kitchen' }] });
+  }
+  const stop = navigationRef.addListener('state', openIfThere);
+  openIfThere();
+}

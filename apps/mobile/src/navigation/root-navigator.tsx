@@ -2,13 +2,21 @@ import type { User } from '@food-delivery/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../data/session-state';
 import { AddressEditScreen } from '../features/addresses/address-edit-screen';
+import { CompleteProfileScreen } from '../features/auth/complete-profile-screen';
+import { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
+import { JoinScreen } from '../features/join/join-screen';
+import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
 import { AccountScreen } from '../features/profile/account-screen';
+import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
+import { PromotionsScreen } from '../features/promotions/promotions-screen';
 import { RestaurantScreen } from '../features/restaurant/restaurant-screen';
+import { SettingsScreen } from '../features/restaurant-setup/settings-screen';
 import { SetupScreen } from '../features/restaurant-setup/setup-screen';
+import { StaffScreen } from '../features/staff/staff-screen';
 import { TrackingScreen } from '../features/tracking/tracking-screen';
 import { KitchenTabs } from './kitchen-tabs';
 import { OrderingTabs } from './ordering-tabs';
@@ -45,25 +53,38 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Group>
       )}
 
-      {user && (
+      {user?.name === '' && (
+        <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
+      )}
+
+      {user && user.name !== '' && (
         <Stack.Group navigationKey={user.id}>
           {entrances(user)}
           <Stack.Screen name="AddressEdit" component={AddressEditScreen} />
           <Stack.Screen name="Restaurant" component={RestaurantScreen} />
           <Stack.Screen name="Checkout" component={CheckoutScreen} />
           <Stack.Screen name="Tracking" component={TrackingScreen} />
-          <Stack.Screen name="Account" component={AccountScreen} />
         </Stack.Group>
       )}
 
       {user && user.memberships.length > 0 && (
         <Stack.Group navigationKey={user.id}>
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+          <Stack.Screen name="RestaurantSettings" component={SettingsScreen} />
+          <Stack.Screen name="Promotions" component={PromotionsScreen} />
+          <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />
+          <Stack.Screen name="Staff" component={StaffScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
         </Stack.Group>
       )}
+
+      <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,17 +11,26 @@ export type KitchenTabParams = Record<
 interface Screens {
   SignIn: undefined;
   SignUp: undefined;
+  EmailCode: undefined;
+  ResetPassword: undefined;
+  CompleteProfile: undefined;
+  Join: { inviteToken: string };
 
   Ordering: NavigatorScreenParams<OrderingTabParams> | undefined;
   AddressEdit: { addressId?: string } | undefined;
   Restaurant: { restaurantId: string };
   Checkout: undefined;
   Tracking: { orderId: string };
-  Account: undefined;
 
   Setup: undefined;
   Kitchen: NavigatorScreenParams<KitchenTabParams> | undefined;
   OrderDetail: { orderId: string };
+  ItemEdit: { itemId?: string; categoryId?: string } | undefined;
+  RestaurantSettings: undefined;
+  Promotions: undefined;
+  PromotionEdit: { promotionId?: string } | undefined;
+  Staff: undefined;
+  Account: undefined;
 }
 
 // React Navigation needs an index signature, which a mapped type has and an interface lacks.

@@ -3,6 +3,7 @@ import { NewOrderAlarm } from '../features/board/new-order-alarm';
 import { useCheckoutRecovery } from '../features/checkout/send-checkout';
 import { useOrderNotifications } from '../features/notifications/use-order-notifications';
 import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
+import { PasswordSheetHost } from '../features/profile/password-sheet';
 import { LocationSharer } from '../features/rider/location-sharer';
 import { navigateWhenReady } from './navigation-ref';
 
@@ -10,13 +11,19 @@ import { navigateWhenReady } from './navigation-ref';
 export function SignedInDuties() {
   useOrderNotifications();
   useCheckoutRecovery((orderId) => navigateWhenReady('Tracking', { orderId }));
-  if (!useWorkplaceIfAny()) return null;
+  const isMember = useWorkplaceIfAny() !== undefined;
 
   return (
     <>
-      <NewOrderAlarm />
-      <LocationSharer />
-      <OrderSheetHost />
+      <PasswordSheetHost />
+      {isMember && (
+        <>
+          {' '}
+          <NewOrderAlarm />
+          <LocationSharer />
+          <OrderSheetHost />
+        </>
+      )}
     </>
   );
 }

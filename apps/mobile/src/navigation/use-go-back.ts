@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** A screen that was opened by a link or a reload has nothing under it, and goes to its side's tabs. */
-export function useGoBack(side: 'Ordering' | 'Kitchen'): () => void {
+/** A screen that was opened by a link or a reload has nothing under it, and goes to its side's first screen. */
+export function useGoBack(side: 'Ordering' | 'Kitchen' | 'SignIn'): () => void {
   const navigation = useNavigation();
   return () => {
     if (navigation.canGoBack()) navigation.goBack();

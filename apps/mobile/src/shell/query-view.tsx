@@ -1,4 +1,4 @@
-import { isRefusal } from '@food-delivery/contract';
+import { isRefusal, problem } from '@food-delivery/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -56,4 +56,14 @@ export function QueryView<Data>({
   }
   if (error) return <ErrorState message={describeError(error)} onRetry={() => void refetch()} />;
   return skeleton;
+}
+
+/** Narrows a query to one thing in it. Loaded without that thing, it is not found. */
+export function pickFrom<Data, Picked>(
+  query: QueryState<Data>,
+  pick: (data: Data) => Picked | undefined,
+): QueryState<Picked> {
+  const data = query.data === undefined ? undefined : pick(query.data);
+  const isMissing = query.data !== undefined && data === undefined;
+  return { ...query, data, error: isMissing ? problem('not-found') : query.error };
 }

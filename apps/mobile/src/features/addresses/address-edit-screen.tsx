@@ -1,4 +1,4 @@
-import { type Address, addressInput, problem } from '@food-delivery/contract';
+import { type Address, addressInput } from '@food-delivery/contract';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
@@ -9,6 +9,7 @@ import { useLeaveGuard } from '../../forms/use-leave-guard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
 import { LoadingScreen } from '../../shell/loading-screen';
+import { pickFrom } from '../../shell/query-view';
 import { toastError } from '../../shell/toast-error';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
@@ -27,9 +28,12 @@ export function AddressEditScreen({ route }: ScreenProps<'AddressEdit'>) {
   const address = query.data?.find(({ id }) => id === addressId);
 
   if (!addressId || address) return <AddressForm address={address} isFirst={!query.data?.length} />;
-  const error = query.data ? problem('not-found') : query.error;
   return (
-    <LoadingScreen title={t('addresses.editTitle')} onBack={goBack} query={{ ...query, error }} />
+    <LoadingScreen
+      title={t('addresses.editTitle')}
+      onBack={goBack}
+      query={pickFrom(query, () => address)}
+    />
   );
 }
 

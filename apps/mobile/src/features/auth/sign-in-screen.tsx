@@ -1,46 +1,56 @@
-import { isProblem, signInInput } from '@food-delivery/contract';
+import { signInInput } from '@food-delivery/contract';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
+import { useServerInfo } from '../../data/server-info';
 import { signInWith } from '../../data/session';
-import { FormError } from '../../forms/form-error';
-import { FormTextField } from '../../forms/form-text-field';
+import { useSession } from '../../data/session-state';
+import { ShortForm } from '../../forms/short-form';
 import { useContractForm } from '../../forms/use-contract-form';
-import { describeError } from '../../i18n/describe-error';
+import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Header } from '../../ui/header';
-import { Screen } from '../../ui/screen';
+import { Row } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { EmailField, PasswordField, signInFailures } from './auth-fields';
+import { AuthLayout } from './auth-layout';
+import { SampleRoles } from './sample-roles';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { control, submitWith, isSubmitting, formError } = useContractForm(
-    signInInput,
-    { email: '', password: '' },
-    {
-      describeFailure: (error) => (isProblem(error) ? describeError(error) : t('auth.unreachable')),
-    },
-  );
-  const submit = submitWith((body) => signInWith(() => api.signIn({ body })));
+  const info = useServerInfo();
+  const wasForcedOut = useSession((state) => state.wasForcedOut);
+  const form = useContractForm(signInInput, { email: '', password: '' }, signInFailures);
+  const submit = form.submitWith((body) => signInWith(() => api.signIn({ body })));
 
   return (
-    <Screen header={<Header title={t('auth.signIn')} />}>
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        onSubmitEditing={submit}
-      />
-      <FormError message={formError} />
-      <Button label={t('auth.signIn')} size="large" isLoading={isSubmitting} onPress={submit} />
-    </Screen>
+    <AuthLayout>
+      {wasForcedOut && <Banner tone="warning" message={t('auth.forcedOut')} />}
+      {info?.isDemo && <SampleRoles />}
+      <ShortForm form={form} label={t('auth.signIn')} onSubmit={submit}>
+        <EmailField />
+        <PasswordField label={t('auth.password')} onSubmitEditing={submit} />
+      </ShortForm>
+      <Stack gap="sm">
+        <Button
+          variant="secondary"
+          label={t('auth.toSignUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        {info?.canSendMail && (
+          <Row gap="none" justify="center" wraps>
+            <Button
+              variant="quiet"
+              label={t('auth.useCode')}
+              onPress={() => navigation.navigate('EmailCode')}
+            />
+            <Button
+              variant="quiet"
+              label={t('auth.forgot')}
+              onPress={() => navigation.navigate('ResetPassword')}
+            />
+          </Row>
+        )}
+      </Stack>
+    </AuthLayout>
   );
 }

@@ -1,4 +1,39 @@
-// NOT BUILT YET
-export function SignUpScreen() {
-  return null;
+import { signUpInput } from '@food-delivery/contract';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
+import { signInWith } from '../../data/session';
+import { ShortForm } from '../../forms/short-form';
+import { useContractForm } from '../../forms/use-contract-form';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/use-go-back';
+import {
+  ContactFields,
+  EmailField,
+  NewPasswordField,
+  RoleField,
+  signInFailures,
+} from './auth-fields';
+import { AuthLayout } from './auth-layout';
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
+  const { t } = useTranslation();
+  const goBack = useGoBack('SignIn');
+  const isInvited = navigation.getState().routes.some(({ name }) => name === 'Join');
+  const form = useContractForm(
+    signUpInput,
+    { role: 'customer', name: '', phone: '', email: '', password: '' },
+    signInFailures,
+  );
+  const submit = form.submitWith((body) => signInWith(() => api.signUp({ body })));
+
+  return (
+    <AuthLayout title={t('auth.signUp')} onBack={goBack}>
+      <ShortForm form={form} label={t('auth.signUp')} onSubmit={submit}>
+        {!isInvited && <RoleField />}
+        <ContactFields />
+        <EmailField />
+        <NewPasswordField label={t('auth.password')} onSubmitEditing={submit} />
+      </ShortForm>
+    </AuthLayout>
+  );
 }

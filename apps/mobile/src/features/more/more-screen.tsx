@@ -1,4 +1,105 @@
-// NOT BUILT YET
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { pictureUri } from '../../data/connection';
+import { menuQuery } from '../../data/menu';
+import { useUser } from '../../data/session-state';
+import { chooseWorkplace, useWorkplace } from '../../data/workplace';
+import { OfflineBanner } from '../../shell/offline-banner';
+import { Card } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { Picture } from '../../ui/picture';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Select } from '../../ui/select';
+import { Stack } from '../../ui/stack';
+import { SwitchRow } from '../../ui/switch';
+import { Text } from '../../ui/text';
+import { usePausing } from '../board/use-pausing';
+import { OpenState } from '../restaurant/open-state';
+
 export function MoreScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, memberships } = useUser();
+  const { restaurantId, restaurantName, isOwner } = useWorkplace();
+  const restaurant = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() }).data
+    ?.restaurant;
+  const pausing = usePausing(restaurantId);
+  const workplaces = memberships.map((place) => ({
+    value: place.restaurantId,
+    label: place.restaurantName,
+  }));
+
+  return (
+    <Screen header={<Header title={t('more.title')} />} banner={<OfflineBanner />}>
+      <Card>
+        <Row gap="md">
+          <Picture uri={pictureUri(restaurant?.logoUrl ?? null)} name={restaurantName} size="md" />
+          <Stack gap="xs" fills>
+            <Text variant="heading">{restaurantName}</Text>
+            {restaurant && <OpenState restaurant={restaurant} />}
+          </Stack>
+        </Row>
+        {restaurant && (
+          <SwitchRow
+            label={t('more.pause')}
+            hint={t('more.pauseHint')}
+            isChecked={pausing.isPending ? pausing.variables : restaurant.isPaused}
+            onChange={pausing.mutate}
+          />
+        )}
+      </Card>
+      {workplaces.length > 1 && (
+        <Select
+          label={t('more.workplace')}
+          options={workplaces}
+          value={restaurantId}
+          onChange={chooseWorkplace}
+        />
+      )}
+      {isOwner && (
+        <ListCard>
+          <ListRow
+            icon={Settings}
+            title={t('setup.settingsTitle')}
+            onPress={() => navigation.navigate('RestaurantSettings')}
+          />
+          <ListRow
+            icon={TicketPercent}
+            title={t('promotions.title')}
+            onPress={() => navigation.navigate('Promotions')}
+          />
+          <ListRow
+            icon={Users}
+            title={t('staff.title')}
+            onPress={() => navigation.navigate('Staff')}
+          />
+        </ListCard>
+      )}
+      <ListCard>
+        <ListRow
+          icon={ShoppingBag}
+          title={t('more.orderFood')}
+          onPress={() => navigation.reset({ routes: [{ name: 'Ordering' }] })}
+        />
+        <ListRow
+          icon={UserRound}
+          title={t('profile.title')}
+          subtitle={name}
+          onPress={() => navigation.navigate('Account')}
+        />
+      </ListCard>
+      <Text variant="small" tone="muted">
+        {t('profile.notice')}
+      </Text>
+    </Screen>
+  );
 }

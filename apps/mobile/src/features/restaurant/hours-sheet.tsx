@@ -1,5 +1,5 @@
 import type { Restaurant } from '@food-delivery/contract';
-import { type HoursSpan, WEEKDAYS } from '@food-delivery/domain';
+import { type HoursSpan, isAllDay, WEEKDAYS } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 
 export function describeDay(spans: HoursSpan[], t: TFunction): string {
   const describe = ({ open, close }: HoursSpan) =>
-    open === '00:00' && close === '24:00'
+    isAllDay({ open, close })
       ? t('restaurant.allDay')
       : `${formatTimeOfDay(open)} – ${formatTimeOfDay(close)}`;
   return spans.map(describe).join('\n') || t('home.closed');

@@ -26,6 +26,8 @@ const field = {
   'pick-range': 'That is more than customers can pick here',
   'price-below-zero': 'With the cheapest choices this would be below zero',
   'acknowledgment-required': 'Tick this acknowledgment to finish',
+  'wrong-code': 'That code is wrong or has expired',
+  'no-account': 'There is no account with this email',
   taken: 'This is already in use',
   unknown: 'This no longer exists',
   incorrect: 'This isn’t correct',
@@ -49,6 +51,10 @@ const problem = {
   'total-changed': 'The total has changed. Check it, then place your order again.',
   'checkout-expired':
     'Your order didn’t reach the restaurant, and was not placed. Your cart is still here.',
+  'orders-active': 'You can delete your account once your orders in progress have ended.',
+  'refunds-owed': 'You can delete your account once your restaurant’s refunds have been paid.',
+  'refund-on-its-way':
+    'A refund is still due to you. Without your account you won’t be able to follow it.',
   'category-not-empty': 'Choose where this category’s dishes go.',
   'too-large': 'That is too large to send.',
   'unsupported-media-type': 'That kind of file isn’t accepted.',

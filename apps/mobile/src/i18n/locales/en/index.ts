@@ -8,14 +8,22 @@ import { deals } from './deals';
 import { errors } from './errors';
 import { history } from './history';
 import { home } from './home';
+import { join } from './join';
 import { map } from './map';
+import { menu } from './menu';
+import { more } from './more';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { orderDetail } from './order-detail';
 import { orderRecord } from './order-record';
+import { photos } from './photos';
+import { profile } from './profile';
+import { promotions } from './promotions';
 import { reports } from './reports';
 import { restaurant } from './restaurant';
 import { rider } from './rider';
+import { setup } from './setup';
+import { staff } from './staff';
 import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
@@ -30,13 +38,21 @@ export const en = {
   errors,
   history,
   home,
+  join,
   map,
+  menu,
+  more,
   navigation,
   notifications,
   orderDetail,
   orderRecord,
+  photos,
+  profile,
+  promotions,
   reports,
   restaurant,
   rider,
+  setup,
+  staff,
   tracking,
 };

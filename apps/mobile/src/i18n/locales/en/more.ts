@@ -1,0 +1,7 @@
+export const more = {
+  title: 'More',
+  pause: 'Pause orders',
+  pauseHint: 'Customers can see the menu, but can’t order',
+  workplace: 'Restaurant',
+  orderFood: 'Order food',
+} as const;

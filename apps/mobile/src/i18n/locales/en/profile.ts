@@ -1,0 +1,26 @@
+export const profile = {
+  title: 'Profile',
+  account: 'Account',
+  edit: 'Name and phone',
+  confirmEmail: 'Confirm your email',
+  confirm: 'Confirm',
+  emailConfirmed: 'Email confirmed',
+  changePassword: 'Change password',
+  setPassword: 'Set a password',
+  currentPassword: 'Current password',
+  passwordSaved: 'Password saved',
+  toKitchen: 'Go to {{name}}',
+  openRestaurant: 'Open a restaurant',
+  signOut: 'Sign out',
+  unsentTitle: 'Sign out and lose unsent changes?',
+  unsent_one: '{{count}} change has not reached the server yet. It will be lost.',
+  unsent_other: '{{count}} changes have not reached the server yet. They will be lost.',
+  delete: 'Delete account',
+  deleteMessage:
+    'Your name, phone, addresses and notes are removed for good. Restaurants keep the amounts of past orders, with nothing that names you.',
+  deleteOwner: 'Your restaurant closes, and its staff lose their access.',
+  deleteConfirm: 'Delete my account',
+  deleted: 'Your account was deleted',
+  notice:
+    'Food Delivery records orders. It is not an accredited POS, and issues no official receipts.',
+} as const;
