@@ -3,7 +3,7 @@ import { projects as phones } from './apps/mobile/jest.config.mjs';
 /** @satisfies {import('jest').Config} */
 const node = {
   transform: {
-    '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
+    '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { type: 'commonjs' } }],
   },
   // These are published only as ES modules, which Jest cannot load untransformed.
   transformIgnorePatterns: [

@@ -4,6 +4,8 @@ import {
   type RunningServer,
   type ServerOptions,
 } from '../../scripts/lib/start-server';
+import { createTown, type Town } from '../../packages/contract/test/town';
+import { signIn } from './actions';
 import { watchErrors, type ExpectedError } from './watch-errors';
 
 export { expect };
@@ -12,6 +14,14 @@ const DEVICES = {
   phone: { viewport: { width: 360, height: 740 }, isMobile: true, hasTouch: true },
   tablet: { viewport: { width: 1280, height: 800 }, hasTouch: true },
 } satisfies Record<string, BrowserContextOptions>;
+
+const NOTE_SOUNDS = `
+  window.played = [];
+  const play = HTMLMediaElement.prototype.play;
+  HTMLMediaElement.prototype.play = function () {
+    played.push(this);
+    return play.call(this);
+  };`;
 
 interface Person {
   page: Page;
@@ -22,6 +32,13 @@ interface Person {
 interface TestFixtures {
   /** Opens the app in a browser of its own. Any unexpected error in it fails the test. */
   openApp: (device: keyof typeof DEVICES, options?: BrowserContextOptions) => Promise<Person>;
+  /** The same, signed in. */
+  openAs: (
+    account: { email: string },
+    ...rest: Parameters<TestFixtures['openApp']>
+  ) => Promise<Person>;
+  /** Sets the scene through the API. */
+  town: Town;
 }
 
 interface WorkerFixtures {
@@ -45,12 +62,22 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: ({ server }, use) => use(server.url),
 
+  town: ({ server }, use) => use(createTown(server.url)),
+
+  openAs: ({ openApp }, use) =>
+    use(async (account, ...rest) => {
+      const person = await openApp(...rest);
+      await signIn(person.page, account);
+      return person;
+    }),
+
   openApp: async ({ browser, server }, use, testInfo) => {
     const opened: { page: Page; unexpected: string[] }[] = [];
 
     await use(async (device, options) => {
       const context = await browser.newContext({ ...DEVICES[device], ...options });
       const { unexpected, expectError } = watchErrors(context);
+      await context.addInitScript(NOTE_SOUNDS);
       const page = await context.newPage();
       opened.push({ page, unexpected });
       await page.goto('/app/');

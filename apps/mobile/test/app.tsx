@@ -1,4 +1,4 @@
-import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTown, PASSWORD } from '../../../packages/contract/test/town';
 import { App } from '../src/app';
 import { api } from '../src/data/api';
@@ -10,6 +10,9 @@ import { serverUrl } from '../src/platform/server-url';
 import { realFetch } from './network';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Replies and live events come from a real server, at moments that no `act` can enclose.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
 afterEach(() => {
   act(() => {
@@ -38,4 +41,32 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function fill(label: string | RegExp, text: string) {
   await user.paste(await screen.findByLabelText(label), text);
+}
+
+export const see = (text: string | RegExp) => screen.findByText(text);
+
+/** For what the app shows through the device, or what it has told the server. */
+export const until = (check: () => unknown) => waitFor(check);
+
+export async function openTab(name: string | RegExp) {
+  await press(name, 'tab');
+}
+
+export async function addToCart(restaurant: string, dish: string) {
+  await press(new RegExp(restaurant));
+  await press(new RegExp(`^${dish}`));
+  await press(/^Add to cart/);
+}
+
+export async function checkOut(restaurant: string, dish = 'Adobo') {
+  await addToCart(restaurant, dish);
+  await press(/^View cart/);
+}
+
+/** Closes the app and opens it again. Only what is on the device is left. */
+export function restartApp() {
+  screen.unmount();
+  queryClient.getMutationCache().clear();
+  queryClient.removeQueries();
+  render(<App />);
 }

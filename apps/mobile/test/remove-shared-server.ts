@@ -1,3 +1,3 @@
-export default function removeSharedServer() {
-  return globalThis.sharedServer.remove();
+export default async function removeSharedServers() {
+  await Promise.all(globalThis.sharedServers.map((server) => server.remove()));
 }

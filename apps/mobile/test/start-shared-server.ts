@@ -2,12 +2,17 @@ import { buildStale } from '../../../scripts/build/build-stale';
 import { type RunningServer, startServer } from '../../../scripts/lib/start-server';
 
 declare global {
-  var sharedServer: RunningServer;
+  var sharedServers: RunningServer[];
 }
 
-/** One real server for the whole run. Each test makes its own accounts and restaurants on it. */
-export default async function startSharedServer() {
+/** Real servers for the whole run. Each test makes its own accounts and restaurants on them. */
+export default async function startSharedServers() {
   await buildStale(['server']);
-  globalThis.sharedServer = await startServer({ command: 'serve' });
-  process.env.EXPO_PUBLIC_SERVER_URL = globalThis.sharedServer.url;
+  const [usual, impatient] = await Promise.all([
+    startServer({ command: 'serve', settings: { PAYMENTS: 'test' } }),
+    startServer({ command: 'serve', settings: { ACCEPT_TIMEOUT_SECONDS: '8' } }),
+  ]);
+  globalThis.sharedServers = [usual, impatient];
+  process.env.EXPO_PUBLIC_SERVER_URL = usual.url;
+  process.env.IMPATIENT_SERVER_URL = impatient.url;
 }

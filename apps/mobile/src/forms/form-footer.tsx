@@ -8,6 +8,8 @@ export const FILLING_FORM = ['filling-form'];
 
 interface FormFooterProps {
   form: { formError: string | undefined; hasFieldErrors: boolean; isSubmitting: boolean };
+  /** Said in place of the general notice, for a field that cannot take the focus. */
+  fieldNotice?: string;
   label: string;
   onPress: () => void;
 }
@@ -15,6 +17,7 @@ interface FormFooterProps {
 /** A long form's button. It also says that something is wrong, as the field may be out of view. */
 export function FormFooter({
   form: { formError, hasFieldErrors, isSubmitting },
+  fieldNotice,
   label,
   onPress,
 }: FormFooterProps) {
@@ -22,7 +25,9 @@ export function FormFooter({
   const isFilling = useIsMutating({ mutationKey: FILLING_FORM }) > 0;
   return (
     <>
-      <FormError message={hasFieldErrors ? t('errors.problem.invalid-input') : formError} />
+      <FormError
+        message={hasFieldErrors ? (fieldNotice ?? t('errors.problem.invalid-input')) : formError}
+      />
       <Button
         label={label}
         size="large"

@@ -46,9 +46,10 @@ export function BrowserMap({
       const opened = open(container.current);
       opened.on('error', () => fail());
       opened.on('moveend', ({ originalEvent }) => originalEvent && pick(opened.getCenter().wrap()));
-      opened.on('click', ({ lngLat, originalEvent }) => {
-        if (opened.dragPan.isEnabled())
-          opened.easeTo({ center: lngLat, duration: MAP_GLIDE_MS }, { originalEvent });
+      opened.on('click', ({ lngLat }) => {
+        if (!opened.dragPan.isEnabled()) return;
+        opened.easeTo({ center: lngLat, duration: MAP_GLIDE_MS });
+        pick(lngLat.wrap());
       });
       return () => opened.remove();
     } catch {

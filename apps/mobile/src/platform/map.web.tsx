@@ -1,13 +1,14 @@
-import { lazy, Suspense } from 'react';
+import { type ComponentType, lazy, Suspense, useEffect } from 'react';
 import type * as Native from './map';
 import type { MapCanvasProps } from './map-props';
 
 function Unloadable({ onFailure }: MapCanvasProps) {
-  return <div ref={(element) => void (element && onFailure())} />;
+  useEffect(() => onFailure(), [onFailure]);
+  return null;
 }
 
 // MapLibre is as large as the rest of the app, so it is fetched only when a map is first shown.
-const BrowserMap = lazy(() =>
+const BrowserMap = lazy<ComponentType<MapCanvasProps>>(() =>
   import('./browser-map').then(
     (module) => ({ default: module.BrowserMap }),
     () => ({ default: Unloadable }),

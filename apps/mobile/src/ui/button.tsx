@@ -39,6 +39,7 @@ export function Button({
 
   return (
     <Pressable
+      aria-label={trailing && `${label} ${trailing}`}
       {...props}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon } from './icon';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space, stroke } from './tokens';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
@@ -16,7 +16,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, onPress, icon, isSelected, role = 'radio' }: ChipProps) {
+export function Chip({ label, onPress, icon, isSelected, role = 'radio', onLayout }: ChipProps) {
   const styles = useStyles();
   const ink = isSelected ? 'onSolid' : 'default';
   return (
@@ -24,6 +24,7 @@ export function Chip({ label, onPress, icon, isSelected, role = 'radio' }: ChipP
       role={isSelected === undefined ? 'button' : role}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>

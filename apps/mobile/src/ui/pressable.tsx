@@ -4,12 +4,13 @@ import {
   Platform,
   type AccessibilityProps,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { makeStyles } from './theme';
 import { stroke, target } from './tokens';
 
-interface PressableProps extends AccessibilityProps {
+interface PressableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   onPress: () => void;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useInk } from './theme';
 import { contentWidth, space, stroke } from './tokens';
+import { useIsWide } from './use-breakpoint';
 
 interface ScreenProps {
   children: ReactNode;
@@ -33,6 +34,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const accent = useInk('accent');
+  const isRoomy = useIsWide() && width === 'wide';
   const insets = useSafeAreaInsets();
   // A tab bar below the screen already keeps it clear of the home bar.
   const bottomInset = use(TabBarLayoutContext)?.height ? 0 : insets.bottom;
@@ -68,7 +70,11 @@ export function Screen({
         </ScrollView>
       )}
       <View style={[footer ? styles.footerBar : null, { paddingBottom: bottomInset }]}>
-        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[column, styles.footer]}>
+            <View style={[styles.actions, isRoomy && styles.atEnd]}>{footer}</View>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -91,5 +97,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: stroke.thin,
     borderColor: colors.line,
   },
-  footer: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg },
+  footer: { paddingVertical: space.md, paddingHorizontal: space.lg },
+  actions: { gap: space.sm },
+  atEnd: { width: '100%', maxWidth: contentWidth.dialog, alignSelf: 'flex-end' },
 }));

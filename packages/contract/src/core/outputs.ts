@@ -1,5 +1,5 @@
 import { array, boolean, type ISchema, number, string } from 'yup';
-import { shape } from './fields';
+import { oneOf, shape } from './fields';
 
 /** The parts of a reply. They declare and document it; the server sends no other field. */
 export const out = {
@@ -14,6 +14,11 @@ export const out = {
     .integer()
     .defined()
     .meta({ jsonSchema: { description: 'Centavos' } }),
+  /** The library that writes JSON Schema would leave null out of the list. */
+  oneOfOrNull: <const Value extends string>(values: readonly Value[]) =>
+    oneOf(values)
+      .nullable()
+      .meta({ jsonSchema: { enum: [...values, null] } }),
   flag: boolean().defined(),
   list: <Item>(item: ISchema<Item>) => array(item).defined(),
 };

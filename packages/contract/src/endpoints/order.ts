@@ -68,11 +68,11 @@ export const orderFields = {
   paymentMethod: oneOf(PAYMENT_METHODS),
   paymentStatus: oneOf(PAYMENT_STATUSES),
   lastPaymentFailed: out.flag,
-  refundStatus: oneOf(REFUND_STATUSES).nullable(),
+  refundStatus: out.oneOfOrNull(REFUND_STATUSES),
 
   prepMinutes: out.integer.nullable(),
   rejectReason: out.text,
-  cancelReason: oneOf(CANCEL_REASONS).nullable(),
+  cancelReason: out.oneOfOrNull(CANCEL_REASONS),
   riderId: out.text.nullable(),
   riderName: out.text,
   receiptIssued: out.flag,

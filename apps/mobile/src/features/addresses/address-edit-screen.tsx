@@ -89,6 +89,7 @@ function AddressForm({ address, isFirst }: { address: Address | undefined; isFir
                 label={t('addresses.line')}
                 hint={t('addresses.lineHint')}
                 autoComplete="street-address"
+                multiline
               />
               <FormTextField
                 control={control}

@@ -80,7 +80,8 @@ function Cards({ column, orders, ...layout }: CardsProps) {
   );
   return (
     <LongList {...layout} items={orders} keyOf={({ id }) => id} empty={empty}>
-      {(order) => <OrderCard order={order} />}
+      {/* The key keeps a press that began on one order from ending on a recycled card. */}
+      {(order) => <OrderCard key={order.id} order={order} />}
     </LongList>
   );
 }

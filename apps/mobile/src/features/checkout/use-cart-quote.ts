@@ -1,5 +1,5 @@
 import type { Menu, QuoteRequest } from '@food-delivery/contract';
-import { PROMOTION_PROBLEMS, type Quote, quote, type QuoteProblem } from '@food-delivery/domain';
+import { PROMOTION_PROBLEMS, quote, type QuoteProblem } from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { dishesOf } from '../../data/menu';
@@ -43,7 +43,7 @@ export function useCartQuote(menu: Menu) {
   });
 
   const promotion = promoCode && data?.promotion?.code === promoCode ? data.promotion : null;
-  const priced: Quote =
+  const priced =
     data && !isPlaceholderData && isFetchedAfterMount
       ? data
       : quote({

@@ -43,7 +43,7 @@ export function useMapStyle() {
   });
   const isDown = hasFailed || data === null;
   return {
-    mapStyle: isDown ? undefined : (data ?? undefined),
+    mapStyle: isDown ? undefined : data,
     isDown,
     isUnavailable: isDown || (!data && (isError || isPaused)),
   };

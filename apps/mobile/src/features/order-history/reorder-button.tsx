@@ -20,7 +20,7 @@ export function ReorderButton({ order }: { order: Order }) {
   const money = useMoney();
 
   async function reorder() {
-    const menu = await queryClient.fetchQuery({
+    const menu = await queryClient.query({
       ...menuQuery(order.restaurantId),
       networkMode: 'always',
     });

@@ -41,7 +41,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
     };
     if (
       unsent === 0 ||
-      (await confirm({ ...warning, confirmLabel: t('profile.signOut'), isDestructive: true }))
+      (await confirm({ ...warning, confirmLabel: t('profile.signOutAnyway'), isDestructive: true }))
     )
       signOut();
   }

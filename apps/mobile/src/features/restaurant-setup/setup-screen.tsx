@@ -69,7 +69,14 @@ export function SetupScreen() {
     <Screen
       width="wide"
       header={<Header title={t('setup.title')} onBack={goBack} />}
-      footer={<FormFooter form={form} label={t('setup.finish')} onPress={finish} />}
+      footer={
+        <FormFooter
+          form={form}
+          fieldNotice={form.formState.errors.posNoticeAccepted && t('setup.acknowledgmentNeeded')}
+          label={t('setup.finish')}
+          onPress={finish}
+        />
+      }
     >
       <FormProvider {...form}>
         <RestaurantFields>

@@ -1,7 +1,7 @@
 import type { MenuCategory } from '@food-delivery/contract';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { ChipRow } from '../../ui/chip-row';
 import { space } from '../../ui/tokens';
@@ -24,12 +24,13 @@ export function CategoryTabs({ categories, currentId = '', onPick }: CategoryTab
   return (
     <ChipRow ref={row} label={t('restaurant.categories')}>
       {categories.map(({ id, name }) => (
-        <View
+        <Chip
           key={id}
+          label={name}
+          isSelected={id === currentId}
+          onPress={() => onPick(id)}
           onLayout={({ nativeEvent }) => offsets.current.set(id, nativeEvent.layout.x)}
-        >
-          <Chip label={name} isSelected={id === currentId} onPress={() => onPick(id)} />
-        </View>
+        />
       ))}
     </ChipRow>
   );

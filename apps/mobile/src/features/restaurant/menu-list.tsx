@@ -15,6 +15,8 @@ import { CategoryTabs } from './category-tabs';
 import { DishCard } from './dish-card';
 import { Storefront } from './storefront';
 
+const JUMP_MS = 600;
+
 /** A category's heading when it has no items, and otherwise one line of its dishes. */
 interface MenuRow {
   category: MenuCategory;
@@ -33,15 +35,22 @@ export function MenuList({ menu, onOpen }: { menu: Menu; onOpen: (itemId: string
   const { t } = useTranslation();
   const columns = useIsWide() ? 2 : 1;
   const list = useRef<FlashListRef<MenuRow>>(null);
+  const jumpedAt = useRef(0);
   const categories = useMemo(() => menu.categories.filter(({ items }) => items.length > 0), [menu]);
   const rows = useMemo(() => rowsOf(categories, columns), [categories, columns]);
   const [currentId, setCurrentId] = useState<string>();
 
   function jumpTo(categoryId: string) {
     const index = rows.findIndex(({ category }) => category.id === categoryId);
-    void list.current
-      ?.scrollToIndex({ index, viewOffset: space.sm })
-      .then(() => setCurrentId(categoryId));
+    jumpedAt.current = Date.now();
+    setCurrentId(categoryId);
+    void list.current?.scrollToIndex({ index });
+  }
+
+  // A short last category cannot scroll to the top, but is still the one that was picked.
+  function followScroll() {
+    if (Date.now() - jumpedAt.current < JUMP_MS) return;
+    setCurrentId(rows[list.current?.getFirstVisibleIndex() ?? 0]?.category.id);
   }
 
   return (
@@ -60,7 +69,7 @@ export function MenuList({ menu, onOpen }: { menu: Menu; onOpen: (itemId: string
         items={rows}
         keyOf={({ category, items }) => items[0]?.id ?? category.id}
         getItemType={({ items }) => items.length}
-        onScroll={() => setCurrentId(rows[list.current?.getFirstVisibleIndex() ?? 0]?.category.id)}
+        onScroll={followScroll}
         header={<Storefront restaurant={menu.restaurant} />}
         empty={
           <EmptyState

@@ -50,7 +50,7 @@ export function DeliveriesScreen() {
               />
             }
           >
-            {(order) => <DeliveryCard order={order} />}
+            {(order) => <DeliveryCard key={order.id} order={order} />}
           </LongList>
         )}
       </QueryView>

@@ -1,6 +1,7 @@
-import { invalidField, mediaEndpoints, problem } from '@food-delivery/contract';
+import { mediaEndpoints, problem } from '@food-delivery/contract';
 import { DAY } from '../../infra/clock';
 import { found } from '../../infra/http/found';
+import { readUpload } from '../../infra/http/read-upload';
 import { implement } from '../../infra/http/routes';
 import { spendTry } from '../../infra/rate-limit';
 import { findPhoto } from './photo-store';
@@ -13,9 +14,7 @@ export const mediaRoutes = implement(mediaEndpoints, {
     const isOwner = caller.role === 'owner' || caller.memberships.some((place) => place.isOwner);
     if (!isOwner) throw problem('owner-only');
     await spendTry(services, UPLOADS, caller.id);
-    const file = await request.file();
-    if (!file) throw invalidField('file', 'required');
-    return { url: await savePhoto(services, await file.toBuffer()) };
+    return { url: await savePhoto(services, await readUpload(request)) };
   },
 
   async getPhoto({ params, reply }, { db }) {

@@ -56,3 +56,90 @@ test('an order left unanswered for ten minutes is cancelled, and its customer is
     { userId: customer.id, type: 'order-status', status: 'cancelled' },
   ]);
 });
+
+test('when accept, reject and cancel race, one wins and the others get a conflict', async () => {
+  const [shop, customer] = [await openShop(server), await newCustomer(server)];
+  const { id } = await shop.order(customer);
+
+  const replies = await Promise.all([
+    shop.owner.post(`/orders/${id}/accept`, { prepMinutes: 20 }),
+    shop.owner.post(`/orders/${id}/reject`, { reason: 'Closed' }),
+    customer.post(`/orders/${id}/cancel`),
+  ]);
+
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+  expect((await shop.owner.get(`/orders/${id}/events`)).body.items).toHaveLength(2);
+});
+
+test('accept checks the deadline itself, before any sweep', async () => {
+  const shop = await openShop(server);
+  const { id } = await shop.order(await newCustomer(server));
+
+  server.clock.advance(600);
+
+  expect(
+    (await shop.owner.post(`/orders/${id}/accept`, { prepMinutes: 20 }).expect(409)).body.code,
+  ).toBe('order-expired');
+});
+
+test('of two riders who claim an order, one gets it', async () => {
+  const shop = await openShop(server);
+  const riders = [await shop.hire({ isRider: true }), await shop.hire({ isRider: true })];
+  const { id } = await shop.advance(await shop.order(await newCustomer(server)), 'accept', 'ready');
+
+  const replies = await Promise.all(
+    riders.map((rider) => rider.post(`/orders/${id}/assign`, { riderId: rider.id })),
+  );
+
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('the board keeps active orders past midnight, drops finished ones, and numbers start again', async () => {
+  server.clock.set('2027-01-08T23:50+08:00');
+  const [shop, customer] = [await openShop(server), await newCustomer(server)];
+  const active = await shop.advance(await shop.order(customer), 'accept');
+  await shop.advance(await shop.order(customer), 'reject');
+
+  server.clock.set('2027-01-09T00:01+08:00');
+  const today = await shop.order(customer);
+  const first = await shop.owner.get(`${shop.path}/orders?limit=1`).expect(200);
+  const second = await shop.owner
+    .get(`${shop.path}/orders?limit=1&cursor=${first.body.nextCursor}`)
+    .expect(200);
+
+  expect(first.body.items).toMatchObject([{ id: today.id, number: '1' }]);
+  expect(second.body).toMatchObject({ items: [{ id: active.id }], nextCursor: null });
+});
+
+test('only the assigned rider shares a position, only while out, and it is deleted after', async () => {
+  const [shop, customer] = [await openShop(server), await newCustomer(server)];
+  const rider = await shop.hire({ isRider: true });
+  const order = await shop.advance(await shop.order(customer), 'accept', 'ready');
+  const [path, fix] = [`/orders/${order.id}/location`, { lat: 14.64, lng: 121.1 }];
+  await shop.owner.post(`/orders/${order.id}/assign`, { riderId: rider.id }).expect(200);
+
+  await rider.post(path, fix).expect(409);
+  await shop.advance(order, 'dispatch');
+  await shop.owner.post(path, fix).expect(403);
+  await rider.post(path, fix).expect(200);
+  expect((await customer.get(path)).body.location).toMatchObject(fix);
+  await shop.advance(order, 'deliver');
+
+  await rider.post(path, fix).expect(409);
+  expect((await customer.get(path)).body.location).toBeNull();
+});
+
+test('a notifier that fails does not fail the order, and is tried again', async () => {
+  const shop = await openShop(server);
+  await server.runRoutines();
+  jest.spyOn(server.services.notifier, 'send').mockRejectedValueOnce(new Error('Push is down'));
+
+  const { id } = await shop.order(await newCustomer(server));
+  await server.runRoutines();
+  const whileDown = server.notices.filter(({ orderId }) => orderId === id);
+  server.clock.advance(3);
+  await server.runRoutines();
+
+  expect(whileDown).toEqual([]);
+  expect(server.notices.filter(({ orderId }) => orderId === id)).toHaveLength(1);
+});

@@ -34,9 +34,9 @@ export function saveInvoice(
 ): Promise<Payment> {
   return db
     .updateTable('payments')
-    .set(({ fn, val }) => ({
-      invoiceId: fn.coalesce('invoiceId', val(invoiceId)),
-      invoiceUrl: fn.coalesce('invoiceUrl', val(invoiceUrl)),
+    .set((row) => ({
+      invoiceId: row.fn.coalesce('invoiceId', row.val(invoiceId)),
+      invoiceUrl: row.fn.coalesce('invoiceUrl', row.val(invoiceUrl)),
     }))
     .where('id', '=', id)
     .returningAll()

@@ -9,8 +9,7 @@ export const board = {
     out: 'Nothing is on the road',
     done: 'Nothing has finished today',
   },
-  receipts:
-    'Not an accredited POS. Issue an official receipt or registered invoice for every order.',
+  receipts: 'Not an accredited POS. Always issue an official receipt or registered invoice.',
   reconnecting: 'Reconnecting…',
   reconnectingMessage: 'Keep working. Your changes are saved here and sent in order.',
   paused: 'Orders are paused. Customers can’t order.',

@@ -12,6 +12,7 @@ export const profile = {
   toKitchen: 'Go to {{name}}',
   openRestaurant: 'Open a restaurant',
   signOut: 'Sign out',
+  signOutAnyway: 'Sign out anyway',
   unsentTitle: 'Sign out and lose unsent changes?',
   unsent_one: '{{count}} change has not reached the server yet. It will be lost.',
   unsent_other: '{{count}} changes have not reached the server yet. They will be lost.',

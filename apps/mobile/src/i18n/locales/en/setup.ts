@@ -28,6 +28,7 @@ export const setup = {
   notice: 'Receipts',
   acknowledgment:
     'I understand that this app is not an accredited POS, and that I must issue an official receipt or registered invoice separately for every sale.',
+  acknowledgmentNeeded: 'The acknowledgment at the end of this form is required.',
   acknowledged: 'On {{date}} you acknowledged that this app is not an accredited POS.',
   finish: 'Finish',
   saved: 'Saved',

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import { createTestDatabase } from '../../../test/database';
+import { newCustomer } from '../../../test/people';
+import { openShop } from '../../../test/shop';
+import { listen } from '../../../test/socket';
+import { startTestServer } from '../../../test/test-server';
+
+test('instances start together on an empty database, share events, and resync after a lost listener', async () => {
+  const database = await createTestDatabase();
+  const start = () => startTestServer(database);
+  const servers = await Promise.all([start(), start(), start()]);
+  const [first, second] = servers;
+  try {
+    const [shop, customer] = [await openShop(first), await newCustomer(first)];
+    const board = await listen(second, shop.owner.token(), `order:${shop.id}`);
+
+    const { id } = await shop.order(customer);
+    expect(await board.next('order')).toMatchObject({ orderId: id });
+
+    const resyncs = board.heard.filter(({ type }) => type === 'resync').length;
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query = 'listen live'`.execute(first.services.db);
+    await board.next('resync', resyncs + 1);
+    const later = await shop.order(customer);
+    expect(await board.next('order', 2)).toMatchObject({ orderId: later.id });
+  } finally {
+    await Promise.all(servers.map((server) => server.stop()));
+    await database.remove();
+  }
+});

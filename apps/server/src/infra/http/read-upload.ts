@@ -1,0 +1,15 @@
+import { invalidField, problem } from '@food-delivery/contract';
+import type { FastifyRequest } from 'fastify';
+
+/** The file of an `upload` endpoint. */
+export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const content = await request
+    .file()
+    .then((file) => file?.toBuffer())
+    .catch((error: unknown) => {
+      // The parser's errors for a broken or cut-off form have no status, and would read as our fault.
+      throw error instanceof Error && 'statusCode' in error ? error : problem('bad-request');
+    });
+  if (!content) throw invalidField('file', 'required');
+  return content;
+}

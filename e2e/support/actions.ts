@@ -1,0 +1,63 @@
+import { expect, type Page } from '@playwright/test';
+import { PASSWORD } from '../../packages/contract/test/town';
+
+type Name = string | RegExp;
+
+export const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
+export const press = (page: Page, name: Name) => button(page, name).click();
+export const openTab = (page: Page, name: Name) =>
+  page.getByRole('tab', { name, exact: true }).click();
+export const heading = (page: Page, name: Name) => page.getByRole('heading', { name, exact: true });
+
+/** Screens under the top one stay in the page, hidden. */
+export const text = (page: Page, words: Name) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });
+
+export const field = (page: Page, label: Name) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export async function fill(page: Page, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+export async function signIn(page: Page, { email }: { email: string }, password = PASSWORD) {
+  await fill(page, { Email: email, Password: password });
+  await press(page, 'Sign in');
+  await expect(button(page, 'Sign in')).toBeHidden();
+}
+
+export async function addToCart(page: Page, restaurant: string, dish: string) {
+  await press(page, new RegExp(restaurant));
+  await press(page, new RegExp(`^${dish}`));
+  await press(page, /^Add to cart/);
+}
+
+/** A card on the board, in one of its columns. */
+export const card = (page: Page, column: string, number = '1') =>
+  page
+    .getByRole('region', { name: column })
+    .getByRole('group', { name: `Order ${number}`, exact: true });
+
+export const riderMarker = (page: Page) => page.getByRole('img', { name: 'Rider', exact: true });
+
+/** How far the rider is from the door on screen, which holds even when the map itself moves. */
+export async function pixelsToDoor(page: Page) {
+  const rider = await riderMarker(page).boundingBox();
+  const door = await page.getByRole('img', { name: 'Delivery address' }).boundingBox();
+  if (!rider || !door) throw new Error('A marker is not on the map');
+  return Math.hypot(rider.x - door.x, rider.y - door.y);
+}
+
+export const at = ({ lat, lng }: { lat: number; lng: number }) => ({
+  latitude: lat,
+  longitude: lng,
+});
+
+/** `openApp` notes each sound that the page plays. */
+export const isRinging = (page: Page) =>
+  page.evaluate<boolean>('played.some((sound) => !sound.paused)');
+
+export const notificationsShown = (page: Page) =>
+  page.evaluate<string[]>(
+    'navigator.serviceWorker.ready.then((worker) => worker.getNotifications()).then((all) => all.map(({ title }) => title))',
+  );
