@@ -25,7 +25,7 @@ afterEach(() => {
 /** Other people, who act through the API and stay online when this phone does not. */
 export const newTown = () => createTown(serverUrl, realFetch);
 
-export const user = userEvent.setup();
+const user = userEvent.setup();
 
 /** Opens the whole app, signed in as this person or signed out. */
 export async function openApp(person?: { email: string }) {

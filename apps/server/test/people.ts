@@ -5,8 +5,6 @@ import type { TestServer } from './test-server';
 export const PASSWORD = 'sinigang-na-baboy';
 export const HOME = { lat: 14.6507, lng: 121.1029 };
 
-export type Person = Awaited<ReturnType<typeof signUp>>;
-
 export const uniqueEmail = () => `${randomUUID()}@example.test`;
 
 /** A new account. Its requests carry a token that is fresh by the test's clock. */

@@ -15,9 +15,6 @@ export const PASSWORD = 'sinigang-na-baboy';
 const unique = () => Math.random().toString(36).slice(2);
 
 export type Town = ReturnType<typeof createTown>;
-export type Person = Awaited<ReturnType<Town['signUp']>>;
-export type Customer = Awaited<ReturnType<Town['newCustomer']>>;
-export type Shop = Awaited<ReturnType<Town['openShop']>>;
 
 /**
  * Sets a test's scene through the API of a running server, for the screen and browser tests.

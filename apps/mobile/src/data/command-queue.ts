@@ -11,7 +11,7 @@ import { serverNow } from './server-time';
 import { createUserStore } from './user-store';
 
 /** A command that the server refused. It stays on show until someone dismisses it. */
-export interface DroppedCommand extends QueuedCommand {
+interface DroppedCommand extends QueuedCommand {
   code: ProblemCode;
 }
 

@@ -1,9 +1,15 @@
 import { Camera, type CameraRef, Map, Marker } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAP_GLIDE_MS, MAP_PADDING, type MapCanvasProps } from './map-props';
+import { MAP_GLIDE_MS, MAP_PADDING, type MapCamera, type MapCanvasProps } from './map-props';
 
 const padding = { top: MAP_PADDING, right: MAP_PADDING, bottom: MAP_PADDING, left: MAP_PADDING };
+
+const SAME_SPOT_DEGREES = 1e-6;
+
+const isAt = (camera: MapCamera, [lng, lat]: [number, number]) =>
+  'center' in camera &&
+  Math.hypot(camera.center[0] - lng, camera.center[1] - lat) < SAME_SPOT_DEGREES;
 
 /** Fills its parent. */
 export function MapCanvas({
@@ -49,7 +55,9 @@ export function MapCanvas({
         onCenterPicked({ lng: lngLat[0], lat: lngLat[1] });
       }}
       onRegionDidChange={({ nativeEvent: { center, userInteraction } }) => {
-        if (userInteraction) onCenterPicked?.({ lng: center[0], lat: center[1] });
+        // Android counts the camera's own animation as the person's, which must not place a pin.
+        if (userInteraction && !isAt(camera, center))
+          onCenterPicked?.({ lng: center[0], lat: center[1] });
       }}
     >
       <Camera

@@ -3,7 +3,7 @@ import ImagePicker from 'react-native-image-crop-picker';
 
 import type { PickedPhoto } from './picked-photo';
 
-export { photoForm, type PickedPhoto } from './picked-photo';
+export { photoForm } from './picked-photo';
 
 type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
 

@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@food-delivery/domain';
 
 /** `solid` is readable on `soft` and on every plain ground, and `onSolid` is readable on it. */
-export interface Swatch {
+interface Swatch {
   solid: string;
   soft: string;
 }

@@ -15,14 +15,14 @@ interface SkeletonProps {
   corner?: Radius;
 }
 
-export function Skeleton({ width, height = space.lg, aspectRatio, corner = 'sm' }: SkeletonProps) {
+function Skeleton({ width, height = space.lg, aspectRatio, corner = 'sm' }: SkeletonProps) {
   const { colors } = useTheme();
   const shape = aspectRatio ? { width, aspectRatio } : { width, height };
   return <View style={[shape, { borderRadius: radius[corner], backgroundColor: colors.line }]} />;
 }
 
 /** Pulses the skeletons inside it, and reads out as one "Loading". */
-export function SkeletonGroup({ children }: { children: ReactNode }) {
+function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const [opacity] = useState(() => new Animated.Value(1));
 

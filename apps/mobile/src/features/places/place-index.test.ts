@@ -15,7 +15,7 @@ const PLACES = [
   place('Sampaguita Street', 'Near', 14.1),
   place('Peñafrancia Avenue', 'Near', 14.2),
   place('Sta. Elena', '', 14.3, 'barangay'),
-  place('Rizal Road', 'Sta. Elena', 14),
+  place('J. P. Rizal Street', 'Sta. Elena', 14),
 ];
 
 test.each([
@@ -24,6 +24,7 @@ test.each([
   ['sampaguita far', ['Sampaguita Street, Far']],
   ['penafrancia ave', ['Peñafrancia Avenue, Near']],
   ['Brgy Santa Elena', ['Sta. Elena, ']],
+  ['12 jp rizal ave', ['J. P. Rizal Street, Sta. Elena']],
   ['nowhere', []],
 ])('"%s" finds %j', async (typed, expected) => {
   const search = await buildPlaceIndex(packPlaces(PLACES));

@@ -30,10 +30,12 @@ const spellingsByWord = new Map(
 );
 
 /** Words that say what kind of place it is. Many rows lack them, so they never rule a place out. */
-const GENERIC = new Set(['street', 'st', 'barangay', 'brgy', 'bgy', 'city']);
+const GENERIC = new Set('street st avenue ave road rd barangay brgy bgy city'.split(' '));
 
 const wordsOf = (text: string) =>
   foldText(text)
+    // "J. P. Rizal" is typed "JP Rizal" just as often.
+    .replace(/\b([a-z])\. ?([a-z])\./g, '$1$2 ')
     .split(/[\s.,()/&#–-]+/)
     .filter(Boolean);
 
@@ -47,19 +49,28 @@ export async function buildPlaceIndex(packed: string) {
     fields: ['name', 'where'],
     tokenize: wordsOf,
     processTerm: (word) => spellingsByWord.get(word) ?? word,
-    searchOptions: { combineWith: 'AND', prefix: true, processTerm: (word) => word },
+    searchOptions: {
+      combineWith: 'AND',
+      prefix: (word) => word.length > 1,
+      processTerm: (word) => word,
+    },
   });
 
   for (const [id, line] of lines.entries()) {
     if (id > 0 && id % CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
     const place = unpackPlace(line);
     places.push(place);
-    index.add({ id, name: place.name, where: `${place.area} ${place.city}` });
+    index.add({
+      id,
+      name: place.kind === 'barangay' ? `Barangay ${place.name}` : place.name,
+      where: `${place.area} ${place.city}`,
+    });
   }
 
   /** Nearest first. A place that is named comes before one that merely lies in the area named. */
   return function search(typed: string, near: Point): Place[] {
-    const words = wordsOf(typed);
+    // The first letter of the next word says too little to search for.
+    const words = wordsOf(typed.replace(/\s[a-z]$/i, ''));
     const telling = words.filter((word) => !GENERIC.has(word));
     // A house number is in no list, but it is how people begin an address.
     const lenient = telling.filter((word) => !/^\d/.test(word)).join(' ');
@@ -72,7 +83,8 @@ export async function buildPlaceIndex(packed: string) {
     ];
     if (telling.join('').length < 2) return [];
 
-    for (const [query, options] of tries) {
+    const distinct = new Map(tries.map((attempt) => [JSON.stringify(attempt), attempt]));
+    for (const [query, options] of distinct.values()) {
       const found = index.search(query, options).flatMap(({ id }) => places[id as number] ?? []);
       if (found.length === 0) continue;
       return found

@@ -1,4 +1,4 @@
-export { findRestaurant, lockRestaurant, type RestaurantRow } from './restaurant-store';
+export { findRestaurant, lockRestaurant } from './restaurant-store';
 export { restaurantRoutes } from './routes';
 export { viewRestaurant } from './view-restaurant';
 export { closeRestaurant, registerRestaurant } from './edit-restaurant';
