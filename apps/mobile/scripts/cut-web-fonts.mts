@@ -20,7 +20,10 @@ for (const face of faces) {
 
 // MapLibre on phones draws street names from a font file, and reads no WOFF2.
 const regular = await readFile(resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'));
-const mapFont = await subsetFont(regular, characters, { targetFormat: 'sfnt', keepFeatures: ['kern'] });
+const mapFont = await subsetFont(regular, characters, {
+  targetFormat: 'sfnt',
+  keepFeatures: ['kern'],
+});
 await writeFile('public/fonts/inter-map.ttf', mapFont);
 
 await copyFile(resolve('@expo-google-fonts/inter/LICENSE_FONT'), 'public/fonts/LICENSE.txt');

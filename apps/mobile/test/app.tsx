@@ -5,8 +5,9 @@ import { api } from '../src/data/api';
 import { setOnline } from '../src/data/connection';
 import { queryClient } from '../src/data/query-client';
 import { signInWith } from '../src/data/session';
-import { setUser } from '../src/data/session-state';
+import { setUser, useSession } from '../src/data/session-state';
 import { serverUrl } from '../src/platform/server-url';
+import { storage } from '../src/platform/storage';
 import { realFetch } from './network';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -66,7 +67,11 @@ export async function checkOut(restaurant: string, dish = 'Adobo') {
 /** Closes the app and opens it again. Only what is on the device is left. */
 export function restartApp() {
   screen.unmount();
-  queryClient.getMutationCache().clear();
-  queryClient.removeQueries();
+  const { user: person } = useSession.getState();
+  const disk = storage.keys().map((key) => [key, storage.get(key) ?? ''] as const);
+  // Leaving and returning makes the cache and every store forget what they held in memory.
+  setUser(null);
+  setUser(person);
+  for (const [key, value] of disk) storage.set(key, value);
   render(<App />);
 }

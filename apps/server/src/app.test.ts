@@ -17,9 +17,8 @@ function call(endpoint: Endpoint, ids: object, token = '') {
     get: (known, name: string) => known[name] ?? randomUUID(),
   });
   const method = endpoint.method.toLowerCase() as 'get';
-  return supertest(server.url)
-    [method](pathOf(endpoint, { params }))
-    .auth(token, { type: 'bearer' });
+  const request = supertest(server.url)[method](pathOf(endpoint, { params }));
+  return request.auth(token, { type: 'bearer' });
 }
 
 test('each access rule turns away those whom it should', async () => {

@@ -20,15 +20,17 @@ export const newer = (known: Order | undefined, heard: Order) =>
 const replaceIn = (orders: Order[], heard: Order) =>
   orders.map((order) => (order.id === heard.id ? newer(order, heard) : order));
 
+const isIn = (orders: Order[], heard: Order) => orders.some(({ id }) => id === heard.id);
+
+/** A finished order is never added: it may be weeks old, and only the server knows the list's range. */
 function upsert(orders: Order[], heard: Order): Order[] {
-  return orders.some(({ id }) => id === heard.id) ? replaceIn(orders, heard) : [heard, ...orders];
+  return isIn(orders, heard) || heard.closedAt ? replaceIn(orders, heard) : [heard, ...orders];
 }
 
 /** An order that is older than everything loaded belongs to a page that is yet to come. */
 function upsertInPages({ pages, pageParams }: Pages, heard: Order): Pages {
   const loaded = pages.flatMap(({ items }) => items);
-  const isNew =
-    !loaded.some(({ id }) => id === heard.id) && heard.placedAt >= (loaded.at(-1)?.placedAt ?? '');
+  const isNew = !isIn(loaded, heard) && heard.placedAt >= (loaded.at(-1)?.placedAt ?? '');
   return {
     pageParams,
     pages: pages.map((page, index) => ({
@@ -62,7 +64,11 @@ export function storeOrder(order: Order): void {
   queryClient.setQueryData<Order>(orderKeys.one(order.id), (known) => newer(known, order));
   if (order.submittedAt) {
     const board = orderKeys.board(order.restaurantId);
-    queryClient.setQueryData<Order[]>(board, (orders) => orders && upsert(orders, order));
+    const shown = queryClient.setQueryData<Order[]>(
+      board,
+      (orders) => orders && upsert(orders, order),
+    );
+    if (shown && !isIn(shown, order)) void refetchAfresh(board);
   }
   if (isMine(order)) {
     queryClient.setQueryData<Pages>(

@@ -44,7 +44,10 @@ export function BrowserMap({
     if (!container.current) return;
     try {
       const opened = open(container.current);
-      opened.on('error', () => fail());
+      opened.on('error', ({ error }) => {
+        // On a weak signal a tile is often lost with no status at all, and the map is still of use.
+        if (!('status' in error) || error.status !== 0) fail();
+      });
       opened.on('moveend', ({ originalEvent }) => originalEvent && pick(opened.getCenter().wrap()));
       opened.on('click', ({ lngLat }) => {
         if (!opened.dragPan.isEnabled()) return;

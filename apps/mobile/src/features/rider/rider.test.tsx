@@ -60,6 +60,7 @@ test('steps taken offline outlive a restart, and replay in order', async () => {
   await press('Delivered, order 1');
   restartApp();
   await see('Reconnecting…');
+  expect((await onServer()).status).toBe('ready');
   device.goOnline();
 
   await until(async () => expect((await onServer()).status).toBe('delivered'));

@@ -20,7 +20,7 @@ export function RestaurantContact({ restaurant }: { restaurant: Order['restauran
             {phone}
           </Text>
         </Stack>
-        <CallButton name={name} phone={phone} />
+        {phone ? <CallButton name={name} phone={phone} /> : null}
       </Row>
     </Card>
   );

@@ -84,12 +84,14 @@ test('an owner waits for a refund that they owe, and a customer is told of one f
   await shop.owner.delete('/me', proof).expect(204);
 });
 
-test("an owner's deletion unlists the restaurant and ends its staff's access", async () => {
-  const shop = await openShop(server);
+test("an owner's deletion unlists the restaurant, ends its staff's access and removes its phone", async () => {
+  const shop = await openShop(server, { phone: '0999 111 2233', addressLine: '4 Owners Home' });
+  await shop.advance(await shop.order(await newCustomer(server)), 'reject');
   const cook = await shop.hire();
 
   await shop.owner.delete('/me', proof).expect(204);
 
   await server.anonymous.get(`${shop.path}/menu`).expect(404);
+  expect(await tablesHolding('9991112233|Owners Home')).toEqual([]);
   expect((await cook.get('/me')).body).toMatchObject({ role: 'customer', memberships: [] });
 });

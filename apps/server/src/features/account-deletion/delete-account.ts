@@ -28,7 +28,7 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
     throw problem('refund-on-its-way');
 
   for (const restaurantId of ownedIds) await closeRestaurant(tx, restaurantId);
-  await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId));
+  await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
   await mailJob.withdraw(tx, { to: user.email });
   await deleteCodeOf(db, user.email);
   await deleteUser(db, userId);

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import argon2 from 'argon2';
 import { SMTPServer } from 'smtp-server';
 import { PASSWORD, signUp, uniqueEmail } from '../../../test/people';
 import { setUpServer } from '../../../test/test-server';
@@ -8,6 +9,8 @@ import { readConfig } from '../../infra/config';
 import { smtpSender } from '../notifications';
 
 const server = setUpServer();
+
+type Person = Awaited<ReturnType<typeof signUp>>;
 
 const post = (path: string, body: object) => server.anonymous.post(`/auth/${path}`).send(body);
 const me = (token: string) => server.anonymous.get('/me').auth(token, { type: 'bearer' });
@@ -171,6 +174,31 @@ describe('email codes', () => {
     await person.get('/me').expect(401);
     await post('signIn', { email, password: 'another password' }).expect(200);
   });
+});
+
+test.each([
+  ['signs in', (person: Person) => post('signIn', { email: person.email, password: PASSWORD })],
+  [
+    'changes it',
+    (person: Person) =>
+      person.post('/me/password', { password: 'kept by them', currentPassword: PASSWORD }),
+  ],
+])('someone who %s with the old password during a reset is refused', async (_action, attempt) => {
+  const person = await signUp(server);
+  const reset = {
+    email: person.email,
+    code: await codeFor(person.email),
+    password: 'another password',
+  };
+  const { verify } = argon2;
+  jest.spyOn(argon2, 'verify').mockImplementationOnce(async (hash, password) => {
+    await post('resetPassword', reset).expect(200);
+    return verify(hash, password);
+  });
+
+  await attempt(person).expect(401);
+
+  await post('signIn', reset).expect(200);
 });
 
 test('changing a password needs the present one', async () => {

@@ -1,9 +1,9 @@
-import { invalidField } from '@food-delivery/contract';
+import { invalidField, problem } from '@food-delivery/contract';
 import type { Caller } from '../../infra/http/routes';
 import { forgiveTries, spendTry } from '../../infra/rate-limit';
 import type { Services } from '../../infra/services';
 import { transact } from '../../infra/transaction';
-import { findCredentials, updateUser } from '../accounts';
+import { findCaller, findCredentials, updateUser } from '../accounts';
 import { withCode } from './email-codes';
 import { PASSWORD_TRIES } from './limits';
 import { hashPassword, isPasswordRight } from './passwords';
@@ -34,6 +34,8 @@ export async function setPassword(
   const passwordHash = await hashPassword(input.password);
   await transact(services, async (tx) => {
     await updateUser(tx.db, caller.id, { passwordHash });
+    // With the row now locked: a reset may have ended this session while the hash was computed.
+    if (!(await findCaller(tx.db, caller.sessionId))) throw problem('unauthenticated');
     await endOtherSessions(tx, caller.id, caller.sessionId);
   });
 }

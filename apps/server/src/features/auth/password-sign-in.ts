@@ -3,7 +3,7 @@ import { normalisePhone } from '../../infra/phone';
 import { forgiveTries, spendTry } from '../../infra/rate-limit';
 import type { Services } from '../../infra/services';
 import { transact } from '../../infra/transaction';
-import { findCredentials, insertUser } from '../accounts';
+import { findCredentials, insertUser, lockUser } from '../accounts';
 import { PASSWORD_TRIES } from './limits';
 import { hashPassword, isPasswordRight } from './passwords';
 import { startSession } from './sessions';
@@ -30,5 +30,11 @@ export async function signIn(
   const isRight = await isPasswordRight(password, account?.passwordHash);
   if (!account || !isRight) throw problem('wrong-credentials');
   await forgiveTries(services, PASSWORD_TRIES, email);
-  return startSession(services, account.id);
+  return transact(services, async (tx) => {
+    // Checking a password is slow, and it may have been reset or removed in the meantime.
+    await lockUser(tx.db, account.id);
+    const latest = await findCredentials(tx.db, email);
+    if (latest?.passwordHash !== account.passwordHash) throw problem('wrong-credentials');
+    return startSession(tx, account.id);
+  });
 }

@@ -15,6 +15,7 @@ test.each([
   [{ name: 'a\u0000b' }, 'name', 'invalid'],
   [{ phone: '123' }, 'phone', 'invalid-phone'],
   [{ timezone: '+08:00' }, 'timezone', 'invalid-timezone'],
+  [{ timezone: 'Canada/East-Saskatchewan' }, 'timezone', 'invalid-timezone'],
   [{ logoUrl: 'https://example.test/a.png' }, 'logoUrl', 'invalid'],
   [{ hours: { mon: [{ open: '09:00', close: '09:00' }] } }, 'hours.mon.0.close', 'empty-span'],
   [{ hours: { mon: [{ open: '25:00', close: '09:00' }] } }, 'hours.mon.0.open', 'invalid-time'],

@@ -19,7 +19,11 @@ const linesWithoutNotes = sql<string>`(
 )`;
 
 /** Keeps every amount. The version rises so that boards drop their copies. Returns the orders' ids. */
-export async function anonymiseOrders(db: Db, userId: string): Promise<string[]> {
+export async function anonymiseOrders(
+  db: Db,
+  userId: string,
+  restaurantIds: string[],
+): Promise<string[]> {
   const update = db
     .updateTable('orders')
     .set((row) => ({ version: row('version', '+', 1) }))
@@ -33,5 +37,12 @@ export async function anonymiseOrders(db: Db, userId: string): Promise<string[]>
     .set({ riderId: null, riderName: '' })
     .where('riderId', '=', userId)
     .execute();
-  return [...ordered, ...carried].map(({ id }) => id);
+  // A small restaurant's phone and address are often its owner's own.
+  const sold = await update
+    .set({
+      restaurantSnapshot: sql`restaurant_snapshot || '{"phone": "", "addressLine": "", "lat": 0, "lng": 0}'`,
+    })
+    .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
+    .execute();
+  return [...ordered, ...carried, ...sold].map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ import { openShop } from '../../../test/shop';
 import { setUpServer } from '../../../test/test-server';
 import type { PaymentProvider } from '../../infra/payment-provider';
 
-const server = setUpServer(PAYMENT_SETTINGS);
+const server = setUpServer({ ...PAYMENT_SETTINGS, LOG_LEVEL: 'silent' });
 
 const spyOnProvider = <Method extends keyof PaymentProvider>(method: Method) => {
   if (!server.services.payments) throw new Error('This server takes no payments');

@@ -6,7 +6,12 @@ import { found } from '../../infra/http/found';
 import { normalisePhone } from '../../infra/phone';
 import type { Tx } from '../../infra/transaction';
 import { addOwner, removeEveryone } from '../staff';
-import { insertRestaurant, lockRestaurant, updateRestaurant } from './restaurant-store';
+import {
+  insertRestaurant,
+  knowsTimezone,
+  lockRestaurant,
+  updateRestaurant,
+} from './restaurant-store';
 
 const MAX_RESTAURANTS_OF_AN_OWNER = 200;
 
@@ -23,7 +28,7 @@ export async function registerRestaurant(
     ...input,
     ownerId: owner.id,
     phone: normalisePhone(input.phone, tx.installation),
-    timezone: input.timezone ? checkTimezone(input.timezone) : timezoneOf(input),
+    timezone: await checkTimezone(tx, input.timezone ?? timezoneOf(input)),
     posNoticeAcceptedAt: tx.now,
   });
   await addOwner(tx, restaurant.id, owner);
@@ -40,20 +45,28 @@ export async function changeRestaurant(tx: Tx, id: string, changes: Changes) {
   return updateRestaurant(tx.db, id, {
     ...changes,
     phone: changes.phone && normalisePhone(changes.phone, tx.installation),
-    timezone: changes.timezone ? checkTimezone(changes.timezone) : impliedZone,
+    timezone: await checkTimezone(tx, changes.timezone ?? impliedZone),
   });
 }
 
 /** The row stays for its customers' past orders, but nobody can find it or work there. */
 export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
-  await updateRestaurant(tx.db, id, { isListed: false, ownerId: null, phone: '', addressLine: '' });
+  await updateRestaurant(tx.db, id, {
+    isListed: false,
+    ownerId: null,
+    phone: '',
+    addressLine: '',
+    lat: 0,
+    lng: 0,
+  });
   await removeEveryone(tx, id);
 }
 
 const timezoneOf = ({ lat, lng }: Point) => timezoneAt(lat, lng);
 
-/** Bare offsets and abbreviations are refused: PostgreSQL and JavaScript read them differently. */
-function checkTimezone(name: string): string {
-  if (/^(\w+\/.+|UTC)$/i.test(name) && IANAZone.isValidZone(name)) return name;
+/** Both JavaScript and PostgreSQL must know it. They read bare offsets and abbreviations differently. */
+async function checkTimezone({ db }: Tx, name: string): Promise<string> {
+  const isZoneName = /^([a-z]+\/.+|UTC)$/i.test(name) && IANAZone.isValidZone(name);
+  if (isZoneName && (await knowsTimezone(db, name))) return name;
   throw invalidField('timezone', 'invalid-timezone');
 }

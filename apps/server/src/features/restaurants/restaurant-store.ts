@@ -1,7 +1,7 @@
 import { MAX_RADIUS_KM } from '@food-delivery/contract';
 import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
-import type { Db, Tables } from '../../infra/db/database';
+import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
 
 export type RestaurantRow = Selectable<Tables['restaurants']>;
 
@@ -37,4 +37,15 @@ export function updateRestaurant(db: Db, id: string, changes: Updateable<Tables[
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** A "no" spoils the transaction that it was asked in, which must then be given up. */
+export function knowsTimezone(db: Db, name: string): Promise<boolean> {
+  return sql`select now() at time zone ${name}`.execute(db).then(
+    () => true,
+    (error: unknown) => {
+      if (isInvalidValue(error)) return false;
+      throw error;
+    },
+  );
 }

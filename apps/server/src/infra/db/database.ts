@@ -24,11 +24,11 @@ export function createDb(pool: pg.Pool): Db {
   });
 }
 
-const UNIQUE_VIOLATION = '23505';
+const hasSqlState = (code: string) => (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === code;
 
-export function isDuplicate(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
-}
+export const isDuplicate = hasSqlState('23505');
+export const isInvalidValue = hasSqlState('22023');
 
 export async function ping(db: Db): Promise<void> {
   await db.selectNoFrom((query) => query.lit(1).as('one')).execute();

@@ -2,7 +2,7 @@ export const home = {
   search: 'Search restaurants',
   cuisines: 'Cuisine',
   all: 'All',
-  demo: 'A fictional sample town. Nothing here is real.',
+  demo: 'A fictional town. Its kitchens answer by themselves, except Kusina sa Kanto, which is yours to run.',
   noneTitle: 'No restaurants deliver here yet.',
   noneMessage: 'Try another address, or check again soon.',
   noMatchTitle: 'No restaurant matches',
