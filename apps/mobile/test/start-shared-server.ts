@@ -1,18 +1,21 @@
 import { buildStale } from '../../../scripts/build/build-stale';
 import { type RunningServer, startServer } from '../../../scripts/lib/start-server';
+import { catchMail } from './catch-mail';
 
 declare global {
-  var sharedServers: RunningServer[];
+  var sharedServers: Pick<RunningServer, 'remove'>[];
 }
 
 /** Real servers for the whole run. Each test makes its own accounts and restaurants on them. */
 export default async function startSharedServers() {
   await buildStale(['server']);
+  const mail = await catchMail();
   const [usual, impatient] = await Promise.all([
-    startServer({ command: 'serve', settings: { PAYMENTS: 'test' } }),
+    startServer({ command: 'serve', settings: { PAYMENTS: 'test', SMTP_URL: mail.url } }),
     startServer({ command: 'serve', settings: { ACCEPT_TIMEOUT_SECONDS: '8' } }),
   ]);
-  globalThis.sharedServers = [usual, impatient];
+  globalThis.sharedServers = [usual, impatient, mail];
+  process.env.MAIL_FOLDER = mail.folder;
   process.env.EXPO_PUBLIC_SERVER_URL = usual.url;
   process.env.IMPATIENT_SERVER_URL = impatient.url;
 }

@@ -32,6 +32,7 @@ export function LongList<Item>({
   isFlush = false,
   ...props
 }: LongListProps<Item>) {
+  if (items.length === 0 && !header) return empty;
   return (
     <FlashList
       {...props}

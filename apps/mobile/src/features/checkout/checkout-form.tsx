@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, type Menu } from '@food-delivery/contract';
 import type { PaymentMethod } from '@food-delivery/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dishesOf } from '../../data/menu';
 import { useServerInfo } from '../../data/server-info';
@@ -10,6 +10,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
+import { Divider } from '../../ui/divider';
 import { RadioGroup } from '../../ui/radio-group';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -51,13 +52,15 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
       >
         <Card gap="lg">
           {lines.map((entry, index) => (
-            <CartLine
-              key={lineKey(entry)}
-              entry={entry}
-              item={dishes.get(entry.itemId)}
-              priced={quote.priced.lines[index]}
-              problem={quote.blocks.find(({ lineIndex }) => lineIndex === index)}
-            />
+            <Fragment key={lineKey(entry)}>
+              {index > 0 && <Divider />}
+              <CartLine
+                entry={entry}
+                item={dishes.get(entry.itemId)}
+                priced={quote.priced.lines[index]}
+                problem={quote.blocks.find(({ lineIndex }) => lineIndex === index)}
+              />
+            </Fragment>
           ))}
         </Card>
       </Section>

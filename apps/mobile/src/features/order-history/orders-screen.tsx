@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useMyOrders } from '../../data/orders';
@@ -12,6 +13,7 @@ import { HistoryCard } from './history-card';
 
 export function OrdersScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isWide = useIsWide();
   const query = useMyOrders();
 
@@ -41,6 +43,10 @@ export function OrdersScreen() {
                 icon={ReceiptText}
                 title={t('history.emptyTitle')}
                 message={t('history.emptyMessage')}
+                action={{
+                  label: t('checkout.emptyAction'),
+                  onPress: () => navigation.navigate('Ordering', { screen: 'Home' }),
+                }}
               />
             }
           >

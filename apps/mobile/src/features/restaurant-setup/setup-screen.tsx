@@ -53,6 +53,8 @@ export function SetupScreen() {
     [subscribe],
   );
 
+  const isOnlyUnticked = Object.keys(form.formState.errors).join() === 'posNoticeAccepted';
+
   const finish = form.submitWith(async (body) => {
     if (role !== 'owner') await api.updateMe({ body: { role: 'owner' } });
     // An earlier try may have worked although its reply was lost.
@@ -72,7 +74,7 @@ export function SetupScreen() {
       footer={
         <FormFooter
           form={form}
-          fieldNotice={form.formState.errors.posNoticeAccepted && t('setup.acknowledgmentNeeded')}
+          fieldNotice={isOnlyUnticked ? t('setup.acknowledgmentNeeded') : undefined}
           label={t('setup.finish')}
           onPress={finish}
         />
