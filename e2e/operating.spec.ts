@@ -24,7 +24,10 @@ test('a bad setting, a busy port and a data folder in use each stop the start wi
   const starts = [
     [{ PORT: 'eighty' }, /^The setting PORT must be .*\n$/],
     [{ PORT: new URL(server.url).port }, /^Port \d+ is in use\..*\n$/],
-    [{ PORT: String(await freePort()) }, /^.* in use.*\n$/],
+    [
+      { PORT: String(await freePort()) },
+      /^Cannot use the data folder .*: another process is using it.*\n$/,
+    ],
   ] as const;
 
   for (const [settings, line] of starts) {

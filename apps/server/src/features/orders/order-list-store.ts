@@ -24,15 +24,18 @@ export function listCustomerOrders(db: Db, customerId: string, page: PageQuery):
   return newestFirst(db, page).where('customerId', '=', customerId).execute();
 }
 
-export function listBoardOrders(
+export async function listBoardOrders(
   db: Db,
   restaurantId: string,
   now: Date,
   page: PageQuery,
 ): Promise<Order[]> {
-  const startOfDay = sql<string>`(
-    select date_trunc('day', ${now}::timestamptz, timezone) from restaurants where id = ${restaurantId}
-  )`;
+  // Fetched first: as a subquery it hides how few orders match, and PostgreSQL reads them all.
+  const { startOfDay } = await db
+    .selectFrom('restaurants')
+    .select(sql<string>`date_trunc('day', ${now}::timestamptz, timezone)`.as('startOfDay'))
+    .where('id', '=', restaurantId)
+    .executeTakeFirstOrThrow();
   return newestFirst(db, page)
     .where('restaurantId', '=', restaurantId)
     .where('submittedAt', 'is not', null)
