@@ -49,7 +49,7 @@ export type OrderCommand =
 
 export type OrderCommandType = OrderCommand['type'];
 
-export type OrderRefusal = 'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken';
+type OrderRefusal = 'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken';
 
 /** Whether to offer a command at all. `refusalOf` has the last word. */
 export function canCommand(order: OrderState, type: OrderCommandType, actor: Actor): boolean {

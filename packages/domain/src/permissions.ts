@@ -1,5 +1,5 @@
 /** A person's present standing in one restaurant. */
-export interface MemberRights {
+interface MemberRights {
   isOwner: boolean;
   isRider: boolean;
 }

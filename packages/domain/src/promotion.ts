@@ -28,7 +28,7 @@ export const PROMOTION_PROBLEMS = [
   'promo-already-used',
   'promo-min-spend',
 ] as const;
-export type PromotionProblem = (typeof PROMOTION_PROBLEMS)[number];
+type PromotionProblem = (typeof PROMOTION_PROBLEMS)[number];
 
 export function normalisePromoCode(typed: string): string {
   return typed.trim().toUpperCase();

@@ -42,7 +42,7 @@ export interface QuoteInput {
   now: Date;
 }
 
-export interface Quote {
+interface Quote {
   lines: OrderLine[];
   subtotal: Centavos;
   deliveryFee: Centavos;

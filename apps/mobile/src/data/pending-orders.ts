@@ -1,14 +1,11 @@
-import type { Order, User } from '@food-delivery/contract';
+import { membershipOf, type Order, type User } from '@food-delivery/contract';
 import { type Actor, actorIn, canCommand, changesOf } from '@food-delivery/domain';
 import { useCallback } from 'react';
 import { usePendingCommands } from './command-queue';
 import { useUser } from './session-state';
 
 export function actorOf(order: Order, user: User): Actor {
-  const membership = user.memberships.find(
-    ({ restaurantId }) => restaurantId === order.restaurantId,
-  );
-  return actorIn(order, user, membership ?? null);
+  return actorIn(order, user, membershipOf(user, order.restaurantId));
 }
 
 export type ShownOrder = Order & { isPending?: true };

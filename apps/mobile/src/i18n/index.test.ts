@@ -11,8 +11,8 @@ test('picks English plurals on an engine without Intl.PluralRules', () => {
     throw new TypeError('Intl.PluralRules is not a constructor');
   });
 
-  const counts = [0, 1, 2].map((count) => i18n.t('common.items', { count }));
+  const counts = [0, 1, 2].map((count) => i18n.t('reports.orders', { count }));
 
   expect(Intl.PluralRules).toHaveBeenCalled();
-  expect(counts).toEqual(['0 items', '1 item', '2 items']);
+  expect(counts).toEqual(['0 orders', '1 order', '2 orders']);
 });

@@ -1,6 +1,6 @@
 import { useWorkplaceIfAny } from '../data/workplace';
 import { NewOrderAlarm } from '../features/board/new-order-alarm';
-import { useCheckoutRecovery } from '../features/checkout/send-checkout';
+import { useCheckoutRecovery } from '../features/checkout/use-checkout-recovery';
 import { useOrderNotifications } from '../features/notifications/use-order-notifications';
 import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
 import { PasswordSheetHost } from '../features/profile/password-sheet';

@@ -8,7 +8,8 @@ import {
 } from '../features/places';
 import { readConfig } from '../infra/config';
 import { loadInstallation } from '../infra/installation';
-import { readDemoConfig, withDatabase } from './with-database';
+import { readDemoConfig } from './demo-config';
+import { withDatabase } from './with-database';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
 

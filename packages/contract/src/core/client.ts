@@ -12,7 +12,7 @@ export interface CallInput {
   idempotencyKey?: string;
 }
 
-export type InputOf<E extends Endpoint> = ([keyof ParamsOf<E>] extends [never]
+type InputOf<E extends Endpoint> = ([keyof ParamsOf<E>] extends [never]
   ? unknown
   : { params: ParamsOf<E> }) &
   (E extends { query: unknown } ? { query: QueryOf<E> } : unknown) &
@@ -50,7 +50,7 @@ export function pathOf(endpoint: Endpoint, { params = {}, query = {} }: CallInpu
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-export interface Transport {
+interface Transport {
   serverUrl: string;
   accessToken?: string;
   headers?: Record<string, string>;

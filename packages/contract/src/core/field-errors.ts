@@ -59,7 +59,7 @@ function toFieldError({ path = '', message, type, params }: ValidationError): Fi
   return { field, code: message, ...(typeof limit === 'number' && { limit }) };
 }
 
-export type Checked<Value> = { value: Value; errors?: undefined } | { errors: FieldError[] };
+type Checked<Value> = { value: Value; errors?: undefined } | { errors: FieldError[] };
 
 /** Tidies and checks an input, for forms and server alike. Each field gives its first error. */
 export function check<S extends AnyObjectSchema>(schema: S, input: unknown): Checked<InferType<S>> {

@@ -96,3 +96,7 @@ export const accountEndpoints = defineEndpoints({
     access: 'signed-in',
   },
 });
+
+export function membershipOf({ memberships }: User, restaurantId: string | undefined) {
+  return memberships.find((membership) => membership.restaurantId === restaurantId) ?? null;
+}

@@ -35,7 +35,7 @@ const cartFields = {
 const quoteInput = shape({ ...cartFields, addressId: id().nullable().default(null) });
 export type QuoteRequest = InferType<typeof quoteInput>;
 
-export const orderInput = shape({
+const orderInput = shape({
   ...cartFields,
   addressId: id(),
   paymentMethod: oneOf(PAYMENT_METHODS),

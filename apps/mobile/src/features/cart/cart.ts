@@ -1,5 +1,5 @@
-import { MAX_CART_LINES, type OrderRequest } from '@food-delivery/contract';
-import { type CartLine, MAX_QUANTITY } from '@food-delivery/domain';
+import { MAX_CART_LINES, type MenuItem, type OrderRequest } from '@food-delivery/contract';
+import { type CartLine, MAX_QUANTITY, priceLine } from '@food-delivery/domain';
 import { createUserStore } from '../../data/user-store';
 import { i18n } from '../../i18n';
 import { showToast } from '../../platform/toast';
@@ -90,3 +90,7 @@ export function setPromoCode(restaurantId: string, code: string | null): void {
 
 export const usePromoCode = (restaurantId: string) =>
   cart.use(({ promo }) => (promo?.restaurantId === restaurantId ? promo.code : null));
+
+export function entryOf(line: CartLine, item: MenuItem): CartEntry {
+  return { ...line, name: item.name, each: priceLine({ ...line, qty: 1 }, item).lineTotal };
+}

@@ -4,7 +4,6 @@ import {
   chosenOptions,
   isGroupSatisfied,
   MAX_QUANTITY,
-  priceLine,
 } from '@food-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +18,8 @@ import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import type { CartEntry } from './cart';
+import { type CartEntry, entryOf } from './cart';
 import { describePicks, OptionPicker } from './option-picker';
-
-export function entryOf(line: CartLine, item: MenuItem): CartEntry {
-  return { ...line, name: item.name, each: priceLine({ ...line, qty: 1 }, item).lineTotal };
-}
 
 interface DishSheetProps {
   item: MenuItem;

@@ -1,17 +1,10 @@
 import { isRefusal, type OrderRequest } from '@food-delivery/contract';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
-import { useIsOnline } from '../../data/connection';
 import { storeOrder } from '../../data/order-cache';
 import { randomId } from '../../platform/random-id';
-import { showToast } from '../../platform/toast';
-import { toastError } from '../../shell/toast-error';
 import { cart, lineKey, mergeLines } from '../cart/cart';
 
 export const CHECKOUT_KEY = ['checkout'];
-const RESEND_MS = 4_000;
 
 /**
  * The request and its key are on disk before anything is sent, and stay until the server has given
@@ -49,30 +42,4 @@ function takeOutOfCart({ lines: ordered }: OrderRequest) {
     promo: null,
     inDoubt: null,
   }));
-}
-
-/** Keeps asking after a checkout that got no answer, on any screen and after a restart. */
-export function useCheckoutRecovery(onPlaced: (orderId: string) => void): void {
-  const { t } = useTranslation();
-  const isInDoubt = cart.use((state) => state.inDoubt !== null);
-  const isOnline = useIsOnline();
-  const isSending = useIsMutating({ mutationKey: CHECKOUT_KEY }) > 0;
-  const { mutate, isError } = useMutation({
-    mutationKey: CHECKOUT_KEY,
-    mutationFn: () => sendCheckout(),
-    onSuccess(placed) {
-      if (!placed) return;
-      showToast({ kind: 'done', title: t('checkout.placed') });
-      onPlaced(placed.order.id);
-    },
-    onError(error) {
-      if (isRefusal(error)) toastError(error);
-    },
-  });
-
-  useEffect(() => {
-    if (!isInDoubt || !isOnline || isSending) return;
-    const timer = setTimeout(() => mutate(), isError ? RESEND_MS : RESEND_MS / 8);
-    return () => clearTimeout(timer);
-  }, [isInDoubt, isOnline, isSending, isError, mutate]);
 }

@@ -10,8 +10,7 @@ import { showToast } from '../../platform/toast';
 import { toastError } from '../../shell/toast-error';
 import { useMoney } from '../../shell/use-money';
 import { Button } from '../../ui/button';
-import { cart, type CartEntry, confirmClearing, mergeLines } from '../cart/cart';
-import { entryOf } from '../cart/dish-sheet';
+import { cart, type CartEntry, confirmClearing, entryOf, mergeLines } from '../cart/cart';
 
 /** Fills the cart from today's menu at today's prices, and names whatever differs. */
 export function ReorderButton({ order }: { order: Order }) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { newTown, openApp, openTab, press, restartApp, see, until } from '../../../test/app';
 import { device } from '../../../test/device';
+import { disabledOpacity } from '../../ui/tokens';
 
 async function scene() {
   const town = newTown();
@@ -89,4 +90,20 @@ test('signing out warns of unsent steps, and no alert reaches the next person', 
 
   expect(device.notifications().map(({ data }) => data.kind)).not.toContain('order-new');
   expect([device.isRinging(), device.isSharingLocation()]).toEqual([false, false]);
+});
+
+test("a rider who has sent nothing for a minute is dimmed on the customer's map, with the age", async () => {
+  const { town, customer, rider, params } = await scene();
+  await rider.api.dispatchOrder({ params, idempotencyKey: '' });
+  await rider.api.shareLocation({ params, body: town.centre });
+  await openApp(customer);
+  await press('Track');
+  expect(await screen.findByLabelText('Rider')).not.toHaveStyle({ opacity: disabledOpacity });
+
+  // Offline, so that the server's own clock does not correct the phone's.
+  device.goOffline();
+  device.passTime(60_000);
+
+  expect(await see('Rider last seen 1 min ago')).toBeVisible();
+  expect(screen.getByLabelText('Rider')).toHaveStyle({ opacity: disabledOpacity });
 });

@@ -1,7 +1,6 @@
-import { isId, problem, type User } from '@food-delivery/contract';
+import { isId, membershipOf, problem, type User } from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { partyTo } from '../../infra/http/order-party';
-import { membershipOf } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { findOrder } from '../orders';
 

@@ -1,9 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { invalidField, problem, type StaffMember, type User } from '@food-delivery/contract';
+import {
+  invalidField,
+  membershipOf,
+  problem,
+  type StaffMember,
+  type User,
+} from '@food-delivery/contract';
 import { DAY, secondsAfter } from '../../infra/clock';
 import { sha256 } from '../../infra/digest';
 import { found } from '../../infra/http/found';
-import { membershipOf } from '../../infra/http/routes';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { updateUser } from '../accounts';
 import { mailJob } from '../notifications';

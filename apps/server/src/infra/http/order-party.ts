@@ -1,6 +1,5 @@
-import { type Order, problem, type User } from '@food-delivery/contract';
+import { type Order, membershipOf, problem, type User } from '@food-delivery/contract';
 import { type Actor, actorIn } from '@food-delivery/domain';
-import { membershipOf } from './routes';
 
 /** The `order-party` access rule. To anyone else the order does not exist. */
 export function partyTo(

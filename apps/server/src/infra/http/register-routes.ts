@@ -3,6 +3,7 @@ import {
   type Endpoint,
   invalidField,
   isId,
+  membershipOf,
   problem,
   WEBHOOK_TOKEN_HEADER,
 } from '@food-delivery/contract';
@@ -11,7 +12,7 @@ import type { AnyObjectSchema } from 'yup';
 import { isSameSecret, sha256 } from '../digest';
 import type { Services } from '../services';
 import { routeSchema } from './route-schema';
-import { type Caller, membershipOf, type Route } from './routes';
+import type { Caller, Route } from './routes';
 
 const MAX_KEY_LENGTH = 200;
 

@@ -57,7 +57,3 @@ export function implement<Group extends Endpoints>(
     handler: handlers[name as keyof Group],
   }));
 }
-
-export function membershipOf({ memberships }: User, restaurantId: string | undefined) {
-  return memberships.find((membership) => membership.restaurantId === restaurantId) ?? null;
-}

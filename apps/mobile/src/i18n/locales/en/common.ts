@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Food Delivery',
-  add: 'Add',
   back: 'Back',
   call: 'Call',
   callNamed: 'Call {{name}}',
@@ -28,8 +27,6 @@ export const common = {
   decrease: 'Decrease {{label}}',
   removeNamed: 'Remove {{label}}',
   labelWithValue: '{{label}}, {{value}}',
-  items_one: '{{count}} item',
-  items_other: '{{count}} items',
   minutes: '{{count}} min',
   step: {
     done: 'done',
