@@ -55,7 +55,18 @@ export const at = ({ lat, lng }: { lat: number; lng: number }) => ({
 
 /** `openApp` notes each sound that the page plays. */
 export const isRinging = (page: Page) =>
-  page.evaluate<boolean>('played.some((sound) => !sound.paused)');
+  page.evaluate<boolean>('played.some((sound) => sound.loop && !sound.paused)');
+
+/** The names of the sounds that the page has played once, apart from the ringing. */
+export const chimes = (page: Page) =>
+  page.evaluate<string[]>(
+    String.raw`played.filter((sound) => !sound.loop).map(({ src }) => src.match(/(\w+)\.\w+\.wav/)[1])`,
+  );
+
+export const choose = (page: Page, name: Name) =>
+  page.getByRole('radio', { name, exact: true }).click();
+export const toggle = (page: Page, name: Name) =>
+  page.getByRole('switch', { name, exact: true }).click();
 
 export const notificationsShown = (page: Page) =>
   page.evaluate<string[]>(

@@ -68,6 +68,10 @@ export const device = {
 
   toasts: () => [...phone.toasts],
   isRinging: () => phone.isRinging,
+  /** How many sounds have been played once, apart from the ringing. */
+  chimes: () => phone.chimes,
+  isKeptAwake: () => phone.wakeLocks.size > 0,
+  printed: () => [...phone.printed],
   sharedFiles: () => [...phone.sharedFiles],
   sharedMessages: () => [...phone.sharedMessages],
   openedUrls: () => [...phone.openedUrls],

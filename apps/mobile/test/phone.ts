@@ -33,6 +33,9 @@ interface PhoneState {
   notificationChannels: Set<string>;
   lastNotificationResponse: unknown;
   isRinging: boolean;
+  chimes: number;
+  wakeLocks: Set<string>;
+  printed: { html: string; width: number }[];
   clockAheadMs: number;
 }
 
@@ -57,6 +60,9 @@ export const newPhoneState = (): PhoneState => ({
   notificationChannels: new Set(),
   lastNotificationResponse: null,
   isRinging: false,
+  chimes: 0,
+  wakeLocks: new Set(),
+  printed: [],
   clockAheadMs: 0,
 });
 

@@ -34,6 +34,9 @@ test('each access rule turns away those whom it should', async () => {
     reason: 'No',
     riderId: cook.id,
     receiptIssued: true,
+    minutes: 5,
+    money: 'kept',
+    isRefunded: true,
     lat: 1,
     lng: 1,
   };

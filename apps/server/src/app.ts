@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { deletionRoutes } from './features/account-deletion';
 import { accountRoutes } from './features/accounts';
 import { authRoutes, credentialRoutes, identifyRequest } from './features/auth';
+import { blockRoutes } from './features/blocks';
+import { cashRoutes } from './features/cash';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
 import { registerLiveChannel } from './features/live';
@@ -9,12 +11,12 @@ import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
 import { notificationRoutes } from './features/notifications';
-import { orderRoutes } from './features/orders';
+import { orderRoutes, orderSearchRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { placeRoutes } from './features/places';
 import { promotionRoutes } from './features/promotions';
 import { reportRoutes } from './features/reports';
-import { restaurantRoutes } from './features/restaurants';
+import { kitchenRoutes, restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
 import { systemRoutes } from './features/system';
 import { createHttpServer } from './infra/http/create-http-server';
@@ -25,15 +27,19 @@ import type { Services } from './infra/services';
 const routes = [
   accountRoutes,
   authRoutes,
+  blockRoutes,
+  cashRoutes,
   checkoutRoutes,
   credentialRoutes,
   deletionRoutes,
   deliveryRoutes,
+  kitchenRoutes,
   mapRoutes,
   mediaRoutes,
   menuRoutes,
   notificationRoutes,
   orderRoutes,
+  orderSearchRoutes,
   paymentRoutes,
   placeRoutes,
   promotionRoutes,

@@ -1,7 +1,7 @@
 import { deleteExpiredCodes, forgetExpiredSessions } from './features/auth';
 import { mailRunner, noticeRunner } from './features/notifications';
-import { expiryRoutine } from './features/orders';
 import { refundRunner } from './features/payments';
+import { expiryRoutine } from './features/timeouts';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
 import { forgetOldTries } from './infra/rate-limit';

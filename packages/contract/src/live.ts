@@ -22,10 +22,19 @@ export const clientMessage = shape({
 });
 export type ClientMessage = InferType<typeof clientMessage>;
 
-export type NotificationKind = 'order-new' | 'order-status';
+export const NOTIFICATION_KINDS = [
+  'order-new',
+  'order-status',
+  'order-delayed',
+  'order-cancelled',
+  'delivery-assigned',
+  'auto-paused',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 export interface OrderNotice {
   orderId: string;
+  orderNumber: string;
   status: OrderStatus;
   restaurantName: string;
 }
@@ -33,6 +42,10 @@ export interface OrderNotice {
 /** What is published on a topic. Events are hints to refetch: the database is the truth. */
 export type LiveEvent =
   | { type: 'order'; orderId: string; status: OrderStatus; version: number }
+  /** The restaurant was paused, resumed or made busy, or something sold out. */
+  | { type: 'kitchen' }
+  /** Someone handed over their cash. */
+  | { type: 'cash' }
   | ({ type: 'rider' } & RiderLocation)
   | ({ type: 'notification'; kind: NotificationKind } & OrderNotice);
 

@@ -64,8 +64,10 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         radiusKm: 0.3,
         deliveryFee: 4900,
         minOrder: 0,
+        maxCashOrder: null,
         prepMinutes: 20,
         hours: everyDay([ALL_DAY]),
+        specialHours: [],
         posNoticeAccepted: true,
         ...fields,
       },
@@ -122,7 +124,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     /** Has the owner give each command in turn, and returns the order after the last. */
     async function advance(
       placed: Order,
-      ...commands: ('accept' | 'reject' | 'prepare' | 'ready' | 'dispatch' | 'deliver')[]
+      ...commands: ('accept' | 'reject' | 'cancel' | 'prepare' | 'ready' | 'dispatch' | 'deliver')[]
     ) {
       const body = { prepMinutes: 20, reason: 'Out of rice' };
       const input = { params: { orderId: placed.id }, idempotencyKey: '', body };

@@ -1,30 +1,38 @@
+import { distanceKm, type Point } from './distance';
+import { minutesAfter } from './local-time';
 import type { OrderState } from './order';
 
 /** A motorbike in town traffic, measured against the straight line and not the road. */
 const AVERAGE_SPEED_KMH = 18;
 
-const minutesAfter = (time: string, minutes: number) =>
-  new Date(Date.parse(time) + minutes * 60_000);
-
-function travelMinutes(distanceKm: number): number {
-  return Math.max(1, Math.ceil((distanceKm / AVERAGE_SPEED_KMH) * 60));
+function travelMinutes(km: number): number {
+  return Math.max(1, Math.ceil((km / AVERAGE_SPEED_KMH) * 60));
 }
 
-export function etaMinutes(prepMinutes: number, distanceKm: number): number {
-  return prepMinutes + travelMinutes(distanceKm);
+interface Kitchen {
+  prepMinutes: number;
+  busyMinutes: number;
 }
 
-type TimedOrder = Pick<OrderState, 'timeline' | 'prepMinutes'>;
+export const kitchenMinutes = ({ prepMinutes, busyMinutes }: Kitchen) => prepMinutes + busyMinutes;
 
-/** When the kitchen promised the food. Null until the order is accepted. */
-export function promisedReadyAt({ timeline, prepMinutes }: TimedOrder): Date | null {
-  if (!timeline.accepted || prepMinutes === null) return null;
-  return minutesAfter(timeline.accepted, prepMinutes);
+export function etaMinutes(kitchen: Kitchen, km: number): number {
+  return kitchenMinutes(kitchen) + travelMinutes(km);
 }
 
-/** The ride, counted from the latest thing known about its start. Null until accepted. */
-export function estimatedArrivalAt(order: TimedOrder & { distanceKm: number }): Date | null {
-  const { out, ready } = order.timeline;
-  const departure = out ?? ready ?? promisedReadyAt(order)?.toISOString();
+type TimedOrder = Pick<OrderState, 'timeline' | 'readyBy'> & {
+  distanceKm: number;
+  addressSnapshot: Point | null;
+};
+
+/** The rest of the ride, counted from the latest thing known about it. Null until accepted. */
+export function estimatedArrivalAt(
+  order: TimedOrder,
+  rider: (Point & { at: string }) | null,
+): Date | null {
+  if (rider && order.addressSnapshot) {
+    return minutesAfter(rider.at, travelMinutes(distanceKm(rider, order.addressSnapshot)));
+  }
+  const departure = order.timeline.out ?? order.timeline.ready ?? order.readyBy;
   return departure ? minutesAfter(departure, travelMinutes(order.distanceKm)) : null;
 }

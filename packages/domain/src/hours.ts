@@ -20,47 +20,81 @@ export function everyDay(spans: HoursSpan[]): WeeklyHours {
   return { mon: spans, tue: spans, wed: spans, thu: spans, fri: spans, sat: spans, sun: spans };
 }
 
+/** Dates, both included, on which these hours replace the weekly ones. No spans means closed. */
+export interface SpecialHours {
+  from: string;
+  to: string;
+  spans: HoursSpan[];
+}
+
 export interface Schedule {
   hours: WeeklyHours;
+  specialHours: SpecialHours[];
   timezone: string;
 }
 
+// The arithmetic below counts minutes and days on the restaurant's wall clock, from 1 January 1970.
 const MINUTE_MS = 60_000;
 const DAY = 24 * 60;
-const WEEK = 7 * DAY;
 const EPOCH_WEEKDAY = WEEKDAYS.indexOf('thu');
+const DAYS_SEARCHED = 400;
 
-const withinWeek = (minutes: number) => ((minutes % WEEK) + WEEK) % WEEK;
 const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const dayOf = (date: string) => Date.parse(date) / MINUTE_MS / DAY;
 
-/** Zero while open, and Infinity for a restaurant with no hours at all. */
-function minutesUntilOpen(hours: WeeklyHours, wallClockMinute: number): number {
-  const waits = WEEKDAYS.flatMap((weekday, dayIndex) =>
-    hours[weekday].map(({ open, close }) => {
-      const start = (dayIndex - EPOCH_WEEKDAY) * DAY + minuteOfDay(open);
-      const length = minuteOfDay(close) - minuteOfDay(open) + (close < open ? DAY : 0);
-      const sinceStart = withinWeek(wallClockMinute - start);
-      return sinceStart < length ? 0 : WEEK - sinceStart;
-    }),
-  );
-  return Math.min(...waits);
+/** Where special dates overlap, the shorter stretch is the more particular one and wins. */
+function spansStartingOn({ hours, specialHours }: Schedule, day: number) {
+  const [special] = specialHours
+    .filter(({ from, to }) => dayOf(from) <= day && day <= dayOf(to))
+    .sort((a, b) => dayOf(a.to) - dayOf(a.from) - (dayOf(b.to) - dayOf(b.from)));
+  const spans = special?.spans ?? hours[WEEKDAYS[(day + EPOCH_WEEKDAY) % 7] ?? 'mon'];
+  return spans.map(({ open, close }) => ({
+    start: day * DAY + minuteOfDay(open),
+    end: day * DAY + minuteOfDay(close) + (close < open ? DAY : 0),
+  }));
+}
+
+/** Zero while open, and Infinity for a restaurant with no opening in sight. */
+function minutesUntilOpen(schedule: Schedule, minute: number): number {
+  const today = Math.floor(minute / DAY);
+  for (let day = today - 1; day <= today + DAYS_SEARCHED; day += 1) {
+    const starts = spansStartingOn(schedule, day).flatMap(({ start, end }) =>
+      end > minute ? start : [],
+    );
+    if (starts.length > 0) return Math.max(0, Math.min(...starts) - minute);
+  }
+  return Infinity;
+}
+
+/** The first closed minute from this one on, or Infinity if that is more than a day away. */
+function closingMinute(schedule: Schedule, minute: number): number {
+  const today = Math.floor(minute / DAY);
+  const closing = [today - 1, today, today + 1]
+    .flatMap((day) => spansStartingOn(schedule, day))
+    .sort((a, b) => a.start - b.start)
+    .reduce(
+      (reached, { start, end }) => (start <= reached ? Math.max(reached, end) : reached),
+      minute,
+    );
+  return closing - minute > DAY ? Infinity : closing;
 }
 
 const offsetAt = (timezone: string, minute: number) =>
   IANAZone.create(timezone).offset(minute * MINUTE_MS);
 
 /** Hours follow the clock on the restaurant's wall, daylight saving included. */
-export function isOpenAt({ hours, timezone }: Schedule, now: Date): boolean {
+export function isOpenAt(schedule: Schedule, now: Date): boolean {
   const minute = Math.floor(now.getTime() / MINUTE_MS);
-  return minutesUntilOpen(hours, minute + offsetAt(timezone, minute)) === 0;
+  return minutesUntilOpen(schedule, minute + offsetAt(schedule.timezone, minute)) === 0;
 }
 
 /** The first open minute from `now` on. Null for a restaurant that never opens. */
-export function nextOpening({ hours, timezone }: Schedule, now: Date): Date | null {
+export function nextOpening(schedule: Schedule, now: Date): Date | null {
+  const { timezone } = schedule;
   let minute = Math.floor(now.getTime() / MINUTE_MS);
   for (;;) {
     const offset = offsetAt(timezone, minute);
-    let step = minutesUntilOpen(hours, minute + offset);
+    let step = minutesUntilOpen(schedule, minute + offset);
     if (step === 0) return new Date(minute * MINUTE_MS);
     if (step === Infinity) return null;
     // A change of the clocks makes the wait wrong, so creep up to it and look again.
@@ -69,21 +103,21 @@ export function nextOpening({ hours, timezone }: Schedule, now: Date): Date | nu
   }
 }
 
-export interface Availability {
-  /** Taking orders now: within its hours and not paused. */
-  isOpen: boolean;
-  isPaused: boolean;
-  /** Set while its hours keep it closed. It has the restaurant's offset: no phone needs zone data. */
-  opensAt: string | null;
+/** When it next opens its doors, after closing if it is open now. Midnight, if it never does. */
+export function nextReopening(schedule: Schedule, now: Date): Date {
+  const instant = Math.floor(now.getTime() / MINUTE_MS);
+  const minute = instant + offsetAt(schedule.timezone, instant);
+  const closing = closingMinute(schedule, minute);
+  const opening = closing === Infinity ? closing : closing + minutesUntilOpen(schedule, closing);
+  const midnight = (Math.floor(minute / DAY) + 1) * DAY;
+  return DateTime.fromMillis((opening === Infinity ? midnight : opening) * MINUTE_MS, {
+    zone: 'utc',
+  })
+    .setZone(schedule.timezone, { keepLocalTime: true })
+    .toJSDate();
 }
 
-export function availabilityAt(
-  restaurant: Schedule & { isPaused: boolean },
-  now: Date,
-): Availability {
-  if (restaurant.isPaused) return { isOpen: false, isPaused: true, opensAt: null };
-  if (isOpenAt(restaurant, now)) return { isOpen: true, isPaused: false, opensAt: null };
-  const opening = nextOpening(restaurant, now);
-  const opensAt = opening && DateTime.fromJSDate(opening, { zone: restaurant.timezone }).toISO();
-  return { isOpen: false, isPaused: false, opensAt };
+/** Keeps a date for a day after it ends in UTC, by when it has ended everywhere. */
+export function comingSpecialHours(specialHours: SpecialHours[], now: Date): SpecialHours[] {
+  return specialHours.filter(({ to }) => (dayOf(to) + 2) * DAY * MINUTE_MS > now.getTime());
 }

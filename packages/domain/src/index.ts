@@ -1,6 +1,9 @@
+export * from './availability';
+export * from './cash';
 export * from './distance';
 export * from './eta';
 export * from './hours';
+export * from './local-time';
 export * from './money';
 export * from './options';
 export * from './order';
@@ -8,6 +11,7 @@ export * from './order-changes';
 export * from './order-commands';
 export * from './order-line';
 export * from './permissions';
+export * from './prep-summary';
 export * from './promotion';
 export * from './quote';
 export * from './search';

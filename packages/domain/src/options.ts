@@ -4,6 +4,7 @@ export interface Choice {
   id: string;
   name: string;
   priceDelta: Centavos;
+  available: boolean;
 }
 
 export interface OptionGroup {
@@ -52,6 +53,22 @@ export function areChoicesValid(
   return (
     chosenOptions(groups, choiceIds).length === choiceIds.length &&
     groups.every((group) => isGroupSatisfied(group, choiceIds))
+  );
+}
+
+export function soldOutChoices(
+  groups: readonly OptionGroup[],
+  choiceIds: readonly string[],
+): Choice[] {
+  return groups.flatMap(({ choices }) =>
+    choices.filter(({ id, available }) => !available && choiceIds.includes(id)),
+  );
+}
+
+/** False when so many choices are sold out that a group cannot be satisfied. */
+export function hasEnoughChoices(groups: readonly OptionGroup[]): boolean {
+  return groups.every(
+    ({ choices, minPick }) => choices.filter(({ available }) => available).length >= minPick,
   );
 }
 

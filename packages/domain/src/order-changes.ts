@@ -1,4 +1,13 @@
-import { isActive, isLostSale, type OrderState, type OrderStatus, stageOf } from './order';
+import { minutesAfter } from './local-time';
+import {
+  becomesRefundable,
+  earnsNothing,
+  isActive,
+  isLostSale,
+  type OrderState,
+  type OrderStatus,
+  stageOf,
+} from './order';
 import { ORDER_RULES, type OrderCommand } from './order-commands';
 import type { Actor } from './permissions';
 
@@ -6,18 +15,18 @@ type Changes = Partial<OrderState>;
 
 /** What a permitted command changes. The server stores it, and an offline board displays it. */
 export function changesOf(
-  order: OrderState & { total: number },
+  order: OrderState,
   command: OrderCommand,
   actor: Actor,
   now: Date,
 ): Changes {
   const at = now.toISOString();
   const { to } = ORDER_RULES[command.type];
-  return {
+  const changes = {
     ...(to && changesOfStatus(order, to, at)),
-    ...(to && isLostSale(to) && changesOfLostSale(order)),
     ...changesOfCommand(order, command, actor, at),
   };
+  return { ...changes, ...changesOfMoney(order, { ...order, ...changes }) };
 }
 
 function changesOfStatus({ timeline }: OrderState, status: OrderStatus, at: string): Changes {
@@ -31,9 +40,9 @@ function changesOfStatus({ timeline }: OrderState, status: OrderStatus, at: stri
   };
 }
 
-function changesOfLostSale(order: OrderState & { total: number }): Changes {
-  if (stageOf(order) === 'unpaid') return { paymentStatus: 'failed' };
-  return order.paymentStatus === 'paid' && order.total > 0 ? { refundStatus: 'due' } : {};
+function changesOfMoney(before: OrderState, after: OrderState): Changes {
+  if (stageOf(before) === 'unpaid' && isLostSale(after.status)) return { paymentStatus: 'failed' };
+  return becomesRefundable(before, after) ? { refundStatus: 'due' } : {};
 }
 
 function changesOfCommand(
@@ -44,13 +53,40 @@ function changesOfCommand(
 ): Changes {
   switch (command.type) {
     case 'accept':
-      return { prepMinutes: command.prepMinutes };
+      return {
+        prepMinutes: command.prepMinutes,
+        readyBy: minutesAfter(at, command.prepMinutes).toISOString(),
+      };
+    case 'delay': {
+      // Five more minutes on an order that is late already are five minutes from now.
+      const from = order.readyBy !== null && order.readyBy > at ? order.readyBy : at;
+      return {
+        readyBy: minutesAfter(from, command.minutes).toISOString(),
+        delayMinutes: order.delayMinutes + command.minutes,
+      };
+    }
     case 'reject':
       return { rejectReason: command.reason };
     case 'cancel':
       return { cancelReason: 'customer' };
     case 'expire':
       return { cancelReason: stageOf(order) === 'unpaid' ? 'unpaid' : 'unanswered' };
+    case 'callOff':
+      return { cancelReason: 'restaurant', cancelNote: command.reason };
+    case 'failDelivery':
+      return {
+        cancelReason: 'failed-delivery',
+        cancelNote: command.reason,
+        ...(order.paidOnline > 0 && { refundDecision: 'undecided' }),
+      };
+    case 'decideRefund':
+      return { refundDecision: command.isRefunded ? 'granted' : 'declined' };
+    case 'void':
+      return { voidedAt: at, voidReason: command.reason, moneyOutcome: command.money };
+    case 'noteStrayCash':
+      return { hasStrayCash: true };
+    case 'settleStrayCash':
+      return { moneyOutcome: command.money };
     case 'prepare':
     case 'ready':
       return {};
@@ -69,17 +105,18 @@ function changesOfCommand(
     case 'switchToCash':
       return { paymentMethod: 'cod', ...submission(at, command.expiresAt) };
     case 'confirmPayment':
-      return { paymentStatus: 'paid', ...submission(at, command.expiresAt) };
+      return {
+        paymentStatus: 'paid',
+        paidOnline: order.total,
+        ...submission(at, command.expiresAt),
+      };
     case 'failPayment':
       return { lastPaymentFailed: true };
     case 'oweRefund':
       return { refundStatus: 'due' };
     case 'completeRefund':
       // Stray money returned on an order that goes ahead leaves that order's own payment alone.
-      return {
-        refundStatus: 'done',
-        ...(isLostSale(order.status) && { paymentStatus: 'refunded' }),
-      };
+      return { refundStatus: 'done', ...(earnsNothing(order) && { paymentStatus: 'refunded' }) };
   }
 }
 

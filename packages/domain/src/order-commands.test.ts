@@ -22,11 +22,18 @@ const LEGAL = [
   'preparing ready staff',
   'ready out staff',
   'out delivered staff',
+  'accepted cancelled staff',
+  'preparing cancelled staff',
+  'ready cancelled staff',
+  'out cancelled staff',
 ];
 
 const COMMANDS: OrderCommand[] = [
   { type: 'accept', prepMinutes: 20 },
   { type: 'reject', reason: 'Closed' },
+  { type: 'callOff', reason: 'No gas' },
+  { type: 'failDelivery', reason: 'Nobody home' },
+  { type: 'delay', minutes: 5 },
   { type: 'assign', riderId: 'a', riderName: 'a' },
   { type: 'recordReceipt', receiptIssued: true, receiptNumber: '1' },
   ...(['switchToCash', 'confirmPayment'] as const).map((type) => ({ type, expiresAt })),
@@ -44,10 +51,8 @@ const COMMANDS: OrderCommand[] = [
   ).map((type) => ({ type })),
 ];
 
-const placed = (paymentMethod: 'cod' | 'online') => ({
-  total: 100,
-  ...newOrderState({ paymentMethod, total: 100 }, { now: now.toISOString(), expiresAt }),
-});
+const placed = (paymentMethod: 'cod' | 'online') =>
+  newOrderState({ paymentMethod, total: 100 }, { now: now.toISOString(), expiresAt });
 
 test('whoever sends whatever, an order takes only legal steps and its money follows', () => {
   const step = fc.tuple(
@@ -78,7 +83,9 @@ test('whoever sends whatever, an order takes only legal steps and its money foll
             order.status === 'delivered' && order.paymentMethod === 'cod',
           );
           expect(order.refundStatus === 'due').toBe(
-            order.paymentStatus === 'paid' && ['rejected', 'cancelled'].includes(order.status),
+            order.paymentStatus === 'paid' &&
+              ['rejected', 'cancelled'].includes(order.status) &&
+              order.cancelReason !== 'failed-delivery',
           );
         }
       },

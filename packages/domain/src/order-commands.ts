@@ -1,4 +1,6 @@
+import { cashDue } from './cash';
 import {
+  type MoneyOutcome,
   ORDER_STATUSES,
   type OrderStage,
   type OrderState,
@@ -12,9 +14,14 @@ interface Rule {
   /** Left out where the command changes something other than the status. */
   to?: OrderStatus;
   by: ActorRole;
+  /** What must also be true of the order. */
+  when?: (order: OrderState) => boolean;
+  /** A step on the road, which one rider does not take for another. */
+  isRide?: true;
 }
 
-const IN_HAND = ['accepted', 'preparing', 'ready', 'out'] as const;
+const COOKING = ['accepted', 'preparing'] as const;
+const IN_HAND = [...COOKING, 'ready', 'out'] as const;
 
 /** The state table. It drives the server's checks, the board's buttons and the offline display. */
 export const ORDER_RULES: Record<OrderCommandType, Rule> = {
@@ -23,43 +30,76 @@ export const ORDER_RULES: Record<OrderCommandType, Rule> = {
   cancel: { from: ['unpaid', 'placed'], to: 'cancelled', by: 'customer' },
   expire: { from: ['unpaid', 'placed'], to: 'cancelled', by: 'system' },
   prepare: { from: ['accepted'], to: 'preparing', by: 'staff' },
-  ready: { from: ['accepted', 'preparing'], to: 'ready', by: 'staff' },
-  dispatch: { from: ['ready'], to: 'out', by: 'staff' },
-  deliver: { from: ['out'], to: 'delivered', by: 'staff' },
+  ready: { from: COOKING, to: 'ready', by: 'staff' },
+  dispatch: { from: ['ready'], to: 'out', by: 'staff', isRide: true },
+  deliver: { from: ['out'], to: 'delivered', by: 'staff', isRide: true },
+  callOff: { from: IN_HAND, to: 'cancelled', by: 'staff' },
+  failDelivery: { from: ['out'], to: 'cancelled', by: 'staff', isRide: true },
 
+  delay: { from: COOKING, by: 'staff' },
   assign: { from: IN_HAND, by: 'staff' },
   unassign: { from: IN_HAND, by: 'system' },
   recordReceipt: { from: [...IN_HAND, 'delivered'], by: 'staff' },
+  void: { from: ['delivered'], by: 'owner', when: ({ voidedAt }) => voidedAt === null },
 
   switchToCash: { from: ['unpaid'], by: 'customer' },
   confirmPayment: { from: ['unpaid'], by: 'system' },
   failPayment: { from: ['unpaid'], by: 'system' },
+  decideRefund: {
+    from: ['cancelled'],
+    by: 'owner',
+    when: ({ refundDecision }) => refundDecision === 'undecided',
+  },
   oweRefund: { from: ORDER_STATUSES, by: 'system' },
   completeRefund: { from: ORDER_STATUSES, by: 'system' },
+  noteStrayCash: {
+    from: ['cancelled'],
+    by: 'staff',
+    when: (order) => order.readyBy !== null && cashDue(order) > 0 && !order.hasStrayCash,
+  },
+  settleStrayCash: {
+    from: ['cancelled'],
+    by: 'owner',
+    when: ({ hasStrayCash, moneyOutcome }) => hasStrayCash && moneyOutcome === null,
+  },
 };
 
-export type OrderCommand =
+/** What staff, riders and the owner can do to an order. */
+export type StaffCommand =
   | { type: 'accept'; prepMinutes: number }
-  | { type: 'reject'; reason: string }
+  | { type: 'reject' | 'callOff' | 'failDelivery'; reason: string }
+  | { type: 'delay'; minutes: number }
   | { type: 'assign'; riderId: string; riderName: string }
   | { type: 'recordReceipt'; receiptIssued: boolean; receiptNumber: string }
+  | { type: 'void'; reason: string; money: MoneyOutcome }
+  | { type: 'settleStrayCash'; money: MoneyOutcome }
+  | { type: 'decideRefund'; isRefunded: boolean }
+  | { type: 'prepare' | 'ready' | 'dispatch' | 'deliver' };
+
+export type OrderCommand =
+  | StaffCommand
   | { type: 'switchToCash' | 'confirmPayment'; expiresAt: string }
-  | { type: 'cancel' | 'expire' | 'prepare' | 'ready' | 'dispatch' | 'deliver' }
-  | { type: 'unassign' | 'failPayment' | 'oweRefund' | 'completeRefund' };
+  | { type: 'cancel' | 'expire' | 'unassign' | 'noteStrayCash' }
+  | { type: 'failPayment' | 'oweRefund' | 'completeRefund' };
 
 export type OrderCommandType = OrderCommand['type'];
 
 type OrderRefusal = 'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken';
 
+function refusalByTable(
+  order: OrderState,
+  type: OrderCommandType,
+  actor: Actor,
+): OrderRefusal | null {
+  const { from, by, when, isRide } = ORDER_RULES[type];
+  if (!actor.roles.includes(by)) return 'forbidden';
+  if (!from.includes(stageOf(order)) || when?.(order) === false) return 'order-conflict';
+  return isRide && isAnotherRiders(order, actor) ? 'forbidden' : null;
+}
+
 /** Whether to offer a command at all. `refusalOf` has the last word. */
 export function canCommand(order: OrderState, type: OrderCommandType, actor: Actor): boolean {
-  const { from, by } = ORDER_RULES[type];
-  const isRide = type === 'dispatch' || type === 'deliver';
-  return (
-    actor.roles.includes(by) &&
-    from.includes(stageOf(order)) &&
-    !(isRide && isAnotherRiders(order, actor))
-  );
+  return refusalByTable(order, type, actor) === null;
 }
 
 export function refusalOf(
@@ -68,17 +108,22 @@ export function refusalOf(
   actor: Actor,
   now: Date,
 ): OrderRefusal | null {
-  const { from, by } = ORDER_RULES[command.type];
-  if (!actor.roles.includes(by)) return 'forbidden';
-  if (!from.includes(stageOf(order))) return 'order-conflict';
-  if (!canCommand(order, command.type, actor)) return 'forbidden';
+  const refusal = refusalByTable(order, command.type, actor);
+  if (refusal) return refusal;
 
   const isOverdue = order.expiresAt !== null && now >= new Date(order.expiresAt);
   if (command.type === 'accept' && isOverdue) return 'order-expired';
   if (command.type === 'expire' && !isOverdue) return 'order-conflict';
+  if (command.type === 'void' && !moneyOutcomesOf(order).includes(command.money))
+    return 'order-conflict';
 
   const isClaim = command.type === 'assign' && command.riderId === actor.id;
   return isClaim && isAnotherRiders(order, actor) ? 'rider-taken' : null;
+}
+
+/** A payment that is on record as received was taken, whatever happened at the door. */
+export function moneyOutcomesOf({ paidOnline }: OrderState): MoneyOutcome[] {
+  return paidOnline > 0 ? ['returned', 'kept'] : ['never-taken', 'returned', 'kept'];
 }
 
 /** The kitchen and the owner act on a rider's behalf; riders leave each other's orders alone. */

@@ -1,5 +1,5 @@
 import { type Centavos, sumOf } from './money';
-import { type ChosenOption, chosenOptions, type OptionGroup } from './options';
+import { type ChosenOption, chosenOptions, hasEnoughChoices, type OptionGroup } from './options';
 
 export const MAX_QUANTITY = 99;
 
@@ -9,6 +9,10 @@ export interface OrderableItem {
   price: Centavos;
   available: boolean;
   optionGroups: OptionGroup[];
+}
+
+export function isOrderable({ available, optionGroups }: OrderableItem): boolean {
+  return available && hasEnoughChoices(optionGroups);
 }
 
 /** What a customer asks for. */

@@ -1,3 +1,5 @@
+import type { Centavos } from './money';
+
 export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out'] as const;
 export const ORDER_STATUSES = [...ACTIVE_STATUSES, 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -6,10 +8,24 @@ export const PAYMENT_METHODS = ['cod', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const PAYMENT_STATUSES = ['pending', 'paid', 'failed', 'refunded', 'collected'] as const;
+
 export const REFUND_STATUSES = ['due', 'done'] as const;
 
-/** Who cancelled and why: the customer did, or the server did when a deadline passed. */
-export const CANCEL_REASONS = ['customer', 'unanswered', 'unpaid'] as const;
+/** After a prepaid delivery fails, the owner says whether the customer gets their money back. */
+export const REFUND_DECISIONS = ['undecided', 'granted', 'declined'] as const;
+
+/** Who cancelled and why: the customer, the server when a deadline passed, or the restaurant. */
+export const CANCEL_REASONS = [
+  'customer',
+  'unanswered',
+  'unpaid',
+  'restaurant',
+  'failed-delivery',
+] as const;
+
+/** What the owner says became of money that belongs to no sale. */
+export const MONEY_OUTCOMES = ['never-taken', 'returned', 'kept'] as const;
+export type MoneyOutcome = (typeof MONEY_OUTCOMES)[number];
 
 /** The part of an order that commands read and change. Times are ISO 8601. */
 export interface OrderState {
@@ -21,13 +37,27 @@ export interface OrderState {
   /** When the server cancels the order, unless it is paid or answered first. */
   expiresAt: string | null;
   closedAt: string | null;
+  total: Centavos;
   paymentMethod: PaymentMethod;
   paymentStatus: (typeof PAYMENT_STATUSES)[number];
+  paidOnline: Centavos;
   lastPaymentFailed: boolean;
   refundStatus: (typeof REFUND_STATUSES)[number] | null;
+  refundDecision: (typeof REFUND_DECISIONS)[number] | null;
   prepMinutes: number | null;
+  /** When the kitchen has promised the food, delays included. */
+  readyBy: string | null;
+  delayMinutes: number;
   rejectReason: string;
   cancelReason: (typeof CANCEL_REASONS)[number] | null;
+  /** The restaurant's own words on why it cancelled. */
+  cancelNote: string;
+  /** A rider took the customer's cash, not knowing that the order had been cancelled. */
+  hasStrayCash: boolean;
+  voidedAt: string | null;
+  voidReason: string;
+  /** Of a voided order's money, or of stray cash. */
+  moneyOutcome: MoneyOutcome | null;
   riderId: string | null;
   riderName: string;
   receiptIssued: boolean;
@@ -45,16 +75,41 @@ export function isActive(status: OrderStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
 }
 
+export function isCooking(status: OrderStatus): boolean {
+  return status === 'accepted' || status === 'preparing';
+}
+
 export function isLostSale(status: OrderStatus): boolean {
   return status === 'rejected' || status === 'cancelled';
 }
 
-export function lacksReceipt(order: Pick<OrderState, 'status' | 'receiptIssued'>): boolean {
-  return order.status === 'delivered' && !order.receiptIssued;
+/** Whatever was paid online for such an order goes back to the customer. */
+export function earnsNothing({
+  status,
+  refundDecision,
+  voidedAt,
+  moneyOutcome,
+}: OrderState): boolean {
+  if (voidedAt) return moneyOutcome === 'returned';
+  return isLostSale(status) && (refundDecision === null || refundDecision === 'granted');
+}
+
+export function becomesRefundable(before: OrderState, after: OrderState): boolean {
+  return after.paidOnline > 0 && earnsNothing(after) && !earnsNothing(before);
+}
+
+export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: OrderState): boolean {
+  return refundDecision === 'undecided' || (hasStrayCash && moneyOutcome === null);
+}
+
+export function lacksReceipt(
+  order: Pick<OrderState, 'status' | 'receiptIssued' | 'voidedAt'>,
+): boolean {
+  return order.status === 'delivered' && !order.receiptIssued && order.voidedAt === null;
 }
 
 export function newOrderState(
-  { paymentMethod, total }: { paymentMethod: PaymentMethod; total: number },
+  { paymentMethod, total }: Pick<OrderState, 'paymentMethod' | 'total'>,
   { now, expiresAt }: { now: string; expiresAt: string },
 ): OrderState {
   const isOnline = paymentMethod === 'online';
@@ -65,13 +120,23 @@ export function newOrderState(
     submittedAt: needsPayment ? null : now,
     expiresAt,
     closedAt: null,
+    total,
     paymentMethod,
     paymentStatus: isOnline && !needsPayment ? 'paid' : 'pending',
+    paidOnline: 0,
     lastPaymentFailed: false,
     refundStatus: null,
+    refundDecision: null,
     prepMinutes: null,
+    readyBy: null,
+    delayMinutes: 0,
     rejectReason: '',
     cancelReason: null,
+    cancelNote: '',
+    hasStrayCash: false,
+    voidedAt: null,
+    voidReason: '',
+    moneyOutcome: null,
     riderId: null,
     riderName: '',
     receiptIssued: false,

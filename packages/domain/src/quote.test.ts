@@ -8,6 +8,8 @@ const restaurant = {
   radiusKm: 3,
   deliveryFee: 4900,
   minOrder: 0,
+  maxCashOrder: null,
+  busyMinutes: 0,
   isOpen: true,
   isPaused: false,
   opensAt: null,
@@ -76,7 +78,12 @@ test.each([
   ['aab', false],
   ['abcx', false],
 ])('for "pick exactly 3", the picks %s are valid: %p', (picks, isValid) => {
-  const choices = ['a', 'b', 'c', 'd'].map((id) => ({ id, name: id, priceDelta: 0 }));
+  const choices = ['a', 'b', 'c', 'd'].map((id) => ({
+    id,
+    name: id,
+    priceDelta: 0,
+    available: true,
+  }));
   const items = [
     { ...dish, optionGroups: [{ id: 'g', name: 'Sticks', minPick: 3, maxPick: 3, choices }] },
   ];
@@ -107,7 +114,7 @@ test('any cart adds up, in whole centavos, as exact arithmetic says', () => {
         const result = priced({
           restaurant: { ...restaurant, deliveryFee },
           items: cart.map(({ price, delta }, at) => {
-            const choices = [{ id: 'c', name: 'c', priceDelta: delta }];
+            const choices = [{ id: 'c', name: 'c', priceDelta: delta, available: true }];
             return {
               ...dish,
               id: String(at),

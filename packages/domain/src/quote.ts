@@ -1,8 +1,15 @@
+import type { Availability } from './availability';
 import { deliversTo, type Point } from './distance';
-import type { Availability } from './hours';
 import { type Centavos, sumOf } from './money';
-import { areChoicesValid } from './options';
-import { type CartLine, type OrderableItem, type OrderLine, priceLine } from './order-line';
+import { areChoicesValid, soldOutChoices } from './options';
+import type { PaymentMethod } from './order';
+import {
+  type CartLine,
+  isOrderable,
+  type OrderableItem,
+  type OrderLine,
+  priceLine,
+} from './order-line';
 import {
   discountFor,
   PROMOTION_PROBLEMS,
@@ -13,11 +20,14 @@ import {
 export const QUOTE_PROBLEMS = [
   'restaurant-paused',
   'restaurant-closed',
+  'customer-blocked',
   'address-required',
   'out-of-range',
   'item-unavailable',
+  'choice-unavailable',
   'invalid-options',
   'below-minimum',
+  'over-cash-limit',
   ...PROMOTION_PROBLEMS,
 ] as const;
 
@@ -28,12 +38,21 @@ export interface QuoteProblem {
   itemId?: string;
   /** The minimum order or minimum spend that was missed. */
   minimum?: Centavos;
+  /** The cap on cash orders that was passed. */
+  maximum?: Centavos;
   opensAt?: string;
 }
 
 export interface QuoteInput {
   restaurant: Point &
-    Availability & { radiusKm: number; deliveryFee: Centavos; minOrder: Centavos };
+    Availability & {
+      radiusKm: number;
+      deliveryFee: Centavos;
+      minOrder: Centavos;
+      maxCashOrder: Centavos | null;
+    };
+  isBlocked?: boolean;
+  paymentMethod?: PaymentMethod;
   address: Point | null;
   items: readonly OrderableItem[];
   lines: readonly CartLine[];
@@ -64,22 +83,25 @@ export function quote(input: QuoteInput): Quote {
   const isDiscounted = promotion !== null && promotion !== 'unknown' && promoProblems.length === 0;
   const discount = isDiscounted ? discountFor(promotion, subtotal, deliveryFee) : 0;
 
+  const total = subtotal + deliveryFee - discount;
+
   const problems = [
+    ...(input.isBlocked ? [{ code: 'customer-blocked' } as const] : []),
     ...problemsOfAvailability(restaurant),
     ...problemsOfAddress(input),
     ...input.lines.flatMap((line, index) =>
       problemsOfLine(line, index, itemsById.get(line.itemId)),
     ),
     ...problemsOfSubtotal(subtotal, restaurant.minOrder),
+    ...(input.paymentMethod === 'cod' ? problemsOfCash(total, restaurant.maxCashOrder) : []),
     ...promoProblems,
   ];
-  const total = subtotal + deliveryFee - discount;
   return { lines, subtotal, deliveryFee, discount, total, problems };
 }
 
 function problemsOfAvailability({ isOpen, isPaused, opensAt }: Availability): QuoteProblem[] {
-  if (isPaused) return [{ code: 'restaurant-paused' }];
-  return isOpen ? [] : [{ code: 'restaurant-closed', opensAt: opensAt ?? undefined }];
+  const code = isPaused ? 'restaurant-paused' : 'restaurant-closed';
+  return isOpen ? [] : [{ code, opensAt: opensAt ?? undefined }];
 }
 
 function problemsOfAddress({ restaurant, address }: QuoteInput): QuoteProblem[] {
@@ -92,13 +114,19 @@ function problemsOfLine(
   lineIndex: number,
   item: OrderableItem | undefined,
 ): QuoteProblem[] {
-  if (!item?.available) return [{ code: 'item-unavailable', lineIndex, itemId }];
+  if (!item || !isOrderable(item)) return [{ code: 'item-unavailable', lineIndex, itemId }];
+  if (soldOutChoices(item.optionGroups, choiceIds).length > 0)
+    return [{ code: 'choice-unavailable', lineIndex, itemId }];
   if (areChoicesValid(item.optionGroups, choiceIds)) return [];
   return [{ code: 'invalid-options', lineIndex, itemId }];
 }
 
 function problemsOfSubtotal(subtotal: Centavos, minimum: Centavos): QuoteProblem[] {
   return subtotal < minimum ? [{ code: 'below-minimum', minimum }] : [];
+}
+
+export function problemsOfCash(total: Centavos, maximum: Centavos | null): QuoteProblem[] {
+  return maximum !== null && total > maximum ? [{ code: 'over-cash-limit', maximum }] : [];
 }
 
 function problemsOfPromotion({ promotion, now }: QuoteInput, subtotal: Centavos): QuoteProblem[] {

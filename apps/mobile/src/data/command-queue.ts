@@ -1,4 +1,5 @@
 import type { Order, ProblemCode } from '@food-delivery/contract';
+import type { StaffCommand } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
@@ -6,7 +7,7 @@ import { showToast } from '../platform/toast';
 import { api } from './api';
 import { useConnection } from './connection';
 import { catchUpOn, storeOrder } from './order-cache';
-import { type QueuedCommand, replayCommands, type StaffCommand } from './replay-commands';
+import { type QueuedCommand, replayCommands } from './replay-commands';
 import { serverNow } from './server-time';
 import { createUserStore } from './user-store';
 

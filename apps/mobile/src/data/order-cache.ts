@@ -9,6 +9,7 @@ export const orderKeys = {
   one: (orderId: string) => ['orders', 'one', orderId],
   board: (restaurantId: string) => ['orders', 'board', restaurantId],
   mine: ['orders', 'mine'],
+  searches: ['orders', 'search'],
 } as const;
 
 type Pages = InfiniteData<Page<Order>>;
@@ -25,6 +26,13 @@ const isIn = (orders: Order[], heard: Order) => orders.some(({ id }) => id === h
 /** A finished order is never added: it may be weeks old, and only the server knows the list's range. */
 function upsert(orders: Order[], heard: Order): Order[] {
   return isIn(orders, heard) || heard.closedAt ? replaceIn(orders, heard) : [heard, ...orders];
+}
+
+function replaceInPages({ pages, pageParams }: Pages, heard: Order): Pages {
+  return {
+    pageParams,
+    pages: pages.map((page) => ({ ...page, items: replaceIn(page.items, heard) })),
+  };
 }
 
 /** An order that is older than everything loaded belongs to a page that is yet to come. */
@@ -70,6 +78,10 @@ export function storeOrder(order: Order): void {
     );
     if (shown && !isIn(shown, order)) void refetchAfresh(board);
   }
+  queryClient.setQueriesData<Pages>(
+    { queryKey: orderKeys.searches },
+    (found) => found && replaceInPages(found, order),
+  );
   if (isMine(order)) {
     queryClient.setQueryData<Pages>(
       orderKeys.mine,

@@ -1,5 +1,5 @@
-import { everyPage, type Order } from '@food-delivery/contract';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { everyPage, type Order, type OrderFilter } from '@food-delivery/contract';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { useConnection } from './connection';
 import {
@@ -73,4 +73,32 @@ export function useMyOrders() {
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
+}
+
+/** A restaurant's orders of any date. What is shown follows live changes, but is not filtered again. */
+export function useOrderSearch(restaurantId: string, filter: OrderFilter, { enabled = true } = {}) {
+  return useInfiniteQuery({
+    queryKey: [...orderKeys.searches, restaurantId, filter],
+    queryFn: ({ pageParam: cursor }: { pageParam: string | null }) =>
+      api.searchOrders({
+        params: { restaurantId },
+        query: { ...filter, cursor: cursor ?? undefined, limit: HISTORY_PAGE_SIZE },
+      }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    placeholderData: keepPreviousData,
+    enabled,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+}
+
+/** For a list's `onEndReached`. */
+export function loadMore(query: {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}): void {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
 }

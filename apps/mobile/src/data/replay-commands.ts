@@ -6,12 +6,7 @@ import {
   type Problem,
   Unreachable,
 } from '@food-delivery/contract';
-import type { OrderCommand } from '@food-delivery/domain';
-
-type WithInput = Extract<OrderCommand, { type: 'accept' | 'reject' | 'assign' | 'recordReceipt' }>;
-
-/** What staff and riders can do to an order. All of it goes through the queue. */
-export type StaffCommand = WithInput | { type: 'prepare' | 'ready' | 'dispatch' | 'deliver' };
+import type { StaffCommand } from '@food-delivery/domain';
 
 export interface QueuedCommand {
   /** The idempotency key: however often it is sent, the command takes effect once. */
@@ -60,6 +55,18 @@ function sendCommand(client: OrderClient, { key, orderId, command }: QueuedComma
       return client.assignOrder({ ...input, body: command });
     case 'recordReceipt':
       return client.recordReceipt({ ...input, body: command });
+    case 'callOff':
+      return client.cancelOrder({ ...input, body: command });
+    case 'failDelivery':
+      return client.failDelivery({ ...input, body: command });
+    case 'delay':
+      return client.delayOrder({ ...input, body: command });
+    case 'void':
+      return client.voidOrder({ ...input, body: command });
+    case 'decideRefund':
+      return client.decideRefund({ ...input, body: command });
+    case 'settleStrayCash':
+      return client.settleStrayCash({ ...input, body: command });
     default:
       return client[`${command.type}Order`](input);
   }

@@ -4,11 +4,12 @@ import { useEffect } from 'react';
 import { onConnectivityChange, onForegroundChange } from '../platform/connectivity';
 import { sendQueuedCommands } from './command-queue';
 import { checkConnection, onBackOnline, useConnection } from './connection';
+import { reloadKitchen } from './kitchen';
 import { openLiveConnection, useLiveTopic } from './live';
 import { catchUpOn, orderKeys } from './order-cache';
 import { refetchAfresh } from './query-client';
-import { reloadUser } from './session';
 import { loadServerInfo } from './server-info';
+import { reloadUser } from './session';
 import { useSession } from './session-state';
 import { finishSignOut } from './tokens';
 import { useWorkplaceIfAny } from './workplace';
@@ -70,7 +71,9 @@ export function useBackgroundSync(): void {
     if (message.type === 'subscribed') quietly(reloadUser());
     followOrders(message, orderKeys.all);
   });
-  useLiveTopic(restaurantId && topics.board(restaurantId), (message) =>
-    followOrders(message, orderKeys.board(restaurantId ?? '')),
-  );
+  useLiveTopic(restaurantId && topics.board(restaurantId), (message) => {
+    if (!restaurantId) return;
+    if (message.type === 'kitchen') reloadKitchen(restaurantId);
+    followOrders(message, orderKeys.board(restaurantId));
+  });
 }

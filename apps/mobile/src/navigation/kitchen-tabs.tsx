@@ -13,6 +13,7 @@ import { MoreScreen } from '../features/more/more-screen';
 import { ReportsScreen } from '../features/reports/reports-screen';
 import { DeliveriesScreen } from '../features/rider/deliveries-screen';
 import { useDeliveries } from '../features/rider/use-deliveries';
+import { useUndecidedOrders } from '../features/settle/use-undecided-orders';
 import { useIsWide } from '../ui/use-breakpoint';
 import type { KitchenTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
@@ -24,12 +25,13 @@ export function KitchenTabs() {
   const { isRider, isOwner } = useWorkplace();
   const newCount = useBoard().data?.new.length;
   const { ownCount } = useDeliveries();
+  const unsettled = useUndecidedOrders().data?.length;
   const tabs = {
     Board: { label: t('navigation.Board'), icon: ClipboardList, count: newCount },
     Deliveries: { label: t('navigation.Deliveries'), icon: Bike, count: ownCount },
     Menu: { label: t('navigation.Menu'), icon: UtensilsCrossed },
     Reports: { label: t('navigation.Reports'), icon: ChartColumn },
-    More: { label: t('navigation.More'), icon: Ellipsis },
+    More: { label: t('navigation.More'), icon: Ellipsis, count: unsettled },
   };
 
   return (

@@ -38,6 +38,11 @@ export const linking: LinkingOptions<RootParams> = {
       PromotionEdit: 'kitchen/promotion/:promotionId?',
       Staff: 'kitchen/staff',
       Account: 'kitchen/account',
+      Blocked: 'kitchen/blocked',
+      Cash: 'kitchen/cash',
+      Settle: 'kitchen/settle',
+      Receipts: 'kitchen/receipts',
+      PastOrders: 'kitchen/past-orders',
     },
   },
 };

@@ -6,16 +6,21 @@ import { CompleteProfileScreen } from '../features/auth/complete-profile-screen'
 import { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
+import { BlockedScreen } from '../features/blocks/blocked-screen';
+import { CashScreen } from '../features/cash/cash-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
 import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
+import { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
 import { PromotionsScreen } from '../features/promotions/promotions-screen';
+import { ReceiptsScreen } from '../features/receipts/receipts-screen';
 import { RestaurantScreen } from '../features/restaurant/restaurant-screen';
 import { SettingsScreen } from '../features/restaurant-setup/settings-screen';
 import { SetupScreen } from '../features/restaurant-setup/setup-screen';
+import { SettleScreen } from '../features/settle/settle-screen';
 import { StaffScreen } from '../features/staff/staff-screen';
 import { TrackingScreen } from '../features/tracking/tracking-screen';
 import { KitchenTabs } from './kitchen-tabs';
@@ -81,6 +86,11 @@ export function RootNavigator() {
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Blocked" component={BlockedScreen} />
+          <Stack.Screen name="Cash" component={CashScreen} />
+          <Stack.Screen name="Settle" component={SettleScreen} />
+          <Stack.Screen name="Receipts" component={ReceiptsScreen} />
+          <Stack.Screen name="PastOrders" component={PastOrdersScreen} />
         </Stack.Group>
       )}
 

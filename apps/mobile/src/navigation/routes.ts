@@ -31,6 +31,11 @@ interface Screens {
   PromotionEdit: { promotionId?: string } | undefined;
   Staff: undefined;
   Account: undefined;
+  Blocked: undefined;
+  Cash: undefined;
+  Settle: undefined;
+  Receipts: undefined;
+  PastOrders: undefined;
 }
 
 // React Navigation needs an index signature, which a mapped type has and an interface lacks.

@@ -1,5 +1,5 @@
 import { useWorkplaceIfAny } from '../data/workplace';
-import { NewOrderAlarm } from '../features/board/new-order-alarm';
+import { KitchenAlerts } from '../features/board/kitchen-alerts';
 import { useCheckoutRecovery } from '../features/checkout/use-checkout-recovery';
 import { useOrderNotifications } from '../features/notifications/use-order-notifications';
 import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
@@ -18,8 +18,7 @@ export function SignedInDuties() {
       <PasswordSheetHost />
       {isMember && (
         <>
-          {' '}
-          <NewOrderAlarm />
+          <KitchenAlerts />
           <LocationSharer />
           <OrderSheetHost />
         </>

@@ -1,5 +1,7 @@
+import { NOTIFICATION_KINDS, type NotificationKind } from '@food-delivery/contract';
+
 export interface NotificationTap {
-  kind: 'order-new' | 'order-status';
+  kind: NotificationKind;
   orderId: string;
 }
 
@@ -7,7 +9,7 @@ export interface NotificationTap {
 export function readTap(data: unknown): NotificationTap | undefined {
   if (typeof data !== 'object' || data === null) return undefined;
   if (!('kind' in data && 'orderId' in data)) return undefined;
-  const { kind, orderId } = data;
-  const isKnownKind = kind === 'order-new' || kind === 'order-status';
-  return isKnownKind && typeof orderId === 'string' ? { kind, orderId } : undefined;
+  const { orderId } = data;
+  const kind = NOTIFICATION_KINDS.find((known) => known === data.kind);
+  return kind && typeof orderId === 'string' ? { kind, orderId } : undefined;
 }

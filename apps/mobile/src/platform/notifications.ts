@@ -37,7 +37,7 @@ function readPermission(answer: Notifications.NotificationPermissionsStatus) {
   return answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Creates Android's channels, whose ids are the two kinds. Call it before asking permission. */
+/** Creates Android's channels: one that rings, and one for the rest. Call it before asking permission. */
 export async function prepareNotifications(names: {
   newOrderChannelName: string;
   statusChannelName: string;
@@ -67,7 +67,10 @@ export async function showNotification(notification: OrderNotification): Promise
       data: { kind, orderId },
       sound: kind === 'order-new' ? NEW_ORDER_SOUND : true,
     },
-    trigger: Platform.OS === 'android' ? { channelId: kind } : null,
+    trigger:
+      Platform.OS === 'android'
+        ? { channelId: kind === 'order-new' ? kind : 'order-status' }
+        : null,
   });
 }
 

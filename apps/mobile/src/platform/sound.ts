@@ -1,28 +1,38 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type Sound, SOUND_FILES } from './sound-files';
 
-import ring from '../../assets/sounds/new_order.wav';
-
-let player: AudioPlayer | undefined;
+const chimes: Partial<Record<Sound, AudioPlayer>> = {};
+let ringer: AudioPlayer | undefined;
 let isRinging = false;
 
-/** Rings until stopped, even with an iPhone's silent switch on. */
+/** Sounds are heard even with an iPhone's silent switch on. */
+function whenAudible(play: () => void) {
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).finally(play);
+}
+
 export function startRinging(): void {
   if (isRinging) return;
   isRinging = true;
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).finally(play);
+  whenAudible(() => {
+    if (!isRinging) return;
+    ringer ??= createAudioPlayer(SOUND_FILES.ring);
+    ringer.loop = true;
+    ringer.play();
+  });
 }
 
 export function stopRinging(): void {
   isRinging = false;
-  player?.pause();
-  void player?.seekTo(0);
+  ringer?.pause();
+  void ringer?.seekTo(0);
 }
 
-function play() {
-  if (!isRinging) return;
-  player ??= createAudioPlayer(ring);
-  player.loop = true;
-  player.play();
+/** Plays over the ringing, if there is any. */
+export function playOnce(sound: Sound): void {
+  whenAudible(() => {
+    const player = (chimes[sound] ??= createAudioPlayer(SOUND_FILES[sound]));
+    void player.seekTo(0).then(() => player.play());
+  });
 }
 
 // Only browsers hold sound back until the first tap.

@@ -1,20 +1,22 @@
 import { Asset } from 'expo-asset';
-
-import ring from '../../assets/sounds/new_order.wav';
 import type * as Native from './sound';
+import { SOUND_FILES } from './sound-files';
 
-const audio = Object.assign(new Audio(), {
-  loop: true,
-  preload: 'none',
-  src: Asset.fromModule(ring).uri,
-});
+const audioOf = (file: number, loop = false) =>
+  Object.assign(new Audio(), { loop, preload: 'none', src: Asset.fromModule(file).uri });
+
+const ringer = audioOf(SOUND_FILES.ring, true);
+const chimes = {
+  ring: audioOf(SOUND_FILES.ring),
+  cancelled: audioOf(SOUND_FILES.cancelled),
+  notice: audioOf(SOUND_FILES.notice),
+};
 const listeners = new Set<(isBlocked: boolean) => void>();
 let isBlocked = !navigator.userActivation.hasBeenActive;
 let isRinging = false;
 let hasLoadedInGesture = false;
 
-export const startRinging: typeof Native.startRinging = () => {
-  isRinging = true;
+function play(audio: HTMLAudioElement) {
   audio.play().then(
     () => setBlocked(false),
     (error: unknown) => {
@@ -23,12 +25,22 @@ export const startRinging: typeof Native.startRinging = () => {
       if (!wasStopped) setBlocked(true);
     },
   );
+}
+
+export const startRinging: typeof Native.startRinging = () => {
+  isRinging = true;
+  play(ringer);
+};
+
+export const playOnce: typeof Native.playOnce = (sound) => {
+  chimes[sound].currentTime = 0;
+  play(chimes[sound]);
 };
 
 export const stopRinging: typeof Native.stopRinging = () => {
   isRinging = false;
-  audio.pause();
-  audio.currentTime = 0;
+  ringer.pause();
+  ringer.currentTime = 0;
 };
 
 export const isSoundBlocked: typeof Native.isSoundBlocked = () => isBlocked;
@@ -42,7 +54,7 @@ export const unblockSound: typeof Native.unblockSound = () => {
   const isReady = hasLoadedInGesture && !isBlocked;
   if (isReady || !navigator.userActivation.isActive) return;
   // Safari allows sound element by element, once a gesture has loaded or played it.
-  audio.load();
+  for (const audio of [ringer, ...Object.values(chimes)]) audio.load();
   hasLoadedInGesture = true;
   setBlocked(false);
   if (isRinging) startRinging();

@@ -1,3 +1,4 @@
+import { plainDate } from '@food-delivery/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { DateTime } from 'luxon';
@@ -25,8 +26,6 @@ interface RangeCalendarProps {
   onPick: (date: string) => void;
 }
 
-const plain = (day: DateTime) => day.toFormat('yyyy-MM-dd');
-
 /** Always six weeks from a Sunday, so that the buttons stay put from month to month. */
 function weeksAround(month: DateTime): DateTime[][] {
   const first = month.minus({ days: month.weekday % 7 });
@@ -42,7 +41,7 @@ export function RangeCalendar({ range: { from, to }, maxDate, onPick }: RangeCal
   const weeks = weeksAround(month);
 
   function renderDay(day: DateTime) {
-    const date = plain(day);
+    const date = plainDate(day);
     if (day.month !== month.month) return <View key={date} style={styles.day} />;
     const isEnd = date === from || date === to;
     const isDisabled = maxDate !== undefined && date > maxDate;
@@ -76,7 +75,7 @@ export function RangeCalendar({ range: { from, to }, maxDate, onPick }: RangeCal
           onPress={() => setMonth(month.minus({ months: 1 }))}
         />
         <Text variant="heading" aria-live="polite">
-          {formatMonth(plain(month))}
+          {formatMonth(plainDate(month))}
         </Text>
         <IconButton
           icon={ChevronRight}
@@ -93,7 +92,7 @@ export function RangeCalendar({ range: { from, to }, maxDate, onPick }: RangeCal
             align="center"
             style={styles.weekday}
           >
-            {formatWeekday(plain(day))}
+            {formatWeekday(plainDate(day))}
           </Text>
         ))}
       </Row>

@@ -5,7 +5,8 @@ export const setAudioModeAsync = () => Promise.resolve();
 export const createAudioPlayer = () => ({
   loop: false,
   play() {
-    phone.isRinging = this.loop;
+    if (this.loop) phone.isRinging = true;
+    else phone.chimes += 1;
   },
   pause() {
     phone.isRinging = false;

@@ -27,6 +27,8 @@ const FIELD_CAUSES = {
   'pick-range': 'asks for more picks than the group allows',
   'price-below-zero': 'would fall below zero with the cheapest choices',
   'acknowledgment-required': 'must be accepted: this is not an accredited POS',
+  'below-total': "must be at least the order's total",
+  'more-than-held': 'is more than this person holds',
   'wrong-code': 'is wrong, used or expired',
   'no-account': 'has no account',
   taken: 'is already in use',

@@ -1,13 +1,17 @@
 import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
+import { blockEndpoints } from './blocks';
+import { cashEndpoints } from './cash';
 import { checkoutEndpoints } from './checkout';
 import { credentialEndpoints, deletionEndpoints } from './credentials';
 import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
+import { kitchenEndpoints } from './kitchen';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
+import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
@@ -20,16 +24,20 @@ import { systemEndpoints } from './system';
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...blockEndpoints,
+  ...cashEndpoints,
   ...checkoutEndpoints,
   ...credentialEndpoints,
   ...deletionEndpoints,
   ...deliveryEndpoints,
   ...demoEndpoints,
+  ...kitchenEndpoints,
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
+  ...orderSearchEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
   ...promotionEndpoints,

@@ -6,7 +6,7 @@ import {
 } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, instant, integer, list, oneOf, shape, text, tidied } from '../core/fields';
+import { id, instant, integer, list, money, oneOf, shape, text, tidied } from '../core/fields';
 import { out } from '../core/outputs';
 import { orderFields, pricing } from './order';
 import { invoice } from './payments';
@@ -32,13 +32,19 @@ const cartFields = {
   promoCode: text(40).transform(tidied(normalisePromoCode)).nullable().default(null),
 };
 
-const quoteInput = shape({ ...cartFields, addressId: id().nullable().default(null) });
+const quoteInput = shape({
+  ...cartFields,
+  addressId: id().nullable().default(null),
+  paymentMethod: oneOf(PAYMENT_METHODS).optional(),
+});
 export type QuoteRequest = InferType<typeof quoteInput>;
 
 const orderInput = shape({
   ...cartFields,
   addressId: id(),
   paymentMethod: oneOf(PAYMENT_METHODS),
+  /** What the customer will pay with in cash, so that the rider brings change. */
+  changeFor: money().nullable().optional(),
   note,
   /** The total that the customer saw. If the server's differs, the order is refused. */
   expectedTotal: integer(0, Number.MAX_SAFE_INTEGER).optional(),
@@ -57,6 +63,7 @@ const quote = shape({
       lineIndex: out.integer.optional(),
       itemId: out.text.optional(),
       minimum: out.money.optional(),
+      maximum: out.money.optional(),
       opensAt: out.time.optional(),
     }),
   ),

@@ -1,4 +1,4 @@
-import { label, list, shape, tidied } from '../core/fields';
+import { label, list, localDate, shape, tidied } from '../core/fields';
 
 export const MAX_SPANS_A_DAY = 6;
 
@@ -27,3 +27,14 @@ export const hours = shape({
   sat: day,
   sun: day,
 });
+
+export const MAX_SPECIAL_HOURS = 60;
+
+/** Dates in the restaurant's time zone, both included. With no spans it is closed on them. */
+export const specialHours = list(
+  shape({ from: localDate(), to: localDate(), spans: day }).test(
+    ({ from, to }, { createError, path }) =>
+      !(to < from) || createError({ path: `${path}.to`, message: 'ends-before-start' }),
+  ),
+  MAX_SPECIAL_HOURS,
+);

@@ -16,6 +16,12 @@ import { out } from '../core/outputs';
 export const MAX_GROUPS = 12;
 export const MAX_CHOICES = 50;
 
+const stock = {
+  available: out.flag,
+  /** When it comes back by itself, with the restaurant's offset. */
+  soldOutUntil: out.time.nullable(),
+};
+
 export const menuItem = shape({
   id: out.text,
   restaurantId: out.text,
@@ -24,7 +30,7 @@ export const menuItem = shape({
   description: out.text,
   price: out.money,
   photoUrl: out.text.nullable(),
-  available: out.flag,
+  ...stock,
   optionGroups: out.list(
     shape({
       id: out.text,
@@ -32,7 +38,7 @@ export const menuItem = shape({
       required: out.flag,
       minPick: out.integer,
       maxPick: out.integer,
-      choices: out.list(shape({ id: out.text, name: out.text, priceDelta: out.money })),
+      choices: out.list(shape({ id: out.text, name: out.text, priceDelta: out.money, ...stock })),
     }),
   ),
 });
@@ -71,6 +77,15 @@ export const itemInput = shape({
   optionGroups: itemFields.optionGroups.default([]),
 });
 export type ItemInput = InferType<typeof itemInput>;
+
+export const availabilityInput = shape({
+  available: flag(),
+  /** Without this, it stays sold out until someone switches it back. */
+  untilNextOpening: flag().optional(),
+  /** Marks this one choice, and not the dish. */
+  choiceId: id().optional(),
+});
+export type AvailabilityInput = InferType<typeof availabilityInput>;
 
 export const itemChanges = shape(itemFields).partial();
 export type ItemChanges = InferType<typeof itemChanges>;

@@ -1,8 +1,8 @@
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, id, label, list, shape } from '../core/fields';
+import { id, label, list, shape } from '../core/fields';
 import { out } from '../core/outputs';
-import { itemChanges, itemInput, menuItem } from './menu-item';
+import { availabilityInput, itemChanges, itemInput, menuItem } from './menu-item';
 import { restaurant } from './restaurants';
 
 export const MAX_CATEGORIES = 200;
@@ -89,11 +89,11 @@ export const menuEndpoints = defineEndpoints({
     output: menuItem,
   },
   setItemAvailability: {
-    summary: 'Mark a dish available or not',
+    summary: 'Mark a dish or one of its choices sold out, or back on',
     method: 'PUT',
     path: '/restaurants/:restaurantId/items/:itemId/availability',
     access: 'staff',
-    body: shape({ available: flag() }),
+    body: availabilityInput,
     output: menuItem,
   },
   deleteItem: {

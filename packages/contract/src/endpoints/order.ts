@@ -1,8 +1,10 @@
 import {
   CANCEL_REASONS,
+  MONEY_OUTCOMES,
   ORDER_STATUSES,
   PAYMENT_METHODS,
   PAYMENT_STATUSES,
+  REFUND_DECISIONS,
   REFUND_STATUSES,
 } from '@food-delivery/domain';
 import type { InferType } from 'yup';
@@ -67,12 +69,23 @@ export const orderFields = {
   promoCode: out.text,
   paymentMethod: oneOf(PAYMENT_METHODS),
   paymentStatus: oneOf(PAYMENT_STATUSES),
+  paidOnline: out.money,
+  /** What the customer will pay with at the door, if they said. */
+  changeFor: out.money.nullable(),
   lastPaymentFailed: out.flag,
   refundStatus: out.oneOfOrNull(REFUND_STATUSES),
 
+  refundDecision: out.oneOfOrNull(REFUND_DECISIONS),
   prepMinutes: out.integer.nullable(),
+  readyBy: out.time.nullable(),
+  delayMinutes: out.integer,
   rejectReason: out.text,
   cancelReason: out.oneOfOrNull(CANCEL_REASONS),
+  cancelNote: out.text,
+  hasStrayCash: out.flag,
+  voidedAt: out.time.nullable(),
+  voidReason: out.text,
+  moneyOutcome: out.oneOfOrNull(MONEY_OUTCOMES),
   riderId: out.text.nullable(),
   riderName: out.text,
   receiptIssued: out.flag,

@@ -1,7 +1,12 @@
-import { ORDER_RULES, ORDER_STATUSES, type OrderCommandType } from '@food-delivery/domain';
+import {
+  MONEY_OUTCOMES,
+  ORDER_RULES,
+  ORDER_STATUSES,
+  type OrderCommandType,
+} from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, id, label, oneOf, pageQuery, shape, text } from '../core/fields';
+import { flag, id, integer, label, oneOf, pageQuery, shape, text } from '../core/fields';
 import { out, page } from '../core/outputs';
 import { order } from './order';
 import { prepMinutes } from './restaurants';
@@ -18,7 +23,9 @@ const orderEvent = shape({
 export type OrderEvent = InferType<typeof orderEvent>;
 
 export const acceptInput = shape({ prepMinutes });
-export const rejectInput = shape({ reason: label(200) });
+export const reasonInput = shape({ reason: label(200) });
+const moneyOutcomeInput = shape({ money: oneOf(MONEY_OUTCOMES) });
+export const voidInput = reasonInput.concat(moneyOutcomeInput);
 export const receiptInput = shape({ receiptIssued: flag(), receiptNumber: text(40).default('') });
 
 const command = <Name extends string>(name: Name, summary: string) =>
@@ -63,8 +70,18 @@ export const orderEndpoints = defineEndpoints({
     output: page(orderEvent),
   },
   acceptOrder: { ...command('accept', 'Accept, with a prep time'), body: acceptInput },
-  rejectOrder: { ...command('reject', 'Reject, with a reason'), body: rejectInput },
-  cancelOrder: command('cancel', 'Cancel, as the customer and before acceptance'),
+  rejectOrder: { ...command('reject', 'Reject, with a reason'), body: reasonInput },
+  cancelOrder: {
+    ...command(
+      'cancel',
+      'Cancel: the customer before acceptance, or staff after it with a `reason`',
+    ),
+    body: reasonInput.partial(),
+  },
+  delayOrder: {
+    ...command('delay', 'Promise the food for later'),
+    body: shape({ minutes: integer(1, 60) }),
+  },
   prepareOrder: command('prepare', 'Start preparing'),
   readyOrder: command('ready', 'Mark ready'),
   assignOrder: {
@@ -72,7 +89,26 @@ export const orderEndpoints = defineEndpoints({
     body: shape({ riderId: id() }),
   },
   dispatchOrder: command('dispatch', 'Start the delivery; a rider claims an unassigned order'),
-  deliverOrder: command('deliver', 'Mark delivered; cash is then collected'),
+  deliverOrder: command(
+    'deliver',
+    'Mark delivered; cash is then collected. On a cancelled order it is refused, and the cash is noted for the owner',
+  ),
+  failDelivery: {
+    ...command('fail', 'End a delivery that could not be made, with a reason'),
+    body: reasonInput,
+  },
+  voidOrder: {
+    ...command('void', 'Take a wrongly delivered order out of the totals; for the owner'),
+    body: voidInput,
+  },
+  decideRefund: {
+    ...command('decideRefund', 'Say whether a failed prepaid delivery is refunded; for the owner'),
+    body: shape({ isRefunded: flag() }),
+  },
+  settleStrayCash: {
+    ...command('settleCash', 'Say what became of cash taken for a cancelled order; for the owner'),
+    body: moneyOutcomeInput,
+  },
   recordReceipt: {
     ...command('receipt', 'Note whether an official receipt was issued separately'),
     body: receiptInput,

@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS } from '@food-delivery/domain';
+import { MONEY_OUTCOMES, PAYMENT_METHODS } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { localDate, oneOf, shape } from '../core/fields';
@@ -10,6 +10,8 @@ export type ReportQuery = InferType<typeof dateRange>;
 
 const headline = { grossSales: out.money, orderCount: out.integer, averageOrderValue: out.money };
 const share = { sales: out.money, orderCount: out.integer };
+
+const listedOrder = { id: out.text, number: out.text, total: out.money, placedAt: out.time };
 
 const report = shape({
   from: out.text,
@@ -28,11 +30,24 @@ const report = shape({
   ),
   salesByHour: out.list(shape({ hour: out.integer, ...share })),
   byPaymentMethod: out.list(shape({ paymentMethod: oneOf(PAYMENT_METHODS), ...share })),
+  /** Of the orders placed on these dates. What was collected is the sum of the other four. */
+  cash: shape({
+    collected: out.money,
+    held: out.money,
+    handedOver: out.money,
+    returned: out.money,
+    shortfall: out.money,
+  }),
+  /** Voided orders are in none of the sales figures. */
+  voidCount: out.integer,
+  voidTotal: out.money,
+  /** The newest of them. */
+  voids: out.list(
+    shape({ ...listedOrder, voidReason: out.text, moneyOutcome: out.oneOfOrNull(MONEY_OUTCOMES) }),
+  ),
   missingReceiptCount: out.integer,
   /** The newest of those whose "Receipt issued" box is unticked. */
-  missingReceipts: out.list(
-    shape({ id: out.text, number: out.text, total: out.money, placedAt: out.time }),
-  ),
+  missingReceipts: out.list(shape(listedOrder)),
 });
 export type Report = InferType<typeof report>;
 

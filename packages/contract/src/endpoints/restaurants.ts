@@ -13,7 +13,7 @@ import {
   text,
 } from '../core/fields';
 import { out, page } from '../core/outputs';
-import { hours } from './hours';
+import { hours, specialHours } from './hours';
 import { deal } from './promotions';
 
 const storefront = {
@@ -27,11 +27,15 @@ const storefront = {
   radiusKm: out.number,
   deliveryFee: out.money,
   minOrder: out.money,
+  /** The largest total that can be paid in cash. */
+  maxCashOrder: out.money.nullable(),
   prepMinutes: out.integer,
+  /** Added to every estimate while the kitchen is busy. */
+  busyMinutes: out.integer,
   /** Taking orders now: within its hours and not paused. */
   isOpen: out.flag,
   isPaused: out.flag,
-  /** With the restaurant's own offset. Null unless its hours keep it closed. */
+  /** With the restaurant's own offset. Null while it is open, or paused until further notice. */
   opensAt: out.time.nullable(),
   deals: out.list(deal),
 };
@@ -42,6 +46,7 @@ export const restaurant = shape({
   phone: out.text,
   addressLine: out.text,
   hours,
+  specialHours,
   timezone: out.text,
   posNoticeAcceptedAt: out.time,
 });
@@ -51,7 +56,8 @@ const nearbyRestaurant = shape({ ...storefront, distanceKm: out.number, etaMinut
 export type NearbyRestaurant = InferType<typeof nearbyRestaurant>;
 
 export const MAX_RADIUS_KM = 100;
-export const prepMinutes = integer(1, 240);
+export const MAX_PREP_MINUTES = 240;
+export const prepMinutes = integer(1, MAX_PREP_MINUTES);
 
 const restaurantFields = {
   name: label(80),
@@ -64,8 +70,10 @@ const restaurantFields = {
   radiusKm: decimal(0.1, MAX_RADIUS_KM),
   deliveryFee: money(),
   minOrder: money(),
+  maxCashOrder: money().nullable(),
   prepMinutes,
   hours,
+  specialHours,
   /** Taken from the pin when left out. */
   timezone: label(60).optional(),
 };
@@ -74,7 +82,9 @@ export const restaurantInput = shape({
   ...restaurantFields,
   logoUrl: photoUrl().default(null),
   coverUrl: photoUrl().default(null),
+  maxCashOrder: restaurantFields.maxCashOrder.default(null),
   prepMinutes: prepMinutes.default(20),
+  specialHours: specialHours.default([]),
   posNoticeAccepted: flag()
     .default(false)
     .test({ message: 'acknowledgment-required', test: (isAccepted) => isAccepted }),
@@ -112,14 +122,6 @@ export const restaurantEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId',
     access: 'owner',
     body: shape({ ...restaurantFields, isPaused: flag() }).partial(),
-    output: restaurant,
-  },
-  pauseRestaurant: {
-    summary: 'Stop or resume taking orders',
-    method: 'PUT',
-    path: '/restaurants/:restaurantId/pause',
-    access: 'staff',
-    body: shape({ isPaused: flag() }),
     output: restaurant,
   },
 });

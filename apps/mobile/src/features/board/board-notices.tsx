@@ -9,23 +9,16 @@ import { useWorkplace } from '../../data/workplace';
 import { isSoundBlocked, onSoundBlockedChange, unblockSound } from '../../platform/sound';
 import { Banner } from '../../ui/banner';
 import { NotificationPrompt } from '../notifications/notification-prompt';
+import { RushNotices } from '../rush/rush-notices';
+import { BoardTools } from './board-tools';
 import { QueueNotices } from './queue-notices';
-import { usePausing } from './use-pausing';
-
-/** Another device may pause the restaurant. */
-const REFRESH_MS = 60_000;
 
 export function BoardNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { restaurantId, isOwner } = useWorkplace();
-  const { data: menu } = useQuery({
-    ...menuQuery(restaurantId),
-    enabled: useIsFocused(),
-    refetchInterval: REFRESH_MS,
-  });
+  const { data: menu } = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() });
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
-  const pausing = usePausing(restaurantId);
 
   return (
     <>
@@ -39,13 +32,7 @@ export function BoardNotices() {
           action={{ label: t('board.soundOn'), onPress: unblockSound }}
         />
       )}
-      {menu?.restaurant.isPaused && (
-        <Banner
-          tone="warning"
-          message={t('board.paused')}
-          action={{ label: t('board.resume'), onPress: () => pausing.mutate(false) }}
-        />
-      )}
+      <RushNotices />
       {isOwner && menu && dishesOf(menu).length === 0 && (
         <Banner
           message={t('board.noMenu')}
@@ -56,6 +43,7 @@ export function BoardNotices() {
         />
       )}
       <NotificationPrompt />
+      <BoardTools />
     </>
   );
 }

@@ -6,16 +6,20 @@ import { useServerInfo } from '../../data/server-info';
 import { useWorkplace } from '../../data/workplace';
 import { QueryView } from '../../shell/query-view';
 import { toastError } from '../../shell/toast-error';
+import { useAwakeWhileFocused } from '../../shell/use-awake-while-focused';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { BoardColumns } from './board-columns';
 import { BoardNotices } from './board-notices';
 import { useBoard } from './use-board';
+import { useOfflineChime } from './use-offline-chime';
 
 export function BoardScreen() {
   const { t } = useTranslation();
   const { restaurantId, restaurantName } = useWorkplace();
+  useAwakeWhileFocused();
+  useOfflineChime();
   const isDemo = useServerInfo()?.isDemo;
   const actions = isDemo && <SampleOrderButton restaurantId={restaurantId} />;
 

@@ -1,4 +1,5 @@
-import { lacksReceipt } from '@food-delivery/domain';
+import { isCooking, lacksReceipt } from '@food-delivery/domain';
+import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,13 @@ export function OrderBadges({ order }: { order: ShownOrder }) {
       <StatusBadge status={order.status} />
       {lacksReceipt(order) && (
         <Badge tone="warning" isSolid icon={TriangleAlert} label={t('board.noReceipt')} />
+      )}
+      {order.voidedAt && <Badge tone="danger" icon={Ban} label={t('settle.voided')} />}
+      {order.cancelReason === 'failed-delivery' && (
+        <Badge tone="danger" label={t('board.action.failDelivery')} />
+      )}
+      {order.delayMinutes > 0 && isCooking(order.status) && (
+        <Badge tone="warning" label={t('board.delayed', { count: order.delayMinutes })} />
       )}
       {order.isPending && <Badge icon={CloudUpload} label={t('board.queued')} />}
     </Row>

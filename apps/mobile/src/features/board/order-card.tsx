@@ -1,3 +1,4 @@
+import { isCooking } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import { memo } from 'react';
@@ -13,7 +14,7 @@ import { Text } from '../../ui/text';
 import { NextActions, useNextActions } from '../order-actions/next-actions';
 import { PaymentState } from '../order-record/payment-state';
 import { OrderBadges } from './order-badges';
-import { OrderClock } from './order-clock';
+import { LateFrame, OrderClock } from './order-clock';
 import { TicketLines } from './ticket-lines';
 
 export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder }) {
@@ -21,7 +22,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
   const navigation = useNavigation();
   const money = useMoney();
   const actions = useNextActions(order);
-  const { id: orderId, number, status, customerName, riderName, closedAt } = order;
+  const { id: orderId, number, status, customerName, riderName, closedAt, readyBy } = order;
 
   return (
     <Card status={status} padding="md" aria-label={t('board.order', { number })}>
@@ -52,7 +53,8 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
         <PaymentState order={order} />
         {riderName && !closedAt ? <Fact icon={Bike} label={riderName} /> : null}
       </Stack>
-      {actions.length > 0 && <NextActions order={order} actions={actions} />}
+      {!closedAt && <NextActions order={order} actions={actions} hasMore />}
+      {readyBy && isCooking(status) && <LateFrame readyBy={readyBy} />}
     </Card>
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '../../ui/note';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { describeOptions } from '../order-record/order-wording';
 
 /** What to cook: quantities first, and no prices to read past. */
 export function TicketLines({ order: { lines, note } }: { order: Order }) {
@@ -11,13 +12,13 @@ export function TicketLines({ order: { lines, note } }: { order: Order }) {
   return (
     <Stack gap="sm">
       {lines.map((line, index) => {
-        const options = line.options.map(({ name }) => name).join(', ');
+        const options = describeOptions(line, t);
         return (
           <Stack key={index} gap="none">
             <Text variant="large">{t('history.line', { count: line.qty, name: line.name })}</Text>
             {options ? (
               <Text variant="strong" tone="info">
-                {line.qty > 1 ? t('board.each', { options }) : options}
+                {options}
               </Text>
             ) : null}
             {line.note ? <Note text={line.note} /> : null}

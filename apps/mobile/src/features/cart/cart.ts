@@ -15,6 +15,8 @@ interface Cart {
   restaurant: { id: string; name: string } | null;
   lines: CartEntry[];
   note: string;
+  /** As typed. */
+  changeFor: string;
   /** What a reorder found different from last time, in words. */
   changes: string[];
   /** A deal can be picked before its restaurant's food is, so the code names its own. */
@@ -27,6 +29,7 @@ export const cart = createUserStore<Cart>('cart', {
   restaurant: null,
   lines: [],
   note: '',
+  changeFor: '',
   changes: [],
   promo: null,
   inDoubt: null,

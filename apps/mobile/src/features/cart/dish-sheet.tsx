@@ -1,10 +1,5 @@
 import { MAX_NOTE_LENGTH, type MenuItem } from '@food-delivery/contract';
-import {
-  type CartLine,
-  chosenOptions,
-  isGroupSatisfied,
-  MAX_QUANTITY,
-} from '@food-delivery/domain';
+import { type CartLine, isGroupSatisfied, MAX_QUANTITY } from '@food-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
@@ -36,10 +31,11 @@ export function DishSheet({ item, editing, onDone, onClose }: DishSheetProps) {
     editing ?? { itemId: item.id, qty: 1, choiceIds: [], note: '' },
   );
   const [hasTried, setHasTried] = useState(false);
-  // A pick that has since left the menu cannot be seen, and so could never be unpicked.
-  const choiceIds = chosenOptions(item.optionGroups, draft.choiceIds).map(
-    ({ choiceId }) => choiceId,
-  );
+  // A pick that has since left the menu or sold out could never be unpicked.
+  const choiceIds = item.optionGroups
+    .flatMap(({ choices }) => choices)
+    .filter(({ id, available }) => available && draft.choiceIds.includes(id))
+    .map(({ id }) => id);
   const entry = entryOf({ ...draft, choiceIds, note: draft.note.trim() }, item);
   const unmet = item.optionGroups.find((group) => !isGroupSatisfied(group, choiceIds));
 

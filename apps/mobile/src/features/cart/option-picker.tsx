@@ -30,9 +30,11 @@ export function OptionPicker({ group, choiceIds, onChange }: OptionPickerProps) 
   const picked = group.choices.map(({ id }) => id).filter((id) => choiceIds.includes(id));
   const isFull = picked.length >= group.maxPick;
   const without = (ids: string[]) => choiceIds.filter((id) => !ids.includes(id));
-  const options = group.choices.map(({ id, name, priceDelta }) => ({
+  const options = group.choices.map(({ id, name, priceDelta, available }) => ({
     value: id,
     label: name,
+    hint: available ? undefined : t('rush.soldOut'),
+    isDisabled: !available,
     trailing: priceDelta === 0 ? undefined : `${priceDelta > 0 ? '+' : ''}${money(priceDelta)}`,
   }));
 
@@ -60,7 +62,7 @@ export function OptionPicker({ group, choiceIds, onChange }: OptionPickerProps) 
               key={value}
               {...option}
               isChecked={picked.includes(value)}
-              isDisabled={isFull && !picked.includes(value)}
+              isDisabled={option.isDisabled || (isFull && !picked.includes(value))}
               onChange={(isChecked) =>
                 onChange(isChecked ? [...choiceIds, value] : without([value]))
               }

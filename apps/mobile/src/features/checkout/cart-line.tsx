@@ -1,5 +1,10 @@
 import type { MenuItem } from '@food-delivery/contract';
-import { MAX_QUANTITY, type OrderLine, type QuoteProblem } from '@food-delivery/domain';
+import {
+  MAX_QUANTITY,
+  type OrderLine,
+  type QuoteProblem,
+  soldOutChoices,
+} from '@food-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
@@ -32,6 +37,13 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
   const details = [...(priced?.options.map((option) => option.name) ?? []), note]
     .filter(Boolean)
     .join(', ');
+  function describeProblem() {
+    const [choice] = soldOutChoices(item?.optionGroups ?? [], entry.choiceIds);
+    if (isGone) return t('checkout.unavailable');
+    return choice
+      ? t('checkout.choiceSoldOut', { name: choice.name })
+      : t('checkout.optionsChanged');
+  }
   const setQty = (next: number) => replaceLine(entry, { ...entry, qty: next });
 
   return (
@@ -50,9 +62,7 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
         </Stack>
         {!isGone && <Text isTabular>{money(total)}</Text>}
       </Row>
-      {problem && (
-        <FieldError message={t(isGone ? 'checkout.unavailable' : 'checkout.optionsChanged')} />
-      )}
+      {problem && <FieldError message={describeProblem()} />}
       {!problem && total !== each * qty && (
         <Badge tone="warning" label={t('checkout.priceChanged', { amount: money(each) })} />
       )}

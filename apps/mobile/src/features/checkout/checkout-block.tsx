@@ -13,10 +13,12 @@ export function CheckoutBlock({ quote: { blocks, priced } }: { quote: CartQuote 
   const money = useMoney();
   const lines = cart.use((state) => state.lines);
 
-  function describe({ code, lineIndex = 0, minimum = 0, opensAt }: QuoteProblem) {
+  function describe({ code, lineIndex = 0, minimum = 0, maximum = 0, opensAt }: QuoteProblem) {
     const name = lines[lineIndex]?.name ?? '';
     if (code === 'item-unavailable') return t('checkout.itemUnavailable', { name });
-    if (code === 'invalid-options') return t('checkout.itemOptions', { name });
+    if (code === 'over-cash-limit') return t('checkout.overCashLimit', { amount: money(maximum) });
+    if (code === 'invalid-options' || code === 'choice-unavailable')
+      return t('checkout.itemOptions', { name });
     if (code === 'below-minimum') {
       return t('checkout.belowMinimum', {
         missing: money(minimum - priced.subtotal),
@@ -24,7 +26,9 @@ export function CheckoutBlock({ quote: { blocks, priced } }: { quote: CartQuote 
       });
     }
     return opensAt
-      ? t('checkout.closedUntil', { time: formatUpcoming(opensAt, serverNow()) })
+      ? t(code === 'restaurant-paused' ? 'checkout.pausedUntil' : 'checkout.closedUntil', {
+          time: formatUpcoming(opensAt, serverNow()),
+        })
       : t(`errors.problem.${code}`);
   }
 

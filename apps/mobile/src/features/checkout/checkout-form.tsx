@@ -11,7 +11,6 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
 import { Divider } from '../../ui/divider';
-import { RadioGroup } from '../../ui/radio-group';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -20,6 +19,7 @@ import { cart, lineKey } from '../cart/cart';
 import { OrderTotals } from '../order-record/order-totals';
 import { CartLine } from './cart-line';
 import { DeliveryAddress } from './delivery-address';
+import { PaymentChoice } from './payment-choice';
 import { PlaceOrderFooter } from './place-order-footer';
 import { PromoCodeField } from './promo-code-field';
 import { useCartQuote } from './use-cart-quote';
@@ -28,16 +28,12 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lines, note, changes } = cart.use();
-  const quote = useCartQuote(menu);
+
   const takesOnline = useServerInfo()?.payments === 'test';
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+  const quote = useCartQuote(menu, paymentMethod);
   const dishes = new Map(dishesOf(menu).map((item) => [item.id, item]));
-  const methods = [
-    { value: 'cod', label: t('checkout.cod') } as const,
-    ...(takesOnline
-      ? [{ value: 'online', label: t('checkout.online'), hint: t('checkout.onlineTest') } as const]
-      : []),
-  ];
+
   const addMore = () =>
     navigation.dispatch(StackActions.popTo('Restaurant', { restaurantId: menu.restaurant.id }));
 
@@ -75,14 +71,12 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
   );
   const payment = (
     <Section title={t('checkout.payment')}>
-      <Card padding="md">
-        <RadioGroup
-          label={t('checkout.payment')}
-          options={methods}
-          value={paymentMethod}
-          onChange={setPaymentMethod}
-        />
-      </Card>
+      <PaymentChoice
+        value={paymentMethod}
+        onChange={setPaymentMethod}
+        takesOnline={takesOnline}
+        total={quote.priced.total}
+      />
       <PromoCodeField quote={quote} />
       <Card>
         <OrderTotals order={quote.priced} />

@@ -7,14 +7,15 @@ import { useIsOnline } from '../../data/connection';
 import { menuQuery } from '../../data/menu';
 import { queryClient } from '../../data/query-client';
 import { FormError } from '../../forms/form-error';
-import { describeError } from '../../i18n/describe-error';
+import { describeError, describeFieldError } from '../../i18n/describe-error';
 import { toastError } from '../../shell/toast-error';
-import { useMoney } from '../../shell/use-money';
+import { useCurrency, useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { cart } from '../cart/cart';
 import { openInvoice } from '../payment/open-invoice';
 import { CheckoutBlock } from './checkout-block';
+import { readChangeFor } from './payment-choice';
 import { CHECKOUT_KEY, sendCheckout } from './send-checkout';
 import type { CartQuote } from './use-cart-quote';
 
@@ -31,6 +32,13 @@ export function PlaceOrderFooter({
   const isOnline = useIsOnline();
   const isInDoubt = cart.use((state) => state.inDoubt !== null);
   const { request, priced, blocks, promoProblem, validUntil } = quote;
+
+  const typedChange = cart.use((state) => state.changeFor);
+  const change = readChangeFor(
+    paymentMethod === 'cod' ? typedChange : '',
+    priced.total,
+    useCurrency(),
+  );
 
   const { mutate, isPending, error, variables } = useMutation({
     mutationKey: CHECKOUT_KEY,
@@ -63,6 +71,7 @@ export function PlaceOrderFooter({
       addressId,
       promoCode,
       paymentMethod,
+      changeFor: change.amount,
       note: cart.read().note,
       expectedTotal: priced.total,
       validUntil,
@@ -70,6 +79,7 @@ export function PlaceOrderFooter({
   }
 
   function failure() {
+    if (change.error) return t('checkout.checkChange');
     if (isProblem(error, 'total-changed')) {
       return t('checkout.totalChanged', {
         from: money(variables?.expectedTotal ?? 0),
@@ -77,7 +87,10 @@ export function PlaceOrderFooter({
       });
     }
     // A refusal for something in the cart shows through the fresh quote, and goes when that is mended.
-    if (isRefusal(error) && !error.document.problems) return describeError(error);
+    if (isRefusal(error) && !error.document.problems) {
+      const [fieldError] = error.document.errors ?? [];
+      return fieldError ? describeFieldError(fieldError) : describeError(error);
+    }
     return quote.error && isOnline ? describeError(quote.error) : undefined;
   }
 
@@ -94,7 +107,7 @@ export function PlaceOrderFooter({
         label={t('checkout.place')}
         trailing={money(priced.total)}
         isLoading={isPending || isInDoubt}
-        isDisabled={!isOnline || !validUntil || blocks.length > 0}
+        isDisabled={!isOnline || !validUntil || blocks.length > 0 || change.error !== undefined}
         onPress={place}
       />
     </>

@@ -38,6 +38,7 @@ function takeOutOfCart({ lines: ordered }: OrderRequest) {
       lines.map((line) => ({ ...line, qty: line.qty - (orderedQty.get(lineKey(line)) ?? 0) })),
     ),
     note: '',
+    changeFor: '',
     changes: [],
     promo: null,
     inDoubt: null,

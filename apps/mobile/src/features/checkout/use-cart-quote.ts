@@ -1,5 +1,10 @@
 import type { Menu, QuoteRequest } from '@food-delivery/contract';
-import { PROMOTION_PROBLEMS, quote, type QuoteProblem } from '@food-delivery/domain';
+import {
+  type PaymentMethod,
+  PROMOTION_PROBLEMS,
+  quote,
+  type QuoteProblem,
+} from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { dishesOf } from '../../data/menu';
@@ -15,7 +20,7 @@ export const isAboutPromotion = ({ code }: QuoteProblem) =>
 export type CartQuote = ReturnType<typeof useCartQuote>;
 
 /** An edit is priced at once on the device, with the same function; the server's answer follows. */
-export function useCartQuote(menu: Menu) {
+export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
   const { restaurant } = menu;
   const address = useDeliveryAddress();
   const entries = cart.use((state) => state.lines);
@@ -31,6 +36,7 @@ export function useCartQuote(menu: Menu) {
     addressId: address?.id ?? null,
     lines,
     promoCode,
+    paymentMethod,
   };
 
   const { data, isPlaceholderData, isFetchedAfterMount, error, refetch } = useQuery({
@@ -52,6 +58,7 @@ export function useCartQuote(menu: Menu) {
           items: dishesOf(menu),
           lines,
           promotion,
+          paymentMethod,
           now: serverNow(),
         });
 

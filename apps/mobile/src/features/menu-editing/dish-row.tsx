@@ -11,6 +11,7 @@ import { Pressable } from '../../ui/pressable';
 import { Row } from '../../ui/row';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
+import { describeStock } from './describe-stock';
 
 export function DishRow({
   item,
@@ -29,9 +30,7 @@ export function DishRow({
   const summary = (
     <Row gap="md" fills>
       <Picture uri={pictureUri(photoUrl)} name={name} size="sm" isDimmed={!available} />
-      <Subtitled
-        subtitle={available ? money(price) : `${money(price)} · ${t('restaurant.unavailable')}`}
-      >
+      <Subtitled subtitle={[money(price), describeStock(item, t)].filter(Boolean).join(' · ')}>
         <Text variant="strong">{name}</Text>
       </Subtitled>
     </Row>

@@ -90,7 +90,7 @@ export function MenuEditor({ menu: { categories }, isArranging, onEditCategory }
       <Switch
         label={t('menu.availableNamed', { name })}
         isChecked={available}
-        onChange={(next) => edits.setAvailable(item, next)}
+        onChange={(next) => edits.setAvailability(item, { available: next })}
       />
     );
   }

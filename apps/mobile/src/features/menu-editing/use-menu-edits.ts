@@ -1,4 +1,4 @@
-import type { Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
+import type { AvailabilityInput, Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { menuQuery } from '../../data/menu';
@@ -20,6 +20,17 @@ export function moved<Item>(items: Item[], from: number, step: number): Item[] {
     ...items.slice(from, from + 1),
     ...rest.slice(from + step),
   ];
+}
+
+function withAvailability(item: MenuItem, { available, choiceId }: AvailabilityInput): MenuItem {
+  if (!choiceId) return { ...item, available };
+  const optionGroups = item.optionGroups.map((group) => ({
+    ...group,
+    choices: group.choices.map((choice) =>
+      choice.id === choiceId ? { ...choice, available } : choice,
+    ),
+  }));
+  return { ...item, optionGroups };
 }
 
 const idsOf = (things: { id: string }[]) => ({ ids: things.map(({ id }) => id) });
@@ -50,17 +61,16 @@ export function useMenuEdits(restaurantId: string) {
   });
 
   return {
-    setAvailable: ({ id: itemId }: MenuItem, available: boolean) =>
+    setAvailability: ({ id: itemId }: MenuItem, body: AvailabilityInput) =>
       mutate({
         show: (all) =>
           all.map((category) => ({
             ...category,
             items: category.items.map((item) =>
-              item.id === itemId ? { ...item, available } : item,
+              item.id === itemId ? withAvailability(item, body) : item,
             ),
           })),
-        send: () =>
-          api.setItemAvailability({ params: { restaurantId, itemId }, body: { available } }),
+        send: () => api.setItemAvailability({ params: { restaurantId, itemId }, body }),
       }),
     sortCategories: (categories: MenuCategory[]) =>
       mutate({

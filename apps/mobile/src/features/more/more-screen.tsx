@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
@@ -22,8 +23,9 @@ import { Select } from '../../ui/select';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch';
 import { Text } from '../../ui/text';
-import { usePausing } from '../board/use-pausing';
 import { OpenState } from '../restaurant/open-state';
+import { useKitchen } from '../rush/use-kitchen';
+import { ClosingUp } from './closing-up';
 
 export function MoreScreen() {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function MoreScreen() {
   const { restaurantId, restaurantName, isOwner } = useWorkplace();
   const restaurant = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() }).data
     ?.restaurant;
-  const pausing = usePausing(restaurantId);
+  const { kitchen, pause } = useKitchen();
   const workplaces = memberships.map((place) => ({
     value: place.restaurantId,
     label: place.restaurantName,
@@ -48,12 +50,12 @@ export function MoreScreen() {
             {restaurant && <OpenState restaurant={restaurant} />}
           </Stack>
         </Row>
-        {restaurant && (
+        {kitchen && (
           <SwitchRow
             label={t('more.pause')}
             hint={t('more.pauseHint')}
-            isChecked={pausing.isPending ? pausing.variables : restaurant.isPaused}
-            onChange={pausing.mutate}
+            isChecked={kitchen.isPaused}
+            onChange={(isPaused) => pause({ isPaused })}
           />
         )}
       </Card>
@@ -65,6 +67,7 @@ export function MoreScreen() {
           onChange={chooseWorkplace}
         />
       )}
+      <ClosingUp />
       {isOwner && (
         <ListCard>
           <ListRow
@@ -81,6 +84,11 @@ export function MoreScreen() {
             icon={Users}
             title={t('staff.title')}
             onPress={() => navigation.navigate('Staff')}
+          />
+          <ListRow
+            icon={UserX}
+            title={t('blocks.listTitle')}
+            onPress={() => navigation.navigate('Blocked')}
           />
         </ListCard>
       )}

@@ -1,11 +1,21 @@
-import { topics } from '@food-delivery/contract';
+import { type NotificationKind, topics } from '@food-delivery/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveTopic } from '../../data/live';
 import { useUser } from '../../data/session-state';
 import { navigateWhenReady } from '../../navigation/navigation-ref';
+import type { NotificationTap } from '../../platform/notification-tap';
 import { onNotificationTap, showNotification } from '../../platform/notifications';
 import { showToast } from '../../platform/toast';
+
+const isForCustomer = (kind: NotificationKind) =>
+  kind === 'order-status' || kind === 'order-delayed';
+
+function open({ kind, orderId }: NotificationTap) {
+  if (kind === 'auto-paused') navigateWhenReady('Kitchen', { screen: 'Board' });
+  else if (kind === 'delivery-assigned') navigateWhenReady('Kitchen', { screen: 'Deliveries' });
+  else navigateWhenReady(isForCustomer(kind) ? 'Tracking' : 'OrderDetail', { orderId });
+}
 
 /** Shows the person's notifications as they come, and opens the order of one that is tapped. */
 export function useOrderNotifications(): void {
@@ -13,25 +23,13 @@ export function useOrderNotifications(): void {
 
   useLiveTopic(topics.user(useUser().id), (message) => {
     if (message.type !== 'notification') return;
-    const { kind, orderId, status, restaurantName: name } = message;
-    const isNew = kind === 'order-new';
-    const title = isNew
-      ? t('notifications.newOrder')
-      : t('notifications.status', { status: t(`common.status.${status}`) });
-    if (!isNew) showToast({ kind: 'info', title });
-    void showNotification({
-      kind,
-      orderId,
-      title,
-      body: isNew ? t('notifications.newOrderBody', { name }) : name,
-    });
+    const { kind, orderId, orderNumber: number, status, restaurantName: name } = message;
+    const words = { number, name, status: t(`common.status.${status}`) };
+    const title = t(`notifications.${kind}.title`, words);
+    // The restaurant's side has sounds and banners of its own.
+    if (isForCustomer(kind)) showToast({ kind: 'info', title });
+    void showNotification({ kind, orderId, title, body: t(`notifications.${kind}.body`, words) });
   });
 
-  useEffect(
-    () =>
-      onNotificationTap(({ kind, orderId }) =>
-        navigateWhenReady(kind === 'order-new' ? 'OrderDetail' : 'Tracking', { orderId }),
-      ),
-    [],
-  );
+  useEffect(() => onNotificationTap(open), []);
 }

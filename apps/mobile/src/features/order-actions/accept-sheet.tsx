@@ -1,4 +1,4 @@
-import { acceptInput, type Order } from '@food-delivery/contract';
+import { acceptInput, MAX_PREP_MINUTES, type Order } from '@food-delivery/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormNumberField } from '../../forms/form-number-field';
@@ -17,7 +17,8 @@ export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinute
   const { control, submitWith } = useContractForm(acceptInput, {});
   const accept = (prepMinutes: number) => act(order, { type: 'accept', prepMinutes });
   const submit = submitWith(({ prepMinutes }) => accept(prepMinutes));
-  const choices = [...new Set([...COMMON_MINUTES, usualMinutes])].sort((a, b) => a - b);
+  const usual = Math.min(usualMinutes, MAX_PREP_MINUTES);
+  const choices = [...new Set([...COMMON_MINUTES, usual])].sort((a, b) => a - b);
 
   return (
     <Sheet
@@ -31,7 +32,7 @@ export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinute
           <View key={minutes} style={styles.choice}>
             <Button
               size="large"
-              variant={minutes === usualMinutes ? 'primary' : 'secondary'}
+              variant={minutes === usual ? 'primary' : 'secondary'}
               label={t('common.minutes', { count: minutes })}
               onPress={() => accept(minutes)}
             />

@@ -1,9 +1,12 @@
 import type { Order } from '@food-delivery/contract';
 import { canCommand } from '@food-delivery/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { actorOf } from '../../data/pending-orders';
 import { useUser } from '../../data/session-state';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { act, askAbout } from './order-sheet';
 
@@ -25,7 +28,14 @@ export function useNextActions(order: Order): Action[] {
   return PREFERENCE.filter((type) => isWanted(type) && canCommand(order, type, actor)).slice(0, 2);
 }
 
-export function NextActions({ order, actions }: { order: Order; actions: Action[] }) {
+interface NextActionsProps {
+  order: Order;
+  actions: Action[];
+  /** Adds a way to the order's other actions. */
+  hasMore?: boolean;
+}
+
+export function NextActions({ order, actions, hasMore = false }: NextActionsProps) {
   const { t } = useTranslation();
 
   function press(type: Action) {
@@ -33,21 +43,40 @@ export function NextActions({ order, actions }: { order: Order; actions: Action[
     else act(order, { type });
   }
 
+  const [large, small] = actions.map((type, rank) => (
+    <Button
+      key={rank}
+      size={rank === 0 ? 'large' : 'normal'}
+      variant={rank === 0 ? 'primary' : 'quiet'}
+      label={t(`board.action.${type}`)}
+      aria-label={t('board.actionOn', {
+        action: t(`board.action.${type}`),
+        number: order.number,
+      })}
+      onPress={() => press(type)}
+    />
+  ));
+
+  const moreLabel = t('board.moreFor', { number: order.number });
+  const showMore = () => askAbout(order, 'more');
+
   return (
     <Stack gap="xs">
-      {actions.map((type, rank) => (
+      {large}
+      {small && (
+        <Row gap="none">
+          <Stack fills>{small}</Stack>
+          {hasMore && <IconButton icon={Ellipsis} label={moreLabel} onPress={showMore} />}
+        </Row>
+      )}
+      {!small && hasMore && (
         <Button
-          key={rank}
-          size={rank === 0 ? 'large' : 'normal'}
-          variant={rank === 0 ? 'primary' : 'quiet'}
-          label={t(`board.action.${type}`)}
-          aria-label={t('board.actionOn', {
-            action: t(`board.action.${type}`),
-            number: order.number,
-          })}
-          onPress={() => press(type)}
+          variant="quiet"
+          label={t('orderDetail.actions')}
+          aria-label={moreLabel}
+          onPress={showMore}
         />
-      ))}
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import type { Order, Rider } from '@food-delivery/contract';
+import { kitchenMinutes } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
 import Bike from 'lucide-react-native/icons/bike';
 import { useEffect } from 'react';
@@ -12,12 +13,15 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
 import { act, closeOrderSheet, useOrderSheet } from './order-sheet';
-import { RejectSheet } from './reject-sheet';
+import { OtherActions } from './other-actions';
+import { ReasonSheet } from './reason-sheet';
+import { VoidSheet } from './void-sheet';
 
 const FALLBACK_PREP_MINUTES = 20;
 
 /** Loads the riders and the usual prep time ahead, so that both questions can be asked offline. */
 export function OrderSheetHost() {
+  const { t } = useTranslation();
   const { restaurantId } = useWorkplace();
   const open = useOrderSheet((state) => state.open);
   const { data: menu } = useQuery(menuQuery(restaurantId));
@@ -33,14 +37,28 @@ export function OrderSheetHost() {
   }, [isPickingRider, refetch]);
 
   if (!open) return null;
-  if (open.kind === 'assign') return <RiderSheet order={open.order} riders={riders} />;
-  if (open.kind === 'reject') return <RejectSheet order={open.order} />;
-  return (
-    <AcceptSheet
-      order={open.order}
-      usualMinutes={menu?.restaurant.prepMinutes ?? FALLBACK_PREP_MINUTES}
-    />
-  );
+  const { kind, order } = open;
+  switch (kind) {
+    case 'accept':
+      return (
+        <AcceptSheet
+          order={order}
+          usualMinutes={menu ? kitchenMinutes(menu.restaurant) : FALLBACK_PREP_MINUTES}
+        />
+      );
+    case 'assign':
+      return <RiderSheet order={order} riders={riders} />;
+    case 'void':
+      return <VoidSheet order={order} />;
+    case 'more':
+      return (
+        <Sheet title={t('board.order', { number: order.number })} isOpen onClose={closeOrderSheet}>
+          <OtherActions order={order} />
+        </Sheet>
+      );
+    default:
+      return <ReasonSheet order={order} type={kind} />;
+  }
 }
 
 function RiderSheet({ order, riders }: { order: Order; riders: QueryState<Rider[]> }) {

@@ -1,11 +1,12 @@
 import type { Order } from '@food-delivery/contract';
+import type { StaffCommand } from '@food-delivery/domain';
 import { create } from 'zustand';
 import { giveCommand } from '../../data/command-queue';
-import type { StaffCommand } from '../../data/replay-commands';
 import { onAccountChange } from '../../data/session-state';
 import { ignoreDoubleTap } from '../../ui/tap-shield';
 
-export type SheetKind = 'accept' | 'reject' | 'assign';
+export type SheetKind =
+  'accept' | 'reject' | 'assign' | 'callOff' | 'failDelivery' | 'void' | 'more';
 
 /** Held apart from the cards, which move and are recycled while a question about one is open. */
 export const useOrderSheet = create<{ open?: { kind: SheetKind; order: Order } }>(() => ({}));

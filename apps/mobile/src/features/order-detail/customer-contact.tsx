@@ -9,13 +9,11 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
+import { BlockButton } from '../blocks/block-button';
 
-export function CustomerContact({
-  order: { customerName, customerPhone, addressSnapshot },
-}: {
-  order: Order;
-}) {
+export function CustomerContact({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const { customerId, customerName, customerPhone, addressSnapshot } = order;
   return (
     <Section title={t('orderDetail.customer')}>
       {addressSnapshot ? (
@@ -28,6 +26,7 @@ export function CustomerContact({
           </Row>
           <Fact icon={MapPin} tone="default" label={addressSnapshot.line} />
           {addressSnapshot.notes ? <Note text={addressSnapshot.notes} /> : null}
+          {customerId && <BlockButton order={order} customerId={customerId} />}
         </Card>
       ) : (
         <Text tone="muted">{t('orderDetail.deletedCustomer')}</Text>

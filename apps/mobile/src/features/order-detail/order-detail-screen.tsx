@@ -24,9 +24,11 @@ import { OrderClock } from '../board/order-clock';
 import { QueueNotices } from '../board/queue-notices';
 import { NextActions, useNextActions } from '../order-actions/next-actions';
 import { askAbout } from '../order-actions/order-sheet';
+import { OtherActions } from '../order-actions/other-actions';
 import { OrderLines } from '../order-record/order-lines';
 import { OrderTotals } from '../order-record/order-totals';
 import { PaymentState } from '../order-record/payment-state';
+import { OwnerDecisions } from '../settle/owner-decisions';
 import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
 import { ReceiptFields } from './receipt-fields';
@@ -63,8 +65,18 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
           />
         ) : null}
         {order.cancelReason && (
-          <Banner tone="neutral" message={t(`orderDetail.cancelled.${order.cancelReason}`)} />
+          <Banner
+            tone="neutral"
+            message={t(`orderDetail.cancelled.${order.cancelReason}`, { reason: order.cancelNote })}
+          />
         )}
+        {order.voidedAt && (
+          <Banner
+            tone="neutral"
+            message={t('settle.voidedBecause', { reason: order.voidReason })}
+          />
+        )}
+        <OwnerDecisions order={order} />
         <OrderLines order={order} />
         {order.note ? <Note text={order.note} /> : null}
         <Divider />
@@ -90,6 +102,9 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
       {canCommand(order, 'recordReceipt', actor) && (
         <ReceiptFields key={order.receiptNumber} order={order} />
       )}
+      <Section title={t('orderDetail.actions')}>
+        <OtherActions order={order} except="assign" />
+      </Section>
       <EventLog order={order} />
     </>
   );

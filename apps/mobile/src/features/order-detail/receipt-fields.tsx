@@ -1,6 +1,5 @@
 import { type Order, receiptInput } from '@food-delivery/contract';
 import { useTranslation } from 'react-i18next';
-import { giveCommand } from '../../data/command-queue';
 import { FormTextField } from '../../forms/form-text-field';
 import { useContractForm } from '../../forms/use-contract-form';
 import { useLeaveGuard } from '../../forms/use-leave-guard';
@@ -8,6 +7,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox } from '../../ui/checkbox';
 import { Section } from '../../ui/section';
+import { recordReceipt } from '../receipts/record-receipt';
 
 /** Keyed by the saved number, so that it starts afresh when that changes. */
 export function ReceiptFields({ order }: { order: Order }) {
@@ -20,9 +20,8 @@ export function ReceiptFields({ order }: { order: Order }) {
   useLeaveGuard(isDirty);
 
   const save = (isIssued: boolean) =>
-    submitWith((typed) => {
-      giveCommand(order, { type: 'recordReceipt', ...typed, receiptIssued: isIssued });
-      reset(typed);
+    submitWith(async (typed) => {
+      if (await recordReceipt(order, { ...typed, receiptIssued: isIssued })) reset(typed);
     })();
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { useMyOrders } from '../../data/orders';
+import { loadMore, useMyOrders } from '../../data/orders';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { QueryView } from '../../shell/query-view';
 import { EmptyState } from '../../ui/empty-state';
@@ -16,10 +16,6 @@ export function OrdersScreen() {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const query = useMyOrders();
-
-  function loadOlder() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   return (
     <Screen
@@ -37,7 +33,7 @@ export function OrdersScreen() {
             ]}
             keyOf={({ id }) => id}
             columns={isWide ? 2 : 1}
-            onEndReached={loadOlder}
+            onEndReached={() => loadMore(query)}
             empty={
               <EmptyState
                 icon={ReceiptText}

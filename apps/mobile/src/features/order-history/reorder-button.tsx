@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { areChoicesValid } from '@food-delivery/domain';
+import { areChoicesValid, isOrderable, soldOutChoices } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -30,9 +30,11 @@ export function ReorderButton({ order }: { order: Order }) {
     for (const { itemId, name, qty, options, note, lineTotal } of order.lines) {
       const item = dishes.get(itemId);
       const choiceIds = options.map(({ choiceId }) => choiceId);
-      if (!item?.available) changes.push(t('history.gone', { name }));
+      if (!item || !isOrderable(item)) changes.push(t('history.gone', { name }));
       else if (!areChoicesValid(item.optionGroups, choiceIds))
         changes.push(t('history.optionsChanged', { name }));
+      else if (soldOutChoices(item.optionGroups, choiceIds).length > 0)
+        changes.push(t('history.choiceSoldOut', { name }));
       else {
         const entry = entryOf({ itemId, qty, choiceIds, note }, item);
         lines.push(entry);

@@ -1,9 +1,10 @@
 import type { Order } from '@food-delivery/contract';
-import { isLostSale } from '@food-delivery/domain';
+import { earnsNothing, isLostSale } from '@food-delivery/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { useServerInfo } from '../../data/server-info';
+import { useMoney } from '../../shell/use-money';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';
 
@@ -15,18 +16,21 @@ const TONES = {
   nothingPaid: 'neutral',
   refundDue: 'warning',
   refunded: 'info',
+  undecided: 'warning',
+  declined: 'neutral',
+  strayCash: 'warning',
+  'never-taken': 'neutral',
+  returned: 'info',
+  kept: 'neutral',
 } as const;
 
-function stateOf({
-  status,
-  paymentMethod,
-  paymentStatus,
-  refundStatus,
-}: Order): keyof typeof TONES {
-  if (isLostSale(status)) {
-    if (refundStatus === null) return 'nothingPaid';
-    return refundStatus === 'due' ? 'refundDue' : 'refunded';
-  }
+function stateOf(order: Order): keyof typeof TONES {
+  const { paymentMethod, paymentStatus, refundStatus, refundDecision, moneyOutcome } = order;
+  if (earnsNothing(order) && refundStatus) return refundStatus === 'due' ? 'refundDue' : 'refunded';
+  if (refundDecision === 'undecided' || refundDecision === 'declined') return refundDecision;
+  if (moneyOutcome) return moneyOutcome;
+  if (order.hasStrayCash) return 'strayCash';
+  if (isLostSale(order.status)) return 'nothingPaid';
   if (paymentStatus === 'paid' || paymentStatus === 'collected') return paymentStatus;
   return paymentMethod === 'cod' ? 'cashDue' : 'pending';
 }
@@ -34,8 +38,9 @@ function stateOf({
 export function PaymentState({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isTest = useServerInfo()?.payments === 'test' && order.paymentMethod === 'online';
+  const money = useMoney();
   const state = stateOf(order);
-  const strayRefund = isLostSale(order.status) ? null : order.refundStatus;
+  const strayRefund = earnsNothing(order) ? null : order.refundStatus;
 
   return (
     <Row wraps>
@@ -44,6 +49,9 @@ export function PaymentState({ order }: { order: Order }) {
         tone={TONES[state]}
         icon={order.paymentMethod === 'cod' ? Banknote : CreditCard}
       />
+      {order.changeFor !== null && state === 'cashDue' && (
+        <Badge label={t('orderRecord.changeFor', { amount: money(order.changeFor) })} />
+      )}
       {strayRefund && (
         <Badge
           tone="info"

@@ -1,7 +1,6 @@
 import type { Report } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../i18n/format-time';
 import { useMoney } from '../../shell/use-money';
@@ -10,9 +9,6 @@ import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-
-const SHOWN_AT_FIRST = 3;
 
 export function MissingReceipts({
   report: { missingReceipts, missingReceiptCount },
@@ -22,9 +18,6 @@ export function MissingReceipts({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shown = isExpanded ? missingReceipts : missingReceipts.slice(0, SHOWN_AT_FIRST);
-  const count = missingReceipts.length;
 
   return (
     <Section
@@ -32,7 +25,7 @@ export function MissingReceipts({
       subtitle={t('reports.missing', { count: missingReceiptCount })}
     >
       <ListCard>
-        {shown.map(({ id, number, total, placedAt }) => (
+        {missingReceipts.map(({ id, number, total, placedAt }) => (
           <ListRow
             key={id}
             title={t('reports.orderNumber', { number })}
@@ -44,18 +37,11 @@ export function MissingReceipts({
           />
         ))}
       </ListCard>
-      {shown.length < count && (
-        <Button
-          variant="quiet"
-          label={t('reports.missingShowAll', { count })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {isExpanded && count < missingReceiptCount && (
-        <Text variant="small" tone="muted">
-          {t('reports.missingCapped', { count })}
-        </Text>
-      )}
+      <Button
+        variant="quiet"
+        label={t('reports.missingShowAll')}
+        onPress={() => navigation.navigate('Receipts')}
+      />
     </Section>
   );
 }

@@ -1,11 +1,12 @@
+import { plainDate } from '@food-delivery/domain';
 import { DateTime } from 'luxon';
 import type { DateRange } from '../../ui/range-calendar';
 
 const day = (date: string) => DateTime.fromISO(date, { zone: 'utc' });
 
 const between = (from: DateTime, to: DateTime): DateRange => ({
-  from: from.toFormat('yyyy-MM-dd'),
-  to: to.toFormat('yyyy-MM-dd'),
+  from: plainDate(from),
+  to: plainDate(to),
 });
 
 /** `today` is the restaurant's, as the server gave it: the owner's phone may be in another zone. */

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../ui/columns';
 import { EmptyState } from '../../ui/empty-state';
+import { CashAndVoids } from './cash-and-voids';
 import { HeadlineTiles } from './headline-tiles';
 import { HourlyChart } from './hourly-chart';
 import { MissingReceipts } from './missing-receipts';
@@ -12,11 +13,14 @@ export function ReportFigures({ report }: { report: Report }) {
   const { t } = useTranslation();
   if (report.orderCount === 0) {
     return (
-      <EmptyState
-        icon={ChartColumn}
-        title={t('reports.emptyTitle')}
-        message={t('reports.emptyMessage')}
-      />
+      <>
+        <EmptyState
+          icon={ChartColumn}
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+        />
+        <CashAndVoids report={report} />
+      </>
     );
   }
 
@@ -49,6 +53,7 @@ export function ReportFigures({ report }: { report: Report }) {
         <>
           <RankedBars title={t('reports.topItems')} rows={topItems} />
           <RankedBars title={t('reports.byPayment')} rows={methods} />
+          <CashAndVoids report={report} />
         </>
       }
     />

@@ -1,11 +1,10 @@
 import { MAX_SPANS_A_DAY } from '@food-delivery/contract';
 import { ALL_DAY, type HoursSpan, isAllDay, parseTimeOfDay } from '@food-delivery/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimeOfDay } from '../../i18n/format-time';
 import { Button } from '../../ui/button';
-import { Checkbox } from '../../ui/checkbox';
 import { RadioGroup } from '../../ui/radio-group';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
@@ -35,27 +34,30 @@ function modeOf(spans: HoursSpan[]): Mode {
 interface DayHoursSheetProps {
   title: string;
   spans: HoursSpan[];
-  onDone: (spans: HoursSpan[], isForEveryDay: boolean) => void;
+  onDone: (spans: HoursSpan[]) => void;
   onClose: () => void;
+  /** Says which days these hours are for. */
+  children: ReactNode;
 }
 
-export function DayHoursSheet({ title, spans, onDone, onClose }: DayHoursSheetProps) {
+export function DayHoursSheet({ title, spans, onDone, onClose, children }: DayHoursSheetProps) {
   const { t } = useTranslation();
   const [mode, setMode] = useState(modeOf(spans));
   const [typed, setTyped] = useState((mode === 'timed' ? spans : [USUAL_SPAN]).map(asTyped));
-  const [isForEveryDay, setIsForEveryDay] = useState(false);
+
   const result = { closed: [], allDay: [ALL_DAY], timed: typed.map(read) }[mode];
   const done = (
     <Button
       size="large"
       label={t('common.done')}
       isDisabled={!result.every(isValid)}
-      onPress={() => onDone(result, isForEveryDay)}
+      onPress={() => onDone(result)}
     />
   );
 
   return (
     <Sheet title={title} isOpen onClose={onClose} footer={done}>
+      {children}
       <RadioGroup
         label={title}
         options={MODES.map((value) => ({ value, label: t(`setup.mode.${value}`) }))}
@@ -89,7 +91,6 @@ export function DayHoursSheet({ title, spans, onDone, onClose }: DayHoursSheetPr
           )}
         </>
       )}
-      <Checkbox label={t('setup.everyDay')} isChecked={isForEveryDay} onChange={setIsForEveryDay} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { everyDay, type Weekday, WEEKDAYS, type WeeklyHours } from '@food-delive
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Checkbox } from '../../ui/checkbox';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -14,6 +15,7 @@ export function HoursField() {
     field: { value: hours, onChange },
   } = useController<{ hours: WeeklyHours }, 'hours'>({ name: 'hours' });
   const [editing, setEditing] = useState<Weekday>();
+  const [isForEveryDay, setIsForEveryDay] = useState(false);
 
   return (
     <Section title={t('setup.hours')}>
@@ -23,7 +25,10 @@ export function HoursField() {
             key={day}
             title={t(`restaurant.weekday.${day}`)}
             subtitle={describeDay(hours[day], t)}
-            onPress={() => setEditing(day)}
+            onPress={() => {
+              setIsForEveryDay(false);
+              setEditing(day);
+            }}
           />
         ))}
       </ListCard>
@@ -32,11 +37,17 @@ export function HoursField() {
           title={t(`restaurant.weekday.${editing}`)}
           spans={hours[editing]}
           onClose={() => setEditing(undefined)}
-          onDone={(spans, isForEveryDay) => {
+          onDone={(spans) => {
             onChange(isForEveryDay ? everyDay(spans) : { ...hours, [editing]: spans });
             setEditing(undefined);
           }}
-        />
+        >
+          <Checkbox
+            label={t('setup.everyDay')}
+            isChecked={isForEveryDay}
+            onChange={setIsForEveryDay}
+          />
+        </DayHoursSheet>
       )}
     </Section>
   );

@@ -7,6 +7,7 @@ import { menuQuery, storeRestaurant } from '../../data/menu';
 import { reloadUser } from '../../data/session';
 import { useWorkplace } from '../../data/workplace';
 import { FormFooter } from '../../forms/form-footer';
+import { FormMoneyField } from '../../forms/form-number-field';
 import { FormTextField } from '../../forms/form-text-field';
 import { changedFields, useContractForm } from '../../forms/use-contract-form';
 import { useLeaveGuard } from '../../forms/use-leave-guard';
@@ -18,6 +19,7 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RestaurantFields } from './restaurant-fields';
+import { SpecialHoursField } from './special-hours-field';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -52,6 +54,12 @@ function SettingsForm({ restaurant }: { restaurant: Restaurant }) {
     >
       <FormProvider {...form}>
         <RestaurantFields>
+          <SpecialHoursField />
+          <FormMoneyField
+            name="maxCashOrder"
+            label={t('setup.maxCashOrder')}
+            hint={t('promotions.noLimit')}
+          />
           <FormTextField
             name="timezone"
             label={t('setup.timezone')}

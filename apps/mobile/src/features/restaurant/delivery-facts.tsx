@@ -1,6 +1,7 @@
 import { etaMinutes } from '@food-delivery/domain';
 import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../shell/use-money';
@@ -9,16 +10,14 @@ import { Row } from '../../ui/row';
 import { useIsMapDown } from '../map/use-map-status';
 
 interface DeliveryFactsProps {
-  restaurant: { deliveryFee: number; prepMinutes: number; isOpen: boolean };
+  restaurant: { deliveryFee: number; prepMinutes: number; busyMinutes: number; isOpen: boolean };
   distanceKm: number | undefined;
 }
 
-export function DeliveryFacts({
-  restaurant: { deliveryFee, prepMinutes, isOpen },
-  distanceKm,
-}: DeliveryFactsProps) {
+export function DeliveryFacts({ restaurant, distanceKm }: DeliveryFactsProps) {
   const { t } = useTranslation();
   const money = useMoney();
+  const { deliveryFee, busyMinutes, isOpen } = restaurant;
   const hasEta = !useIsMapDown() && isOpen && distanceKm !== undefined;
 
   return (
@@ -26,13 +25,14 @@ export function DeliveryFacts({
       {hasEta && (
         <Fact
           icon={Clock}
-          label={t('common.minutes', { count: etaMinutes(prepMinutes, distanceKm) })}
+          label={t('common.minutes', { count: etaMinutes(restaurant, distanceKm) })}
         />
       )}
       <Fact icon={Bike} label={deliveryFee === 0 ? t('home.freeDelivery') : money(deliveryFee)} />
       {distanceKm !== undefined && (
         <Fact icon={MapPin} label={t('home.distance', { km: distanceKm.toFixed(1) })} />
       )}
+      {isOpen && busyMinutes > 0 && <Fact icon={Flame} tone="warning" label={t('home.busy')} />}
     </Row>
   );
 }

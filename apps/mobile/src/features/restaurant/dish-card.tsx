@@ -1,5 +1,5 @@
 import type { MenuItem } from '@food-delivery/contract';
-import { sumOf } from '@food-delivery/domain';
+import { isOrderable, sumOf } from '@food-delivery/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,8 @@ export const DishCard = memo(function DishCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const money = useMoney();
-  const { id, name, description, price, photoUrl, available } = item;
+  const { id, name, description, price, photoUrl } = item;
+  const available = isOrderable(item);
   const count = cart.use(({ lines }) =>
     sumOf(lines.map((line) => (line.itemId === id ? line.qty : 0))),
   );

@@ -1,10 +1,11 @@
 import type { Restaurant } from '@food-delivery/contract';
-import { type HoursSpan, isAllDay, WEEKDAYS } from '@food-delivery/domain';
+import { comingSpecialHours, type HoursSpan, isAllDay, WEEKDAYS } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { formatTimeOfDay } from '../../i18n/format-time';
+import { serverNow } from '../../data/server-time';
+import { formatDateRange, formatTimeOfDay } from '../../i18n/format-time';
 import { Fact } from '../../ui/fact';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
@@ -34,6 +35,14 @@ export function HoursSheet({
         <Row key={day} accessible justify="space-between" align="flex-start">
           <Text variant="strong">{t(`restaurant.weekday.${day}`)}</Text>
           <Text isTabular>{describeDay(restaurant.hours[day], t)}</Text>
+        </Row>
+      ))}
+      {comingSpecialHours(restaurant.specialHours, serverNow()).map((entry) => (
+        <Row key={entry.from + entry.to} accessible justify="space-between" align="flex-start">
+          <Text variant="strong" tone="warning">
+            {formatDateRange(entry)}
+          </Text>
+          <Text isTabular>{describeDay(entry.spans, t)}</Text>
         </Row>
       ))}
     </Sheet>

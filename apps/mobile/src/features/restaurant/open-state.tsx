@@ -11,7 +11,17 @@ export function OpenState({
 }) {
   const { t } = useTranslation();
   if (isOpen) return <Badge tone="success" label={t('home.open')} />;
-  if (isPaused) return <Badge tone="warning" label={t('home.paused')} />;
+  if (isPaused)
+    return (
+      <Badge
+        tone="warning"
+        label={
+          opensAt
+            ? t('home.pausedUntil', { time: formatUpcoming(opensAt, serverNow()) })
+            : t('home.paused')
+        }
+      />
+    );
   return (
     <Badge
       label={

@@ -1,9 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../data/session-state';
 import { useWorkplace } from '../../data/workplace';
 import { sharesInBackground } from '../../platform/location-sharing';
 import { QueryView } from '../../shell/query-view';
+import { useAwakeWhileFocused } from '../../shell/use-awake-while-focused';
+import { useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
@@ -11,6 +16,7 @@ import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
 import { useIsWide } from '../../ui/use-breakpoint';
 import { QueueNotices } from '../board/queue-notices';
+import { useCashHolders } from '../cash/use-cash';
 import { NotificationPrompt } from '../notifications/notification-prompt';
 import { DeliveryCard } from './delivery-card';
 import { beginSharing, useSharing } from './location-sharer';
@@ -21,10 +27,13 @@ export function DeliveriesScreen() {
   const { t } = useTranslation();
   const { restaurantName } = useWorkplace();
   const isWide = useIsWide();
+  const query = useDeliveries();
+  useAwakeWhileFocused(ordersOut.use(({ orderIds }) => orderIds.length > 0) && !sharesInBackground);
   const notices = (
     <>
       <QueueNotices />
       <SharingNotice />
+      {query.data?.length === 0 && <CashHeld />}
       <NotificationPrompt />
     </>
   );
@@ -36,7 +45,7 @@ export function DeliveriesScreen() {
       header={<Header title={t('rider.title')} subtitle={restaurantName} />}
       banner={notices}
     >
-      <QueryView query={useDeliveries()}>
+      <QueryView query={query}>
         {(orders) => (
           <LongList
             items={orders}
@@ -55,6 +64,23 @@ export function DeliveriesScreen() {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function CashHeld() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { id } = useUser();
+  const own = useCashHolders().data?.find(({ userId }) => userId === id);
+  if (!own) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon={Banknote}
+      message={t('cash.toHandOver', { amount: money(own.amount) })}
+      action={{ label: t('board.view'), onPress: () => navigation.navigate('Cash') }}
+    />
   );
 }
 

@@ -6,7 +6,6 @@ import { useUser } from '../../data/session-state';
 import { openDirections } from '../../platform/open-directions';
 import { showToast } from '../../platform/toast';
 import { CallButton } from '../../shell/call-button';
-import { useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -15,11 +14,12 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { OrderBadges } from '../board/order-badges';
-import { act } from '../order-actions/order-sheet';
+import { act, askAbout } from '../order-actions/order-sheet';
+import { CashAtDoor } from './cash-at-door';
 
 export const DeliveryCard = memo(function DeliveryCard({ order }: { order: ShownOrder }) {
   const { t } = useTranslation();
-  const money = useMoney();
+
   const { number, status, customerName, customerPhone, addressSnapshot: address } = order;
   if (!address) return null;
 
@@ -40,20 +40,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
         <Text tone="muted">{`${customerName} · ${t('home.distance', { km: order.distanceKm.toFixed(1) })}`}</Text>
       </Stack>
       {address.notes ? <Note text={address.notes} /> : null}
-      {order.paymentMethod === 'cod' ? (
-        <Stack accessible gap="none">
-          <Text variant="label" tone="muted">
-            {t('rider.collect')}
-          </Text>
-          <Text variant="hero" isTabular>
-            {money(order.total)}
-          </Text>
-        </Stack>
-      ) : (
-        <Text variant="title" tone="success">
-          {t('rider.collectNothing')}
-        </Text>
-      )}
+      <CashAtDoor order={order} />
       <Row>
         <Stack fills>
           <CallButton name={customerName} phone={customerPhone} />
@@ -68,6 +55,14 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
         </Stack>
       </Row>
       <RiderAction order={order} />
+      {status === 'out' && order.riderId !== null && (
+        <Button
+          variant="quiet"
+          label={t('rider.couldNotDeliver')}
+          aria-label={t('board.actionOn', { action: t('rider.couldNotDeliver'), number })}
+          onPress={() => askAbout(order, 'failDelivery')}
+        />
+      )}
     </Card>
   );
 });

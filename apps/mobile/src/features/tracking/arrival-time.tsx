@@ -1,4 +1,4 @@
-import type { Order } from '@food-delivery/contract';
+import type { Order, RiderLocation } from '@food-delivery/contract';
 import { estimatedArrivalAt } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format-time';
@@ -11,11 +11,11 @@ import { useIsMapDown } from '../map/use-map-status';
 /** Past this, "any moment now" would be a promise that nobody has made. */
 const GRACE_MINUTES = 5;
 
-export function ArrivalTime({ order }: { order: Order }) {
+export function ArrivalTime({ order, rider }: { order: Order; rider: RiderLocation | null }) {
   const { t } = useTranslation();
   const now = useNow(10);
   const isMapDown = useIsMapDown();
-  const arrival = estimatedArrivalAt(order);
+  const arrival = estimatedArrivalAt(order, rider);
   if (!arrival || isMapDown) return null;
 
   const minutes = Math.round((arrival.getTime() - now.getTime()) / 60_000);

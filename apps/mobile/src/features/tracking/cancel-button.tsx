@@ -14,7 +14,8 @@ export function CancelButton({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => api.cancelOrder({ params: { orderId }, idempotencyKey: randomId() }),
+    mutationFn: () =>
+      api.cancelOrder({ params: { orderId }, body: {}, idempotencyKey: randomId() }),
     onSuccess: (order) => storeOrder(order),
     onError(error) {
       const isTooLate = isProblem(error, 'order-conflict');

@@ -1,4 +1,4 @@
-import type { Order } from '@food-delivery/contract';
+import type { Order, RiderLocation } from '@food-delivery/contract';
 import type { Point } from '@food-delivery/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
@@ -6,17 +6,18 @@ import { useNow } from '../../shell/use-now';
 import { Fact } from '../../ui/fact';
 import { Stack } from '../../ui/stack';
 import { MapView } from '../map/map-view';
-import { useRiderLocation } from './use-rider-location';
 
 export function DeliveryMap({
   order,
+  rider,
   destination,
 }: {
   order: Order;
+  rider: RiderLocation | null;
   destination: Point & { line: string };
 }) {
   const { t } = useTranslation();
-  const rider = useRiderLocation(order);
+
   const now = useNow(10);
   const silentMinutes = rider ? Math.floor((now.getTime() - Date.parse(rider.at)) / 60_000) : 0;
   const { name, lat, lng } = order.restaurantSnapshot;

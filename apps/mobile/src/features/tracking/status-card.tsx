@@ -1,7 +1,8 @@
-import type { Order } from '@food-delivery/contract';
-import { stageOf } from '@food-delivery/domain';
+import type { Order, RiderLocation } from '@food-delivery/contract';
+import { cashDue, isCooking, stageOf } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format-time';
@@ -15,7 +16,11 @@ import { ArrivalTime } from './arrival-time';
 function detailOf(order: Order, t: TFunction): string {
   const stage = stageOf(order);
   if (stage === 'rejected') return t('tracking.rejected', { reason: order.rejectReason });
-  if (stage === 'cancelled') return t(`tracking.cancelled.${order.cancelReason ?? 'customer'}`);
+  if (stage === 'cancelled')
+    return t(`tracking.cancelled.${order.cancelReason ?? 'customer'}`, {
+      reason: order.cancelNote,
+    });
+  if (order.voidedAt) return t('tracking.voided', { reason: order.voidReason });
   if (stage === 'out' && order.riderName)
     return t('tracking.outWithRider', { name: order.riderName });
   if ((stage === 'unpaid' || stage === 'placed') && order.expiresAt) {
@@ -25,8 +30,14 @@ function detailOf(order: Order, t: TFunction): string {
   return t(`tracking.detail.${stage}`);
 }
 
+interface StatusCardProps {
+  order: Order;
+  rider: RiderLocation | null;
+  children: ReactNode;
+}
+
 /** Where the order stands and when it arrives, large enough to read at a glance. */
-export function StatusCard({ order, children }: { order: Order; children: ReactNode }) {
+export function StatusCard({ order, rider, children }: StatusCardProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const stage = stageOf(order);
@@ -39,12 +50,19 @@ export function StatusCard({ order, children }: { order: Order; children: ReactN
         </Text>
         <Text tone="muted">{detailOf(order, t)}</Text>
       </Stack>
-      {order.closedAt === null && <ArrivalTime order={order} />}
-      {stage === 'out' && order.paymentMethod === 'cod' && (
+      {order.closedAt === null && <ArrivalTime order={order} rider={rider} />}
+      {order.delayMinutes > 0 && isCooking(order.status) && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          message={t('tracking.delayed', { count: order.delayMinutes })}
+        />
+      )}
+      {stage === 'out' && cashDue(order) > 0 && (
         <Banner
           tone="warning"
           icon={Banknote}
-          message={t('tracking.cashReady', { amount: money(order.total) })}
+          message={t('tracking.cashReady', { amount: money(cashDue(order)) })}
         />
       )}
       {children}

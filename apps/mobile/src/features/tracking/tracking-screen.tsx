@@ -18,6 +18,7 @@ import { DeliveryMap } from './delivery-map';
 import { OrderTimeline } from './order-timeline';
 import { RestaurantContact } from './restaurant-contact';
 import { StatusCard } from './status-card';
+import { useRiderLocation } from './use-rider-location';
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
 }
 
 function Tracking({ order }: { order: Order }) {
+  const rider = useRiderLocation(order);
   const isUnpaid = stageOf(order) === 'unpaid';
   const destination = order.closedAt === null && !isUnpaid ? order.addressSnapshot : null;
 
@@ -50,12 +52,12 @@ function Tracking({ order }: { order: Order }) {
     <Columns
       main={
         <>
-          <StatusCard order={order}>
+          <StatusCard order={order} rider={rider}>
             {isUnpaid && <PaymentActions order={order} />}
             {order.status === 'placed' && <CancelButton orderId={order.id} />}
             {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
-          {destination && <DeliveryMap order={order} destination={destination} />}
+          {destination && <DeliveryMap order={order} rider={rider} destination={destination} />}
           {destination && <NotificationPrompt />}
           <RestaurantContact restaurant={order.restaurantSnapshot} />
         </>

@@ -64,6 +64,13 @@ test('a customer, a rider and an owner all wait for an order in progress', async
     expect((await person.delete('/me', proof).expect(409)).body.code).toBe('orders-active');
   }
   await rider.post(`/orders/${order.id}/deliver`).expect(200);
+  await shop.owner
+    .post(`${shop.path}/handovers`, {
+      holderId: rider.id,
+      expected: order.total,
+      received: order.total,
+    })
+    .expect(201);
   await rider.delete('/me', proof).expect(204);
 
   expect((await customer.get(`/orders/${order.id}`)).body).toMatchObject({

@@ -3,6 +3,7 @@ import { forgetOutcomesOf } from '../../infra/idempotency';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { deleteUser, findUser, lockUser } from '../accounts';
 import { deleteCodeOf } from '../auth';
+import { forgetHandoverNotes, holdsCash } from '../cash';
 import { mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
 import { closeRestaurant } from '../restaurants';
@@ -24,11 +25,13 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
   if (unsettled.some(({ closedAt }) => closedAt === null)) throw problem('orders-active');
   if (unsettled.some(({ restaurantId }) => ownedIds.includes(restaurantId)))
     throw problem('refunds-owed');
+  if (await holdsCash(db, userId)) throw problem('cash-held');
   if (!despiteRefund && unsettled.some(({ customerId }) => customerId === userId))
     throw problem('refund-on-its-way');
 
   for (const restaurantId of ownedIds) await closeRestaurant(tx, restaurantId);
   await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
+  await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });
   await deleteCodeOf(db, user.email);
   await deleteUser(db, userId);

@@ -1,4 +1,4 @@
-import { type Order, type OrderRequest, problem } from '@food-delivery/contract';
+import { invalidField, type Order, type OrderRequest, problem } from '@food-delivery/contract';
 import { distanceKm } from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
 import { lockUser } from '../accounts';
@@ -25,6 +25,10 @@ export async function placeOrder(
   if (request.paymentMethod === 'online' && !tx.payments)
     throw problem('payment-method-unavailable');
 
+  const changeFor = request.paymentMethod === 'cod' ? (request.changeFor ?? null) : null;
+  if (changeFor !== null && changeFor < pricing.total)
+    throw invalidField('changeFor', 'below-total');
+
   const { name, phone, addressLine, logoUrl, lat, lng } = restaurant;
   const { label, line, notes } = address;
   const draft = {
@@ -40,6 +44,7 @@ export async function placeOrder(
     promoId: promotion?.id ?? null,
     promoCode: promotion?.code ?? '',
     paymentMethod: request.paymentMethod,
+    changeFor,
   };
   return createOrder(tx, draft, restaurant.timezone);
 }

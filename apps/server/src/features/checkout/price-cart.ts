@@ -2,14 +2,15 @@ import { invalidField, type QuoteRequest } from '@food-delivery/contract';
 import { availabilityAt, quote } from '@food-delivery/domain';
 import type { Services } from '../../infra/services';
 import { findAddress } from '../accounts';
-import { findItems } from '../menu';
+import { isBlocked } from '../blocks';
+import { findItems, itemAt } from '../menu';
 import { findOffer } from '../promotions';
 import { findRestaurant } from '../restaurants';
 
 /** Prices a cart from what the database holds now. Nothing that the client says is a price. */
 export async function priceCart(
   { db, clock }: Services,
-  { restaurantId, addressId, lines, promoCode }: QuoteRequest,
+  { restaurantId, addressId, lines, promoCode, paymentMethod }: QuoteRequest,
   { customerId, shouldHold }: { customerId: string; shouldHold: boolean },
 ) {
   const restaurant = await findRestaurant(db, restaurantId);
@@ -28,8 +29,10 @@ export async function priceCart(
   const now = clock.now();
   const priced = quote({
     restaurant: { ...restaurant, ...availabilityAt(restaurant, now) },
+    isBlocked: await isBlocked(db, { restaurantId, customerId }),
+    paymentMethod,
     address,
-    items,
+    items: items.map((item) => itemAt(item, now)),
     lines,
     promotion: offer === undefined ? 'unknown' : offer,
     now,

@@ -1,5 +1,5 @@
 import { invalidField, MAX_CATEGORIES, problem } from '@food-delivery/contract';
-import { isDuplicate } from '../../infra/db/database';
+import { blameDuplicateOn } from '../../infra/db/database';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import {
@@ -13,20 +13,16 @@ import {
 } from './category-store';
 import { fillCategory, listItemIds } from './item-store';
 
-function explainDuplicate(error: unknown): never {
-  throw isDuplicate(error) ? invalidField('name', 'taken') : error;
-}
-
 export async function createCategory({ db }: Tx, restaurantId: string, name: string) {
   const categories = await listCategories(db, restaurantId);
   if (categories.length >= MAX_CATEGORIES)
     throw problem('limit-reached', { limit: MAX_CATEGORIES });
   const sortOrder = (categories.at(-1)?.sortOrder ?? -1) + 1;
-  return insertCategory(db, { restaurantId, name, sortOrder }).catch(explainDuplicate);
+  return insertCategory(db, { restaurantId, name, sortOrder }).catch(blameDuplicateOn('name'));
 }
 
 export async function renameCategory({ db }: Tx, key: MenuKey, name: string) {
-  return found(await updateCategoryName(db, key, name).catch(explainDuplicate));
+  return found(await updateCategoryName(db, key, name).catch(blameDuplicateOn('name')));
 }
 
 export async function deleteCategory({ db }: Tx, key: MenuKey, moveTo: string | undefined) {

@@ -3,10 +3,10 @@ import {
   type ItemChanges,
   type ItemInput,
   MAX_ITEMS,
-  type MenuItem,
   problem,
 } from '@food-delivery/contract';
 import { lowestPrice } from '@food-delivery/domain';
+import type { StoredItem } from '../../infra/db/tables/restaurants';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import { findCategory, type MenuKey } from './category-store';
@@ -17,7 +17,7 @@ export async function createItem(
   tx: Tx,
   restaurantId: string,
   input: ItemInput,
-): Promise<MenuItem> {
+): Promise<StoredItem> {
   if ((await countItems(tx.db, restaurantId)) >= MAX_ITEMS) {
     throw problem('limit-reached', { limit: MAX_ITEMS });
   }
@@ -30,7 +30,7 @@ export async function createItem(
   return insertItem(tx.db, item);
 }
 
-export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Promise<MenuItem> {
+export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Promise<StoredItem> {
   const [row] = await findItems(tx.db, key.restaurantId, [key.id]);
   const stored = found(row);
   const optionGroups = resolveOptionGroups(
@@ -40,12 +40,14 @@ export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Pr
   await assertValid(tx, { ...stored, ...changes, optionGroups });
 
   const categoryId = changes.categoryId === stored.categoryId ? undefined : changes.categoryId;
-  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups }));
+  const soldOut =
+    changes.available === undefined ? undefined : { ...stored.soldOut, [stored.id]: undefined };
+  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups, soldOut }));
 }
 
 async function assertValid(
   tx: Tx,
-  { restaurantId, categoryId, price, optionGroups }: Omit<MenuItem, 'id'>,
+  { restaurantId, categoryId, price, optionGroups }: Omit<StoredItem, 'id' | 'soldOut'>,
 ) {
   const category = await findCategory(tx.db, { restaurantId, id: categoryId });
   if (!category) throw invalidField('categoryId', 'unknown');

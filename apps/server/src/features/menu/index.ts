@@ -3,3 +3,4 @@ export { menuRoutes } from './routes';
 export { createCategory } from './edit-categories';
 export { createItem } from './edit-items';
 export { readMenu } from './read-menu';
+export { itemAt } from './sold-out';

@@ -1,6 +1,6 @@
-import type { MenuItem } from '@food-delivery/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import type { StoredItem } from '../../infra/db/tables/restaurants';
 import type { MenuKey } from './category-store';
 
 const onMenu = (db: Db, restaurantId: string) =>
@@ -9,12 +9,12 @@ const onMenu = (db: Db, restaurantId: string) =>
     .where('restaurantId', '=', restaurantId)
     .where('deletedAt', 'is', null);
 
-export function listItems(db: Db, restaurantId: string): Promise<MenuItem[]> {
+export function listItems(db: Db, restaurantId: string): Promise<StoredItem[]> {
   return onMenu(db, restaurantId).selectAll().orderBy('sortOrder').execute();
 }
 
 /** Leaves out deleted dishes and those of other restaurants. */
-export function findItems(db: Db, restaurantId: string, ids: string[]): Promise<MenuItem[]> {
+export function findItems(db: Db, restaurantId: string, ids: string[]): Promise<StoredItem[]> {
   return onMenu(db, restaurantId)
     .selectAll()
     .where('id', '=', sql<string>`any(${ids})`)
@@ -34,7 +34,7 @@ export async function countItems(db: Db, restaurantId: string): Promise<number> 
 const endOf = (categoryId: string) =>
   sql<number>`(select coalesce(max(sort_order) + 1, 0) from menu_items where category_id = ${categoryId})`;
 
-export function insertItem(db: Db, item: Omit<MenuItem, 'id'>): Promise<MenuItem> {
+export function insertItem(db: Db, item: Omit<StoredItem, 'id' | 'soldOut'>): Promise<StoredItem> {
   const optionGroups = JSON.stringify(item.optionGroups);
   return db
     .insertInto('menuItems')
@@ -47,8 +47,8 @@ export function insertItem(db: Db, item: Omit<MenuItem, 'id'>): Promise<MenuItem
 export function updateItem(
   db: Db,
   key: MenuKey,
-  { optionGroups, ...changes }: Partial<MenuItem> & { deletedAt?: Date },
-): Promise<MenuItem | undefined> {
+  { optionGroups, ...changes }: Partial<StoredItem> & { deletedAt?: Date },
+): Promise<StoredItem | undefined> {
   return db
     .updateTable('menuItems')
     .set({

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { invalidField, type MenuItem, type OptionGroupInput } from '@food-delivery/contract';
-
-type StoredGroup = MenuItem['optionGroups'][number];
+import { invalidField, type OptionGroupInput } from '@food-delivery/contract';
+import type { StoredGroup } from '../../infra/db/tables/restaurants';
 
 interface Named {
   id?: string;

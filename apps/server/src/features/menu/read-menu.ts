@@ -4,6 +4,7 @@ import type { Services } from '../../infra/services';
 import { findRestaurant, viewRestaurant } from '../restaurants';
 import { listCategories } from './category-store';
 import { listItems } from './item-store';
+import { itemAt } from './sold-out';
 
 export async function readMenu(services: Services, restaurantId: string): Promise<Menu> {
   const { db } = services;
@@ -16,6 +17,7 @@ export async function readMenu(services: Services, restaurantId: string): Promis
   const sections = new Map(
     categories.map((category) => [category.id, { ...category, items: [] as MenuItem[] }]),
   );
-  for (const item of items) sections.get(item.categoryId)?.items.push(item);
+  const now = services.clock.now();
+  for (const item of items) sections.get(item.categoryId)?.items.push(itemAt(item, now));
   return { restaurant, categories: [...sections.values()] };
 }

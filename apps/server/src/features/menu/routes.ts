@@ -3,7 +3,7 @@ import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { transact, type Tx } from '../../infra/transaction';
-import { lockRestaurant } from '../restaurants';
+import { lockRestaurant, type RestaurantRow } from '../restaurants';
 import {
   createCategory,
   deleteCategory,
@@ -14,17 +14,17 @@ import {
 import { changeItem, createItem } from './edit-items';
 import { updateItem } from './item-store';
 import { readMenu } from './read-menu';
+import { itemAt, setAvailability } from './sold-out';
 
 /** Edits to one menu take turns, so that no dish lands in a category that is being deleted. */
 function editMenu<Result>(
   services: Services,
   restaurantId: string,
-  edit: (tx: Tx) => Promise<Result>,
+  edit: (tx: Tx, restaurant: RestaurantRow) => Promise<Result>,
 ) {
-  return transact(services, async (tx) => {
-    found(await lockRestaurant(tx.db, restaurantId));
-    return edit(tx);
-  });
+  return transact(services, async (tx) =>
+    edit(tx, found(await lockRestaurant(tx.db, restaurantId))),
+  );
 }
 
 export const menuRoutes = implement(menuEndpoints, {
@@ -48,13 +48,19 @@ export const menuRoutes = implement(menuEndpoints, {
     editMenu(services, restaurantId, (tx) => sortItems(tx, { restaurantId, id }, body.ids)),
 
   createItem: ({ params: { restaurantId }, body }, services) =>
-    editMenu(services, restaurantId, (tx) => createItem(tx, restaurantId, body)),
+    editMenu(services, restaurantId, async (tx) =>
+      itemAt(await createItem(tx, restaurantId, body), tx.now),
+    ),
 
   updateItem: ({ params: { restaurantId, itemId: id }, body }, services) =>
-    editMenu(services, restaurantId, (tx) => changeItem(tx, { restaurantId, id }, body)),
+    editMenu(services, restaurantId, async (tx) =>
+      itemAt(await changeItem(tx, { restaurantId, id }, body), tx.now),
+    ),
 
-  setItemAvailability: async ({ params: { restaurantId, itemId: id }, body }, { db }) =>
-    found(await updateItem(db, { restaurantId, id }, body)),
+  setItemAvailability: ({ params: { restaurantId, itemId }, body }, services) =>
+    editMenu(services, restaurantId, async (tx, restaurant) =>
+      itemAt(await setAvailability(tx, restaurant, itemId, body), tx.now),
+    ),
 
   deleteItem: async ({ params: { restaurantId, itemId: id } }, { db, clock }) =>
     found(await updateItem(db, { restaurantId, id }, { deletedAt: clock.now() })),

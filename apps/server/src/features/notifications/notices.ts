@@ -1,18 +1,37 @@
-import type { NotificationKind, OrderNotice } from '@food-delivery/contract';
+import type { NotificationKind, Order, OrderNotice } from '@food-delivery/contract';
 import { jobRunner } from '../../infra/outbox/job-runner';
 import { defineJob } from '../../infra/outbox/jobs';
+import type { Tx } from '../../infra/transaction';
 import { listMemberIds } from './recipient-store';
 
 interface Notice {
-  to: { userId: string } | { restaurantId: string };
+  to: { userId: string } | { restaurantId: string; except?: string | null };
   kind: NotificationKind;
   notice: OrderNotice;
 }
 
 /** Few attempts: live updates carry the news too, and a late alert only confuses. */
-export const noticeJob = defineJob<Notice>('notice', { maxAttempts: 3 });
+const noticeJob = defineJob<Notice>('notice', { maxAttempts: 3 });
+
+export function sendNotice(
+  tx: Tx,
+  to: Notice['to'],
+  kind: NotificationKind,
+  { id, number, status, restaurantSnapshot }: Order,
+): Promise<void> {
+  const notice = {
+    orderId: id,
+    orderNumber: number,
+    status,
+    restaurantName: restaurantSnapshot.name,
+  };
+  return noticeJob.enqueue(tx, { to, kind, notice });
+}
 
 export const noticeRunner = jobRunner(noticeJob, async ({ to, kind, notice }, { db, notifier }) => {
-  const userIds = 'userId' in to ? [to.userId] : await listMemberIds(db, to.restaurantId);
+  const userIds =
+    'userId' in to
+      ? [to.userId]
+      : (await listMemberIds(db, to.restaurantId)).filter((id) => id !== to.except);
   await Promise.all(userIds.map((userId) => notifier.send(userId, kind, notice)));
 });

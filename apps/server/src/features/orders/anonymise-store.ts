@@ -9,7 +9,13 @@ export function listUnsettledOrders(db: Db, userId: string, restaurantIds: strin
     .where(
       sql<boolean>`(customer_id = ${userId} or rider_id = ${userId} or restaurant_id = any(${restaurantIds}))`,
     )
-    .where((row) => row.or([row('closedAt', 'is', null), row('refundStatus', '=', 'due')]))
+    .where((row) =>
+      row.or([
+        row('closedAt', 'is', null),
+        row('refundStatus', '=', 'due'),
+        row('refundDecision', '=', 'undecided'),
+      ]),
+    )
     .execute();
 }
 
@@ -31,6 +37,8 @@ export async function anonymiseOrders(
   const ordered = await update
     .set({ customerId: null, customerName: '', customerPhone: '', addressSnapshot: null })
     .set({ distanceKm: 0, note: '', lines: linesWithoutNotes })
+    // A restaurant's own words may name the customer too.
+    .set({ rejectReason: '', cancelNote: '', voidReason: '' })
     .where('customerId', '=', userId)
     .execute();
   const carried = await update

@@ -1,37 +1,38 @@
 import { type Order, topics } from '@food-delivery/contract';
-import { isLostSale } from '@food-delivery/domain';
+import { type Actor, becomesRefundable } from '@food-delivery/domain';
 import { publish, type Tx } from '../../infra/transaction';
+import { followCash } from '../cash';
 import { deleteRiderLocation } from '../delivery';
-import { noticeJob } from '../notifications';
 import { countPromotionUse } from '../promotions';
 import { openRefunds } from '../refunds';
+import { notifyOfChange, notifyOfNewOrder } from './order-notices';
 
-/** All that follows from a change to an order, in its transaction. A new order has no `before`. */
-export async function applyEffects(tx: Tx, before: Order | undefined, after: Order): Promise<void> {
-  if (before?.status === 'placed' && after.status === 'accepted' && after.promoId) {
-    await countPromotionUse(tx.db, after.promoId);
-  }
-  if (before?.status === 'out' && (after.status !== 'out' || after.riderId !== before.riderId)) {
+export async function applyEffectsOfPlacing(tx: Tx, order: Order): Promise<void> {
+  await notifyOfNewOrder(tx, order);
+  publishChange(tx, order);
+}
+
+/** All that follows from a change to an order, in its transaction. */
+export async function applyEffects(
+  tx: Tx,
+  before: Order,
+  after: Order,
+  actor: Actor,
+): Promise<void> {
+  const uses = Number(usesPromotion(after)) - Number(usesPromotion(before));
+  if (after.promoId && uses !== 0) await countPromotionUse(tx.db, after.promoId, uses);
+
+  if (before.status === 'out' && (after.status !== 'out' || after.riderId !== before.riderId)) {
     await deleteRiderLocation(tx.db, after.id);
   }
-  if (before?.status !== after.status && isLostSale(after.status) && after.refundStatus === 'due') {
-    await openRefunds(tx, { orderId: after.id });
-  }
-  await notify(tx, before, after);
+  if (becomesRefundable(before, after)) await openRefunds(tx, { orderId: after.id });
+  await followCash(tx, before, after, actor);
+  await notifyOfChange(tx, before, after, actor);
   publishChange(tx, after);
 }
 
-async function notify(tx: Tx, before: Order | undefined, after: Order) {
-  const { id: orderId, status, restaurantId, customerId, restaurantSnapshot } = after;
-  const notice = { orderId, status, restaurantName: restaurantSnapshot.name };
-  if (after.submittedAt && !before?.submittedAt) {
-    await noticeJob.enqueue(tx, { to: { restaurantId }, kind: 'order-new', notice });
-  }
-  const isNewsToCustomer = before && before.status !== status && after.cancelReason !== 'customer';
-  if (isNewsToCustomer && customerId) {
-    await noticeJob.enqueue(tx, { to: { userId: customerId }, kind: 'order-status', notice });
-  }
-}
+/** A use is spent at acceptance, and given back if the food never arrives. */
+const usesPromotion = ({ timeline }: Order) => Boolean(timeline.accepted) && !timeline.cancelled;
 
 function publishChange(tx: Tx, { id, status, version, ...order }: Order) {
   const event = { type: 'order', orderId: id, status, version } as const;

@@ -54,6 +54,7 @@ test('an order left unanswered for ten minutes is cancelled, and its customer is
   expect(server.notices.filter(({ orderId }) => orderId === id)).toMatchObject([
     { userId: shop.owner.id, type: 'order-new' },
     { userId: customer.id, type: 'order-status', status: 'cancelled' },
+    { userId: shop.owner.id, type: 'order-cancelled' },
   ]);
 });
 

@@ -7,7 +7,7 @@ export function findOrder(db: Db, id: string): Promise<Order | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-const newestFirst = (db: Db, page: PageQuery) =>
+export const newestFirst = (db: Db, page: PageQuery) =>
   db
     .selectFrom('orders')
     .selectAll()
@@ -52,6 +52,25 @@ export async function countWaitingOrders(db: Db, customerId: string): Promise<nu
     .where('status', '=', sql.lit('placed'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** Whether anyone has accepted or rejected an order after this time. */
+export async function hasAnsweredSince(
+  db: Db,
+  restaurantId: string,
+  time: string,
+): Promise<boolean> {
+  const answered = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('restaurantId', '=', restaurantId)
+    .where((row) => row.or([row('closedAt', 'is', null), row('closedAt', '>', time)]))
+    .where(
+      sql<boolean>`coalesce(timeline ->> 'accepted', timeline ->> 'rejected')::timestamptz > ${time}`,
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return answered !== undefined;
 }
 
 export function listEvents(db: Db, orderId: string): Promise<OrderEvent[]> {

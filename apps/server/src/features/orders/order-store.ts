@@ -13,15 +13,16 @@ export function lockOrder(db: Db, id: string): Promise<Order | undefined> {
 }
 
 /** Skips an order that someone is answering right now, or that another instance is expiring. */
-export function lockOverdueOrders(db: Db, now: Date, limit: number): Promise<Order[]> {
+export function lockOverdueOrder(db: Db, now: Date): Promise<Order | undefined> {
   return db
     .selectFrom('orders')
     .selectAll()
     .where('expiresAt', '<=', now.toISOString())
-    .limit(limit)
+    .orderBy('expiresAt')
+    .limit(1)
     .forNoKeyUpdate()
     .skipLocked()
-    .execute();
+    .executeTakeFirst();
 }
 
 export function lockDeliveries(db: Db, restaurantId: string, riderId: string): Promise<Order[]> {
@@ -49,6 +50,15 @@ export function holdMember(db: Db, orderId: string, userId: string) {
     )
     .forShare('staffMembers')
     .executeTakeFirst();
+}
+
+export async function findCashLimit(db: Db, restaurantId: string): Promise<number | null> {
+  const restaurant = await db
+    .selectFrom('restaurants')
+    .select('maxCashOrder')
+    .where('id', '=', restaurantId)
+    .executeTakeFirstOrThrow();
+  return restaurant.maxCashOrder;
 }
 
 /** Numbers the order in the same statement, which keeps the day's counter locked only briefly. */

@@ -1,29 +1,11 @@
-import { invalidField, orderEndpoints, problem } from '@food-delivery/contract';
-import { canRide, type OrderCommand } from '@food-delivery/domain';
+import { orderEndpoints, orderSearchEndpoints, problem } from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { partyTo } from '../../infra/http/order-party';
 import { onlyPage, toPage } from '../../infra/http/paging';
-import { type Call, implement } from '../../infra/http/routes';
-import { transactOnce } from '../../infra/idempotency';
-import type { Services } from '../../infra/services';
-import type { Tx } from '../../infra/transaction';
+import { implement } from '../../infra/http/routes';
+import { assign, cancel, deliver, give, switchToCash } from './give-command';
 import { findOrder, listBoardOrders, listCustomerOrders, listEvents } from './order-list-store';
-import { holdMember, lockOrder } from './order-store';
-import { commandOrder, deadlineFrom } from './write-order';
-
-type CommandCall = Omit<Call<typeof orderEndpoints.cancelOrder>, 'body'>;
-
-async function lockAsParty(tx: Tx, { params, caller }: CommandCall) {
-  const order = found(await lockOrder(tx.db, params.orderId));
-  return { order, actor: partyTo(order, caller) };
-}
-
-function give(call: CommandCall, services: Services, command: OrderCommand) {
-  return transactOnce(services, call.idempotency, async (tx) => {
-    const { order, actor } = await lockAsParty(tx, call);
-    return commandOrder(tx, order, command, actor);
-  });
-}
+import { searchOrders } from './order-search-store';
 
 export const orderRoutes = implement(orderEndpoints, {
   listMyOrders: async ({ caller, query }, { db }) =>
@@ -46,27 +28,23 @@ export const orderRoutes = implement(orderEndpoints, {
 
   acceptOrder: (call, services) => give(call, services, { type: 'accept', ...call.body }),
   rejectOrder: (call, services) => give(call, services, { type: 'reject', ...call.body }),
-  cancelOrder: (call, services) => give(call, services, { type: 'cancel' }),
+  cancelOrder: (call, services) => cancel(call, services, call.body.reason),
   prepareOrder: (call, services) => give(call, services, { type: 'prepare' }),
   readyOrder: (call, services) => give(call, services, { type: 'ready' }),
   dispatchOrder: (call, services) => give(call, services, { type: 'dispatch' }),
-  deliverOrder: (call, services) => give(call, services, { type: 'deliver' }),
+  deliverOrder: deliver,
   recordReceipt: (call, services) => give(call, services, { type: 'recordReceipt', ...call.body }),
+  delayOrder: (call, services) => give(call, services, { type: 'delay', ...call.body }),
+  failDelivery: (call, services) => give(call, services, { type: 'failDelivery', ...call.body }),
+  voidOrder: (call, services) => give(call, services, { type: 'void', ...call.body }),
+  decideRefund: (call, services) => give(call, services, { type: 'decideRefund', ...call.body }),
+  settleStrayCash: (call, services) =>
+    give(call, services, { type: 'settleStrayCash', ...call.body }),
+  assignOrder: (call, services) => assign(call, services, call.body.riderId),
+  switchToCash,
+});
 
-  switchToCash: (call, services) =>
-    transactOnce(services, call.idempotency, async (tx) => {
-      const { order, actor } = await lockAsParty(tx, call);
-      return commandOrder(tx, order, { type: 'switchToCash', expiresAt: deadlineFrom(tx) }, actor);
-    }),
-
-  assignOrder: (call, services) =>
-    transactOnce(services, call.idempotency, async (tx) => {
-      const { riderId } = call.body;
-      // Membership before order, as when someone is removed, so that the two cannot deadlock.
-      const rider = await holdMember(tx.db, call.params.orderId, riderId);
-      const { order, actor } = await lockAsParty(tx, call);
-      if (!actor.roles.includes('staff')) throw problem('forbidden');
-      if (!rider || !canRide(rider)) throw invalidField('riderId', 'unknown');
-      return commandOrder(tx, order, { type: 'assign', riderId, riderName: rider.name }, actor);
-    }),
+export const orderSearchRoutes = implement(orderSearchEndpoints, {
+  searchOrders: async ({ params, query }, { db }) =>
+    toPage(await searchOrders(db, params.restaurantId, query), query),
 });

@@ -2,22 +2,22 @@ import { type Order, problem } from '@food-delivery/contract';
 import {
   type Actor,
   changesOf,
+  localDateAt,
   newOrderState,
   type OrderCommand,
   type OrderState,
   refusalOf,
 } from '@food-delivery/domain';
-import { DateTime } from 'luxon';
 import { secondsAfter } from '../../infra/clock';
 import type { Tx } from '../../infra/transaction';
-import { applyEffects } from './order-effects';
+import { applyEffects, applyEffectsOfPlacing } from './order-effects';
 import { insertEvents, insertOrder, updateOrder } from './order-store';
 
 type NewOrder = Omit<
   Order,
   keyof OrderState | 'id' | 'number' | 'version' | 'placedAt' | 'updatedAt'
 > &
-  Pick<Order, 'paymentMethod'>;
+  Pick<Order, 'paymentMethod' | 'total'>;
 
 /** The deadline of an order that starts waiting now, for payment or for the restaurant. */
 export function deadlineFrom({ now, config }: Tx): string {
@@ -27,14 +27,14 @@ export function deadlineFrom({ now, config }: Tx): string {
 export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Promise<Order> {
   const now = tx.now.toISOString();
   const state = newOrderState(draft, { now, expiresAt: deadlineFrom(tx) });
-  const day = DateTime.fromJSDate(tx.now, { zone: timezone }).toFormat('yyyy-MM-dd');
+  const day = localDateAt(tx.now, timezone);
   const row = { ...draft, ...state, version: 1, placedAt: now, updatedAt: now };
 
   const order = await insertOrder(tx.db, row, day);
   await insertEvents(tx.db, order, order.customerId, [
     { type: 'place', status: 'placed', version: 1 },
   ]);
-  await applyEffects(tx, undefined, order);
+  await applyEffectsOfPlacing(tx, order);
   return order;
 }
 
@@ -62,6 +62,6 @@ export async function commandOrder(
 
   await updateOrder(tx.db, before.id, { ...changes, ...stamp });
   await insertEvents(tx.db, after, actor.id, steps);
-  await applyEffects(tx, before, after);
+  await applyEffects(tx, before, after, actor);
   return after;
 }

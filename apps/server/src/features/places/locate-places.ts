@@ -1,13 +1,12 @@
 import type { Place } from '@food-delivery/contract';
-import { distanceKm } from '@food-delivery/domain';
+import { distanceKm, KM_PER_DEGREE_OF_LATITUDE } from '@food-delivery/domain';
 
 const AREA_REACH_KM = 2;
 const CITY_REACH_KM = 20;
-const DEGREES_A_KM = 0.009;
 
 /** Finds the nearest candidate within reach, looking only at its own band of latitude and the next. */
 function nearestOf(candidates: Place[], reachKm: number) {
-  const bandOf = ({ lat }: Place) => Math.floor(lat / (reachKm * DEGREES_A_KM));
+  const bandOf = ({ lat }: Place) => Math.floor((lat * KM_PER_DEGREE_OF_LATITUDE) / reachKm);
   const bands = new Map<number, Place[]>();
   for (const candidate of candidates) {
     for (const band of [-1, 0, 1].map((step) => bandOf(candidate) + step)) {

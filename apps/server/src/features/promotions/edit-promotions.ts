@@ -1,26 +1,21 @@
 import {
   check,
-  invalidField,
   problem,
   type Promotion,
-  promotionInput,
   type PromotionInput,
+  promotionInput,
 } from '@food-delivery/contract';
-import { isDuplicate } from '../../infra/db/database';
+import { blameDuplicateOn } from '../../infra/db/database';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import { insertPromotion, lockPromotion, updatePromotion } from './promotion-store';
-
-function explainDuplicate(error: unknown): never {
-  throw isDuplicate(error) ? invalidField('code', 'taken') : error;
-}
 
 export function createPromotion(
   tx: Tx,
   restaurantId: string,
   input: PromotionInput,
 ): Promise<Promotion> {
-  return insertPromotion(tx.db, restaurantId, input, tx.now).catch(explainDuplicate);
+  return insertPromotion(tx.db, restaurantId, input, tx.now).catch(blameDuplicateOn('code'));
 }
 
 export async function changePromotion(
@@ -32,5 +27,5 @@ export async function changePromotion(
   const stored = found(await lockPromotion(tx.db, key));
   const checked = check(promotionInput, { ...stored, ...changes });
   if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
-  return updatePromotion(tx.db, key.id, checked.value).catch(explainDuplicate);
+  return updatePromotion(tx.db, key.id, checked.value).catch(blameDuplicateOn('code'));
 }

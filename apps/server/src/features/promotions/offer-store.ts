@@ -45,10 +45,10 @@ export async function findOffer(
   return read();
 }
 
-export async function countPromotionUse(db: Db, id: string): Promise<void> {
+export async function countPromotionUse(db: Db, id: string, uses: number): Promise<void> {
   await db
     .updateTable('promotions')
-    .set((row) => ({ usedCount: row('usedCount', '+', 1) }))
+    .set((row) => ({ usedCount: row('usedCount', '+', uses) }))
     .where('id', '=', id)
     .execute();
 }

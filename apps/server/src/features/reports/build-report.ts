@@ -1,8 +1,9 @@
 import type { Report } from '@food-delivery/contract';
 import { PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
+import { sumCash } from '../cash';
 import type { resolvePeriod } from './period';
-import { listMissingReceipts, listTopItems, sumByHourAndMethod } from './report-store';
+import { listMissingReceipts, listTopItems, sumByHourAndMethod, sumVoids } from './report-store';
 
 type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
 
@@ -24,11 +25,13 @@ export async function buildReport(
   db: Db,
   { period, previous, ...dates }: ReturnType<typeof resolvePeriod>,
 ): Promise<Report> {
-  const [sums, previousSums, topItems, missingReceipts] = await Promise.all([
+  const [sums, previousSums, topItems, missingReceipts, voids, cash] = await Promise.all([
     sumByHourAndMethod(db, period),
     sumByHourAndMethod(db, previous),
     listTopItems(db, period),
     listMissingReceipts(db, period),
+    sumVoids(db, period),
+    sumCash(db, period),
   ]);
   return {
     ...dates,
@@ -46,6 +49,8 @@ export async function buildReport(
       paymentMethod,
       ...shareOf(sums.filter((sum) => sum.paymentMethod === paymentMethod)),
     })),
+    cash,
+    ...voids,
     missingReceiptCount: total(sums, 'missingReceiptCount'),
     missingReceipts,
   };

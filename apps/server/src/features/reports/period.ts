@@ -1,4 +1,5 @@
 import { invalidField, type ReportQuery } from '@food-delivery/contract';
+import { localDateAt, plainDate } from '@food-delivery/domain';
 import { DateTime } from 'luxon';
 
 const MAX_DAYS = 3_660;
@@ -11,15 +12,13 @@ export interface Period {
   end: string;
 }
 
-const isoDate = (day: DateTime) => day.toFormat('yyyy-MM-dd');
-
 /** Turns local dates into instants. A day is as long as the clocks there make it. */
 export function resolvePeriod(
   { id: restaurantId, timezone }: { id: string; timezone: string },
   query: ReportQuery,
   now: Date,
 ) {
-  const today = isoDate(DateTime.fromJSDate(now, { zone: timezone }));
+  const today = localDateAt(now, timezone);
   const { to = today, from = to } = query;
   const first = DateTime.fromISO(from, { zone: 'utc' });
   const days = DateTime.fromISO(to, { zone: 'utc' }).diff(first, 'days').days + 1;
@@ -27,7 +26,7 @@ export function resolvePeriod(
   if (days > MAX_DAYS) throw invalidField('to', 'range-too-long', MAX_DAYS);
 
   const midnight = (daysAfterFirst: number) =>
-    DateTime.fromISO(isoDate(first.plus({ days: daysAfterFirst })), { zone: timezone })
+    DateTime.fromISO(plainDate(first.plus({ days: daysAfterFirst })), { zone: timezone })
       .toJSDate()
       .toISOString();
   const period: Period = { restaurantId, timezone, start: midnight(0), end: midnight(days) };

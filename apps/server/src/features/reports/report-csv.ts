@@ -1,7 +1,8 @@
 import { formatAmount, type OrderLine } from '@food-delivery/domain';
 import { stringify } from 'csv-stringify/sync';
+import type { Db } from '../../infra/db/database';
 import type { Services } from '../../infra/services';
-import type { resolvePeriod } from './period';
+import type { Period, resolvePeriod } from './period';
 import { listSales, type Sale } from './report-store';
 
 const BATCH_SIZE = 500;
@@ -26,6 +27,16 @@ const COLUMNS: Record<string, (sale: Sale) => string> = {
   'Receipt number': ({ receiptNumber }) => receiptNumber && `No. ${receiptNumber}`,
 };
 
+const MONEY_OUTCOMES = { 'never-taken': 'Never taken', returned: 'Returned', kept: 'Kept' };
+
+/** None of these shares a column with the amounts above, so a column's sum is still the sales. */
+const VOID_COLUMNS: typeof COLUMNS = {
+  'Voided orders, not counted above': ({ localTime }) => localTime,
+  Order: ({ number }) => number,
+  Total: ({ total }) => formatAmount(total),
+  Money: ({ moneyOutcome }) => (moneyOutcome ? MONEY_OUTCOMES[moneyOutcome] : ''),
+};
+
 /** Where a spreadsheet splits on semicolons or tabs, a cell can start in the middle of ours. */
 const defuse = (cell: string) => cell.replace(/([;\t\r\n][\s"]*)(?=[=+\-@])/g, "$1'");
 
@@ -47,9 +58,22 @@ export async function* reportCsv(
     bom: true,
   });
 
+  for await (const sales of batchesOf(db, period, false)) yield rowsOf(sales, COLUMNS);
+
+  let heading = toCsv([[], Object.keys(VOID_COLUMNS)]);
+  for await (const voids of batchesOf(db, period, true)) {
+    yield heading + rowsOf(voids, VOID_COLUMNS);
+    heading = '';
+  }
+}
+
+const rowsOf = (sales: Sale[], columns: typeof COLUMNS) =>
+  toCsv(sales.map((sale) => Object.values(columns).map((cell) => cell(sale))));
+
+async function* batchesOf(db: Db, period: Period, isVoided: boolean): AsyncGenerator<Sale[]> {
   let sales: Sale[] = [];
   do {
-    sales = await listSales(db, period, sales.at(-1), BATCH_SIZE);
-    yield toCsv(sales.map((sale) => Object.values(COLUMNS).map((cell) => cell(sale))));
+    sales = await listSales(db, period, { after: sales.at(-1), limit: BATCH_SIZE, isVoided });
+    if (sales.length > 0) yield sales;
   } while (sales.length === BATCH_SIZE);
 }

@@ -4,13 +4,15 @@ import type { Db } from '../../infra/db/database';
 import type { Period } from './period';
 
 const TOP_ITEMS = 10;
-const MISSING_RECEIPTS_LISTED = 50;
+const MISSING_RECEIPTS_LISTED = 3;
+const VOIDS_LISTED = 50;
 
-const delivered = (db: Db, { restaurantId, start, end }: Period) =>
+const delivered = (db: Db, { restaurantId, start, end }: Period, { isVoided = false } = {}) =>
   db
     .selectFrom('orders')
     .where('restaurantId', '=', restaurantId)
     .where('status', '=', sql.lit('delivered'))
+    .where('voidedAt', isVoided ? 'is not' : 'is', null)
     .where('placedAt', '>=', start)
     .where('placedAt', '<', end);
 
@@ -56,18 +58,40 @@ export function listMissingReceipts(db: Db, period: Period): Promise<Report['mis
     .execute();
 }
 
+export async function sumVoids(
+  db: Db,
+  period: Period,
+): Promise<Pick<Report, 'voidCount' | 'voidTotal' | 'voids'>> {
+  const voided = delivered(db, period, { isVoided: true });
+  const sums = await voided
+    .select([
+      sql<number>`count(*)`.as('voidCount'),
+      sql<number>`coalesce(sum(total), 0)`.as('voidTotal'),
+    ])
+    .executeTakeFirstOrThrow();
+  const voids = await voided
+    .select(['id', 'number', 'total', 'placedAt', 'voidReason', 'moneyOutcome'])
+    .orderBy('placedAt', 'desc')
+    .limit(VOIDS_LISTED)
+    .execute();
+  return { ...sums, voids };
+}
+
 export type Sale = Awaited<ReturnType<typeof listSales>>[number];
 
 /** Selects nothing about the customer, so nothing about them can reach an export. */
 export function listSales(
   db: Db,
   period: Period,
-  after: { placedAt: string; id: string } | undefined,
-  limit: number,
+  {
+    after,
+    limit,
+    isVoided,
+  }: { after: { placedAt: string; id: string } | undefined; limit: number; isVoided: boolean },
 ) {
-  return delivered(db, period)
+  return delivered(db, period, { isVoided })
     .select(['id', 'number', 'placedAt', 'lines', 'subtotal', 'deliveryFee', 'discount', 'total'])
-    .select(['promoCode', 'paymentMethod', 'receiptIssued', 'receiptNumber'])
+    .select(['promoCode', 'paymentMethod', 'receiptIssued', 'receiptNumber', 'moneyOutcome'])
     .select(
       sql<string>`to_char(placed_at at time zone ${period.timezone}, 'YYYY-MM-DD HH24:MI')`.as(
         'localTime',

@@ -6,6 +6,7 @@ import { found } from '../../infra/http/found';
 import { normalisePhone } from '../../infra/phone';
 import type { Tx } from '../../infra/transaction';
 import { addOwner, removeEveryone } from '../staff';
+import { changeKitchen, setPause } from './kitchen';
 import {
   insertRestaurant,
   knowsTimezone,
@@ -37,12 +38,13 @@ export async function registerRestaurant(
 
 type Changes = Partial<Omit<RestaurantInput, 'posNoticeAccepted'> & { isPaused: boolean }>;
 
-export async function changeRestaurant(tx: Tx, id: string, changes: Changes) {
+export async function changeRestaurant(tx: Tx, id: string, { isPaused, ...changes }: Changes) {
+  if (isPaused !== undefined) await setPause(tx, id, { isPaused });
   const stored = found(await lockRestaurant(tx.db, id));
   // The zone follows the pin, unless the owner has chosen another.
   const followsPin = stored.timezone === timezoneOf(stored);
   const impliedZone = followsPin ? timezoneOf({ ...stored, ...changes }) : stored.timezone;
-  return updateRestaurant(tx.db, id, {
+  return changeKitchen(tx, id, {
     ...changes,
     phone: changes.phone && normalisePhone(changes.phone, tx.installation),
     timezone: await checkTimezone(tx, changes.timezone ?? impliedZone),

@@ -36,7 +36,7 @@ export async function listNearby(
   return {
     items: items.map((restaurant) => ({
       ...restaurant,
-      etaMinutes: etaMinutes(restaurant.prepMinutes, restaurant.distanceKm),
+      etaMinutes: etaMinutes(restaurant, restaurant.distanceKm),
       deals: deals.filter(({ restaurantId }) => restaurantId === restaurant.id),
     })),
     nextCursor,

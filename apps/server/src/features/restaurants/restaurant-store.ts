@@ -5,6 +5,9 @@ import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
 
 export type RestaurantRow = Selectable<Tables['restaurants']>;
 
+type WithSpecialHours<Row> = Omit<Row, 'specialHours'> & Pick<RestaurantRow, 'specialHours'>;
+export type RestaurantChanges = Partial<WithSpecialHours<Updateable<Tables['restaurants']>>>;
+
 const selectListed = (db: Db) =>
   db.selectFrom('restaurants').selectAll().where('isListed', '=', true);
 
@@ -26,14 +29,25 @@ export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantR
     .execute();
 }
 
-export function insertRestaurant(db: Db, restaurant: Insertable<Tables['restaurants']>) {
-  return db.insertInto('restaurants').values(restaurant).returningAll().executeTakeFirstOrThrow();
+export function insertRestaurant(
+  db: Db,
+  restaurant: WithSpecialHours<Insertable<Tables['restaurants']>>,
+) {
+  return db
+    .insertInto('restaurants')
+    .values({ ...restaurant, specialHours: JSON.stringify(restaurant.specialHours) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
-export function updateRestaurant(db: Db, id: string, changes: Updateable<Tables['restaurants']>) {
+export function updateRestaurant(
+  db: Db,
+  id: string,
+  { specialHours, ...changes }: RestaurantChanges,
+) {
   return db
     .updateTable('restaurants')
-    .set({ ...changes, id })
+    .set({ ...changes, specialHours: specialHours && JSON.stringify(specialHours), id })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

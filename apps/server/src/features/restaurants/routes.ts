@@ -1,8 +1,9 @@
-import { restaurantEndpoints } from '@food-delivery/contract';
+import { kitchenEndpoints, restaurantEndpoints } from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
 import { transact } from '../../infra/transaction';
 import { changeRestaurant, registerRestaurant } from './edit-restaurant';
+import { setBusy, setPause, viewKitchen } from './kitchen';
 import { listNearby } from './list-nearby';
 import { findRestaurant } from './restaurant-store';
 import { viewRestaurant } from './view-restaurant';
@@ -22,9 +23,19 @@ export const restaurantRoutes = implement(restaurantEndpoints, {
     transact(services, async (tx) =>
       viewRestaurant(tx, await changeRestaurant(tx, params.restaurantId, body)),
     ),
+});
+
+export const kitchenRoutes = implement(kitchenEndpoints, {
+  getKitchen: async ({ params }, { db, clock }) =>
+    viewKitchen(found(await findRestaurant(db, params.restaurantId)), clock.now()),
 
   pauseRestaurant: ({ params, body }, services) =>
     transact(services, async (tx) =>
-      viewRestaurant(tx, await changeRestaurant(tx, params.restaurantId, body)),
+      viewKitchen(await setPause(tx, params.restaurantId, body), tx.now),
+    ),
+
+  setBusy: ({ params, body }, services) =>
+    transact(services, async (tx) =>
+      viewKitchen(await setBusy(tx, params.restaurantId, body), tx.now),
     ),
 });

@@ -31,4 +31,11 @@ export const checkout = {
   unsure:
     'We couldn’t confirm that it went through. We’ll keep checking, and it won’t be placed twice.',
   placed: 'Your order was placed',
+  choiceSoldOut: '{{name}} is sold out. Edit this dish or remove it.',
+  pausedUntil: 'The restaurant has paused orders until {{time}}.',
+  overCashLimit: 'This restaurant takes cash for orders up to {{amount}}.',
+  changeFor: 'Change for',
+  changeHint: 'Optional. The bill you’ll pay with, so the rider brings change.',
+  changeIs: 'Your change will be {{amount}}.',
+  checkChange: '“Change for” must be at least the total, or empty.',
 } as const;

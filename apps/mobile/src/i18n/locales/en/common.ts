@@ -13,6 +13,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
+  showMore: 'Show more',
   loading: 'Loading',
   errorTitle: 'That didn’t load',
   choose: 'Choose',

@@ -12,4 +12,5 @@ export const history = {
   optionsChanged: '{{name}} was left out, because its options have changed.',
   nothingLeft: 'None of these dishes can be ordered now',
   replaceMessage: 'Reordering replaces what is in it now.',
+  choiceSoldOut: '{{name}} was left out, because one of its choices is sold out.',
 } as const;

@@ -14,4 +14,6 @@ export const home = {
   distance: '{{km}} km',
   freeDelivery: 'Free delivery',
   track: 'Track',
+  busy: 'Busy',
+  pausedUntil: 'Paused · back {{time}}',
 } as const;

@@ -1,7 +1,9 @@
 import { addresses } from './addresses';
 import { auth } from './auth';
+import { blocks } from './blocks';
 import { board } from './board';
 import { cart } from './cart';
+import { cash } from './cash';
 import { checkout } from './checkout';
 import { common } from './common';
 import { deals } from './deals';
@@ -16,22 +18,29 @@ import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { orderDetail } from './order-detail';
 import { orderRecord } from './order-record';
+import { pastOrders } from './past-orders';
 import { photos } from './photos';
 import { profile } from './profile';
 import { promotions } from './promotions';
+import { receipts } from './receipts';
 import { reports } from './reports';
 import { restaurant } from './restaurant';
 import { rider } from './rider';
+import { rush } from './rush';
+import { settle } from './settle';
 import { setup } from './setup';
 import { staff } from './staff';
+import { ticket } from './ticket';
 import { tracking } from './tracking';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
   addresses,
   auth,
+  blocks,
   board,
   cart,
+  cash,
   checkout,
   common,
   deals,
@@ -46,13 +55,18 @@ export const en = {
   notifications,
   orderDetail,
   orderRecord,
+  pastOrders,
   photos,
   profile,
   promotions,
+  receipts,
   reports,
   restaurant,
   rider,
+  rush,
+  settle,
   setup,
   staff,
+  ticket,
   tracking,
 };

@@ -10,11 +10,14 @@ export const orderDetail = {
   receiptNumber: 'Receipt number',
   saveNumber: 'Save number',
   log: 'History',
+  actions: 'More',
   rejected: 'Rejected: {{reason}}',
   cancelled: {
     customer: 'The customer cancelled this order.',
     unanswered: 'Nobody answered in time, so it was cancelled automatically.',
     unpaid: 'It was not paid in time.',
+    restaurant: 'Cancelled by the restaurant: {{reason}}',
+    'failed-delivery': 'The delivery failed: {{reason}}',
   },
   event: {
     place: 'Placed',
@@ -34,5 +37,12 @@ export const orderDetail = {
     failPayment: 'A payment failed',
     oweRefund: 'Refund became due',
     completeRefund: 'Refunded',
+    callOff: 'Cancelled by the restaurant',
+    failDelivery: 'Delivery failed',
+    delay: 'Delayed',
+    void: 'Voided',
+    decideRefund: 'Refund decided',
+    noteStrayCash: 'Cash taken after the cancellation',
+    settleStrayCash: 'Cash settled',
   },
 } as const;

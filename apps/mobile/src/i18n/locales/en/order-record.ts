@@ -8,6 +8,7 @@ export const orderRecord = {
   discount: 'Discount',
   discountWithCode: 'Discount ({{code}})',
   total: 'Total',
+  changeFor: 'Change for {{amount}}',
   payment: {
     cashDue: 'Cash on delivery',
     collected: 'Paid in cash',
@@ -19,5 +20,11 @@ export const orderRecord = {
     strayRefundDue: 'Refund due for an extra online payment',
     strayRefunded: 'An extra online payment was refunded',
     test: 'Test payment',
+    undecided: 'Paid; the restaurant is deciding on a refund',
+    declined: 'Paid, and not refunded',
+    strayCash: 'Cash taken, to be settled',
+    'never-taken': 'Money never taken',
+    returned: 'Money returned',
+    kept: 'Money kept',
   },
 } as const;

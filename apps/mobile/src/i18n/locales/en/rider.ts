@@ -18,4 +18,7 @@ export const rider = {
   unavailable:
     'Your location can’t be found, so the customer can’t see you on the map. You can still deliver.',
   noticeTitle: 'Delivering an order',
+  couldNotDeliver: 'Couldn’t deliver',
+  assignedNews_one: 'Order {{numbers}} is yours to deliver.',
+  assignedNews_other: 'Orders {{numbers}} are yours to deliver.',
 } as const;

@@ -32,4 +32,8 @@ export const setup = {
   acknowledged: 'On {{date}} you acknowledged that this app is not an accredited POS.',
   finish: 'Finish',
   saved: 'Saved',
+  specialHours: 'Holidays and special hours',
+  specialHoursHint: 'On these dates they replace your weekly hours',
+  addSpecialHours: 'Add dates',
+  maxCashOrder: 'Largest cash order',
 } as const;

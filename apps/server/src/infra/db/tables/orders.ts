@@ -12,6 +12,13 @@ export interface OrderTables {
     restaurantId: string;
     actorId: string | null;
   };
+  blocks: {
+    id: Generated<string>;
+    restaurantId: string;
+    customerId: string;
+    orderId: string;
+    createdAt: Timestamp;
+  };
   riderLocations: {
     orderId: string;
     restaurantId: string;

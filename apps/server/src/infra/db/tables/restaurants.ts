@@ -1,14 +1,32 @@
 import type { MenuItem, PromotionInput, RestaurantInput } from '@food-delivery/contract';
+import type { Choice, SpecialHours } from '@food-delivery/domain';
 import type { Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
+export type StoredGroup = Omit<MenuItem['optionGroups'][number], 'choices'> & {
+  choices: Omit<Choice, 'available'>[];
+};
+
+export type StoredItem = Omit<MenuItem, 'soldOutUntil' | 'optionGroups'> & {
+  optionGroups: StoredGroup[];
+  /** By the id of the dish or a choice: when it comes back, or null if someone must switch it back. */
+  soldOut: Partial<Record<string, string | null>>;
+};
+
 export interface RestaurantTables {
   photos: { name: string; content: Buffer; createdAt: Timestamp };
-  restaurants: Omit<RestaurantInput, 'posNoticeAccepted' | 'timezone'> & {
+  restaurants: Omit<RestaurantInput, 'posNoticeAccepted' | 'timezone' | 'specialHours'> & {
+    specialHours: JsonList<SpecialHours>;
     id: Generated<string>;
     ownerId: string | null;
     timezone: string;
     isPaused: Generated<boolean>;
+    pausedUntil: Timestamp | null;
+    autoPausedAt: Timestamp | null;
+    /** The last order that timed out, until a pause or a resume starts the count again. */
+    missedOrderId: string | null;
+    busyMinutes: Generated<number>;
+    busyUntil: Timestamp | null;
     isListed: Generated<boolean>;
     posNoticeAcceptedAt: Timestamp;
   };
@@ -25,9 +43,10 @@ export interface RestaurantTables {
   };
   menuCategories: { id: Generated<string>; restaurantId: string; name: string; sortOrder: number };
   /** `categoryId` is null only on a deleted dish whose category has gone too; none is ever read. */
-  menuItems: Omit<MenuItem, 'id' | 'optionGroups'> & {
+  menuItems: Omit<StoredItem, 'id' | 'optionGroups' | 'soldOut'> & {
     id: Generated<string>;
-    optionGroups: JsonList<MenuItem['optionGroups'][number]>;
+    optionGroups: JsonList<StoredGroup>;
+    soldOut: Generated<StoredItem['soldOut']>;
     sortOrder: number;
     deletedAt: Timestamp | null;
   };

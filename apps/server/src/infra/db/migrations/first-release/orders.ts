@@ -32,12 +32,22 @@ create table orders (
   payment_method text not null check (payment_method in ('cod', 'online')),
   payment_status text not null check (payment_status in
     ('pending', 'paid', 'failed', 'refunded', 'collected')),
-  last_payment_failed boolean not null,
+  paid_online bigint not null,
+    change_for bigint,
+    last_payment_failed boolean not null,
   refund_status text check (refund_status in ('due', 'done')),
 
-  prep_minutes integer,
+  refund_decision text check (refund_decision in ('undecided', 'granted', 'declined')),
+    prep_minutes integer,
+    ready_by timestamptz,
+    delay_minutes integer not null,
   reject_reason text not null,
   cancel_reason text,
+    cancel_note text not null,
+    has_stray_cash boolean not null,
+    voided_at timestamptz,
+    void_reason text not null,
+    money_outcome text check (money_outcome in ('never-taken', 'returned', 'kept')),
   rider_id uuid references users,
   rider_name text not null,
   receipt_issued boolean not null,
@@ -52,7 +62,14 @@ create table orders (
 );
 create index orders_of_customer on orders (customer_id, placed_at, id);
 create index orders_on_board on orders (restaurant_id, closed_at);
-create index orders_sold on orders (restaurant_id, placed_at, id) where status = 'delivered';
+create index orders_by_date on orders (restaurant_id, placed_at, id);
+  create index orders_voided on orders (restaurant_id, placed_at) where voided_at is not null;
+  create index orders_lacking_receipt on orders (restaurant_id, placed_at, id)
+    where status = 'delivered' and not receipt_issued and voided_at is null;
+  create index orders_by_receipt on orders (restaurant_id, lower(ltrim(receipt_number, '0')))
+    where receipt_number <> '';
+  create index orders_to_decide on orders (restaurant_id, placed_at, id)
+    where refund_decision = 'undecided' or (has_stray_cash and money_outcome is null);
 create index orders_of_rider on orders (rider_id) where rider_id is not null;
 create index orders_by_deadline on orders (expires_at) where expires_at is not null;
 create index orders_waiting on orders (customer_id) where status = 'placed';
@@ -70,7 +87,17 @@ create table order_events (
 );
 create index on order_events (actor_id);
 
-create table rider_locations (
+create table blocks (
+    id uuid primary key default gen_random_uuid(),
+    restaurant_id uuid not null references restaurants,
+    customer_id uuid not null references users on delete cascade,
+    order_id uuid not null references orders,
+    created_at timestamptz not null,
+    unique (customer_id, restaurant_id)
+  );
+  create index on blocks (restaurant_id, created_at, id);
+
+  create table rider_locations (
   order_id uuid primary key references orders,
   restaurant_id uuid not null,
   rider_id uuid not null,

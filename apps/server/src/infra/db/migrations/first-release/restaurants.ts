@@ -19,10 +19,17 @@ create table restaurants (
   radius_km double precision not null,
   delivery_fee integer not null check (delivery_fee >= 0),
   min_order integer not null check (min_order >= 0),
-  prep_minutes integer not null,
+  max_cash_order integer check (max_cash_order >= 0),
+    prep_minutes integer not null,
   hours jsonb not null,
+    special_hours jsonb not null,
   timezone text not null,
   is_paused boolean not null default false,
+    paused_until timestamptz,
+    auto_paused_at timestamptz,
+    missed_order_id uuid,
+    busy_minutes integer not null default 0,
+    busy_until timestamptz,
   is_listed boolean not null default true,
   pos_notice_accepted_at timestamptz not null
 );
@@ -60,6 +67,7 @@ create table menu_items (
   photo_url text,
   available boolean not null,
   option_groups jsonb not null,
+    sold_out jsonb not null default '{}',
   sort_order integer not null,
   deleted_at timestamptz,
   check (category_id is not null or deleted_at is not null)

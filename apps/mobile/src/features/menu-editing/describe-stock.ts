@@ -1,0 +1,15 @@
+import type { MenuItem } from '@food-delivery/contract';
+import type { TFunction } from 'i18next';
+import { serverNow } from '../../data/server-time';
+import { formatUpcoming } from '../../i18n/format-time';
+
+/** Nothing for a dish or a choice that is on. */
+export function describeStock(
+  { available, soldOutUntil }: Pick<MenuItem, 'available' | 'soldOutUntil'>,
+  t: TFunction,
+): string | undefined {
+  if (available) return undefined;
+  return soldOutUntil
+    ? t('rush.soldOutUntil', { time: formatUpcoming(soldOutUntil, serverNow()) })
+    : t('restaurant.unavailable');
+}

@@ -1,0 +1,8 @@
+export const pastOrders = {
+  title: 'Past orders',
+  search: 'Order number, customer or phone',
+  status: 'Status',
+  byDate: 'By date',
+  noMatch: 'No order matches',
+  noMatchMessage: 'Try part of the name, other dates or another status.',
+} as const;

@@ -1,0 +1,63 @@
+import { type Insertable, sql } from 'kysely';
+import type { Db, Tables } from '../../infra/db/database';
+import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+
+interface BlockKey {
+  restaurantId: string;
+  customerId: string;
+}
+
+export async function isBlocked(db: Db, key: BlockKey): Promise<boolean> {
+  return (
+    (await db
+      .selectFrom('blocks')
+      .select('id')
+      .where((row) => row.and(key))
+      .executeTakeFirst()) !== undefined
+  );
+}
+
+export function listBlocks(
+  db: Db,
+  restaurantId: string,
+  { customerId, ...page }: PageQuery & { customerId?: string },
+) {
+  return db
+    .selectFrom('blocks')
+    .innerJoin('orders', 'orders.id', 'blocks.orderId')
+    .select([
+      'blocks.id',
+      'blocks.customerId',
+      'orderId',
+      'createdAt',
+      'customerName as name',
+      'customerPhone as phone',
+    ])
+    .where((row) =>
+      row.and({ 'blocks.restaurantId': restaurantId, 'blocks.customerId': customerId }),
+    )
+    .$if(page.cursor !== undefined, (query) =>
+      query.where(
+        sql<boolean>`(created_at, blocks.id) < (select created_at, id from blocks where id = ${page.cursor})`,
+      ),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('blocks.id', 'desc')
+    .limit(rowsToRead(page))
+    .execute();
+}
+
+export async function insertBlock(db: Db, block: Insertable<Tables['blocks']>): Promise<void> {
+  await db
+    .insertInto('blocks')
+    .values(block)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteBlock(db: Db, key: BlockKey): Promise<void> {
+  await db
+    .deleteFrom('blocks')
+    .where((row) => row.and(key))
+    .execute();
+}

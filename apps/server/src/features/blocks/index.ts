@@ -1,0 +1,2 @@
+export { isBlocked } from './block-store';
+export { blockRoutes } from './routes';

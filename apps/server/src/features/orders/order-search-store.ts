@@ -1,0 +1,61 @@
+import type { Order, OrderFilter } from '@food-delivery/contract';
+import { foldText } from '@food-delivery/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/db/database';
+import type { PageQuery } from '../../infra/http/paging';
+import { newestFirst } from './order-list-store';
+
+/** Each is written as its partial index is, so that PostgreSQL uses the index. */
+const NEEDS = {
+  receipt: sql<boolean>`status = 'delivered' and not receipt_issued and voided_at is null`,
+  decision: sql<boolean>`(refund_decision = 'undecided' or (has_stray_cash and money_outcome is null))`,
+};
+
+/** No day has this many orders, so more digits are part of a phone number. */
+const MAX_NUMBER_DIGITS = 3;
+
+/** As `foldText` does it. */
+const foldedName = sql`lower(regexp_replace(normalize(customer_name, nfd), ${"[\u0300-\u036f'’]"}, '', 'g'))`;
+
+function matching(q: string) {
+  const digits = /^[#+(\d][\d\s()-]*$/.test(q) ? q.replace(/\D/g, '') : '';
+  if (!digits) {
+    const words = foldText(q).split(/\s+/);
+    return sql<boolean>`(${sql.join(
+      words.map((word) => sql`strpos(${foldedName}, ${word}) > 0`),
+      sql` and `,
+    )})`;
+  }
+  // A phone number is stored with its country code in place of the leading zero.
+  const significant = digits.replace(/^0+/, '');
+  return digits.length <= MAX_NUMBER_DIGITS || q.startsWith('#')
+    ? sql<boolean>`number = ${significant}`
+    : sql<boolean>`(number = ${significant} or strpos(customer_phone, ${significant || digits}) > 0)`;
+}
+
+export async function searchOrders(
+  db: Db,
+  restaurantId: string,
+  { q, from, to, status, receiptNumber, needs, ...page }: OrderFilter & PageQuery,
+): Promise<Order[]> {
+  const { timezone } = await db
+    .selectFrom('restaurants')
+    .select('timezone')
+    .where('id', '=', restaurantId)
+    .executeTakeFirstOrThrow();
+  const conditions = [
+    q && matching(q),
+    from && sql<boolean>`placed_at >= ${from}::date::timestamp at time zone ${timezone}`,
+    to && sql<boolean>`placed_at < (${to}::date + 1)::timestamp at time zone ${timezone}`,
+    status && sql<boolean>`status = ${status}`,
+    receiptNumber &&
+      sql<boolean>`receipt_number <> '' and lower(ltrim(receipt_number, '0')) = lower(ltrim(${receiptNumber}, '0'))`,
+    needs && NEEDS[needs],
+  ].flatMap((condition) => (typeof condition === 'object' ? condition : []));
+
+  return newestFirst(db, page)
+    .where('restaurantId', '=', restaurantId)
+    .where('submittedAt', 'is not', null)
+    .where((row) => row.and(conditions))
+    .execute();
+}

@@ -1,0 +1,1 @@
+export { expiryRoutine } from './expire-orders';

@@ -1,0 +1,48 @@
+import { isOpenAt, nextOpening, type Schedule } from './hours';
+import { withOffset } from './local-time';
+
+/** What the kitchen has switched on for a while. Each ends by itself when its time passes. */
+export interface Rush {
+  isPaused: boolean;
+  /** Null for a pause that lasts until someone resumes. */
+  pausedUntil: string | null;
+  busyMinutes: number;
+  busyUntil: string | null;
+}
+
+export const isStillOn = (until: string | null, now: Date) =>
+  until === null || now < new Date(until);
+
+export function rushAt({ isPaused, pausedUntil, busyMinutes, busyUntil }: Rush, now: Date): Rush {
+  return {
+    ...(isPaused && isStillOn(pausedUntil, now)
+      ? { isPaused, pausedUntil }
+      : { isPaused: false, pausedUntil: null }),
+    ...(isStillOn(busyUntil, now)
+      ? { busyMinutes, busyUntil }
+      : { busyMinutes: 0, busyUntil: null }),
+  };
+}
+
+export interface Availability {
+  /** Taking orders now: within its hours and not paused. */
+  isOpen: boolean;
+  isPaused: boolean;
+  /** When it takes orders again, if it does not now and that is known. */
+  opensAt: string | null;
+  /** Added to every estimate. */
+  busyMinutes: number;
+}
+
+export function availabilityAt(restaurant: Schedule & Rush, now: Date): Availability {
+  const { isPaused, pausedUntil, busyMinutes } = rushAt(restaurant, now);
+  const isOpen = !isPaused && isOpenAt(restaurant, now);
+  const isWaitKnown = !isOpen && !(isPaused && pausedUntil === null);
+  const opening = isWaitKnown ? nextOpening(restaurant, new Date(pausedUntil ?? now)) : null;
+  return {
+    isOpen,
+    isPaused,
+    busyMinutes,
+    opensAt: opening && withOffset(opening, restaurant.timezone),
+  };
+}
