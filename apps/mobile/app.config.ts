@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos of your restaurant and its dishes.',
+      // Without this, the share sheet's Save Image ends the app.
+      NSPhotoLibraryAddUsageDescription: 'Save a restaurant’s QR code, to pay it from your wallet.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },

@@ -10,12 +10,15 @@ declare global {
 export default async function startSharedServers() {
   await buildStale(['server']);
   const mail = await catchMail();
-  const [usual, impatient] = await Promise.all([
+  const [usual, impatient, real] = await Promise.all([
     startServer({ command: 'serve', settings: { PAYMENTS: 'test', SMTP_URL: mail.url } }),
     startServer({ command: 'serve', settings: { ACCEPT_TIMEOUT_SECONDS: '8' } }),
+    startServer({ command: 'serve' }),
   ]);
-  globalThis.sharedServers = [usual, impatient, mail];
+  globalThis.sharedServers = [usual, impatient, real, mail];
   process.env.MAIL_FOLDER = mail.folder;
   process.env.EXPO_PUBLIC_SERVER_URL = usual.url;
   process.env.IMPATIENT_SERVER_URL = impatient.url;
+  process.env.TRANSFER_SERVER_URL = real.url;
+  process.env.TRANSFER_DATA_DIR = real.dataDir;
 }

@@ -37,6 +37,12 @@ test('each access rule turns away those whom it should', async () => {
     minutes: 5,
     money: 'kept',
     isRefunded: true,
+    isShown: true,
+    claimId: cook.id,
+    reference: '1234',
+    provider: 'a',
+    accountName: 'a',
+    accountNumber: 'a',
     lat: 1,
     lng: 1,
   };
@@ -106,7 +112,7 @@ test('the demo and the test pay page do not exist on a real server', async () =>
   await server.anonymous.get('/pay/anything').expect(404);
   expect((await server.anonymous.get('/info')).body).toMatchObject({
     isDemo: false,
-    payments: 'none',
+    payments: 'transfer',
   });
 });
 
@@ -137,7 +143,7 @@ test.each([
     { SMTP_URL: 'user:secret@mail' },
     'The setting SMTP_URL must be a URL that starts with smtp:// or smtps://.',
   ],
-  [{ PAYMENTS: 'card' }, 'The setting PAYMENTS must be one of none, test.'],
+  [{ PAYMENTS: 'card' }, 'The setting PAYMENTS must be one of transfer, test.'],
 ])('the setting %j stops the start with one line', (settings, line) => {
   expect(() => readConfig(settings)).toThrow(new Error(line));
 });

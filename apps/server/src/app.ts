@@ -16,9 +16,10 @@ import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { placeRoutes } from './features/places';
 import { promotionRoutes } from './features/promotions';
 import { reportRoutes } from './features/reports';
-import { kitchenRoutes, restaurantRoutes } from './features/restaurants';
+import { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
 import { systemRoutes } from './features/system';
+import { transferRoutes } from './features/transfers';
 import { createHttpServer } from './infra/http/create-http-server';
 import { registerRoutes } from './infra/http/register-routes';
 import type { Route } from './infra/http/routes';
@@ -40,6 +41,7 @@ const routes = [
   notificationRoutes,
   orderRoutes,
   orderSearchRoutes,
+  paymentAccountRoutes,
   paymentRoutes,
   placeRoutes,
   promotionRoutes,
@@ -47,6 +49,7 @@ const routes = [
   restaurantRoutes,
   staffRoutes,
   systemRoutes,
+  transferRoutes,
 ].flat();
 
 /** The whole API. It does not listen, and starts no background work. */

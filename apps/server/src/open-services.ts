@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { pino } from 'pino';
 import { createLocalNotifier } from './features/notifications';
-import { createTestProvider } from './features/payments';
+import { createTestProvider, createTransferProvider } from './features/payments';
 import { createAccessTokens } from './infra/access-tokens';
 import { type Clock, systemClock } from './infra/clock';
 import type { Config } from './infra/config';
@@ -46,7 +46,10 @@ export async function openServices({
       log,
       live: live.hub,
       notifier: createLocalNotifier(live.hub, sendMail),
-      payments: config.PAYMENTS === 'test' ? createTestProvider(config.PUBLIC_URL) : undefined,
+      payments:
+        config.PAYMENTS === 'test'
+          ? createTestProvider(config.PUBLIC_URL)
+          : createTransferProvider(config.PUBLIC_URL),
       accessTokens: createAccessTokens(installation.tokenSecret, clock),
       newJobs: new EventEmitter(),
     };

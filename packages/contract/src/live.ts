@@ -24,6 +24,9 @@ export type ClientMessage = InferType<typeof clientMessage>;
 
 export const NOTIFICATION_KINDS = [
   'order-new',
+  'payment-claimed',
+  'payment-refused',
+  'refund-sent',
   'order-status',
   'order-delayed',
   'order-cancelled',
@@ -44,8 +47,8 @@ export type LiveEvent =
   | { type: 'order'; orderId: string; status: OrderStatus; version: number }
   /** The restaurant was paused, resumed or made busy, or something sold out. */
   | { type: 'kitchen' }
-  /** Someone handed over their cash. */
-  | { type: 'cash' }
+  /** Cash was handed over, or a customer said where a refund goes. */
+  | { type: 'money' }
   | ({ type: 'rider' } & RiderLocation)
   | ({ type: 'notification'; kind: NotificationKind } & OrderNotice);
 

@@ -68,6 +68,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         prepMinutes: 20,
         hours: everyDay([ALL_DAY]),
         specialHours: [],
+        isVatRegistered: false,
         posNoticeAccepted: true,
         ...fields,
       },
@@ -107,6 +108,21 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       return { ...person, staffId: invite.id };
     }
 
+    /** Customers see it once the operator has approved the restaurant. */
+    function addWallet() {
+      const wallet = {
+        kind: 'wallet',
+        provider: 'GCash',
+        accountName: 'Sample Owner',
+        accountNumber: '0917 123 4567',
+        qrUrl: null,
+      } as const;
+      return owner.api.setPaymentAccounts({
+        params,
+        body: { password: PASSWORD, accounts: [wallet] },
+      });
+    }
+
     const item = await addItem();
 
     function order(
@@ -133,7 +149,20 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       return latest;
     }
 
-    return { id, name, params, owner, category, item, addItem, addPromotion, hire, order, advance };
+    return {
+      id,
+      name,
+      params,
+      owner,
+      category,
+      item,
+      addItem,
+      addPromotion,
+      addWallet,
+      hire,
+      order,
+      advance,
+    };
   }
 
   return { centre, home, signUp, newCustomer, openShop };

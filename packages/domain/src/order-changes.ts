@@ -1,12 +1,13 @@
+import { totalSaved } from './id-discount';
 import { minutesAfter } from './local-time';
 import {
+  awaitsPayment,
   becomesRefundable,
   earnsNothing,
   isActive,
   isLostSale,
   type OrderState,
   type OrderStatus,
-  stageOf,
 } from './order';
 import { ORDER_RULES, type OrderCommand } from './order-commands';
 import type { Actor } from './permissions';
@@ -41,8 +42,12 @@ function changesOfStatus({ timeline }: OrderState, status: OrderStatus, at: stri
 }
 
 function changesOfMoney(before: OrderState, after: OrderState): Changes {
-  if (stageOf(before) === 'unpaid' && isLostSale(after.status)) return { paymentStatus: 'failed' };
-  return becomesRefundable(before, after) ? { refundStatus: 'due' } : {};
+  const isUnconfirmed = before.claim !== null && after.paidOnline === 0 && !awaitsPayment(after);
+  return {
+    ...(awaitsPayment(before) &&
+      isLostSale(after.status) && { paymentStatus: 'failed', claim: null }),
+    ...((isUnconfirmed || becomesRefundable(before, after)) && { refundStatus: 'due' }),
+  };
 }
 
 function changesOfCommand(
@@ -70,7 +75,7 @@ function changesOfCommand(
     case 'cancel':
       return { cancelReason: 'customer' };
     case 'expire':
-      return { cancelReason: stageOf(order) === 'unpaid' ? 'unpaid' : 'unanswered' };
+      return { cancelReason: reasonOfTimeout(order) };
     case 'callOff':
       return { cancelReason: 'restaurant', cancelNote: command.reason };
     case 'failDelivery':
@@ -96,6 +101,8 @@ function changesOfCommand(
     }
     case 'deliver':
       return order.paymentMethod === 'cod' ? { paymentStatus: 'collected' } : {};
+    case 'checkId':
+      return changesOfIdCheck(order, command.isShown);
     case 'assign':
       return { riderId: command.riderId, riderName: command.riderName };
     case 'unassign':
@@ -104,6 +111,18 @@ function changesOfCommand(
       return { receiptIssued: command.receiptIssued, receiptNumber: command.receiptNumber };
     case 'switchToCash':
       return { paymentMethod: 'cod', ...submission(at, command.expiresAt) };
+    case 'claimPayment':
+      return {
+        claim: command.claim,
+        claimedAt: order.claimedAt ?? at,
+        expiresAt: command.expiresAt,
+        lastPaymentFailed: false,
+      };
+    case 'claimLate':
+      return { claimedAt: order.claimedAt ?? at, refundStatus: 'due' };
+    case 'refuseClaim':
+      return { claim: null, expiresAt: command.expiresAt, lastPaymentFailed: true };
+    case 'confirmClaim':
     case 'confirmPayment':
       return {
         paymentStatus: 'paid',
@@ -115,12 +134,36 @@ function changesOfCommand(
     case 'oweRefund':
       return { refundStatus: 'due' };
     case 'completeRefund':
-      // Stray money returned on an order that goes ahead leaves that order's own payment alone.
-      return { refundStatus: 'done', ...(earnsNothing(order) && { paymentStatus: 'refunded' }) };
+      return changesOfRefund(order, 'done');
+    case 'settleClaim':
+      return changesOfRefund(order, command.refundStatus);
   }
+}
+
+function reasonOfTimeout(order: OrderState): OrderState['cancelReason'] {
+  if (!awaitsPayment(order)) return 'unanswered';
+  return order.claim ? 'unconfirmed' : 'unpaid';
+}
+
+/** Stray money returned on an order that goes ahead leaves that order's own payment alone. */
+function changesOfRefund(order: OrderState, refundStatus: OrderState['refundStatus']): Changes {
+  if (!earnsNothing(order) || refundStatus === 'due') return { refundStatus };
+  if (refundStatus === 'done') return { refundStatus, paymentStatus: 'refunded' };
+  return { refundStatus, ...(order.paymentStatus === 'paid' && { paymentStatus: 'failed' }) };
+}
+
+/** It can go either way until the food is handed over: people do find their ID in another bag. */
+function changesOfIdCheck({ idDiscount, discount, total }: OrderState, isShown: boolean): Changes {
+  if (!idDiscount) return {};
+  const granted = isShown ? totalSaved(idDiscount) : 0;
+  return {
+    idDiscount: { ...idDiscount, check: isShown ? 'confirmed' : 'missing' },
+    discount: granted,
+    total: total + discount - granted,
+  };
 }
 
 /** The restaurant's clock starts when it can first see the order. */
 function submission(submittedAt: string, expiresAt: string): Changes {
-  return { submittedAt, expiresAt, lastPaymentFailed: false };
+  return { submittedAt, expiresAt, lastPaymentFailed: false, claim: null };
 }

@@ -52,7 +52,10 @@ const COMMANDS: OrderCommand[] = [
 ];
 
 const placed = (paymentMethod: 'cod' | 'online') =>
-  newOrderState({ paymentMethod, total: 100 }, { now: now.toISOString(), expiresAt });
+  newOrderState(
+    { paymentMethod, discount: 0, total: 100, idDiscount: null },
+    { now: now.toISOString(), expiresAt },
+  );
 
 test('whoever sends whatever, an order takes only legal steps and its money follows', () => {
   const step = fc.tuple(

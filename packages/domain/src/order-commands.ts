@@ -6,6 +6,7 @@ import {
   type OrderState,
   type OrderStatus,
   stageOf,
+  type WaitingClaim,
 } from './order';
 import type { Actor, ActorRole } from './permissions';
 
@@ -20,6 +21,8 @@ interface Rule {
   isRide?: true;
 }
 
+const AWAITING_PAYMENT = ['unpaid', 'claimed'] as const;
+const EVERY_STAGE = [...AWAITING_PAYMENT, ...ORDER_STATUSES];
 const COOKING = ['accepted', 'preparing'] as const;
 const IN_HAND = [...COOKING, 'ready', 'out'] as const;
 
@@ -27,22 +30,39 @@ const IN_HAND = [...COOKING, 'ready', 'out'] as const;
 export const ORDER_RULES: Record<OrderCommandType, Rule> = {
   accept: { from: ['placed'], to: 'accepted', by: 'staff' },
   reject: { from: ['placed'], to: 'rejected', by: 'staff' },
-  cancel: { from: ['unpaid', 'placed'], to: 'cancelled', by: 'customer' },
-  expire: { from: ['unpaid', 'placed'], to: 'cancelled', by: 'system' },
+  cancel: { from: [...AWAITING_PAYMENT, 'placed'], to: 'cancelled', by: 'customer' },
+  expire: { from: [...AWAITING_PAYMENT, 'placed'], to: 'cancelled', by: 'system' },
   prepare: { from: ['accepted'], to: 'preparing', by: 'staff' },
   ready: { from: COOKING, to: 'ready', by: 'staff' },
   dispatch: { from: ['ready'], to: 'out', by: 'staff', isRide: true },
-  deliver: { from: ['out'], to: 'delivered', by: 'staff', isRide: true },
+  deliver: {
+    from: ['out'],
+    to: 'delivered',
+    by: 'staff',
+    isRide: true,
+    when: (order) => !awaitsIdCheck(order),
+  },
   callOff: { from: IN_HAND, to: 'cancelled', by: 'staff' },
   failDelivery: { from: ['out'], to: 'cancelled', by: 'staff', isRide: true },
 
   delay: { from: COOKING, by: 'staff' },
   assign: { from: IN_HAND, by: 'staff' },
   unassign: { from: IN_HAND, by: 'system' },
+  checkId: {
+    from: ['out'],
+    by: 'staff',
+    isRide: true,
+    when: ({ idDiscount }) => idDiscount !== null,
+  },
   recordReceipt: { from: [...IN_HAND, 'delivered'], by: 'staff' },
   void: { from: ['delivered'], by: 'owner', when: ({ voidedAt }) => voidedAt === null },
 
-  switchToCash: { from: ['unpaid'], by: 'customer' },
+  switchToCash: { from: AWAITING_PAYMENT, by: 'customer' },
+  claimPayment: { from: ['unpaid'], by: 'customer' },
+  claimLate: { from: ORDER_STATUSES, by: 'customer' },
+  confirmClaim: { from: ['claimed'], by: 'staff' },
+  refuseClaim: { from: ['claimed'], by: 'staff' },
+  settleClaim: { from: EVERY_STAGE, by: 'owner' },
   confirmPayment: { from: ['unpaid'], by: 'system' },
   failPayment: { from: ['unpaid'], by: 'system' },
   decideRefund: {
@@ -50,8 +70,8 @@ export const ORDER_RULES: Record<OrderCommandType, Rule> = {
     by: 'owner',
     when: ({ refundDecision }) => refundDecision === 'undecided',
   },
-  oweRefund: { from: ORDER_STATUSES, by: 'system' },
-  completeRefund: { from: ORDER_STATUSES, by: 'system' },
+  oweRefund: { from: EVERY_STAGE, by: 'system' },
+  completeRefund: { from: EVERY_STAGE, by: 'system' },
   noteStrayCash: {
     from: ['cancelled'],
     by: 'staff',
@@ -68,6 +88,8 @@ export const ORDER_RULES: Record<OrderCommandType, Rule> = {
 export type StaffCommand =
   | { type: 'accept'; prepMinutes: number }
   | { type: 'reject' | 'callOff' | 'failDelivery'; reason: string }
+  | { type: 'checkId'; isShown: boolean }
+  | { type: 'confirmClaim' | 'refuseClaim'; claimId: string; expiresAt: string }
   | { type: 'delay'; minutes: number }
   | { type: 'assign'; riderId: string; riderName: string }
   | { type: 'recordReceipt'; receiptIssued: boolean; receiptNumber: string }
@@ -79,12 +101,17 @@ export type StaffCommand =
 export type OrderCommand =
   | StaffCommand
   | { type: 'switchToCash' | 'confirmPayment'; expiresAt: string }
-  | { type: 'cancel' | 'expire' | 'unassign' | 'noteStrayCash' }
+  | { type: 'claimPayment'; claim: WaitingClaim; expiresAt: string }
+  | { type: 'settleClaim'; refundStatus: OrderState['refundStatus'] }
+  | { type: 'claimLate' | 'cancel' | 'expire' | 'unassign' | 'noteStrayCash' }
   | { type: 'failPayment' | 'oweRefund' | 'completeRefund' };
 
 export type OrderCommandType = OrderCommand['type'];
 
-type OrderRefusal = 'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken';
+type OrderRefusal =
+  'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken' | 'id-unchecked';
+
+export const awaitsIdCheck = ({ idDiscount }: OrderState) => idDiscount?.check === 'pending';
 
 function refusalByTable(
   order: OrderState,
@@ -109,10 +136,17 @@ export function refusalOf(
   now: Date,
 ): OrderRefusal | null {
   const refusal = refusalByTable(order, command.type, actor);
+  if (
+    refusal === 'order-conflict' &&
+    command.type === 'deliver' &&
+    canCommand(order, 'checkId', actor)
+  )
+    return 'id-unchecked';
   if (refusal) return refusal;
 
   const isOverdue = order.expiresAt !== null && now >= new Date(order.expiresAt);
-  if (command.type === 'accept' && isOverdue) return 'order-expired';
+  if ('claimId' in command && command.claimId !== order.claim?.id) return 'order-conflict';
+  if ((command.type === 'accept' || 'claimId' in command) && isOverdue) return 'order-expired';
   if (command.type === 'expire' && !isOverdue) return 'order-conflict';
   if (command.type === 'void' && !moneyOutcomesOf(order).includes(command.money))
     return 'order-conflict';

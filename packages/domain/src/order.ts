@@ -1,3 +1,4 @@
+import type { IdDiscount } from './id-discount';
 import type { Centavos } from './money';
 
 export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out'] as const;
@@ -6,6 +7,9 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const PAYMENT_METHODS = ['cod', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const PAYMENT_PROVIDERS = ['transfer', 'test'] as const;
+export type PaymentProviderName = (typeof PAYMENT_PROVIDERS)[number];
 
 export const PAYMENT_STATUSES = ['pending', 'paid', 'failed', 'refunded', 'collected'] as const;
 
@@ -19,6 +23,7 @@ export const CANCEL_REASONS = [
   'customer',
   'unanswered',
   'unpaid',
+  'unconfirmed',
   'restaurant',
   'failed-delivery',
 ] as const;
@@ -26,6 +31,14 @@ export const CANCEL_REASONS = [
 /** What the owner says became of money that belongs to no sale. */
 export const MONEY_OUTCOMES = ['never-taken', 'returned', 'kept'] as const;
 export type MoneyOutcome = (typeof MONEY_OUTCOMES)[number];
+
+export interface WaitingClaim {
+  id: string;
+  reference: string;
+  /** Which of the restaurant's accounts the customer says that they paid. */
+  account: string;
+  isRepeated: boolean;
+}
 
 /** The part of an order that commands read and change. Times are ISO 8601. */
 export interface OrderState {
@@ -37,11 +50,17 @@ export interface OrderState {
   /** When the server cancels the order, unless it is paid or answered first. */
   expiresAt: string | null;
   closedAt: string | null;
+  discount: Centavos;
   total: Centavos;
+  idDiscount: IdDiscount | null;
   paymentMethod: PaymentMethod;
   paymentStatus: (typeof PAYMENT_STATUSES)[number];
   paidOnline: Centavos;
   lastPaymentFailed: boolean;
+  /** The transfer that staff are to look for now. */
+  claim: WaitingClaim | null;
+  /** When a transfer was first claimed. From then on the restaurant can open the order. */
+  claimedAt: string | null;
   refundStatus: (typeof REFUND_STATUSES)[number] | null;
   refundDecision: (typeof REFUND_DECISIONS)[number] | null;
   prepMinutes: number | null;
@@ -64,12 +83,23 @@ export interface OrderState {
   receiptNumber: string;
 }
 
-/** A status, with `placed` told apart by whether the restaurant can see the order yet. */
-export type OrderStage = OrderStatus | 'unpaid';
+/** A status, with `placed` told apart by whether the order still waits for its payment. */
+export type OrderStage = OrderStatus | 'unpaid' | 'claimed';
 
-export function stageOf(order: Pick<OrderState, 'status' | 'submittedAt'>): OrderStage {
-  return order.status === 'placed' && order.submittedAt === null ? 'unpaid' : order.status;
+export function stageOf({
+  status,
+  submittedAt,
+  claim,
+}: Pick<OrderState, 'status' | 'submittedAt' | 'claim'>): OrderStage {
+  if (status !== 'placed' || submittedAt !== null) return status;
+  return claim ? 'claimed' : 'unpaid';
 }
+
+export const awaitsPayment = ({ status, submittedAt }: OrderState) =>
+  status === 'placed' && submittedAt === null;
+
+export const isOnBoard = ({ submittedAt, claim }: OrderState) =>
+  submittedAt !== null || claim !== null;
 
 export function isActive(status: OrderStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
@@ -98,6 +128,15 @@ export function becomesRefundable(before: OrderState, after: OrderState): boolea
   return after.paidOnline > 0 && earnsNothing(after) && !earnsNothing(before);
 }
 
+export function isTestPayment(
+  order: OrderState & { paymentProvider: PaymentProviderName | null },
+): boolean {
+  return (
+    order.paymentProvider === 'test' &&
+    (order.paymentMethod === 'online' || order.refundStatus !== null)
+  );
+}
+
 export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: OrderState): boolean {
   return refundDecision === 'undecided' || (hasStrayCash && moneyOutcome === null);
 }
@@ -108,8 +147,10 @@ export function lacksReceipt(
   return order.status === 'delivered' && !order.receiptIssued && order.voidedAt === null;
 }
 
+export type NewOrderTerms = Pick<OrderState, 'paymentMethod' | 'discount' | 'total' | 'idDiscount'>;
+
 export function newOrderState(
-  { paymentMethod, total }: Pick<OrderState, 'paymentMethod' | 'total'>,
+  { paymentMethod, discount, total, idDiscount }: NewOrderTerms,
   { now, expiresAt }: { now: string; expiresAt: string },
 ): OrderState {
   const isOnline = paymentMethod === 'online';
@@ -120,11 +161,15 @@ export function newOrderState(
     submittedAt: needsPayment ? null : now,
     expiresAt,
     closedAt: null,
+    discount,
     total,
+    idDiscount,
     paymentMethod,
     paymentStatus: isOnline && !needsPayment ? 'paid' : 'pending',
     paidOnline: 0,
     lastPaymentFailed: false,
+    claim: null,
+    claimedAt: null,
     refundStatus: null,
     refundDecision: null,
     prepMinutes: null,

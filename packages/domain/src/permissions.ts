@@ -22,12 +22,12 @@ export function canRide({ isOwner, isRider }: MemberRights): boolean {
 
 /** A person with no roles has no business with the order, and may not even see it. */
 export function actorIn(
-  order: { customerId: string | null; submittedAt: string | null },
+  order: { customerId: string | null; submittedAt: string | null; claimedAt: string | null },
   person: { id: string; name: string },
   rights: MemberRights | null,
 ): Actor {
   const roles: ActorRole[] = order.customerId === person.id ? ['customer'] : [];
-  if (rights && order.submittedAt !== null) {
+  if (rights && (order.submittedAt ?? order.claimedAt) !== null) {
     roles.push('staff');
     if (rights.isRider) roles.push('rider');
     if (rights.isOwner) roles.push('owner');

@@ -10,6 +10,7 @@ const restaurant = {
   minOrder: 0,
   maxCashOrder: null,
   busyMinutes: 0,
+  isVatRegistered: true,
   isOpen: true,
   isPaused: false,
   opensAt: null,
@@ -151,3 +152,28 @@ test('any cart adds up, in whole centavos, as exact arithmetic says', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  ['a VAT seller, 280', true, 28_000, 1, 1, null, 24_900, [3_000, 5_000]],
+  ['a VAT seller, 250', true, 25_000, 1, 1, null, 22_757, [2_679, 4_464]],
+  ['a non-VAT seller, 280', false, 28_000, 1, 1, null, 27_300, [0, 5_600]],
+  ['one serving of four at 280', true, 28_000, 4, 1, null, 108_900, [3_000, 5_000]],
+  ['a platter of 1,120 shared by four', true, 112_000, 1, 4, null, 108_900, [3_000, 5_000]],
+  ['280 with a 10% code', true, 28_000, 1, 1, 10, 24_900, [3_000, 5_000]],
+  ['280 with a code that saves the same', false, 28_000, 1, 1, 20, 27_300, [0, 5_600]],
+  ['280 with a 30% code', true, 28_000, 1, 1, 30, 24_500, null],
+])(
+  'the senior or PWD discount for %s',
+  (_case, isVatRegistered, price, qty, sharedBy, percent, total, parts) => {
+    const { idSaving, ...result } = priced({
+      restaurant: { ...restaurant, isVatRegistered },
+      items: [{ ...dish, price }],
+      lines: [{ ...line, qty }],
+      idPortions: [{ lineIndex: 0, qty: 1, sharedBy }],
+      promotion: percent === null ? null : { ...offer, value: percent },
+    });
+
+    expect(result).toMatchObject({ total, deliveryFee: 4_900, problems: [] });
+    expect(idSaving && [idSaving.vatRemoved, idSaving.amountOff]).toEqual(parts);
+  },
+);

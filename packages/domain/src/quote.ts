@@ -1,5 +1,6 @@
 import type { Availability } from './availability';
 import { deliversTo, type Point } from './distance';
+import { type IdPortion, type IdSaving, idSavingOf, totalSaved } from './id-discount';
 import { type Centavos, sumOf } from './money';
 import { areChoicesValid, soldOutChoices } from './options';
 import type { PaymentMethod } from './order';
@@ -50,12 +51,14 @@ export interface QuoteInput {
       deliveryFee: Centavos;
       minOrder: Centavos;
       maxCashOrder: Centavos | null;
+      isVatRegistered: boolean;
     };
   isBlocked?: boolean;
   paymentMethod?: PaymentMethod;
   address: Point | null;
   items: readonly OrderableItem[];
   lines: readonly CartLine[];
+  idPortions?: readonly IdPortion[];
   /** `unknown` when the customer's code matches no promotion. */
   promotion: PromotionOffer | 'unknown' | null;
   now: Date;
@@ -67,6 +70,8 @@ interface Quote {
   deliveryFee: Centavos;
   discount: Centavos;
   total: Centavos;
+  /** Set when `discount` is the senior or PWD discount, and so not the promotion's. */
+  idSaving: IdSaving | null;
   /** Everything that blocks the order. Empty when it can be placed. */
   problems: QuoteProblem[];
 }
@@ -81,7 +86,11 @@ export function quote(input: QuoteInput): Quote {
 
   const promoProblems = problemsOfPromotion(input, subtotal);
   const isDiscounted = promotion !== null && promotion !== 'unknown' && promoProblems.length === 0;
-  const discount = isDiscounted ? discountFor(promotion, subtotal, deliveryFee) : 0;
+  const promoDiscount = isDiscounted ? discountFor(promotion, subtotal, deliveryFee) : 0;
+  const saving = idSavingOf(lines, input.idPortions ?? [], restaurant.isVatRegistered);
+  // The two never add up. In a tie the code is the one worth keeping for another day.
+  const discount = Math.max(promoDiscount, totalSaved(saving));
+  const idSaving = discount > 0 && discount === totalSaved(saving) ? saving : null;
 
   const total = subtotal + deliveryFee - discount;
 
@@ -96,7 +105,7 @@ export function quote(input: QuoteInput): Quote {
     ...(input.paymentMethod === 'cod' ? problemsOfCash(total, restaurant.maxCashOrder) : []),
     ...promoProblems,
   ];
-  return { lines, subtotal, deliveryFee, discount, total, problems };
+  return { lines, subtotal, deliveryFee, discount, total, idSaving, problems };
 }
 
 function problemsOfAvailability({ isOpen, isPaused, opensAt }: Availability): QuoteProblem[] {

@@ -62,7 +62,7 @@ export async function withLaterNews<List extends { items: Order[] }>(
 }
 
 export const isOnBoardOf = (restaurantId: string) => (order: Order) =>
-  order.restaurantId === restaurantId && order.submittedAt !== null;
+  order.restaurantId === restaurantId && (order.submittedAt ?? order.claimedAt) !== null;
 
 export const isMine = (order: Order) => order.customerId === currentUserId();
 
@@ -70,7 +70,7 @@ export const isMine = (order: Order) => order.customerId === currentUserId();
 export function storeOrder(order: Order): void {
   for (const news of listsInFlight) news.push(order);
   queryClient.setQueryData<Order>(orderKeys.one(order.id), (known) => newer(known, order));
-  if (order.submittedAt) {
+  if (order.submittedAt ?? order.claimedAt) {
     const board = orderKeys.board(order.restaurantId);
     const shown = queryClient.setQueryData<Order[]>(
       board,

@@ -4,6 +4,7 @@ import {
   type Order,
   type orderEndpoints,
   type Problem,
+  type transferEndpoints,
   Unreachable,
 } from '@food-delivery/contract';
 import type { StaffCommand } from '@food-delivery/domain';
@@ -17,7 +18,7 @@ export interface QueuedCommand {
   queuedAt: string;
 }
 
-type OrderClient = Client<typeof orderEndpoints>;
+type OrderClient = Client<typeof orderEndpoints & typeof transferEndpoints>;
 
 interface Queue {
   list: () => QueuedCommand[];
@@ -57,6 +58,11 @@ function sendCommand(client: OrderClient, { key, orderId, command }: QueuedComma
       return client.recordReceipt({ ...input, body: command });
     case 'callOff':
       return client.cancelOrder({ ...input, body: command });
+    case 'confirmClaim':
+    case 'refuseClaim':
+      return client[command.type]({ ...input, body: command });
+    case 'checkId':
+      return client.checkId({ ...input, body: command });
     case 'failDelivery':
       return client.failDelivery({ ...input, body: command });
     case 'delay':

@@ -13,7 +13,7 @@ import { MoreScreen } from '../features/more/more-screen';
 import { ReportsScreen } from '../features/reports/reports-screen';
 import { DeliveriesScreen } from '../features/rider/deliveries-screen';
 import { useDeliveries } from '../features/rider/use-deliveries';
-import { useUndecidedOrders } from '../features/settle/use-undecided-orders';
+import { useUnsettledCount, useUnsettledWatch } from '../features/settle/use-unsettled';
 import { useIsWide } from '../ui/use-breakpoint';
 import type { KitchenTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
@@ -23,9 +23,11 @@ const Tabs = createBottomTabNavigator<KitchenTabParams>();
 export function KitchenTabs() {
   const { t } = useTranslation();
   const { isRider, isOwner } = useWorkplace();
-  const newCount = useBoard().data?.new.length;
+  const board = useBoard().data;
+  const newCount = board && board.new.length + board.payments.length;
   const { ownCount } = useDeliveries();
-  const unsettled = useUndecidedOrders().data?.length;
+  useUnsettledWatch();
+  const unsettled = useUnsettledCount();
   const tabs = {
     Board: { label: t('navigation.Board'), icon: ClipboardList, count: newCount },
     Deliveries: { label: t('navigation.Deliveries'), icon: Bike, count: ownCount },

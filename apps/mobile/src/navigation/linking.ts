@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootParams> = {
       Restaurant: 'restaurants/:restaurantId',
       Checkout: 'checkout',
       Tracking: 'orders/:orderId',
+      Pay: 'orders/:orderId/pay',
 
       Setup: 'setup',
       Kitchen: {
@@ -38,6 +39,7 @@ export const linking: LinkingOptions<RootParams> = {
       PromotionEdit: 'kitchen/promotion/:promotionId?',
       Staff: 'kitchen/staff',
       Account: 'kitchen/account',
+      PaymentAccounts: 'kitchen/payments',
       Blocked: 'kitchen/blocked',
       Cash: 'kitchen/cash',
       Settle: 'kitchen/settle',

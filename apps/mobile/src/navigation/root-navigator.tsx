@@ -13,6 +13,8 @@ import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
 import { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
+import { PayScreen } from '../features/payment/pay-screen';
+import { PaymentAccountsScreen } from '../features/payment-accounts/payment-accounts-screen';
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
 import { PromotionsScreen } from '../features/promotions/promotions-screen';
@@ -74,6 +76,7 @@ export function RootNavigator() {
           <Stack.Screen name="Restaurant" component={RestaurantScreen} />
           <Stack.Screen name="Checkout" component={CheckoutScreen} />
           <Stack.Screen name="Tracking" component={TrackingScreen} />
+          <Stack.Screen name="Pay" component={PayScreen} />
         </Stack.Group>
       )}
 
@@ -86,6 +89,7 @@ export function RootNavigator() {
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
           <Stack.Screen name="Blocked" component={BlockedScreen} />
           <Stack.Screen name="Cash" component={CashScreen} />
           <Stack.Screen name="Settle" component={SettleScreen} />

@@ -21,6 +21,7 @@ interface Screens {
   Restaurant: { restaurantId: string };
   Checkout: undefined;
   Tracking: { orderId: string };
+  Pay: { orderId: string };
 
   Setup: undefined;
   Kitchen: NavigatorScreenParams<KitchenTabParams> | undefined;
@@ -31,6 +32,7 @@ interface Screens {
   PromotionEdit: { promotionId?: string } | undefined;
   Staff: undefined;
   Account: undefined;
+  PaymentAccounts: undefined;
   Blocked: undefined;
   Cash: undefined;
   Settle: undefined;

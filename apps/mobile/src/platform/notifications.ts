@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-
-import { type NotificationTap, readTap } from './notification-tap';
+import { isUrgent, type NotificationTap, readTap } from './notification-tap';
 
 type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
@@ -65,11 +64,11 @@ export async function showNotification(notification: OrderNotification): Promise
       title,
       body,
       data: { kind, orderId },
-      sound: kind === 'order-new' ? NEW_ORDER_SOUND : true,
+      sound: isUrgent(kind) ? NEW_ORDER_SOUND : true,
     },
     trigger:
       Platform.OS === 'android'
-        ? { channelId: kind === 'order-new' ? kind : 'order-status' }
+        ? { channelId: isUrgent(kind) ? 'order-new' : 'order-status' }
         : null,
   });
 }

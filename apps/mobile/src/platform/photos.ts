@@ -1,22 +1,24 @@
 import { File } from 'expo-file-system';
 import ImagePicker from 'react-native-image-crop-picker';
-
-import type { PickedPhoto } from './picked-photo';
+import type { PhotoSize, PickedPhoto } from './picked-photo';
 
 export { photoForm } from './picked-photo';
 
 type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
 
 /** Lets the person choose a photo, cropped and resized to the given size in pixels. */
-export async function pickPhoto(size: {
-  width: number;
-  height: number;
-}): Promise<PickedPhoto | NoPhoto> {
+export async function pickPhoto({
+  width,
+  height,
+  isWhole = false,
+}: PhotoSize): Promise<PickedPhoto | NoPhoto> {
   try {
     const { path } = await ImagePicker.openPicker({
-      ...size,
+      ...(isWhole
+        ? { compressImageMaxWidth: width, compressImageMaxHeight: height }
+        : { width, height }),
       mediaType: 'photo',
-      cropping: true,
+      cropping: !isWhole,
       forceJpg: true,
       compressImageQuality: 0.85,
     });

@@ -2,7 +2,7 @@ import type * as Native from './photos';
 
 export { photoForm } from './picked-photo';
 
-export const pickPhoto: typeof Native.pickPhoto = async ({ width, height }) => {
+export const pickPhoto: typeof Native.pickPhoto = async ({ width, height, isWhole }) => {
   const chosen = await chooseImageFile();
   if (!chosen) return 'cancelled';
 
@@ -10,7 +10,10 @@ export const pickPhoto: typeof Native.pickPhoto = async ({ width, height }) => {
   const image = await createImageBitmap(chosen).catch(() => undefined);
   if (!image) return 'unreadable';
 
-  const file = await cropToCentre(image, width, height);
+  const fit = Math.min(1, width / image.width, height / image.height);
+  const file = await (isWhole
+    ? cropToCentre(image, Math.round(image.width * fit), Math.round(image.height * fit))
+    : cropToCentre(image, width, height));
   image.close();
   return file ? { uri: URL.createObjectURL(file), file } : 'unreadable';
 };

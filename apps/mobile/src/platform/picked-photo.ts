@@ -1,3 +1,10 @@
+/** In pixels. A photo that is kept whole is only shrunk to fit inside this. */
+export interface PhotoSize {
+  width: number;
+  height: number;
+  isWhole?: boolean;
+}
+
 export interface PickedPhoto {
   /** Shows the photo on this device, before it is uploaded. */
   uri: string;

@@ -13,6 +13,8 @@ interface PictureProps {
   size?: keyof typeof pictureSize;
   aspectRatio?: number;
   corner?: Radius;
+  /** Shows all of it, where a photo would be cropped to fill the frame. */
+  isWhole?: boolean;
   /** For what is closed or sold out. */
   isDimmed?: boolean;
 }
@@ -25,6 +27,7 @@ export function Picture({
   aspectRatio = size ? 1 : 2,
   corner = 'md',
   isDimmed = false,
+  isWhole = false,
 }: PictureProps) {
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
@@ -46,7 +49,7 @@ export function Picture({
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
-          contentFit="cover"
+          contentFit={isWhole ? 'contain' : 'cover'}
           transition={120}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -21,7 +21,10 @@ export class File extends globalThis.File {
     this.write(new Uint8Array());
   }
 
-  write(bytes: Uint8Array) {
-    phone.files.set(this.uri, bytes);
+  write(content: Uint8Array | string, options?: { encoding: 'base64' }) {
+    phone.files.set(
+      this.uri,
+      typeof content === 'string' ? Buffer.from(content, options?.encoding) : content,
+    );
   }
 }

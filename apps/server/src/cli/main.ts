@@ -33,6 +33,26 @@ program
     (await import('./import-places')).importPlaces(file, options),
   );
 
+const restaurants = program.command('restaurants').description('see and govern the restaurants');
+restaurants
+  .command('list')
+  .description('show each restaurant, its owner and the accounts that it asks to be paid to')
+  .option('--demo', "use the demo's data")
+  .action(async (options: object) => (await import('./restaurants')).listRestaurants(options));
+for (const [decision, description] of [
+  ['approve', 'let a restaurant take transfers'],
+  ['suspend', 'hide a restaurant and stop new orders; those in progress go on'],
+  ['restore', 'end a suspension'],
+] as const) {
+  restaurants
+    .command(`${decision} <id-or-name>`)
+    .description(description)
+    .option('--demo', "use the demo's data")
+    .action(async (idOrName: string, options: object) =>
+      (await import('./restaurants')).decideOn(decision, idOrName, options),
+    );
+}
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;

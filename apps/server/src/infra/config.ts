@@ -1,4 +1,4 @@
-import { PAYMENT_MODES } from '@food-delivery/contract';
+import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { type InferType, number, object, string, ValidationError } from 'yup';
 import { StartupError } from './startup-error';
@@ -44,7 +44,7 @@ const settings = object({
       message: 'must be a three-letter currency code such as PHP',
       test: (value) => !value || Intl.supportedValuesOf('currency').includes(value),
     }),
-  PAYMENTS: choice(PAYMENT_MODES).default('none'),
+  PAYMENTS: choice(PAYMENT_PROVIDERS).default('transfer'),
   PAYMENT_WEBHOOK_TOKEN: string(),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: string(),

@@ -19,8 +19,7 @@ export interface Services {
   log: FastifyBaseLogger;
   live: LiveHub;
   notifier: Notifier;
-  /** Absent on a server that takes cash only. */
-  payments: PaymentProvider | undefined;
+  payments: PaymentProvider;
   accessTokens: AccessTokens;
   /** Emits a job's kind once one is committed, so that it runs now and not at the next poll. */
   newJobs: EventEmitter;

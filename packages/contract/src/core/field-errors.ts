@@ -29,6 +29,8 @@ const FIELD_CAUSES = {
   'acknowledgment-required': 'must be accepted: this is not an accredited POS',
   'below-total': "must be at least the order's total",
   'more-than-held': 'is more than this person holds',
+  'invalid-reference': 'must be 4 to 40 letters and digits',
+  'consent-required': 'must be given: the restaurant sees and keeps these details',
   'wrong-code': 'is wrong, used or expired',
   'no-account': 'has no account',
   taken: 'is already in use',

@@ -13,6 +13,7 @@ import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
+import { paymentAccountEndpoints } from './payment-accounts';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { promotionEndpoints } from './promotions';
@@ -20,6 +21,7 @@ import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
 import { systemEndpoints } from './system';
+import { transferEndpoints } from './transfers';
 
 export const endpoints = {
   ...accountEndpoints,
@@ -38,6 +40,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...orderEndpoints,
   ...orderSearchEndpoints,
+  ...paymentAccountEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
   ...promotionEndpoints,
@@ -45,4 +48,5 @@ export const endpoints = {
   ...restaurantEndpoints,
   ...staffEndpoints,
   ...systemEndpoints,
+  ...transferEndpoints,
 };

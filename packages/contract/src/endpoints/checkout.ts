@@ -1,14 +1,28 @@
 import {
+  ID_TYPES,
   MAX_QUANTITY,
+  MAX_SHARERS,
   normalisePromoCode,
   PAYMENT_METHODS,
   QUOTE_PROBLEMS,
 } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, instant, integer, list, money, oneOf, shape, text, tidied } from '../core/fields';
+import {
+  flag,
+  id,
+  instant,
+  integer,
+  label,
+  list,
+  money,
+  oneOf,
+  shape,
+  text,
+  tidied,
+} from '../core/fields';
 import { out } from '../core/outputs';
-import { orderFields, pricing } from './order';
+import { idSavingFields, orderFields, pricing } from './order';
 import { invoice } from './payments';
 import { promotionTerms } from './promotions';
 
@@ -29,6 +43,15 @@ const cartFields = {
     }),
     MAX_CART_LINES,
   ).min(1, 'too-few'),
+  /** The portions that a senior citizen or a person with disability will eat. */
+  idPortions: list(
+    shape({
+      lineIndex: integer(0, MAX_CART_LINES - 1),
+      qty: integer(1, MAX_QUANTITY),
+      sharedBy: integer(1, MAX_SHARERS).default(1),
+    }),
+    MAX_CART_LINES,
+  ).optional(),
   promoCode: text(40).transform(tidied(normalisePromoCode)).nullable().default(null),
 };
 
@@ -39,6 +62,16 @@ const quoteInput = shape({
 });
 export type QuoteRequest = InferType<typeof quoteInput>;
 
+export const idCardInput = shape({
+  type: oneOf(ID_TYPES),
+  name: label(80),
+  number: label(40),
+  consent: flag()
+    .default(false)
+    .test({ message: 'consent-required', test: (isGiven) => isGiven }),
+});
+export type IdCard = InferType<typeof idCardInput>;
+
 const orderInput = shape({
   ...cartFields,
   addressId: id(),
@@ -46,6 +79,8 @@ const orderInput = shape({
   /** What the customer will pay with in cash, so that the rider brings change. */
   changeFor: money().nullable().optional(),
   note,
+  /** Needed with `idPortions`. It is kept only if this discount is the one that the order gets. */
+  idCard: idCardInput.optional(),
   /** The total that the customer saw. If the server's differs, the order is refused. */
   expectedTotal: integer(0, Number.MAX_SAFE_INTEGER).optional(),
   /** From the quote. A request that first arrives later is refused: nobody wants yesterday's dinner. */
@@ -55,6 +90,8 @@ export type OrderRequest = InferType<typeof orderInput>;
 
 const quote = shape({
   ...pricing,
+  /** Set when the discount is the senior or PWD one. A promo code then stays unused. */
+  idSaving: shape(idSavingFields).nullable(),
   validUntil: out.time,
   problems: out.list(
     shape({

@@ -1,3 +1,4 @@
+import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { email, flag, label, shape, tidied } from '../core/fields';
 import { out } from '../core/outputs';
@@ -11,9 +12,11 @@ export const emailInput = shape({ email: email() });
 export const codeInput = shape({ code });
 export const resetInput = shape({ code, password: newPassword });
 export const passwordInput = shape({ password: newPassword, currentPassword: password.optional() });
-export const deletionInput = shape({
-  password: password.optional(),
-  code: code.optional(),
+/** One or the other shows that the account's own person is at the device. */
+export const proofInput = shape({ password: password.optional(), code: code.optional() });
+export type Proof = InferType<typeof proofInput>;
+
+export const deletionInput = proofInput.shape({
   /** Go ahead although a refund is still on its way. */
   despiteRefund: flag().optional(),
 });

@@ -12,6 +12,8 @@ const kitchen = shape({
   pausedUntil: out.time.nullable(),
   /** When missed orders last paused the restaurant. Null once someone has resumed or paused it. */
   autoPausedAt: out.time.nullable(),
+  /** The server's operator has stopped this restaurant from taking orders. */
+  isSuspended: out.flag,
   busyMinutes: out.integer,
   busyUntil: out.time.nullable(),
   /** When whatever is switched off "until next opening" would come back. */

@@ -1,8 +1,11 @@
 import {
   CANCEL_REASONS,
+  ID_CHECKS,
+  ID_TYPES,
   MONEY_OUTCOMES,
   ORDER_STATUSES,
   PAYMENT_METHODS,
+  PAYMENT_PROVIDERS,
   PAYMENT_STATUSES,
   REFUND_DECISIONS,
   REFUND_STATUSES,
@@ -29,6 +32,13 @@ export const pricing = {
   deliveryFee: out.money,
   discount: out.money,
   total: out.money,
+};
+
+export const idSavingFields = {
+  portions: out.list(shape({ lineIndex: out.integer, qty: out.integer, sharedBy: out.integer })),
+  eligibleAmount: out.money,
+  vatRemoved: out.money,
+  amountOff: out.money,
 };
 
 const reachedAt = out.time.optional();
@@ -65,14 +75,32 @@ export const orderFields = {
   note: out.text,
 
   ...pricing,
+  /** The senior or PWD discount. Name and number are empty once the customer has deleted their account. */
+  idDiscount: shape({
+    ...idSavingFields,
+    type: oneOf(ID_TYPES),
+    name: out.text,
+    number: out.text,
+    check: oneOf(ID_CHECKS),
+  }).nullable(),
   promoId: out.text.nullable(),
   promoCode: out.text,
   paymentMethod: oneOf(PAYMENT_METHODS),
+  /** Null for an order that was cash from the start. */
+  paymentProvider: out.oneOfOrNull(PAYMENT_PROVIDERS),
   paymentStatus: oneOf(PAYMENT_STATUSES),
   paidOnline: out.money,
   /** What the customer will pay with at the door, if they said. */
   changeFor: out.money.nullable(),
   lastPaymentFailed: out.flag,
+  /** The transfer that waits for staff to confirm it. */
+  claim: shape({
+    id: out.text,
+    reference: out.text,
+    account: out.text,
+    isRepeated: out.flag,
+  }).nullable(),
+  claimedAt: out.time.nullable(),
   refundStatus: out.oneOfOrNull(REFUND_STATUSES),
 
   refundDecision: out.oneOfOrNull(REFUND_DECISIONS),

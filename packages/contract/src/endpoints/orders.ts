@@ -9,6 +9,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { flag, id, integer, label, oneOf, pageQuery, shape, text } from '../core/fields';
 import { out, page } from '../core/outputs';
 import { order } from './order';
+import { command } from './order-command';
 import { prepMinutes } from './restaurants';
 
 const orderEvent = shape({
@@ -27,16 +28,6 @@ export const reasonInput = shape({ reason: label(200) });
 const moneyOutcomeInput = shape({ money: oneOf(MONEY_OUTCOMES) });
 export const voidInput = reasonInput.concat(moneyOutcomeInput);
 export const receiptInput = shape({ receiptIssued: flag(), receiptNumber: text(40).default('') });
-
-const command = <Name extends string>(name: Name, summary: string) =>
-  ({
-    summary,
-    method: 'POST',
-    path: `/orders/:orderId/${name}`,
-    access: 'order-party',
-    idempotent: true,
-    output: order,
-  }) as const;
 
 export const orderEndpoints = defineEndpoints({
   listMyOrders: {
@@ -93,6 +84,13 @@ export const orderEndpoints = defineEndpoints({
     'deliver',
     'Mark delivered; cash is then collected. On a cancelled order it is refused, and the cash is noted for the owner',
   ),
+  checkId: {
+    ...command(
+      'checkId',
+      'Say whether the senior or PWD ID was shown; without it the full price is due',
+    ),
+    body: shape({ isShown: flag() }),
+  },
   failDelivery: {
     ...command('fail', 'End a delivery that could not be made, with a reason'),
     body: reasonInput,

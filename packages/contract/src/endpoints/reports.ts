@@ -23,6 +23,10 @@ const report = shape({
   foodSales: out.money,
   deliveryFees: out.money,
   discounts: out.money,
+  /** The part of `discounts` that was for senior citizens and persons with disability. */
+  idDiscounts: shape({ orderCount: out.integer, vatRemoved: out.money, amountOff: out.money }),
+  /** The part of the sales that was paid with test payments, which move no money. */
+  testSales: out.money,
   /** The same number of days just before. */
   previous: shape(headline),
   topItems: out.list(
@@ -64,6 +68,15 @@ export const reportEndpoints = defineEndpoints({
     summary: 'The same orders, one to a row, for a spreadsheet',
     method: 'GET',
     path: '/restaurants/:restaurantId/report.csv',
+    access: 'owner',
+    query: dateRange,
+    isLarge: true,
+    mediaType: 'text/csv; charset=utf-8',
+  },
+  getIdDiscountCsv: {
+    summary: 'The log of senior and PWD discounts on those dates, with names and ID numbers',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/id-discounts.csv',
     access: 'owner',
     query: dateRange,
     isLarge: true,

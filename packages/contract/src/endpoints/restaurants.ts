@@ -1,3 +1,4 @@
+import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import {
@@ -48,6 +49,9 @@ export const restaurant = shape({
   hours,
   specialHours,
   timezone: out.text,
+  isVatRegistered: out.flag,
+  /** Null where only cash is taken. */
+  onlinePayment: out.oneOfOrNull(PAYMENT_PROVIDERS),
   posNoticeAcceptedAt: out.time,
 });
 export type Restaurant = InferType<typeof restaurant>;
@@ -74,6 +78,7 @@ const restaurantFields = {
   prepMinutes,
   hours,
   specialHours,
+  isVatRegistered: flag(),
   /** Taken from the pin when left out. */
   timezone: label(60).optional(),
 };
@@ -85,6 +90,7 @@ export const restaurantInput = shape({
   maxCashOrder: restaurantFields.maxCashOrder.default(null),
   prepMinutes: prepMinutes.default(20),
   specialHours: specialHours.default([]),
+  isVatRegistered: flag().default(false),
   posNoticeAccepted: flag()
     .default(false)
     .test({ message: 'acknowledgment-required', test: (isAccepted) => isAccepted }),

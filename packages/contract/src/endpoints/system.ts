@@ -1,15 +1,14 @@
+import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
-export const PAYMENT_MODES = ['none', 'test'] as const;
-
 const serverInfo = shape({
   country: out.text,
   currency: out.text,
-  /** How online payments are taken, if at all. */
-  payments: oneOf(PAYMENT_MODES),
+  /** How online payments are taken. */
+  payments: oneOf(PAYMENT_PROVIDERS),
   canSendMail: out.flag,
   isDemo: out.flag,
   /** Where people reach this server, for links that they pass on. */

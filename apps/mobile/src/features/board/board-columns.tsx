@@ -6,78 +6,114 @@ import { Count } from '../../ui/count';
 import { LongList } from '../../ui/long-list';
 import { Row } from '../../ui/row';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useBreakpoint } from '../../ui/use-breakpoint';
 import { OrderCard } from './order-card';
-import { type Board, type Column, COLUMNS } from './use-board';
+import { type Board, COLUMNS } from './use-board';
+
+type Section = keyof Board;
+
+const isUrgent = (section: Section, board: Board) =>
+  (section === 'new' || section === 'payments') && board[section].length > 0;
 
 /** Five columns side by side where they fit, and otherwise one at a time. */
 export function BoardColumns({ board }: { board: Board }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const breakpoint = useBreakpoint();
-  const [chosen, setChosen] = useState<Column>('new');
-  const columns = COLUMNS.map((value) => ({
-    value,
-    label: t(`board.column.${value}`),
-    count: board[value].length,
-    isUrgent: value === 'new' && board.new.length > 0,
-  }));
+  if (useBreakpoint() !== 'desktop') return <Segments board={board} />;
 
-  if (breakpoint !== 'desktop') {
-    return (
-      <>
-        <View style={styles.segments}>
-          <SegmentedControl
-            label={t('board.columns')}
-            options={columns}
-            value={chosen}
-            onChange={setChosen}
-          />
-        </View>
-        <Cards
-          key={chosen}
-          column={chosen}
-          orders={board[chosen]}
-          columns={breakpoint === 'phone' ? 1 : 3}
-        />
-      </>
-    );
-  }
   return (
     <Row fills align="stretch" style={styles.columns}>
-      {columns.map(({ value, label, count, isUrgent }) => (
-        <View key={value} role="region" aria-label={label} style={styles.column}>
-          <Row padding="md" justify="space-between">
-            <Text variant="heading" headingLevel={2}>
-              {label}
-            </Text>
-            <Count value={count} tone={isUrgent ? 'accent' : 'neutral'} />
-          </Row>
-          <Cards column={value} orders={board[value]} columns={1} isFlush />
-        </View>
+      {COLUMNS.map((column) => (
+        <Stack key={column} gap="sm" fills>
+          {/* Inside New's column, so that no other card moves from under a finger. */}
+          {column === 'new' && board.payments.length > 0 && (
+            <Pane section="payments" board={board} />
+          )}
+          <Pane section={column} board={board} />
+        </Stack>
       ))}
     </Row>
   );
 }
 
+function Pane({ section, board }: { section: Section; board: Board }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`board.column.${section}`);
+  const givesWay = section === 'new' && board.new.length === 0 && board.payments.length > 0;
+
+  return (
+    <View role="region" aria-label={label} style={[styles.pane, !givesWay && styles.fills]}>
+      <Row padding="md" justify="space-between">
+        <Text variant="heading" headingLevel={2}>
+          {label}
+        </Text>
+        <Count
+          value={board[section].length}
+          tone={isUrgent(section, board) ? 'accent' : 'neutral'}
+        />
+      </Row>
+      {!givesWay && <Cards section={section} orders={board[section]} columns={1} isFlush />}
+    </View>
+  );
+}
+
+function Segments({ board }: { board: Board }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const columns = useBreakpoint() === 'phone' ? 1 : 3;
+  const [chosen, setChosen] = useState<Section>('new');
+  const sections: Section[] = board.payments.length > 0 ? ['payments', ...COLUMNS] : [...COLUMNS];
+  // With no new order to look at, the payment that is ringing takes its place.
+  const wanted = chosen === 'new' && board.new.length === 0 ? 'payments' : chosen;
+  const shown = sections.includes(wanted) ? wanted : 'new';
+  const options = sections.map((value) => ({
+    value,
+    label: t(value === 'payments' ? 'board.payments' : `board.column.${value}`),
+    count: board[value].length,
+    isUrgent: isUrgent(value, board),
+  }));
+
+  return (
+    <>
+      <Stack gap="sm" style={styles.segments}>
+        <SegmentedControl
+          label={t('board.columns')}
+          options={options}
+          value={shown}
+          onChange={setChosen}
+        />
+        {shown === 'payments' && (
+          <Text variant="heading" headingLevel={2}>
+            {t('board.column.payments')}
+          </Text>
+        )}
+      </Stack>
+      <Cards key={shown} section={shown} orders={board[shown]} columns={columns} />
+    </>
+  );
+}
+
 interface CardsProps {
-  column: Column;
+  section: Section;
   orders: ShownOrder[];
   columns: number;
   isFlush?: boolean;
 }
 
-function Cards({ column, orders, ...layout }: CardsProps) {
+function Cards({ section, orders, ...layout }: CardsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const empty = (
-    <Text tone="muted" align="center" style={styles.empty}>
-      {t(`board.empty.${column}`)}
-    </Text>
-  );
+  const empty =
+    section === 'payments' ? undefined : (
+      <Text tone="muted" align="center" style={styles.empty}>
+        {t(`board.empty.${section}`)}
+      </Text>
+    );
+
   return (
     <LongList {...layout} items={orders} keyOf={({ id }) => id} empty={empty}>
       {/* The key keeps a press that began on one order from ending on a recycled card. */}
@@ -89,6 +125,7 @@ function Cards({ column, orders, ...layout }: CardsProps) {
 const useStyles = makeStyles(({ colors }) => ({
   segments: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   columns: { padding: space.lg, paddingTop: space.sm },
-  column: { flex: 1, overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.sunken },
+  pane: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.sunken },
+  fills: { flex: 1 },
   empty: { paddingHorizontal: space.lg, paddingVertical: space.xxxl },
 }));

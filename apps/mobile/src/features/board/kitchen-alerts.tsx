@@ -1,3 +1,4 @@
+import type { Order } from '@food-delivery/contract';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bike from 'lucide-react-native/icons/bike';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -24,10 +25,12 @@ export function KitchenAlerts() {
   const now = useNow(5).toISOString();
   const board = useBoard().data;
 
-  const count = board?.new.filter(({ expiresAt }) => (expiresAt ?? '') > now).length ?? 0;
+  const countWaiting = (orders: Order[] = []) =>
+    orders.filter(({ expiresAt }) => (expiresAt ?? '') > now).length;
+  const [count, claimCount] = [countWaiting(board?.new), countWaiting(board?.payments)];
   const screen: string | undefined = useSyncExternalStore(onRouteChange, routeName);
   const { cancelled, assigned, dismiss } = useBoardNews(board, screen === 'Deliveries');
-  const isRinging = count > 0;
+  const isRinging = count + claimCount > 0;
 
   useEffect(() => {
     if (!isRinging) return;
@@ -49,7 +52,11 @@ export function KitchenAlerts() {
         <Banner
           tone="danger"
           icon={BellRing}
-          message={t('board.ringing', { count })}
+          message={
+            count > 0
+              ? t('board.ringing', { count })
+              : t('board.claimsRinging', { count: claimCount })
+          }
           action={{
             label: t('board.view'),
             onPress: () => navigateWhenReady('Kitchen', { screen: 'Board' }),

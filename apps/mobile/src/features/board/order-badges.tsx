@@ -4,14 +4,15 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { ShownOrder } from '../../data/pending-orders';
-import { Badge, StatusBadge } from '../../ui/badge';
+import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';
+import { StageBadge } from '../order-record/stage-badge';
 
 export function OrderBadges({ order }: { order: ShownOrder }) {
   const { t } = useTranslation();
   return (
     <Row gap="xs" wraps>
-      <StatusBadge status={order.status} />
+      <StageBadge order={order} />
       {lacksReceipt(order) && (
         <Badge tone="warning" isSolid icon={TriangleAlert} label={t('board.noReceipt')} />
       )}

@@ -12,7 +12,9 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { NextActions, useNextActions } from '../order-actions/next-actions';
+import { IdClaim } from '../order-record/id-claim';
 import { PaymentState } from '../order-record/payment-state';
+import { ClaimFacts } from './claim-facts';
 import { OrderBadges } from './order-badges';
 import { LateFrame, OrderClock } from './order-clock';
 import { TicketLines } from './ticket-lines';
@@ -22,7 +24,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
   const navigation = useNavigation();
   const money = useMoney();
   const actions = useNextActions(order);
-  const { id: orderId, number, status, customerName, riderName, closedAt, readyBy } = order;
+  const { id: orderId, number, status, customerName, riderName, closedAt, readyBy, claim } = order;
 
   return (
     <Card status={status} padding="md" aria-label={t('board.order', { number })}>
@@ -37,23 +39,31 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
             </Text>
             <OrderClock order={order} />
           </Row>
-          <OrderBadges order={order} />
+          {!claim && <OrderBadges order={order} />}
         </Stack>
       </Pressable>
-      {!closedAt && <TicketLines order={order} />}
+      {claim && <ClaimFacts order={order} claim={claim} />}
+      {!closedAt && !claim && (
+        <>
+          <TicketLines order={order} />
+          <IdClaim order={order} />
+        </>
+      )}
       <Stack gap="xs">
         <Row justify="space-between" wraps>
           <Text variant="small" tone="muted" numberOfLines={1}>
             {customerName}
           </Text>
-          <Text variant="strong" isTabular>
-            {money(order.total)}
-          </Text>
+          {!claim && (
+            <Text variant="strong" isTabular>
+              {money(order.total)}
+            </Text>
+          )}
         </Row>
-        <PaymentState order={order} />
+        {!claim && <PaymentState order={order} />}
         {riderName && !closedAt ? <Fact icon={Bike} label={riderName} /> : null}
       </Stack>
-      {!closedAt && <NextActions order={order} actions={actions} hasMore />}
+      {!closedAt && <NextActions order={order} actions={actions} hasMore={!claim} />}
       {readyBy && isCooking(status) && <LateFrame readyBy={readyBy} />}
     </Card>
   );

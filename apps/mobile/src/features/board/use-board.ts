@@ -1,4 +1,4 @@
-import type { OrderStatus } from '@food-delivery/domain';
+import { isOnBoard, type OrderStatus } from '@food-delivery/domain';
 import { useMemo } from 'react';
 import { useBoardOrders } from '../../data/orders';
 import { type ShownOrder, useWithPending } from '../../data/pending-orders';
@@ -18,16 +18,19 @@ const COLUMN_OF: Record<OrderStatus, Column> = {
   cancelled: 'done',
 };
 
-export type Board = Record<Column, ShownOrder[]>;
+/** `payments` are the transfers to confirm, which are not orders to answer yet. */
+export type Board = Record<Column | 'payments', ShownOrder[]>;
 
 const ascending = (a: string | null, b: string | null) =>
   Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
 
 /** Work is taken oldest first, while the day's finished orders show the latest first. */
 function sortIntoColumns(orders: ShownOrder[]): Board {
-  const board: Board = { new: [], preparing: [], ready: [], out: [], done: [] };
-  for (const order of orders.sort((a, b) => ascending(a.submittedAt, b.submittedAt)))
-    board[COLUMN_OF[order.status]].push(order);
+  const board: Board = { payments: [], new: [], preparing: [], ready: [], out: [], done: [] };
+  const sinceOf = ({ submittedAt, expiresAt }: ShownOrder) => submittedAt ?? expiresAt;
+  for (const order of orders.filter(isOnBoard).sort((a, b) => ascending(sinceOf(a), sinceOf(b)))) {
+    board[order.claim ? 'payments' : COLUMN_OF[order.status]].push(order);
+  }
   board.done.sort((a, b) => ascending(b.closedAt, a.closedAt));
   return board;
 }

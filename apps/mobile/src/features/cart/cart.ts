@@ -1,5 +1,10 @@
-import { MAX_CART_LINES, type MenuItem, type OrderRequest } from '@food-delivery/contract';
-import { type CartLine, MAX_QUANTITY, priceLine } from '@food-delivery/domain';
+import {
+  type IdCard,
+  MAX_CART_LINES,
+  type MenuItem,
+  type OrderRequest,
+} from '@food-delivery/contract';
+import { type CartLine, type IdPortion, MAX_QUANTITY, priceLine } from '@food-delivery/domain';
 import { createUserStore } from '../../data/user-store';
 import { i18n } from '../../i18n';
 import { showToast } from '../../platform/toast';
@@ -17,6 +22,10 @@ interface Cart {
   note: string;
   /** As typed. */
   changeFor: string;
+  /** Remembered for the next order, which asks for consent again. */
+  idCard?: IdCard;
+  /** By `lineKey`: the portions that the ID's holder will eat. */
+  idMarks: Partial<Record<string, Omit<IdPortion, 'lineIndex'>>>;
   /** What a reorder found different from last time, in words. */
   changes: string[];
   /** A deal can be picked before its restaurant's food is, so the code names its own. */
@@ -30,6 +39,7 @@ export const cart = createUserStore<Cart>('cart', {
   lines: [],
   note: '',
   changeFor: '',
+  idMarks: {},
   changes: [],
   promo: null,
   inDoubt: null,
@@ -68,7 +78,7 @@ export async function addToCart(
   if (restaurant && restaurant.id !== id && lines.length > 0) {
     if (!(await confirmClearing(i18n.t('cart.clearMessage', { current: restaurant.name }))))
       return false;
-    cart.update(() => ({ lines: [], note: '' }));
+    cart.update(() => ({ lines: [], note: '', idMarks: {} }));
   }
 
   const merged = mergeLines([...cart.read().lines, entry]);
@@ -85,6 +95,13 @@ export function replaceLine(old: CartLine, entry: CartEntry): void {
   cart.update(({ lines }) => ({
     lines: mergeLines(lines.map((line) => (lineKey(line) === lineKey(old) ? entry : line))),
   }));
+}
+
+export function idPortionsOf({ lines, idMarks }: Pick<Cart, 'lines' | 'idMarks'>): IdPortion[] {
+  return lines.flatMap((line, lineIndex) => {
+    const mark = idMarks[lineKey(line)];
+    return mark?.qty ? { ...mark, lineIndex, qty: Math.min(mark.qty, line.qty) } : [];
+  });
 }
 
 export function setPromoCode(restaurantId: string, code: string | null): void {

@@ -15,7 +15,7 @@ export function useCashHolders() {
   const isFocused = useIsFocused();
 
   useLiveTopic(isFocused ? topics.board(restaurantId) : undefined, (message) => {
-    if (message.type === 'cash' || (message.type === 'order' && !isActive(message.status)))
+    if (message.type === 'money' || (message.type === 'order' && !isActive(message.status)))
       void reloadCash();
   });
   return useQuery({

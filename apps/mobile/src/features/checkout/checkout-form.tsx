@@ -4,7 +4,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dishesOf } from '../../data/menu';
-import { useServerInfo } from '../../data/server-info';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -19,6 +18,7 @@ import { cart, lineKey } from '../cart/cart';
 import { OrderTotals } from '../order-record/order-totals';
 import { CartLine } from './cart-line';
 import { DeliveryAddress } from './delivery-address';
+import { IdDiscountField } from './id-discount-field';
 import { PaymentChoice } from './payment-choice';
 import { PlaceOrderFooter } from './place-order-footer';
 import { PromoCodeField } from './promo-code-field';
@@ -29,8 +29,9 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
   const navigation = useNavigation();
   const { lines, note, changes } = cart.use();
 
-  const takesOnline = useServerInfo()?.payments === 'test';
-  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+  const { onlinePayment } = menu.restaurant;
+  const [chosenMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+  const paymentMethod = onlinePayment ? chosenMethod : 'cod';
   const quote = useCartQuote(menu, paymentMethod);
   const dishes = new Map(dishesOf(menu).map((item) => [item.id, item]));
 
@@ -74,12 +75,13 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
       <PaymentChoice
         value={paymentMethod}
         onChange={setPaymentMethod}
-        takesOnline={takesOnline}
+        provider={onlinePayment}
         total={quote.priced.total}
       />
       <PromoCodeField quote={quote} />
+      <IdDiscountField quote={quote} />
       <Card>
-        <OrderTotals order={quote.priced} />
+        <OrderTotals order={{ ...quote.priced, idDiscount: quote.priced.idSaving }} />
       </Card>
       <Text variant="small" tone="muted">
         {t('orderRecord.notice')}

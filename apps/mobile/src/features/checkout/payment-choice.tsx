@@ -1,4 +1,10 @@
-import { currencySymbol, formatMoney, parseMoney, type PaymentMethod } from '@food-delivery/domain';
+import {
+  currencySymbol,
+  formatMoney,
+  parseMoney,
+  type PaymentMethod,
+  type PaymentProviderName,
+} from '@food-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrency } from '../../shell/use-money';
@@ -10,16 +16,22 @@ import { cart } from '../cart/cart';
 interface PaymentChoiceProps {
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
-  takesOnline: boolean;
+  provider: PaymentProviderName | null;
   total: number;
 }
 
-export function PaymentChoice({ value, onChange, takesOnline, total }: PaymentChoiceProps) {
+export function PaymentChoice({ value, onChange, provider, total }: PaymentChoiceProps) {
   const { t } = useTranslation();
   const methods = [
     { value: 'cod', label: t('checkout.cod') } as const,
-    ...(takesOnline
-      ? [{ value: 'online', label: t('checkout.online'), hint: t('checkout.onlineTest') } as const]
+    ...(provider
+      ? [
+          {
+            value: 'online',
+            label: t('checkout.online'),
+            hint: t(`checkout.onlineHint.${provider}`),
+          } as const,
+        ]
       : []),
   ];
 

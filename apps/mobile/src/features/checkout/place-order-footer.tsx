@@ -1,5 +1,5 @@
 import { isProblem, isRefusal, type OrderRequest } from '@food-delivery/contract';
-import type { PaymentMethod } from '@food-delivery/domain';
+import { awaitsPayment, type PaymentMethod } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -45,15 +45,17 @@ export function PlaceOrderFooter({
     mutationFn: (order: OrderRequest) => sendCheckout(order),
     onSuccess(placed) {
       if (!placed) return;
-      const {
-        order: { id: orderId },
-        invoice,
-      } = placed;
+      const { order, invoice } = placed;
+      const params = { orderId: order.id };
+      const isTransferDue = order.paymentProvider === 'transfer' && awaitsPayment(order);
       navigation.reset({
-        index: 1,
-        routes: [{ name: 'Ordering' }, { name: 'Tracking', params: { orderId } }],
+        routes: [
+          { name: 'Ordering' },
+          { name: 'Tracking', params },
+          ...(isTransferDue ? [{ name: 'Pay' as const, params }] : []),
+        ],
       });
-      if (invoice) openInvoice(orderId, invoice).catch(toastError);
+      if (invoice && !isTransferDue) openInvoice(order.id, invoice).catch(toastError);
     },
     async onError(failure) {
       if (!isRefusal(failure)) return;
@@ -72,6 +74,7 @@ export function PlaceOrderFooter({
       promoCode,
       paymentMethod,
       changeFor: change.amount,
+      idCard: priced.idSaving ? cart.read().idCard : undefined,
       note: cart.read().note,
       expectedTotal: priced.total,
       validUntil,

@@ -16,7 +16,7 @@ import { TextField } from '../../ui/text-field';
 import { setPromoCode } from '../cart/cart';
 import { type CartQuote, isAboutPromotion } from './use-cart-quote';
 
-export function PromoCodeField({ quote: { request, promoProblem } }: { quote: CartQuote }) {
+export function PromoCodeField({ quote: { request, promoProblem, priced } }: { quote: CartQuote }) {
   const { t } = useTranslation();
   const money = useMoney();
   const [typed, setTyped] = useState('');
@@ -44,6 +44,14 @@ export function PromoCodeField({ quote: { request, promoProblem } }: { quote: Ca
       label: t('checkout.removeCode'),
       onPress: () => setPromoCode(restaurantId, null),
     };
+    if (priced.idSaving && !promoProblem)
+      return (
+        <Banner
+          icon={TicketPercent}
+          message={t('idDiscount.codeUnused', { code: promoCode })}
+          action={action}
+        />
+      );
     return promoProblem ? (
       <Banner
         tone="warning"

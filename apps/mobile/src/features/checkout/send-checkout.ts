@@ -39,6 +39,7 @@ function takeOutOfCart({ lines: ordered }: OrderRequest) {
     ),
     note: '',
     changeFor: '',
+    idMarks: {},
     changes: [],
     promo: null,
     inDoubt: null,

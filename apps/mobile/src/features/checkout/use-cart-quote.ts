@@ -10,7 +10,7 @@ import { api } from '../../data/api';
 import { dishesOf } from '../../data/menu';
 import { serverNow } from '../../data/server-time';
 import { useDeliveryAddress } from '../addresses/use-addresses';
-import { cart, usePromoCode } from '../cart/cart';
+import { cart, idPortionsOf, usePromoCode } from '../cart/cart';
 
 const REFRESH_MS = 30_000;
 
@@ -23,7 +23,8 @@ export type CartQuote = ReturnType<typeof useCartQuote>;
 export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
   const { restaurant } = menu;
   const address = useDeliveryAddress();
-  const entries = cart.use((state) => state.lines);
+  const { lines: entries, idMarks } = cart.use();
+  const idPortions = idPortionsOf({ lines: entries, idMarks });
   const promoCode = usePromoCode(restaurant.id);
   const lines = entries.map(({ itemId, qty, choiceIds, note }) => ({
     itemId,
@@ -37,6 +38,7 @@ export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
     lines,
     promoCode,
     paymentMethod,
+    idPortions,
   };
 
   const { data, isPlaceholderData, isFetchedAfterMount, error, refetch } = useQuery({
@@ -59,6 +61,7 @@ export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
           lines,
           promotion,
           paymentMethod,
+          idPortions,
           now: serverNow(),
         });
 

@@ -1,9 +1,9 @@
-import { stageOf } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import { useTranslation } from 'react-i18next';
 import { useMyOrders } from '../../data/orders';
 import { Banner } from '../../ui/banner';
+import { describeStage } from '../order-record/stage-badge';
 
 export function ActiveOrders() {
   const { t } = useTranslation();
@@ -16,9 +16,7 @@ export function ActiveOrders() {
       <Banner
         key={order.id}
         icon={Bike}
-        title={
-          stageOf(order) === 'unpaid' ? t('tracking.unpaid') : t(`common.status.${order.status}`)
-        }
+        title={describeStage(order, t)}
         message={order.restaurantSnapshot.name}
         action={{
           label: t('home.track'),

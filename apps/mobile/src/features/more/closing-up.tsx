@@ -11,7 +11,7 @@ import { Count } from '../../ui/count';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { useCashHolders } from '../cash/use-cash';
-import { useUndecidedOrders } from '../settle/use-undecided-orders';
+import { useUnsettledCount } from '../settle/use-unsettled';
 
 /** What is gone through at the end of a day. */
 export function ClosingUp() {
@@ -20,7 +20,7 @@ export function ClosingUp() {
   const money = useMoney();
   const { isOwner } = useWorkplace();
   const held = sumOf(useCashHolders().data?.map(({ amount }) => amount) ?? []);
-  const unsettled = useUndecidedOrders().data?.length ?? 0;
+  const unsettled = useUnsettledCount();
 
   return (
     <ListCard>

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
@@ -74,6 +75,11 @@ export function MoreScreen() {
             icon={Settings}
             title={t('setup.settingsTitle')}
             onPress={() => navigation.navigate('RestaurantSettings')}
+          />
+          <ListRow
+            icon={QrCode}
+            title={t('paymentAccounts.title')}
+            onPress={() => navigation.navigate('PaymentAccounts')}
           />
           <ListRow
             icon={TicketPercent}

@@ -8,8 +8,13 @@ import type { NotificationTap } from '../../platform/notification-tap';
 import { onNotificationTap, showNotification } from '../../platform/notifications';
 import { showToast } from '../../platform/toast';
 
-const isForCustomer = (kind: NotificationKind) =>
-  kind === 'order-status' || kind === 'order-delayed';
+const FOR_CUSTOMERS: NotificationKind[] = [
+  'order-status',
+  'order-delayed',
+  'payment-refused',
+  'refund-sent',
+];
+const isForCustomer = (kind: NotificationKind) => FOR_CUSTOMERS.includes(kind);
 
 function open({ kind, orderId }: NotificationTap) {
   if (kind === 'auto-paused') navigateWhenReady('Kitchen', { screen: 'Board' });

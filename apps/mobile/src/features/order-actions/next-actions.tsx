@@ -8,15 +8,18 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
-import { act, askAbout } from './order-sheet';
+import { act, answerClaim, askAbout } from './order-sheet';
 
 /** Of those that the state table allows, the first is the large button and the second the small. */
 const PREFERENCE = [
+  'confirmClaim',
+  'refuseClaim',
   'accept',
   'reject',
   'prepare',
   'ready',
   'deliver',
+  'checkId',
   'assign',
   'dispatch',
 ] as const;
@@ -39,7 +42,9 @@ export function NextActions({ order, actions, hasMore = false }: NextActionsProp
   const { t } = useTranslation();
 
   function press(type: Action) {
-    if (type === 'accept' || type === 'reject' || type === 'assign') askAbout(order, type);
+    if (type === 'accept' || type === 'reject' || type === 'assign' || type === 'checkId')
+      askAbout(order, type);
+    else if (type === 'confirmClaim' || type === 'refuseClaim') answerClaim(order, type);
     else act(order, { type });
   }
 

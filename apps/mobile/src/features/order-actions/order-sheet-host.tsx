@@ -12,6 +12,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
+import { IdCheckSheet } from './id-check-sheet';
 import { act, closeOrderSheet, useOrderSheet } from './order-sheet';
 import { OtherActions } from './other-actions';
 import { ReasonSheet } from './reason-sheet';
@@ -48,6 +49,8 @@ export function OrderSheetHost() {
       );
     case 'assign':
       return <RiderSheet order={order} riders={riders} />;
+    case 'checkId':
+      return <IdCheckSheet order={order} />;
     case 'void':
       return <VoidSheet order={order} />;
     case 'more':

@@ -31,7 +31,10 @@ export function ReasonSheet({ order, type }: { order: Order; type: keyof typeof 
       }
     >
       <Row wraps>
-        {COMMON_REASONS[type]
+        {[
+          ...COMMON_REASONS[type],
+          ...(type === 'reject' && order.idDiscount ? ['idClaim' as const] : []),
+        ]
           .map((key) => t(`board.reasons.${key}`))
           .map((reason) => (
             <Chip

@@ -19,12 +19,14 @@ import { Note } from '../../ui/note';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { ClaimFacts } from '../board/claim-facts';
 import { OrderBadges } from '../board/order-badges';
 import { OrderClock } from '../board/order-clock';
 import { QueueNotices } from '../board/queue-notices';
 import { NextActions, useNextActions } from '../order-actions/next-actions';
 import { askAbout } from '../order-actions/order-sheet';
 import { OtherActions } from '../order-actions/other-actions';
+import { IdClaim } from '../order-record/id-claim';
 import { OrderLines } from '../order-record/order-lines';
 import { OrderTotals } from '../order-record/order-totals';
 import { PaymentState } from '../order-record/payment-state';
@@ -77,7 +79,9 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
           />
         )}
         <OwnerDecisions order={order} />
+        {order.claim && <ClaimFacts order={order} claim={order.claim} />}
         <OrderLines order={order} />
+        <IdClaim order={order} />
         {order.note ? <Note text={order.note} /> : null}
         <Divider />
         <OrderTotals order={order} />
@@ -102,9 +106,11 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
       {canCommand(order, 'recordReceipt', actor) && (
         <ReceiptFields key={order.receiptNumber} order={order} />
       )}
-      <Section title={t('orderDetail.actions')}>
-        <OtherActions order={order} except="assign" />
-      </Section>
+      {order.submittedAt && (
+        <Section title={t('orderDetail.actions')}>
+          <OtherActions order={order} except="assign" />
+        </Section>
+      )}
       <EventLog order={order} />
     </>
   );

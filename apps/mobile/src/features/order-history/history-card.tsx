@@ -1,12 +1,11 @@
 import type { Order } from '@food-delivery/contract';
-import { stageOf } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
 import { formatDateTime } from '../../i18n/format-time';
 import { useMoney } from '../../shell/use-money';
-import { Badge, StatusBadge } from '../../ui/badge';
+import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Picture } from '../../ui/picture';
@@ -14,6 +13,8 @@ import { Pressable } from '../../ui/pressable';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { TestPaymentBadge } from '../order-record/payment-state';
+import { StageBadge } from '../order-record/stage-badge';
 import { ReorderButton } from './reorder-button';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }) {
@@ -51,11 +52,13 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
         </Row>
       </Pressable>
       <Row justify="space-between" wraps>
-        {stageOf(order) === 'unpaid' ? (
-          <Badge tone="warning" label={t('tracking.unpaid')} />
-        ) : (
-          <StatusBadge status={status} />
-        )}
+        <Row wraps fills>
+          <StageBadge order={order} />
+          {order.refundStatus === 'due' && (
+            <Badge tone="warning" label={t('orderRecord.payment.refundDue')} />
+          )}
+          <TestPaymentBadge order={order} />
+        </Row>
         {order.closedAt ? (
           <ReorderButton key={orderId} order={order} />
         ) : (

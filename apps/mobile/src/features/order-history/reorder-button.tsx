@@ -58,6 +58,7 @@ export function ReorderButton({ order }: { order: Order }) {
         lines: mergeLines(lines),
         note: '',
         changes,
+        idMarks: {},
       }));
       navigation.navigate('Checkout');
     }

@@ -1,23 +1,32 @@
 import type { Order } from '@food-delivery/contract';
-import type { OrderLine } from '@food-delivery/domain';
+import type { IdSaving, OrderLine } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 
 export type Totals = Pick<Order, 'subtotal' | 'deliveryFee' | 'discount' | 'total'> & {
   promoCode?: string;
+  idDiscount?: IdSaving | null;
 };
 
 /** The amounts that add up to the total, on screen and on paper. */
 export function totalsOf(
-  { subtotal, deliveryFee, discount, promoCode: code }: Totals,
+  { subtotal, deliveryFee, discount, promoCode: code, idDiscount }: Totals,
   t: TFunction,
 ) {
   const discountLabel = code
     ? t('orderRecord.discountWithCode', { code })
     : t('orderRecord.discount');
+  const savings = idDiscount
+    ? [
+        { label: t('idDiscount.vatRemoved'), value: idDiscount.vatRemoved },
+        { label: t('idDiscount.amountOff'), value: idDiscount.amountOff },
+      ]
+    : [{ label: discountLabel, value: discount }];
   return [
     { label: t('orderRecord.subtotal'), value: subtotal },
     { label: t('orderRecord.deliveryFee'), value: deliveryFee },
-    ...(discount > 0 ? [{ label: discountLabel, value: -discount }] : []),
+    ...savings
+      .filter(({ value }) => discount > 0 && value > 0)
+      .map(({ label, value }) => ({ label, value: -value })),
   ];
 }
 

@@ -1,9 +1,8 @@
 import type { Order } from '@food-delivery/contract';
-import { earnsNothing, isLostSale } from '@food-delivery/domain';
+import { cashDue, earnsNothing, isLostSale, isTestPayment } from '@food-delivery/domain';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
-import { useServerInfo } from '../../data/server-info';
 import { useMoney } from '../../shell/use-money';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/row';
@@ -37,7 +36,7 @@ function stateOf(order: Order): keyof typeof TONES {
 
 export function PaymentState({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const isTest = useServerInfo()?.payments === 'test' && order.paymentMethod === 'online';
+
   const money = useMoney();
   const state = stateOf(order);
   const strayRefund = earnsNothing(order) ? null : order.refundStatus;
@@ -60,7 +59,21 @@ export function PaymentState({ order }: { order: Order }) {
           )}
         />
       )}
-      {isTest && <Badge label={t('orderRecord.payment.test')} />}
+      {state === 'paid' && cashDue(order) > 0 && (
+        <Badge
+          tone="warning"
+          icon={Banknote}
+          label={t(order.closedAt ? 'orderRecord.restInCash' : 'orderRecord.restDue', {
+            amount: money(cashDue(order)),
+          })}
+        />
+      )}
+      <TestPaymentBadge order={order} />
     </Row>
   );
+}
+
+export function TestPaymentBadge({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  return isTestPayment(order) ? <Badge label={t('orderRecord.payment.test')} /> : null;
 }

@@ -10,6 +10,7 @@ import { Stack } from '../../ui/stack';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
 import { OrderBadges } from '../board/order-badges';
+import { TestPaymentBadge } from '../order-record/payment-state';
 
 /** An order of any date in a few lines, which open it. */
 export function OrderSummary({ order }: { order: ShownOrder }) {
@@ -38,6 +39,7 @@ export function OrderSummary({ order }: { order: ShownOrder }) {
           </Text>
         </Row>
         <OrderBadges order={order} />
+        <TestPaymentBadge order={order} />
       </Stack>
     </Pressable>
   );

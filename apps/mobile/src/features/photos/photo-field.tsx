@@ -14,7 +14,11 @@ import { IconButton } from '../../ui/icon-button';
 import { Picture } from '../../ui/picture';
 import { Row } from '../../ui/row';
 
-const SIZES = { square: { width: 480, height: 480 }, wide: { width: 1200, height: 600 } };
+const SIZES = {
+  square: { width: 480, height: 480 },
+  wide: { width: 1200, height: 600 },
+  whole: { width: 1200, height: 1200, isWhole: true },
+};
 
 interface PhotoFieldProps {
   name: string;
@@ -48,7 +52,7 @@ export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
   return (
     <Field label={label} error={error ? describeError(error) : (refusal ?? undefined)}>
       <Row gap="md">
-        <Picture uri={pictureUri(value)} name={label} size="md" />
+        <Picture uri={pictureUri(value)} name={label} size="md" isWhole={shape === 'whole'} />
         <Button
           variant="secondary"
           icon={ImagePlus}

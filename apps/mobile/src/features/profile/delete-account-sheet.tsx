@@ -12,14 +12,14 @@ import { Banner } from '../../ui/banner';
 import { confirm } from '../../ui/confirm';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { PasswordField } from '../auth/auth-fields';
-import { CodeField } from '../auth/code-field';
+import { blankProof, ProofField } from '../auth/proof-field';
 
 /** Someone with no password has been mailed a code before this opens. */
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { id, email, hasPassword, memberships } = useUser();
-  const form = useContractForm(deletionInput, hasPassword ? { password: '' } : { code: '' });
+  const user = useUser();
+  const { id, memberships } = user;
+  const form = useContractForm(deletionInput, blankProof(user));
 
   const submit = form.submitWith(async (proof) => {
     try {
@@ -47,7 +47,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         {memberships.some(({ isOwner }) => isOwner) && (
           <Banner tone="warning" message={t('profile.deleteOwner')} />
         )}
-        {hasPassword ? <PasswordField label={t('auth.password')} /> : <CodeField email={email} />}
+        <ProofField />
       </ShortForm>
     </Sheet>
   );

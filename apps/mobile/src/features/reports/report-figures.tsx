@@ -1,16 +1,20 @@
 import type { Report } from '@food-delivery/contract';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
+import { useMoney } from '../../shell/use-money';
+import { Banner } from '../../ui/banner';
 import { Columns } from '../../ui/columns';
 import { EmptyState } from '../../ui/empty-state';
 import { CashAndVoids } from './cash-and-voids';
 import { HeadlineTiles } from './headline-tiles';
 import { HourlyChart } from './hourly-chart';
+import { IdDiscountTotals } from './id-discount-totals';
 import { MissingReceipts } from './missing-receipts';
 import { RankedBars } from './ranked-bars';
 
 export function ReportFigures({ report }: { report: Report }) {
   const { t } = useTranslation();
+  const money = useMoney();
   if (report.orderCount === 0) {
     return (
       <>
@@ -53,6 +57,13 @@ export function ReportFigures({ report }: { report: Report }) {
         <>
           <RankedBars title={t('reports.topItems')} rows={topItems} />
           <RankedBars title={t('reports.byPayment')} rows={methods} />
+          {report.testSales > 0 && (
+            <Banner
+              tone="warning"
+              message={t('reports.testSales', { amount: money(report.testSales) })}
+            />
+          )}
+          <IdDiscountTotals report={report} />
           <CashAndVoids report={report} />
         </>
       }

@@ -22,7 +22,7 @@ export function ReportsScreen() {
   const [range, setRange] = useState<DateRange>();
   const [lastKnownToday, setLastKnownToday] = useState<string>();
   const query = useReport(restaurantId, range ?? {});
-  const csvExport = useCsvExport(restaurantId);
+  const csvExport = useCsvExport(restaurantId, 'order-record');
 
   const report = isProblem(query.error, 'owner-only') ? undefined : query.data;
   const today = report?.today ?? lastKnownToday;

@@ -23,16 +23,17 @@ export function useReport(restaurantId: string, range: ReportQuery) {
   });
 }
 
+const EXPORTS = { 'order-record': api.getReportCsv, 'senior-pwd-discounts': api.getIdDiscountCsv };
 const BYTE_ORDER_MARK = '\ufeff';
 
-export function useCsvExport(restaurantId: string) {
+export function useCsvExport(restaurantId: string, name: keyof typeof EXPORTS) {
   return useMutation({
     async mutationFn({ from, to }: DateRange) {
-      const csv = await api.getReportCsv({ params: { restaurantId }, query: { from, to } });
+      const csv = await EXPORTS[name]({ params: { restaurantId }, query: { from, to } });
       // Reading a reply as text drops the mark that Excel needs.
       const text = BYTE_ORDER_MARK + csv.replace(BYTE_ORDER_MARK, '');
       await shareTextFile({
-        name: `order-record-${from}-to-${to}.csv`,
+        name: `${name}-${from}-to-${to}.csv`,
         mimeType: 'text/csv',
         text,
       });

@@ -1,8 +1,11 @@
 import { MAX_RADIUS_KM } from '@food-delivery/contract';
+import { hasIdDiscount } from '@food-delivery/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useServerInfo } from '../../data/server-info';
 import { FormMoneyField, FormNumberField } from '../../forms/form-number-field';
+import { FormSwitch } from '../../forms/form-switch';
 import { FormTextField } from '../../forms/form-text-field';
 import { Columns } from '../../ui/columns';
 import { Section } from '../../ui/section';
@@ -13,6 +16,7 @@ import { HoursField } from './hours-field';
 /** What Setup and the settings share. `children` come last. */
 export function RestaurantFields({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const country = useServerInfo()?.country;
   const radiusKm = useWatch<{ radiusKm: number | null }>({ name: 'radiusKm' }) ?? 0;
 
   return (
@@ -64,6 +68,9 @@ export function RestaurantFields({ children }: { children: ReactNode }) {
               inputMode="numeric"
             />
           </Section>
+          {hasIdDiscount(country) && (
+            <FormSwitch name="isVatRegistered" label={t('setup.vat')} hint={t('setup.vatHint')} />
+          )}
           <HoursField />
           {children}
         </>

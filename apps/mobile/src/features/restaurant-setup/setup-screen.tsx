@@ -30,6 +30,7 @@ const BLANK = {
   deliveryFee: 4900,
   minOrder: 0,
   prepMinutes: 20,
+  isVatRegistered: false,
   hours: everyDay([USUAL_SPAN]),
   posNoticeAccepted: false,
 };

@@ -1,3 +1,4 @@
+import { awaitsIdCheck } from '@food-delivery/domain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,8 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { OrderBadges } from '../board/order-badges';
 import { act, askAbout } from '../order-actions/order-sheet';
+import { IdClaim } from '../order-record/id-claim';
+import { TestPaymentBadge } from '../order-record/payment-state';
 import { CashAtDoor } from './cash-at-door';
 
 export const DeliveryCard = memo(function DeliveryCard({ order }: { order: ShownOrder }) {
@@ -40,7 +43,9 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
         <Text tone="muted">{`${customerName} · ${t('home.distance', { km: order.distanceKm.toFixed(1) })}`}</Text>
       </Stack>
       {address.notes ? <Note text={address.notes} /> : null}
+      <IdClaim order={order} />
       <CashAtDoor order={order} />
+      <TestPaymentBadge order={order} />
       <Row>
         <Stack fills>
           <CallButton name={customerName} phone={customerPhone} />
@@ -55,6 +60,13 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
         </Stack>
       </Row>
       <RiderAction order={order} />
+      {status === 'out' && order.idDiscount?.check === 'missing' && (
+        <Button
+          variant="quiet"
+          label={t('idDiscount.checkAgain')}
+          onPress={() => askAbout(order, 'checkId')}
+        />
+      )}
       {status === 'out' && order.riderId !== null && (
         <Button
           variant="quiet"
@@ -83,6 +95,8 @@ function RiderAction({ order }: { order: ShownOrder }) {
     return button(t('rider.take'), () => act(order, { type: 'assign', riderId, riderName }));
   if (order.status === 'ready')
     return button(t('rider.start'), () => act(order, { type: 'dispatch' }));
+  if (order.status === 'out' && awaitsIdCheck(order))
+    return button(t('board.action.checkId'), () => askAbout(order, 'checkId'));
   if (order.status === 'out')
     return button(t('rider.delivered'), () => act(order, { type: 'deliver' }));
   return <Banner tone="neutral" message={t('rider.inKitchen')} />;

@@ -20,6 +20,7 @@ export function RushNotices() {
 
   return (
     <>
+      {kitchen.isSuspended && <Banner tone="danger" message={t('rush.suspended')} />}
       {isPaused && (
         <Banner
           tone={autoPausedAt ? 'danger' : 'warning'}

@@ -1,4 +1,6 @@
+import type { ClaimToSettle, Order } from '@food-delivery/contract';
 import Scale from 'lucide-react-native/icons/scale';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadMore } from '../../data/orders';
 import { useGoBack } from '../../navigation/use-go-back';
@@ -10,26 +12,31 @@ import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
 import { QueueNotices } from '../board/queue-notices';
 import { OrderSummary } from '../past-orders/order-summary';
+import { ClaimQuestion, RefundSheet } from './claim-question';
 import { OwnerDecisions } from './owner-decisions';
-import { useUndecidedOrders } from './use-undecided-orders';
+import { useUnsettled } from './use-unsettled';
 
 export function SettleScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const query = useUndecidedOrders();
+  const { orders, claims, undecided } = useUnsettled();
+  const [refunding, setRefunding] = useState<ClaimToSettle>();
 
   return (
-    <OwnerScreen title={t('settle.title')} query={query}>
-      {(orders) => (
+    <OwnerScreen title={t('settle.title')} query={claims}>
+      {(loaded) => (
         <Screen
           isFixed
           header={<Header title={t('settle.title')} onBack={goBack} />}
           banner={<QueueNotices />}
         >
-          <LongList
-            items={orders}
-            keyOf={({ id }) => id}
-            onEndReached={() => loadMore(query)}
+          <LongList<{ order: Order; claim?: ClaimToSettle }>
+            items={[
+              ...undecided.map((order) => ({ order })),
+              ...loaded.map((claim) => ({ order: claim.order, claim })),
+            ]}
+            keyOf={({ order, claim }) => (claim ?? order).id}
+            onEndReached={() => loadMore(orders)}
             empty={
               <EmptyState
                 icon={Scale}
@@ -39,13 +46,18 @@ export function SettleScreen() {
               />
             }
           >
-            {(order) => (
+            {({ order, claim }) => (
               <Card padding="md" aria-label={t('board.order', { number: order.number })}>
                 <OrderSummary order={order} />
-                <OwnerDecisions order={order} />
+                {claim ? (
+                  <ClaimQuestion claim={claim} onRefund={() => setRefunding(claim)} />
+                ) : (
+                  <OwnerDecisions order={order} />
+                )}
               </Card>
             )}
           </LongList>
+          {refunding && <RefundSheet claim={refunding} onClose={() => setRefunding(undefined)} />}
         </Screen>
       )}
     </OwnerScreen>

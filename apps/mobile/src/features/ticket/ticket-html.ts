@@ -1,5 +1,11 @@
 import type { Order } from '@food-delivery/contract';
-import { cashDue, changeDue, isLostSale } from '@food-delivery/domain';
+import {
+  awaitsIdCheck,
+  cashDue,
+  changeDue,
+  isLostSale,
+  isTestPayment,
+} from '@food-delivery/domain';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { formatDateTime, formatTime } from '../../i18n/format-time';
@@ -73,6 +79,8 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
         ? amount(t('rider.collect'), cashDue(order), 'strong')
         : line(t('rider.collectNothing'), 'strong'),
       amount(t('ticket.change'), changeDue(order)),
+      line(isTestPayment(order) ? t('orderRecord.payment.test') : '', 'note'),
+      line(awaitsIdCheck(order) ? t('board.action.checkId') : '', 'note'),
     ),
     line(t('ticket.notice'), 'centre strong'),
   ];

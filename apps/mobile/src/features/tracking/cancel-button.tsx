@@ -1,4 +1,4 @@
-import { isProblem } from '@food-delivery/contract';
+import { isProblem, type Order } from '@food-delivery/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
@@ -10,7 +10,7 @@ import { showToast } from '../../platform/toast';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 
-export function CancelButton({ orderId }: { orderId: string }) {
+export function CancelButton({ order: { id: orderId, claim, paidOnline } }: { order: Order }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { mutate, isPending } = useMutation({
@@ -30,7 +30,7 @@ export function CancelButton({ orderId }: { orderId: string }) {
   async function cancel() {
     const isSure = await confirm({
       title: t('tracking.cancelTitle'),
-      message: t('tracking.cancelMessage'),
+      message: t(claim || paidOnline > 0 ? 'transfer.willBeRefunded' : 'tracking.cancelMessage'),
       confirmLabel: t('tracking.cancelConfirm'),
       cancelLabel: t('tracking.keep'),
       isDestructive: true,

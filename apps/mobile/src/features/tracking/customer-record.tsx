@@ -8,6 +8,7 @@ import { Divider } from '../../ui/divider';
 import { Fact } from '../../ui/fact';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { IdClaim } from '../order-record/id-claim';
 import { OrderLines } from '../order-record/order-lines';
 import { OrderTotals } from '../order-record/order-totals';
 import { PaymentState } from '../order-record/payment-state';
@@ -20,6 +21,7 @@ export function CustomerRecord({ order }: { order: Order }) {
     <Section title={t('orderRecord.title')} subtitle={formatDateTime(order.placedAt)}>
       <Card gap="lg">
         <OrderLines order={order} />
+        <IdClaim order={order} />
         <Divider />
         <OrderTotals order={order} />
         <PaymentState order={order} />

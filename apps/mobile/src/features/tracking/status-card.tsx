@@ -1,8 +1,9 @@
 import type { Order, RiderLocation } from '@food-delivery/contract';
-import { cashDue, isCooking, stageOf } from '@food-delivery/domain';
+import { awaitsIdCheck, awaitsPayment, cashDue, isCooking, stageOf } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
+import IdCardIcon from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format-time';
@@ -11,6 +12,7 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { describeStage } from '../order-record/stage-badge';
 import { ArrivalTime } from './arrival-time';
 
 function detailOf(order: Order, t: TFunction): string {
@@ -23,7 +25,7 @@ function detailOf(order: Order, t: TFunction): string {
   if (order.voidedAt) return t('tracking.voided', { reason: order.voidReason });
   if (stage === 'out' && order.riderName)
     return t('tracking.outWithRider', { name: order.riderName });
-  if ((stage === 'unpaid' || stage === 'placed') && order.expiresAt) {
+  if ((stage === 'unpaid' || stage === 'claimed' || stage === 'placed') && order.expiresAt) {
     const deadline = t(`tracking.cancelsAt.${stage}`, { time: formatTime(order.expiresAt) });
     return `${t(`tracking.detail.${stage}`)} ${deadline}`;
   }
@@ -46,7 +48,7 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
     <Card status={order.status} padding="xl" gap="lg">
       <Stack gap="xs" aria-live="polite">
         <Text variant="display" headingLevel={2}>
-          {stage === 'unpaid' ? t('tracking.unpaid') : t(`common.status.${stage}`)}
+          {describeStage(order, t)}
         </Text>
         <Text tone="muted">{detailOf(order, t)}</Text>
       </Stack>
@@ -64,6 +66,9 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
           icon={Banknote}
           message={t('tracking.cashReady', { amount: money(cashDue(order)) })}
         />
+      )}
+      {order.closedAt === null && awaitsIdCheck(order) && !awaitsPayment(order) && (
+        <Banner icon={IdCardIcon} message={t('idDiscount.haveIdReady')} />
       )}
       {children}
     </Card>

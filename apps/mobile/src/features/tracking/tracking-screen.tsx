@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { stageOf } from '@food-delivery/domain';
+import { awaitsPayment } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../data/orders';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { NotificationPrompt } from '../notifications/notification-prompt';
 import { ReorderButton } from '../order-history/reorder-button';
 import { PaymentActions } from '../payment/payment-actions';
+import { TransferHistory } from '../payment/transfer-history';
 import { CancelButton } from './cancel-button';
 import { CustomerRecord } from './customer-record';
 import { DeliveryMap } from './delivery-map';
@@ -45,7 +46,7 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
 
 function Tracking({ order }: { order: Order }) {
   const rider = useRiderLocation(order);
-  const isUnpaid = stageOf(order) === 'unpaid';
+  const isUnpaid = awaitsPayment(order);
   const destination = order.closedAt === null && !isUnpaid ? order.addressSnapshot : null;
 
   return (
@@ -54,9 +55,10 @@ function Tracking({ order }: { order: Order }) {
         <>
           <StatusCard order={order} rider={rider}>
             {isUnpaid && <PaymentActions order={order} />}
-            {order.status === 'placed' && <CancelButton orderId={order.id} />}
+            {order.status === 'placed' && <CancelButton order={order} />}
             {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
+          <TransferHistory order={order} />
           {destination && <DeliveryMap order={order} rider={rider} destination={destination} />}
           {destination && <NotificationPrompt />}
           <RestaurantContact restaurant={order.restaurantSnapshot} />

@@ -4,6 +4,7 @@ import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { deleteUser, findUser, lockUser } from '../accounts';
 import { deleteCodeOf } from '../auth';
 import { forgetHandoverNotes, holdsCash } from '../cash';
+import { forgetClaimDetails, hasUnsettledClaims } from '../claims';
 import { mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
 import { closeRestaurant } from '../restaurants';
@@ -23,13 +24,14 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
   await deleteMembershipsOf(db, user.email);
   const unsettled = await listUnsettledOrders(db, userId, ownedIds);
   if (unsettled.some(({ closedAt }) => closedAt === null)) throw problem('orders-active');
-  if (unsettled.some(({ restaurantId }) => ownedIds.includes(restaurantId)))
-    throw problem('refunds-owed');
+  const owesRefunds = unsettled.some(({ restaurantId }) => ownedIds.includes(restaurantId));
+  if (owesRefunds || (await hasUnsettledClaims(db, ownedIds))) throw problem('refunds-owed');
   if (await holdsCash(db, userId)) throw problem('cash-held');
   if (!despiteRefund && unsettled.some(({ customerId }) => customerId === userId))
     throw problem('refund-on-its-way');
 
   for (const restaurantId of ownedIds) await closeRestaurant(tx, restaurantId);
+  await forgetClaimDetails(db, userId, ownedIds);
   await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
   await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });

@@ -1,10 +1,10 @@
-export { confirmPassword } from './change-password';
 export { deleteCodeOf, deleteExpiredCodes } from './code-store';
 export { credentialRoutes } from './credential-routes';
-export { withCode } from './email-codes';
+
 export { identifyRequest } from './identify';
 export { hashPassword } from './passwords';
 export { authRoutes } from './routes';
 export { forgetExpiredSessions } from './session-store';
 export { handOverSession } from './session-transport';
 export { startSession } from './sessions';
+export { withProof } from './with-proof';

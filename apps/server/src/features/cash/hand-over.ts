@@ -30,7 +30,7 @@ export async function confirmHandover(
   if (amounts.length === 0 || sumOf(amounts) !== expected) throw problem('cash-changed');
 
   await shareShortfall(tx, id);
-  publish(tx, topics.board(restaurantId), { type: 'cash' });
+  publish(tx, topics.board(restaurantId), { type: 'money' });
   return findHandover(tx.db, id);
 }
 

@@ -1,8 +1,15 @@
-import { invalidField, type Order, type OrderRequest, problem } from '@food-delivery/contract';
-import { distanceKm } from '@food-delivery/domain';
+import {
+  type IdCard,
+  invalidField,
+  type Order,
+  type OrderRequest,
+  problem,
+} from '@food-delivery/contract';
+import { distanceKm, type IdDiscount, type IdSaving } from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
 import { lockUser } from '../accounts';
 import { countWaitingOrders, createOrder } from '../orders';
+import { onlinePaymentOf } from '../restaurants';
 import { priceCart } from './price-cart';
 
 export async function placeOrder(
@@ -14,15 +21,18 @@ export async function placeOrder(
     throw problem('checkout-expired');
   const customer = await admitCustomer(tx, customerId);
   const cart = await priceCart(tx, request, { customerId, shouldHold: true });
-  const { restaurant, address, promotion } = cart;
-  const { problems, ...pricing } = cart.priced;
+  const { restaurant, address } = cart;
+  const { problems, idSaving, ...pricing } = cart.priced;
+  const promotion = idSaving ? null : cart.promotion;
 
   if (problems[0]) throw problem(problems[0].code, { problems });
   if (!address) throw problem('address-required');
   if (request.expectedTotal !== undefined && request.expectedTotal !== pricing.total) {
     throw problem('total-changed', { total: pricing.total });
   }
-  if (request.paymentMethod === 'online' && !tx.payments)
+  const paymentProvider =
+    request.paymentMethod === 'online' ? onlinePaymentOf(restaurant, tx.payments) : null;
+  if (request.paymentMethod === 'online' && !paymentProvider)
     throw problem('payment-method-unavailable');
 
   const changeFor = request.paymentMethod === 'cod' ? (request.changeFor ?? null) : null;
@@ -44,9 +54,16 @@ export async function placeOrder(
     promoId: promotion?.id ?? null,
     promoCode: promotion?.code ?? '',
     paymentMethod: request.paymentMethod,
+    paymentProvider,
+    idDiscount: idSaving && idDiscountOf(idSaving, request.idCard),
     changeFor,
   };
   return createOrder(tx, draft, restaurant.timezone);
+}
+
+function idDiscountOf(saving: IdSaving, card: IdCard | undefined): IdDiscount {
+  if (!card) throw invalidField('idCard', 'required');
+  return { ...saving, type: card.type, name: card.name, number: card.number, check: 'pending' };
 }
 
 /** The lock makes one customer's checkouts take turns, so that no limit is passed in a race. */

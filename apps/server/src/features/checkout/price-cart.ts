@@ -1,18 +1,21 @@
 import { invalidField, type QuoteRequest } from '@food-delivery/contract';
-import { availabilityAt, quote } from '@food-delivery/domain';
+import { type CartLine, hasIdDiscount, type IdPortion, quote } from '@food-delivery/domain';
 import type { Services } from '../../infra/services';
 import { findAddress } from '../accounts';
 import { isBlocked } from '../blocks';
 import { findItems, itemAt } from '../menu';
 import { findOffer } from '../promotions';
-import { findRestaurant } from '../restaurants';
+import { availabilityOf, findRestaurant } from '../restaurants';
 
 /** Prices a cart from what the database holds now. Nothing that the client says is a price. */
 export async function priceCart(
-  { db, clock }: Services,
-  { restaurantId, addressId, lines, promoCode, paymentMethod }: QuoteRequest,
+  { db, clock, installation }: Services,
+  { restaurantId, addressId, lines, promoCode, paymentMethod, idPortions = [] }: QuoteRequest,
   { customerId, shouldHold }: { customerId: string; shouldHold: boolean },
 ) {
+  if (idPortions.length > 0 && !hasIdDiscount(installation.country))
+    throw invalidField('idPortions', 'invalid');
+  assertPortionsFit(lines, idPortions);
   const restaurant = await findRestaurant(db, restaurantId);
   if (!restaurant) throw invalidField('restaurantId', 'unknown');
   const address = addressId ? await findAddress(db, { userId: customerId, id: addressId }) : null;
@@ -28,9 +31,10 @@ export async function priceCart(
 
   const now = clock.now();
   const priced = quote({
-    restaurant: { ...restaurant, ...availabilityAt(restaurant, now) },
+    restaurant: { ...restaurant, ...availabilityOf(restaurant, now) },
     isBlocked: await isBlocked(db, { restaurantId, customerId }),
     paymentMethod,
+    idPortions,
     address,
     items: items.map((item) => itemAt(item, now)),
     lines,
@@ -38,4 +42,15 @@ export async function priceCart(
     now,
   });
   return { restaurant, address, promotion: offer ?? null, priced };
+}
+
+function assertPortionsFit(lines: CartLine[], portions: IdPortion[]) {
+  const marked = new Set<number>();
+  portions.forEach(({ lineIndex, qty }, index) => {
+    const line = lines[lineIndex];
+    if (!line) throw invalidField(`idPortions.${index}.lineIndex`, 'unknown');
+    if (marked.has(lineIndex)) throw invalidField(`idPortions.${index}.lineIndex`, 'taken');
+    if (qty > line.qty) throw invalidField(`idPortions.${index}.qty`, 'too-large', line.qty);
+    marked.add(lineIndex);
+  });
 }

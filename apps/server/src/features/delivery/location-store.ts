@@ -4,7 +4,7 @@ import type { Db } from '../../infra/db/database';
 const selectDelivery = (db: Db, orderId: string) =>
   db
     .selectFrom('orders')
-    .select(['restaurantId', 'customerId', 'submittedAt', 'status', 'riderId'])
+    .select(['restaurantId', 'customerId', 'submittedAt', 'claimedAt', 'status', 'riderId'])
     .where('id', '=', orderId);
 
 export function findDelivery(db: Db, orderId: string) {

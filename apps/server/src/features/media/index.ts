@@ -1,2 +1,3 @@
+export { photoAsPng } from './photo-as-png';
 export { mediaRoutes } from './routes';
 export { savePhoto } from './save-photo';

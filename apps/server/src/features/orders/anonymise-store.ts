@@ -37,6 +37,7 @@ export async function anonymiseOrders(
   const ordered = await update
     .set({ customerId: null, customerName: '', customerPhone: '', addressSnapshot: null })
     .set({ distanceKm: 0, note: '', lines: linesWithoutNotes })
+    .set({ idDiscount: sql`id_discount || '{"name": "", "number": ""}'` })
     // A restaurant's own words may name the customer too.
     .set({ rejectReason: '', cancelNote: '', voidReason: '' })
     .where('customerId', '=', userId)

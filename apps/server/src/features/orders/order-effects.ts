@@ -1,7 +1,8 @@
 import { type Order, topics } from '@food-delivery/contract';
-import { type Actor, becomesRefundable } from '@food-delivery/domain';
+import { type Actor, becomesRefundable, type OrderCommand } from '@food-delivery/domain';
 import { publish, type Tx } from '../../infra/transaction';
 import { followCash } from '../cash';
+import { followClaims } from '../claims';
 import { deleteRiderLocation } from '../delivery';
 import { countPromotionUse } from '../promotions';
 import { openRefunds } from '../refunds';
@@ -12,12 +13,17 @@ export async function applyEffectsOfPlacing(tx: Tx, order: Order): Promise<void>
   publishChange(tx, order);
 }
 
+interface OrderChange {
+  before: Order;
+  after: Order;
+  command: OrderCommand;
+  actor: Actor;
+}
+
 /** All that follows from a change to an order, in its transaction. */
 export async function applyEffects(
   tx: Tx,
-  before: Order,
-  after: Order,
-  actor: Actor,
+  { before, after, command, actor }: OrderChange,
 ): Promise<void> {
   const uses = Number(usesPromotion(after)) - Number(usesPromotion(before));
   if (after.promoId && uses !== 0) await countPromotionUse(tx.db, after.promoId, uses);
@@ -26,6 +32,7 @@ export async function applyEffects(
     await deleteRiderLocation(tx.db, after.id);
   }
   if (becomesRefundable(before, after)) await openRefunds(tx, { orderId: after.id });
+  await followClaims(tx, before, after, command);
   await followCash(tx, before, after, actor);
   await notifyOfChange(tx, before, after, actor);
   publishChange(tx, after);
@@ -36,6 +43,6 @@ const usesPromotion = ({ timeline }: Order) => Boolean(timeline.accepted) && !ti
 
 function publishChange(tx: Tx, { id, status, version, ...order }: Order) {
   const event = { type: 'order', orderId: id, status, version } as const;
-  if (order.submittedAt) publish(tx, topics.board(order.restaurantId), event);
+  if (order.submittedAt ?? order.claimedAt) publish(tx, topics.board(order.restaurantId), event);
   if (order.customerId) publish(tx, topics.user(order.customerId), event);
 }

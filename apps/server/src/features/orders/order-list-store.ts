@@ -7,6 +7,14 @@ export function findOrder(db: Db, id: string): Promise<Order | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export function findOrders(db: Db, ids: string[]): Promise<Order[]> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+}
+
 export const newestFirst = (db: Db, page: PageQuery) =>
   db
     .selectFrom('orders')
@@ -38,7 +46,7 @@ export async function listBoardOrders(
     .executeTakeFirstOrThrow();
   return newestFirst(db, page)
     .where('restaurantId', '=', restaurantId)
-    .where('submittedAt', 'is not', null)
+    .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
     .where((row) => row.or([row('closedAt', 'is', null), row('closedAt', '>=', startOfDay)]))
     .execute();
 }

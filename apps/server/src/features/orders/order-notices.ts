@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import type { Actor } from '@food-delivery/domain';
+import { type Actor, stageOf } from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
 import { sendNotice } from '../notifications';
 
@@ -24,6 +24,11 @@ export async function notifyOfChange(
   if (!before.submittedAt) await notifyOfNewOrder(tx, after);
   else if (hasMoved && status === 'cancelled') {
     await sendNotice(tx, { restaurantId, except: actor.id }, 'order-cancelled', after);
+  }
+  if (after.claim && !before.claim)
+    await sendNotice(tx, { restaurantId }, 'payment-claimed', after);
+  if (customerId && before.claim && stageOf(after) === 'unpaid') {
+    await sendNotice(tx, { userId: customerId }, 'payment-refused', after);
   }
   if (riderId && riderId !== before.riderId && riderId !== actor.id) {
     await sendNotice(tx, { userId: riderId }, 'delivery-assigned', after);

@@ -55,7 +55,7 @@ export async function searchOrders(
 
   return newestFirst(db, page)
     .where('restaurantId', '=', restaurantId)
-    .where('submittedAt', 'is not', null)
+    .where((row) => row.or([row('submittedAt', 'is not', null), row('claimedAt', 'is not', null)]))
     .where((row) => row.and(conditions))
     .execute();
 }

@@ -35,6 +35,7 @@ export const orderRoutes = implement(orderEndpoints, {
   deliverOrder: deliver,
   recordReceipt: (call, services) => give(call, services, { type: 'recordReceipt', ...call.body }),
   delayOrder: (call, services) => give(call, services, { type: 'delay', ...call.body }),
+  checkId: (call, services) => give(call, services, { type: 'checkId', ...call.body }),
   failDelivery: (call, services) => give(call, services, { type: 'failDelivery', ...call.body }),
   voidOrder: (call, services) => give(call, services, { type: 'void', ...call.body }),
   decideRefund: (call, services) => give(call, services, { type: 'decideRefund', ...call.body }),

@@ -4,6 +4,7 @@ import {
   changesOf,
   localDateAt,
   newOrderState,
+  type NewOrderTerms,
   type OrderCommand,
   type OrderState,
   refusalOf,
@@ -17,7 +18,7 @@ type NewOrder = Omit<
   Order,
   keyof OrderState | 'id' | 'number' | 'version' | 'placedAt' | 'updatedAt'
 > &
-  Pick<Order, 'paymentMethod' | 'total'>;
+  NewOrderTerms;
 
 /** The deadline of an order that starts waiting now, for payment or for the restaurant. */
 export function deadlineFrom({ now, config }: Tx): string {
@@ -62,6 +63,6 @@ export async function commandOrder(
 
   await updateOrder(tx.db, before.id, { ...changes, ...stamp });
   await insertEvents(tx.db, after, actor.id, steps);
-  await applyEffects(tx, before, after, actor);
+  await applyEffects(tx, { before, after, command, actor });
   return after;
 }

@@ -35,19 +35,32 @@ export async function invoiceOfCheckout(services: Services, order: Order): Promi
   }
 }
 
-export async function openAttempt({ db, now }: Tx, orderId: string): Promise<Payment> {
-  const order = found(await lockOrder(db, orderId));
+export async function openAttempt(tx: Tx, orderId: string): Promise<Payment> {
+  const order = found(await lockOrder(tx.db, orderId));
   if (stageOf(order) !== 'unpaid') throw problem('order-conflict');
+  return pendingAttempt(tx, order);
+}
+
+/** The order's open attempt, or a new one. Those in `except` are spoken for. */
+export async function pendingAttempt(
+  { db, now }: Tx,
+  order: Order,
+  except: string[] = [],
+): Promise<Payment> {
+  const { id: orderId, paymentProvider: provider } = order;
+  if (!provider) throw problem('order-conflict');
 
   const attempts = await listPayments(db, orderId);
-  const open = attempts.find(({ status }) => status === 'pending');
+  const open = attempts.find(({ id, status }) => status === 'pending' && !except.includes(id));
   if (open) return open;
   if (attempts.length >= MAX_ATTEMPTS) throw problem('limit-reached', { limit: MAX_ATTEMPTS });
   return insertPayment(db, {
     orderId,
     restaurantId: order.restaurantId,
     externalId: randomBytes(24).toString('base64url'),
-    amount: order.total,
+    provider,
+    // The total can rise at the door, but only what was asked for can have been sent.
+    amount: attempts[0]?.amount ?? order.total,
     status: 'pending',
     createdAt: now,
   });
@@ -55,7 +68,7 @@ export async function openAttempt({ db, now }: Tx, orderId: string): Promise<Pay
 
 /** Returns the payment unchanged when the provider fails. An answer that comes late is still kept. */
 async function askProvider({ db, log, payments }: Services, payment: Payment): Promise<Payment> {
-  if (!payments) throw problem('payment-method-unavailable');
+  if (payments.name !== payment.provider) throw problem('payment-method-unavailable');
   const answered = payments
     .createInvoice(payment.orderId, payment.amount, payment.externalId)
     .then(({ id, invoice_url }) => saveInvoice(db, payment.id, id, invoice_url));

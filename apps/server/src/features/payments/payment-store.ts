@@ -13,6 +13,10 @@ export function listPayments(db: Db, orderId: string): Promise<Payment[]> {
     .execute();
 }
 
+export function findPaymentById(db: Db, id: string): Promise<Payment> {
+  return db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
 export function findPayment(db: Db, externalId: string): Promise<Payment | undefined> {
   return db
     .selectFrom('payments')

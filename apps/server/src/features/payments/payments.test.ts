@@ -6,10 +6,8 @@ import type { PaymentProvider } from '../../infra/payment-provider';
 
 const server = setUpServer({ ...PAYMENT_SETTINGS, LOG_LEVEL: 'silent' });
 
-const spyOnProvider = <Method extends keyof PaymentProvider>(method: Method) => {
-  if (!server.services.payments) throw new Error('This server takes no payments');
-  return jest.spyOn(server.services.payments, method);
-};
+const spyOnProvider = <Method extends 'createInvoice' | 'refund'>(method: Method) =>
+  jest.spyOn(server.services.payments as Required<PaymentProvider>, method);
 
 afterEach(async () => {
   jest.restoreAllMocks();

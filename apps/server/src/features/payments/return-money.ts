@@ -9,7 +9,8 @@ import { closeRefund, findOpenRefund, hasOpenRefund, refundJob } from '../refund
 export const refundRunner = jobRunner(refundJob, async ({ paymentId }, services) => {
   const refund = await findOpenRefund(services.db, paymentId);
   if (!refund) return;
-  if (!services.payments || !refund.invoiceId) throw new Error('No provider knows this payment');
+  if (!services.payments.refund || !refund.invoiceId)
+    throw new Error('No provider knows this payment');
   await services.payments.refund(refund.invoiceId);
 
   await transact(services, async (tx) => {

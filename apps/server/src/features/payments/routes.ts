@@ -5,6 +5,7 @@ import { implement } from '../../infra/http/routes';
 import { transact } from '../../infra/transaction';
 import { findOrder } from '../orders';
 import { openInvoice } from './open-invoice';
+import { findPayment } from './payment-store';
 import { settlePayment } from './settle-payment';
 
 export const paymentRoutes = implement(paymentEndpoints, {
@@ -15,7 +16,10 @@ export const paymentRoutes = implement(paymentEndpoints, {
   },
 
   async reportPayment({ body }, services) {
-    await transact(services, (tx) => settlePayment(tx, body));
+    const payment = found(await findPayment(services.db, body.external_id));
+    // Only someone who has looked in the restaurant's wallet can say that a transfer arrived.
+    if (payment.provider === 'transfer') throw problem('forbidden');
+    await transact(services, (tx) => settlePayment(tx, payment, body.status));
     return { received: true };
   },
 });

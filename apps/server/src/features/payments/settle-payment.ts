@@ -1,31 +1,47 @@
-import type { PaymentEvent } from '@food-delivery/contract';
-import { stageOf, SYSTEM } from '@food-delivery/domain';
+import type { Order, PaymentEvent } from '@food-delivery/contract';
+import { type Actor, stageOf, SYSTEM } from '@food-delivery/domain';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import { commandOrder, deadlineFrom, lockOrder } from '../orders';
 import { openRefunds } from '../refunds';
-import { findPayment, movePayment, type Payment } from './payment-store';
+import { movePayment, type Payment } from './payment-store';
 
-/** Nothing leaves `paid`. A failed attempt can still become paid, because money did arrive. */
+/** No report undoes `paid`. A failed attempt can still become paid, because money did arrive. */
 const MOVES: Record<PaymentEvent['status'], { from: Payment['status'][]; to: Payment['status'] }> =
   {
     PAID: { from: ['pending', 'failed'], to: 'paid' },
     EXPIRED: { from: ['pending'], to: 'failed' },
   };
 
-/** Applies a provider's report. Reports may repeat, and may come in any order and at any time. */
-export async function settlePayment(tx: Tx, { external_id, status }: PaymentEvent): Promise<void> {
-  const payment = found(await findPayment(tx.db, external_id));
+/**
+ * Applies a report on an attempt: a provider's, or that of the staff who looked for a transfer.
+ * A provider's reports may repeat, and may come in any order and at any time.
+ */
+export async function settlePayment(
+  tx: Tx,
+  payment: Payment,
+  status: PaymentEvent['status'],
+  reporter: Actor = SYSTEM,
+): Promise<Order> {
   const order = found(await lockOrder(tx.db, payment.orderId));
-  if (!(await movePayment(tx.db, payment.id, MOVES[status]))) return;
+  const hasMoved = await movePayment(tx.db, payment.id, MOVES[status]);
+  const expiresAt = deadlineFrom(tx);
 
-  const isAwaited = stageOf(order) === 'unpaid';
-  if (status === 'EXPIRED') {
-    if (isAwaited) await commandOrder(tx, order, { type: 'failPayment' }, SYSTEM);
-  } else if (isAwaited) {
-    await commandOrder(tx, order, { type: 'confirmPayment', expiresAt: deadlineFrom(tx) }, SYSTEM);
-  } else {
-    await openRefunds(tx, { id: payment.id });
-    await commandOrder(tx, order, { type: 'oweRefund' }, SYSTEM);
+  if (payment.provider === 'transfer') {
+    const type = status === 'PAID' ? 'confirmClaim' : 'refuseClaim';
+    return commandOrder(tx, order, { type, claimId: payment.id, expiresAt }, reporter);
   }
+  if (!hasMoved) return order;
+  if (stageOf(order) === 'unpaid') {
+    return commandOrder(
+      tx,
+      order,
+      status === 'PAID' ? { type: 'confirmPayment', expiresAt } : { type: 'failPayment' },
+      reporter,
+    );
+  }
+  if (status === 'EXPIRED') return order;
+
+  await openRefunds(tx, { id: payment.id });
+  return commandOrder(tx, order, { type: 'oweRefund' }, reporter);
 }

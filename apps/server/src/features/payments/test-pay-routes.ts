@@ -24,6 +24,11 @@ const hidden = { schema: { hide: true } };
 export async function registerTestPayPage(app: FastifyInstance, services: Services): Promise<void> {
   const { db, installation } = services;
 
+  async function findTestPayment(externalId: string) {
+    const payment = await findPayment(db, externalId);
+    return found(payment?.provider === 'test' ? payment : undefined);
+  }
+
   await app.register((scope) => {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser<string>(
@@ -33,7 +38,7 @@ export async function registerTestPayPage(app: FastifyInstance, services: Servic
     );
 
     scope.get<PayRequest>(PATH, hidden, async ({ params, query }, reply) => {
-      const payment = found(await findPayment(db, params.externalId));
+      const payment = await findTestPayment(params.externalId);
       const order = found(await findOrder(db, payment.orderId));
       const isStale = payment.status === 'pending' && stageOf(order) !== 'unpaid';
       const page = testPayPage({
@@ -47,9 +52,10 @@ export async function registerTestPayPage(app: FastifyInstance, services: Servic
     });
 
     scope.post<PayRequest>(PATH, hidden, async ({ params, query, body }, reply) => {
-      const { externalId, orderId } = found(await findPayment(db, params.externalId));
+      const payment = await findTestPayment(params.externalId);
+      const { externalId, orderId } = payment;
       const status: PaymentEvent['status'] = body?.get('status') === 'PAID' ? 'PAID' : 'EXPIRED';
-      await transact(services, (tx) => settlePayment(tx, { external_id: externalId, status }));
+      await transact(services, (tx) => settlePayment(tx, payment, status));
       // A form may not redirect to an app's scheme, so a phone gets the page again, with its link.
       const next =
         query.from === 'phone' ? `${testPayPath(externalId)}?from=phone` : `/app/orders/${orderId}`;

@@ -6,6 +6,7 @@ export const testPayPath = (externalId: string) => `/pay/${externalId}`;
 /** Moves no money. Its invoices are pages on this server, and its refunds succeed at once. */
 export function createTestProvider(publicUrl: string): PaymentProvider {
   return {
+    name: 'test',
     createInvoice: (_orderId, _amount, externalId) =>
       Promise.resolve({
         id: randomUUID(),

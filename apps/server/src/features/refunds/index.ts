@@ -1,2 +1,2 @@
 export { openRefunds, refundJob } from './open-refunds';
-export { closeRefund, findOpenRefund, hasOpenRefund } from './refund-store';
+export { closeRefund, findOpenRefund, hasOpenRefund, withdrawRefund } from './refund-store';

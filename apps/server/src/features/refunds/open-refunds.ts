@@ -7,6 +7,8 @@ export const refundJob = defineJob<{ paymentId: string }>('refund', { maxAttempt
 
 /** Records that money must go back: all that was paid for an order, or one stray payment. */
 export async function openRefunds(tx: Tx, which: PaymentsToRefund): Promise<void> {
-  for (const refund of await insertRefunds(tx.db, which, tx.now))
-    await refundJob.enqueue(tx, refund);
+  for (const { paymentId, provider } of await insertRefunds(tx.db, which, tx.now)) {
+    // A transfer goes back by the owner's own hand.
+    if (provider !== 'transfer') await refundJob.enqueue(tx, { paymentId });
+  }
 }

@@ -1,3 +1,5 @@
+import type { PaymentProviderName } from '@food-delivery/domain';
+import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 
 export type PaymentsToRefund = { orderId: string } | { id: string };
@@ -14,7 +16,12 @@ export function insertRefunds(db: Db, which: PaymentsToRefund, now: Date) {
     .columns(['paymentId', 'orderId', 'restaurantId', 'amount', 'createdAt'])
     .expression(paid)
     .onConflict((conflict) => conflict.doNothing())
-    .returning('paymentId')
+    .returning([
+      'paymentId',
+      sql<PaymentProviderName>`(select provider from payments where id = payment_id)`.as(
+        'provider',
+      ),
+    ])
     .execute();
 }
 
@@ -42,4 +49,9 @@ export async function closeRefund(db: Db, paymentId: string, completedAt: Date):
     .where('completedAt', 'is', null)
     .executeTakeFirstOrThrow();
   return numUpdatedRows === 1n;
+}
+
+/** For money that turns out never to have arrived. */
+export async function withdrawRefund(db: Db, paymentId: string): Promise<void> {
+  await db.deleteFrom('refunds').where('paymentId', '=', paymentId).execute();
 }

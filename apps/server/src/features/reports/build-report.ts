@@ -39,6 +39,12 @@ export async function buildReport(
     foodSales: total(sums, 'foodSales'),
     deliveryFees: total(sums, 'deliveryFees'),
     discounts: total(sums, 'discounts'),
+    idDiscounts: {
+      orderCount: total(sums, 'idOrderCount'),
+      vatRemoved: total(sums, 'vatRemoved'),
+      amountOff: total(sums, 'amountOff'),
+    },
+    testSales: total(sums, 'testSales'),
     previous: headlineOf(previousSums),
     topItems,
     salesByHour: Array.from({ length: 24 }, (_, hour) => ({
@@ -47,7 +53,15 @@ export async function buildReport(
     })),
     byPaymentMethod: PAYMENT_METHODS.map((paymentMethod) => ({
       paymentMethod,
-      ...shareOf(sums.filter((sum) => sum.paymentMethod === paymentMethod)),
+      orderCount: total(
+        sums.filter((sum) => sum.paymentMethod === paymentMethod),
+        'orderCount',
+      ),
+      // By the money and not by the order: a prepaid order with no ID is partly paid in cash.
+      sales:
+        paymentMethod === 'online'
+          ? total(sums, 'paidOnline')
+          : total(sums, 'sales') - total(sums, 'paidOnline'),
     })),
     cash,
     ...voids,

@@ -1,4 +1,5 @@
 import type { Report } from '@food-delivery/contract';
+import type { IdDiscount, IdSaving } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import type { Period } from './period';
@@ -16,6 +17,10 @@ const delivered = (db: Db, { restaurantId, start, end }: Period, { isVoided = fa
     .where('placedAt', '>=', start)
     .where('placedAt', '<', end);
 
+const isIdConfirmed = sql`id_discount ->> 'check' = 'confirmed'`;
+const sumOfIdDiscount = (part: keyof IdSaving) =>
+  sql<number>`coalesce(sum((id_discount ->> ${part})::bigint) filter (where ${isIdConfirmed}), 0)`;
+
 /** Every total comes from this one statement, so the figures of a report always add up. */
 export function sumByHourAndMethod(db: Db, period: Period) {
   return delivered(db, period)
@@ -27,6 +32,13 @@ export function sumByHourAndMethod(db: Db, period: Period) {
       fn.sum<number>('subtotal').as('foodSales'),
       fn.sum<number>('deliveryFee').as('deliveryFees'),
       fn.sum<number>('discount').as('discounts'),
+      fn.sum<number>('paidOnline').as('paidOnline'),
+      sql<number>`coalesce(sum(paid_online) filter (where payment_provider = 'test'), 0)`.as(
+        'testSales',
+      ),
+      sql<number>`count(*) filter (where ${isIdConfirmed})`.as('idOrderCount'),
+      sumOfIdDiscount('vatRemoved').as('vatRemoved'),
+      sumOfIdDiscount('amountOff').as('amountOff'),
       fn.countAll<number>().filterWhere('receiptIssued', '=', false).as('missingReceiptCount'),
     ])
     .groupBy(['hour', 'paymentMethod'])
@@ -79,19 +91,22 @@ export async function sumVoids(
 
 export type Sale = Awaited<ReturnType<typeof listSales>>[number];
 
-/** Selects nothing about the customer, so nothing about them can reach an export. */
-export function listSales(
-  db: Db,
-  period: Period,
-  {
-    after,
-    limit,
-    isVoided,
-  }: { after: { placedAt: string; id: string } | undefined; limit: number; isVoided: boolean },
-) {
-  return delivered(db, period, { isVoided })
+export interface SaleBatch {
+  after: { placedAt: string; id: string } | undefined;
+  limit: number;
+}
+
+const selectSales = (db: Db, period: Period, { after, limit }: SaleBatch, isVoided = false) =>
+  delivered(db, period, { isVoided })
     .select(['id', 'number', 'placedAt', 'lines', 'subtotal', 'deliveryFee', 'discount', 'total'])
-    .select(['promoCode', 'paymentMethod', 'receiptIssued', 'receiptNumber', 'moneyOutcome'])
+    .select([
+      'promoCode',
+      'paymentMethod',
+      'paymentProvider',
+      'receiptIssued',
+      'receiptNumber',
+      'moneyOutcome',
+    ])
     .select(
       sql<string>`to_char(placed_at at time zone ${period.timezone}, 'YYYY-MM-DD HH24:MI')`.as(
         'localTime',
@@ -104,6 +119,17 @@ export function listSales(
     )
     .orderBy('placedAt')
     .orderBy('id')
-    .limit(limit)
+    .limit(limit);
+
+/** Selects nothing about the customer, so nothing about them can reach the sales export. */
+export function listSales(db: Db, period: Period, batch: SaleBatch, isVoided: boolean) {
+  return selectSales(db, period, batch, isVoided).execute();
+}
+
+export function listIdSales(db: Db, period: Period, batch: SaleBatch) {
+  return selectSales(db, period, batch)
+    .select('idDiscount')
+    .where('idDiscount', 'is not', null)
+    .$narrowType<{ idDiscount: IdDiscount }>()
     .execute();
 }

@@ -55,6 +55,7 @@ export async function changeRestaurant(tx: Tx, id: string, { isPaused, ...change
 export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
   await updateRestaurant(tx.db, id, {
     isListed: false,
+    paymentAccounts: '[]',
     ownerId: null,
     phone: '',
     addressLine: '',

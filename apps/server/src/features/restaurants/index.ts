@@ -1,5 +1,12 @@
 export { closeRestaurant, registerRestaurant } from './edit-restaurant';
 export { announceKitchenChange, changeKitchen } from './kitchen';
-export { findRestaurant, lockRestaurant, type RestaurantRow } from './restaurant-store';
-export { kitchenRoutes, restaurantRoutes } from './routes';
-export { viewRestaurant } from './view-restaurant';
+export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './payment-accounts';
+export {
+  findRestaurant,
+  listRestaurantsWithOwners,
+  lockRestaurant,
+  type RestaurantRow,
+  updateRestaurant,
+} from './restaurant-store';
+export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './routes';
+export { availabilityOf, viewRestaurant } from './view-restaurant';

@@ -15,6 +15,7 @@ export function viewKitchen(restaurant: RestaurantRow, now: Date): Kitchen {
   const local = (time: string | null) => time && withOffset(time, timezone);
   return {
     ...rush,
+    isSuspended: restaurant.suspendedAt !== null,
     pausedUntil: local(pausedUntil),
     autoPausedAt: local(autoPausedAt),
     busyUntil: local(busyUntil),

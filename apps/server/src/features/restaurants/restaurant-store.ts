@@ -24,8 +24,19 @@ export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | unde
 export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantRow[]> {
   const widest = MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
   return selectListed(db)
+    .where('suspendedAt', 'is', null)
     .where((row) => row.between('lat', lat - widest, lat + widest))
     .where(sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= radius_km`)
+    .execute();
+}
+
+export function listRestaurantsWithOwners(db: Db) {
+  return db
+    .selectFrom('restaurants')
+    .innerJoin('users', 'users.id', 'restaurants.ownerId')
+    .selectAll('restaurants')
+    .select('users.email as ownerEmail')
+    .orderBy('restaurants.name')
     .execute();
 }
 

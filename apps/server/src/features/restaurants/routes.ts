@@ -1,10 +1,16 @@
-import { kitchenEndpoints, restaurantEndpoints } from '@food-delivery/contract';
+import {
+  kitchenEndpoints,
+  paymentAccountEndpoints,
+  restaurantEndpoints,
+} from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
 import { transact } from '../../infra/transaction';
+import { withProof } from '../auth';
 import { changeRestaurant, registerRestaurant } from './edit-restaurant';
 import { setBusy, setPause, viewKitchen } from './kitchen';
 import { listNearby } from './list-nearby';
+import { setPaymentAccounts, viewPaymentAccounts } from './payment-accounts';
 import { findRestaurant } from './restaurant-store';
 import { viewRestaurant } from './view-restaurant';
 
@@ -37,5 +43,15 @@ export const kitchenRoutes = implement(kitchenEndpoints, {
   setBusy: ({ params, body }, services) =>
     transact(services, async (tx) =>
       viewKitchen(await setBusy(tx, params.restaurantId, body), tx.now),
+    ),
+});
+
+export const paymentAccountRoutes = implement(paymentAccountEndpoints, {
+  getPaymentAccounts: async ({ params }, { db }) =>
+    viewPaymentAccounts(found(await findRestaurant(db, params.restaurantId))),
+
+  setPaymentAccounts: ({ caller, params, body }, services) =>
+    withProof(services, caller, body, async (tx) =>
+      viewPaymentAccounts(await setPaymentAccounts(tx, params.restaurantId, caller, body.accounts)),
     ),
 });

@@ -1,13 +1,24 @@
 import type { Restaurant } from '@food-delivery/contract';
-import { availabilityAt } from '@food-delivery/domain';
+import { type Availability, availabilityAt } from '@food-delivery/domain';
 import type { Services } from '../../infra/services';
 import { listDeals } from '../promotions';
+import { onlinePaymentOf } from './payment-accounts';
 import type { RestaurantRow } from './restaurant-store';
 
+/** To customers, a suspended restaurant is one that is paused until further notice. */
+export function availabilityOf(row: RestaurantRow, now: Date): Availability {
+  return availabilityAt(row.suspendedAt ? { ...row, isPaused: true, pausedUntil: null } : row, now);
+}
+
 export async function viewRestaurant(
-  { db, clock }: Services,
+  { db, clock, payments }: Services,
   row: RestaurantRow,
 ): Promise<Restaurant> {
   const now = clock.now();
-  return { ...row, ...availabilityAt(row, now), deals: await listDeals(db, [row.id], now) };
+  return {
+    ...row,
+    ...availabilityOf(row, now),
+    onlinePayment: onlinePaymentOf(row, payments),
+    deals: await listDeals(db, [row.id], now),
+  };
 }

@@ -3,7 +3,7 @@ import { type Actor, actorIn } from '@food-delivery/domain';
 
 /** The `order-party` access rule. To anyone else the order does not exist. */
 export function partyTo(
-  order: Pick<Order, 'restaurantId' | 'customerId' | 'submittedAt'>,
+  order: Pick<Order, 'restaurantId' | 'customerId' | 'submittedAt' | 'claimedAt'>,
   user: User,
 ): Actor {
   const actor = actorIn(order, user, membershipOf(user, order.restaurantId));

@@ -1,7 +1,14 @@
 export const board = {
   title: 'Orders',
   columns: 'Order stage',
-  column: { new: 'New', preparing: 'Preparing', ready: 'Ready', out: 'Out', done: 'Done today' },
+  column: {
+    payments: 'Payments to confirm',
+    new: 'New',
+    preparing: 'Preparing',
+    ready: 'Ready',
+    out: 'Out',
+    done: 'Done today',
+  },
   empty: {
     new: 'New orders ring here',
     preparing: 'Nothing is cooking',
@@ -37,6 +44,9 @@ export const board = {
     assign: 'Pick a rider',
     dispatch: 'Mark out',
     deliver: 'Mark delivered',
+    confirmClaim: 'Received',
+    refuseClaim: 'Not received',
+    checkId: 'Check ID',
     callOff: 'Cancel order',
     failDelivery: 'Delivery failed',
     void: 'Void order',
@@ -55,6 +65,7 @@ export const board = {
     busy: 'The kitchen is too busy',
     noRider: 'No rider is available',
     closing: 'We are closing',
+    idClaim: 'The senior or PWD claim doesn’t look right',
     customerAsked: 'The customer asked us to',
     kitchenProblem: 'A problem in the kitchen',
     nobodyHome: 'Nobody answered',
@@ -84,4 +95,7 @@ export const board = {
   testSound: 'Test sound',
   soundTested: 'If you heard no ring, turn up this device’s volume',
   changeRider: 'Change rider',
+  payments: 'Payments',
+  claimsRinging_one: '{{count}} payment to confirm',
+  claimsRinging_other: '{{count}} payments to confirm',
 } as const;

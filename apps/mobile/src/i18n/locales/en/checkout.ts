@@ -19,7 +19,10 @@ export const checkout = {
   payment: 'Payment',
   cod: 'Cash on delivery',
   online: 'Pay online',
-  onlineTest: 'A test payment. No money moves.',
+  onlineHint: {
+    test: 'A test payment. No money moves.',
+    transfer: 'From your e-wallet or bank, straight to the restaurant',
+  },
   closedUntil: 'The restaurant is closed. It opens {{time}}.',
   belowMinimum: 'Minimum order not reached. Add {{missing}} more to reach {{minimum}}.',
   itemUnavailable: '{{name}} is no longer available. Remove it to continue.',

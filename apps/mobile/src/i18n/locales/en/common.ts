@@ -12,6 +12,8 @@ export const common = {
   edit: 'Edit',
   remove: 'Remove',
   retry: 'Retry',
+  copied: 'Copied',
+  copyNamed: 'Copy {{label}}',
   save: 'Save',
   showMore: 'Show more',
   loading: 'Loading',

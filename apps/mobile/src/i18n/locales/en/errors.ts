@@ -28,6 +28,8 @@ const field = {
   'acknowledgment-required': 'Tick this acknowledgment to finish',
   'below-total': 'This is less than the total',
   'more-than-held': 'That is more than they hold',
+  'invalid-reference': 'Enter the reference number from your transfer’s confirmation',
+  'consent-required': 'Tick this to get the discount',
   'wrong-code': 'That code is wrong or has expired',
   'no-account': 'There is no account with this email',
   taken: 'This is already in use',
@@ -50,6 +52,7 @@ const problem = {
   'order-conflict': 'The order had already changed.',
   'order-expired': 'The time to accept this order ran out.',
   'rider-taken': 'Another rider has this order.',
+  'id-unchecked': 'Check the customer’s ID first.',
   'total-changed': 'The total has changed. Check it, then place your order again.',
   'checkout-expired':
     'Your order didn’t reach the restaurant, and was not placed. Your cart is still here.',
@@ -67,6 +70,7 @@ const problem = {
   'profile-incomplete': 'Add your name and phone number first.',
   'too-many-waiting-orders':
     'You have too many orders waiting. Let one be answered, or cancel one.',
+  'too-many-claims': 'That is too many tries for one order. Please call the restaurant.',
   'payment-method-unavailable': 'That way to pay isn’t available.',
   'restaurant-paused': 'The restaurant has paused orders.',
   'restaurant-closed': 'The restaurant is closed.',

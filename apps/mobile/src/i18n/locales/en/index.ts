@@ -10,6 +10,7 @@ import { deals } from './deals';
 import { errors } from './errors';
 import { history } from './history';
 import { home } from './home';
+import { idDiscount } from './id-discount';
 import { join } from './join';
 import { map } from './map';
 import { menu } from './menu';
@@ -19,6 +20,7 @@ import { notifications } from './notifications';
 import { orderDetail } from './order-detail';
 import { orderRecord } from './order-record';
 import { pastOrders } from './past-orders';
+import { paymentAccounts } from './payment-accounts';
 import { photos } from './photos';
 import { profile } from './profile';
 import { promotions } from './promotions';
@@ -32,6 +34,7 @@ import { setup } from './setup';
 import { staff } from './staff';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
+import { transfer } from './transfer';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
@@ -47,6 +50,7 @@ export const en = {
   errors,
   history,
   home,
+  idDiscount,
   join,
   map,
   menu,
@@ -56,6 +60,7 @@ export const en = {
   orderDetail,
   orderRecord,
   pastOrders,
+  paymentAccounts,
   photos,
   profile,
   promotions,
@@ -69,4 +74,5 @@ export const en = {
   staff,
   ticket,
   tracking,
+  transfer,
 };

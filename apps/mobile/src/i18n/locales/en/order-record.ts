@@ -8,6 +8,8 @@ export const orderRecord = {
   discount: 'Discount',
   discountWithCode: 'Discount ({{code}})',
   total: 'Total',
+  restDue: '{{amount}} due in cash',
+  restInCash: '{{amount}} in cash',
   changeFor: 'Change for {{amount}}',
   payment: {
     cashDue: 'Cash on delivery',

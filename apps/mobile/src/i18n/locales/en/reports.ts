@@ -54,4 +54,5 @@ export const reports = {
   voids: 'Voided orders',
   voidsSummary_one: '{{count}} order of {{amount}}, not counted in sales',
   voidsSummary_other: '{{count}} orders of {{amount}} in all, not counted in sales',
+  testSales: '{{amount}} of these sales were test payments, which moved no money.',
 } as const;

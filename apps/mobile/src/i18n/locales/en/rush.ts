@@ -33,4 +33,6 @@ export const rush = {
   toCook: 'To cook',
   plain: 'Plain',
   incoming: '{{count}} more in new orders',
+  suspended:
+    'Whoever runs this server has suspended your restaurant. Customers can’t find it or order.',
 } as const;

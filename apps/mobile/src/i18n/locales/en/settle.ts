@@ -17,4 +17,20 @@ export const settle = {
     'It leaves your totals and is listed apart in Reports. Nothing is deleted, and this can’t be undone.',
   voided: 'Voided',
   voidedBecause: 'Voided: {{reason}}',
+  why: {
+    'not-received': 'Staff couldn’t find this transfer of {{amount}}. Look once more.',
+    unanswered: 'Nobody confirmed this transfer of {{amount}} in time.',
+    overtaken: 'The customer claimed a transfer of {{amount}}, then cancelled or switched to cash.',
+    late: 'A transfer of {{amount}} was claimed after the order stopped waiting for it.',
+    'refund-due': '{{amount}} was received for an order that did not go ahead.',
+  },
+  paidSince:
+    'This order was then paid under another reference. Refund only if both transfers arrived.',
+  noRefundAccount: 'The customer hasn’t said where a refund should go.',
+  recordRefund: 'Record refund',
+  noMoney: 'No money arrived',
+  refundTitle: 'Refund for order {{number}}',
+  refundSteps: 'Send it from your wallet or bank, then enter that transfer’s reference number.',
+  refundReference: 'Refund’s reference number',
+  markRefunded: 'Mark as refunded',
 } as const;

@@ -36,4 +36,6 @@ export const setup = {
   specialHoursHint: 'On these dates they replace your weekly hours',
   addSpecialHours: 'Add dates',
   maxCashOrder: 'Largest cash order',
+  vat: 'VAT-registered',
+  vatHint: 'Senior citizens and PWDs then have the VAT removed before their 20%.',
 } as const;

@@ -1,6 +1,11 @@
-import type { MenuItem, PromotionInput, RestaurantInput } from '@food-delivery/contract';
+import type {
+  MenuItem,
+  PaymentAccount,
+  PromotionInput,
+  RestaurantInput,
+} from '@food-delivery/contract';
 import type { Choice, SpecialHours } from '@food-delivery/domain';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
 export type StoredGroup = Omit<MenuItem['optionGroups'][number], 'choices'> & {
@@ -27,6 +32,10 @@ export interface RestaurantTables {
     missedOrderId: string | null;
     busyMinutes: Generated<number>;
     busyUntil: Timestamp | null;
+    paymentAccounts: ColumnType<PaymentAccount[], never, string>;
+    /** When the operator let it take transfers. */
+    approvedAt: Timestamp | null;
+    suspendedAt: Timestamp | null;
     isListed: Generated<boolean>;
     posNoticeAcceptedAt: Timestamp;
   };

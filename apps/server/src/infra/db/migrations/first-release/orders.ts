@@ -27,14 +27,18 @@ create table orders (
   delivery_fee bigint not null,
   discount bigint not null,
   total bigint not null check (total >= 0 and total = subtotal + delivery_fee - discount),
-  promo_id uuid references promotions,
+  id_discount jsonb,
+    promo_id uuid references promotions,
   promo_code text not null,
   payment_method text not null check (payment_method in ('cod', 'online')),
-  payment_status text not null check (payment_status in
+  payment_provider text check (payment_provider in ('transfer', 'test')),
+    payment_status text not null check (payment_status in
     ('pending', 'paid', 'failed', 'refunded', 'collected')),
   paid_online bigint not null,
     change_for bigint,
     last_payment_failed boolean not null,
+    claim jsonb,
+    claimed_at timestamptz,
   refund_status text check (refund_status in ('due', 'done')),
 
   refund_decision text check (refund_decision in ('undecided', 'granted', 'declined')),

@@ -30,7 +30,11 @@ create table restaurants (
     missed_order_id uuid,
     busy_minutes integer not null default 0,
     busy_until timestamptz,
-  is_listed boolean not null default true,
+  is_vat_registered boolean not null,
+    payment_accounts jsonb not null default '[]',
+    approved_at timestamptz,
+    suspended_at timestamptz,
+    is_listed boolean not null default true,
   pos_notice_accepted_at timestamptz not null
 );
 create index on restaurants (lat);

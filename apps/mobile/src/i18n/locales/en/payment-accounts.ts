@@ -1,0 +1,17 @@
+export const paymentAccounts = {
+  title: 'Ways to be paid',
+  add: 'Add a way to be paid',
+  edit: 'Edit account',
+  kind: { wallet: 'E-wallet', bank: 'Bank' },
+  emptyTitle: 'You take cash only',
+  emptyMessage:
+    'Add your e-wallet or bank account, and customers can pay you directly, with no commission.',
+  pending: 'Waiting for approval',
+  pendingMessage:
+    'Customers can pay only in cash until whoever runs this server has approved your restaurant for transfers.',
+  approved: 'Transfers are on',
+  approvedMessage: 'Each one rings on your board, to be checked against your wallet.',
+  testServer:
+    'This server uses test payments, which move no money. These accounts are not shown to customers.',
+  proof: 'This decides where your customers’ money goes, so confirm that it is you.',
+} as const;

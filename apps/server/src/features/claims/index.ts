@@ -1,0 +1,12 @@
+export {
+  forgetClaimDetails,
+  hasUnsettledClaims,
+  insertClaim,
+  isReferenceUsed,
+  listClaims,
+  listUnsettledClaims,
+  moveClaims,
+  findClaim,
+  saveRefundAccount,
+} from './claim-store';
+export { followClaims } from './follow-claims';

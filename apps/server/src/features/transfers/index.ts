@@ -1,0 +1,2 @@
+export { claimPayment } from './claim-payment';
+export { transferRoutes } from './routes';

@@ -1,0 +1,107 @@
+import { CLAIM_STATUSES, normaliseReference } from '@food-delivery/domain';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
+import { id, label, oneOf, pageQuery, shape, tidied } from '../core/fields';
+import { out, page } from '../core/outputs';
+import { order } from './order';
+import { command } from './order-command';
+import { moneyAccount, moneyAccountInput, paymentAccount } from './payment-accounts';
+
+const reference = () =>
+  label(80)
+    .transform(tidied(normaliseReference))
+    .matches(/^[A-Z\d]{4,40}$/, 'invalid-reference');
+
+const claimFields = {
+  id: out.text,
+  status: oneOf(CLAIM_STATUSES),
+  amount: out.money,
+  reference: out.text,
+  account: out.text,
+  refundAccount: moneyAccount.nullable(),
+  refundReference: out.text,
+  createdAt: out.time,
+};
+const claim = shape(claimFields);
+export type Claim = InferType<typeof claim>;
+
+const claimToSettle = shape({ ...claimFields, isRepeated: out.flag, order });
+export type ClaimToSettle = InferType<typeof claimToSettle>;
+
+const transfer = shape({
+  amount: out.money,
+  /** Empty unless the order is waiting to be paid. */
+  accounts: out.list(paymentAccount),
+  claims: out.list(claim),
+});
+export type Transfer = InferType<typeof transfer>;
+
+export const claimInput = shape({ reference: reference(), accountId: id().optional() });
+export type ClaimInput = InferType<typeof claimInput>;
+
+export const refundInput = shape({ refundReference: reference() });
+
+const answer = shape({ claimId: id() });
+
+export const transferEndpoints = defineEndpoints({
+  getTransfer: {
+    summary: 'How to pay an order by transfer, and what became of those claimed; for its customer',
+    method: 'GET',
+    path: '/orders/:orderId/transfer',
+    access: 'order-party',
+    output: transfer,
+  },
+  getTransferQr: {
+    summary: "An account's QR code as a PNG, which a wallet can read from the phone's photos",
+    method: 'GET',
+    path: '/orders/:orderId/transfer/:accountId/qr',
+    access: 'order-party',
+    output: shape({ base64: out.text }),
+  },
+  claimPayment: {
+    ...command(
+      'claim',
+      'Say that a transfer was sent. On an order that no longer waits for it, it goes to the owner to refund',
+    ),
+    body: claimInput,
+  },
+  confirmClaim: {
+    ...command('confirmClaim', 'The transfer arrived: the order is paid, and New'),
+    body: answer,
+  },
+  refuseClaim: {
+    ...command('refuseClaim', 'The transfer cannot be found: the customer may try again'),
+    body: answer,
+  },
+  setRefundAccount: {
+    summary: "Say where this order's refunds go; for its customer",
+    method: 'PUT',
+    path: '/orders/:orderId/refund-account',
+    access: 'order-party',
+    body: moneyAccountInput,
+    output: transfer,
+  },
+  listClaimsToSettle: {
+    summary: 'Transfers that paid for no sale, oldest first',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/claims',
+    access: 'owner',
+    query: shape(pageQuery),
+    output: page(claimToSettle),
+  },
+  recordRefund: {
+    summary: 'Settle a claim: the money was sent back, with this reference',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/claims/:claimId/refund',
+    access: 'owner',
+    body: refundInput,
+    output: claim,
+  },
+  recordNoMoney: {
+    summary: 'Settle a claim: no money arrived',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/claims/:claimId/no-money',
+    access: 'owner',
+    output: claim,
+  },
+});
