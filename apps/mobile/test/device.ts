@@ -57,6 +57,11 @@ export const device = {
     phone.photoToPick = bytes;
   },
 
+  /** What the file picker returns. With none, it is cancelled. */
+  setFileToPick(name: string, content: string) {
+    phone.fileToPick = { name, bytes: Buffer.from(content) };
+  },
+
   notifications: () => [...phone.notifications],
   tapNotification({ data }: Pick<ShownNotification, 'data'>) {
     phone.lastNotificationResponse = { notification: { request: { content: { data } } } };

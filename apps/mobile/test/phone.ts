@@ -23,6 +23,7 @@ interface PhoneState {
   isKeychainFailing: boolean;
   files: Map<string, Uint8Array>;
   photoToPick: Uint8Array | null;
+  fileToPick: { name: string; bytes: Uint8Array } | null;
   sharedFiles: { name: string; mimeType: string; text: string }[];
   sharedMessages: string[];
   openedUrls: string[];
@@ -47,6 +48,7 @@ export const newPhoneState = (): PhoneState => ({
   isKeychainFailing: false,
   files: new Map(),
   photoToPick: null,
+  fileToPick: null,
   sharedFiles: [],
   sharedMessages: [],
   openedUrls: [],

@@ -8,6 +8,7 @@ import { registerLiveChannel } from './features/live';
 import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
+import { menuImportRoutes } from './features/menu-import';
 import { notificationRoutes } from './features/notifications';
 import { orderRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
@@ -31,6 +32,7 @@ const routes = [
   deliveryRoutes,
   mapRoutes,
   mediaRoutes,
+  menuImportRoutes,
   menuRoutes,
   notificationRoutes,
   orderRoutes,

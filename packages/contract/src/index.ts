@@ -14,6 +14,8 @@ export * from './endpoints/demo';
 export { MAX_SPANS_A_DAY } from './endpoints/hours';
 export * from './endpoints/map';
 export * from './endpoints/media';
+export * from './endpoints/menu-import';
+export * from './endpoints/menu-import-causes';
 export * from './endpoints/menu-item';
 export * from './endpoints/menu';
 export * from './endpoints/notifications';

@@ -33,6 +33,7 @@ export const linking: LinkingOptions<RootParams> = {
       },
       OrderDetail: 'kitchen/orders/:orderId',
       ItemEdit: 'kitchen/dish/:itemId?',
+      MenuImport: 'kitchen/import',
       RestaurantSettings: 'kitchen/settings',
       Promotions: 'kitchen/promotions',
       PromotionEdit: 'kitchen/promotion/:promotionId?',

@@ -9,6 +9,7 @@ import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
 import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
+import { MenuImportScreen } from '../features/menu-import/menu-import-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
@@ -76,6 +77,7 @@ export function RootNavigator() {
         <Stack.Group navigationKey={user.id}>
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+          <Stack.Screen name="MenuImport" component={MenuImportScreen} />
           <Stack.Screen name="RestaurantSettings" component={SettingsScreen} />
           <Stack.Screen name="Promotions" component={PromotionsScreen} />
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />

@@ -26,6 +26,7 @@ interface Screens {
   Kitchen: NavigatorScreenParams<KitchenTabParams> | undefined;
   OrderDetail: { orderId: string };
   ItemEdit: { itemId?: string; categoryId?: string } | undefined;
+  MenuImport: undefined;
   RestaurantSettings: undefined;
   Promotions: undefined;
   PromotionEdit: { promotionId?: string } | undefined;

@@ -1,9 +1,10 @@
+import { chooseInBrowser } from './browser-file-chooser';
 import type * as Native from './photos';
 
 export { photoForm } from './picked-photo';
 
 export const pickPhoto: typeof Native.pickPhoto = async ({ width, height }) => {
-  const chosen = await chooseImageFile();
+  const chosen = await chooseInBrowser('image/*');
   if (!chosen) return 'cancelled';
 
   // Decoding turns the picture upright, as its EXIF orientation asks.
@@ -14,20 +15,6 @@ export const pickPhoto: typeof Native.pickPhoto = async ({ width, height }) => {
   image.close();
   return file ? { uri: URL.createObjectURL(file), file } : 'unreadable';
 };
-
-function chooseImageFile(): Promise<File | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.hidden = true;
-  // Safari drops the events of an input that is not in the page.
-  document.body.append(input);
-  return new Promise<File | undefined>((resolve) => {
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  }).finally(() => input.remove());
-}
 
 function cropToCentre(image: ImageBitmap, width: number, height: number): Promise<Blob | null> {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });

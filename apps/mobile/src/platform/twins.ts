@@ -6,6 +6,7 @@ type Twin<Native, Web extends Native> = Web;
 export type Twins = [
   Twin<typeof import('./connectivity'), typeof import('./connectivity.web')>,
   Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,
+  Twin<typeof import('./files'), typeof import('./files.web')>,
   Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
   Twin<typeof import('./location-sharing'), typeof import('./location-sharing.web')>,

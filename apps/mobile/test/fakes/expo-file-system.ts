@@ -16,6 +16,13 @@ export class File extends globalThis.File {
     this.uri = uri;
   }
 
+  static pickFileAsync() {
+    if (!phone.fileToPick) return Promise.resolve({ result: null, canceled: true });
+    const uri = `file:///picked/${phone.fileToPick.name}`;
+    phone.files.set(uri, phone.fileToPick.bytes);
+    return Promise.resolve({ result: new File(uri), canceled: false });
+  }
+
   create({ overwrite = false } = {}) {
     if (phone.files.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
     this.write(new Uint8Array());

@@ -7,6 +7,7 @@ import { demoEndpoints } from './demo';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
+import { menuImportEndpoints } from './menu-import';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
@@ -28,6 +29,7 @@ export const endpoints = {
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,
+  ...menuImportEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...paymentEndpoints,

@@ -23,6 +23,8 @@ export const menuItem = shape({
   name: out.text,
   description: out.text,
   price: out.money,
+  /** Imported without a price. It stays unavailable, at 0, until the owner gives it one. */
+  priceNeeded: out.flag,
   photoUrl: out.text.nullable(),
   available: out.flag,
   optionGroups: out.list(

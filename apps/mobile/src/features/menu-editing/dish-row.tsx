@@ -25,13 +25,12 @@ export function DishRow({
   const navigation = useNavigation();
   const money = useMoney();
   const { id: itemId, name, price, photoUrl, available } = item;
+  const priced = available ? money(price) : `${money(price)} · ${t('restaurant.unavailable')}`;
 
   const summary = (
     <Row gap="md" fills>
       <Picture uri={pictureUri(photoUrl)} name={name} size="sm" isDimmed={!available} />
-      <Subtitled
-        subtitle={available ? money(price) : `${money(price)} · ${t('restaurant.unavailable')}`}
-      >
+      <Subtitled subtitle={item.priceNeeded ? t('menuImport.priceNeeded') : priced}>
         <Text variant="strong">{name}</Text>
       </Subtitled>
     </Row>

@@ -60,7 +60,8 @@ function ItemForm({
 }: ItemFormProps) {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const form = useContractForm(itemInput, item ?? { ...BLANK, categoryId });
+  const saved = item?.priceNeeded ? { ...item, price: undefined } : item;
+  const form = useContractForm(itemInput, saved ?? { ...BLANK, categoryId });
   const markSaved = useLeaveGuard(form.isDirty);
   const restaurantId = restaurant.id;
 
@@ -94,7 +95,11 @@ function ItemForm({
   const details = (
     <Stack gap="lg">
       <FormTextField name="name" label={t('menu.name')} autoCapitalize="words" />
-      <FormMoneyField name="price" label={t('menu.price')} />
+      <FormMoneyField
+        name="price"
+        label={t('menu.price')}
+        hint={item?.priceNeeded ? t('menuImport.priceNeededHint') : undefined}
+      />
       <FormTextField name="description" label={t('menu.description')} multiline />
       <Controller
         control={form.control}

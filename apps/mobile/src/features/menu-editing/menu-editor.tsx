@@ -90,6 +90,7 @@ export function MenuEditor({ menu: { categories }, isArranging, onEditCategory }
       <Switch
         label={t('menu.availableNamed', { name })}
         isChecked={available}
+        isDisabled={item.priceNeeded}
         onChange={(next) => edits.setAvailable(item, next)}
       />
     );

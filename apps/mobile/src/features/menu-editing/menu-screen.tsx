@@ -1,6 +1,7 @@
 import type { MenuCategory } from '@food-delivery/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { menuQuery } from '../../data/menu';
@@ -9,6 +10,7 @@ import { OfflineBanner } from '../../shell/offline-banner';
 import { QueryView } from '../../shell/query-view';
 import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -25,15 +27,29 @@ export function MenuScreen() {
   const categories = query.data?.categories ?? [];
   const hasCategories = categories.length > 0;
 
-  const arrange = (
-    <Button
-      variant="quiet"
-      label={t(isArranging ? 'common.done' : 'menu.arrange')}
-      onPress={() => setIsArranging(!isArranging)}
-    />
+  const openImport = () => navigation.navigate('MenuImport');
+  const actions = (
+    <>
+      <Button
+        variant="quiet"
+        label={t(isArranging ? 'common.done' : 'menu.arrange')}
+        onPress={() => setIsArranging(!isArranging)}
+      />
+      <IconButton
+        icon={FileSpreadsheet}
+        variant="secondary"
+        label={t('menuImport.title')}
+        onPress={openImport}
+      />
+    </>
   );
   const footer = (
     <Row>
+      {!hasCategories && (
+        <Stack fills>
+          <Button variant="secondary" label={t('menuImport.importAction')} onPress={openImport} />
+        </Stack>
+      )}
       <Stack fills>
         <Button
           variant={hasCategories ? 'secondary' : 'primary'}
@@ -52,7 +68,7 @@ export function MenuScreen() {
   return (
     <Screen
       isFixed
-      header={<Header title={t('menu.title')} actions={isOwner && hasCategories && arrange} />}
+      header={<Header title={t('menu.title')} actions={isOwner && hasCategories && actions} />}
       banner={<OfflineBanner />}
       footer={isOwner && footer}
     >

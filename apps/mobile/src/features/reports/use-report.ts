@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { useLiveTopic } from '../../data/live';
 import { refetchAfresh } from '../../data/query-client';
-import { shareTextFile } from '../../platform/share';
+import { shareCsv } from '../../shell/share-csv';
 import { toastError } from '../../shell/toast-error';
 import type { DateRange } from '../../ui/range-calendar';
 
@@ -23,19 +23,11 @@ export function useReport(restaurantId: string, range: ReportQuery) {
   });
 }
 
-const BYTE_ORDER_MARK = '\ufeff';
-
 export function useCsvExport(restaurantId: string) {
   return useMutation({
     async mutationFn({ from, to }: DateRange) {
       const csv = await api.getReportCsv({ params: { restaurantId }, query: { from, to } });
-      // Reading a reply as text drops the mark that Excel needs.
-      const text = BYTE_ORDER_MARK + csv.replace(BYTE_ORDER_MARK, '');
-      await shareTextFile({
-        name: `order-record-${from}-to-${to}.csv`,
-        mimeType: 'text/csv',
-        text,
-      });
+      await shareCsv(`order-record-${from}-to-${to}.csv`, csv);
     },
     onError: toastError,
   });

@@ -46,9 +46,11 @@ export const DishCard = memo(function DishCard({
             </Text>
           </Stack>
           <Row wraps>
-            <Text variant="strong" tone={ink} isTabular>
-              {money(price)}
-            </Text>
+            {!item.priceNeeded && (
+              <Text variant="strong" tone={ink} isTabular>
+                {money(price)}
+              </Text>
+            )}
             {!available && <Badge label={t('restaurant.unavailable')} />}
             {count > 0 && <Badge tone="accent" label={t('restaurant.inCart', { count })} />}
           </Row>

@@ -24,6 +24,7 @@ export async function createItem(
   const item = {
     ...input,
     restaurantId,
+    priceNeeded: false,
     optionGroups: resolveOptionGroups(input.optionGroups, []),
   };
   await assertValid(tx, item);
@@ -39,8 +40,11 @@ export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Pr
   );
   await assertValid(tx, { ...stored, ...changes, optionGroups });
 
+  const priceNeeded = stored.priceNeeded && changes.price === undefined;
+  if (priceNeeded && changes.available) throw problem('price-needed');
+
   const categoryId = changes.categoryId === stored.categoryId ? undefined : changes.categoryId;
-  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups }));
+  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups, priceNeeded }));
 }
 
 async function assertValid(

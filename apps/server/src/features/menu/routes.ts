@@ -13,6 +13,7 @@ import {
 } from './edit-categories';
 import { changeItem, createItem } from './edit-items';
 import { updateItem } from './item-store';
+import { assertPriced } from './price-needed';
 import { readMenu } from './read-menu';
 
 /** Edits to one menu take turns, so that no dish lands in a category that is being deleted. */
@@ -53,8 +54,10 @@ export const menuRoutes = implement(menuEndpoints, {
   updateItem: ({ params: { restaurantId, itemId: id }, body }, services) =>
     editMenu(services, restaurantId, (tx) => changeItem(tx, { restaurantId, id }, body)),
 
-  setItemAvailability: async ({ params: { restaurantId, itemId: id }, body }, { db }) =>
-    found(await updateItem(db, { restaurantId, id }, body)),
+  setItemAvailability: async ({ params: { restaurantId, itemId: id }, body }, { db }) => {
+    if (body.available) await assertPriced(db, { restaurantId, id });
+    return found(await updateItem(db, { restaurantId, id }, body));
+  },
 
   deleteItem: async ({ params: { restaurantId, itemId: id } }, { db, clock }) =>
     found(await updateItem(db, { restaurantId, id }, { deletedAt: clock.now() })),

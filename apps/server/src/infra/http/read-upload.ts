@@ -2,9 +2,9 @@ import { invalidField, problem } from '@food-delivery/contract';
 import type { FastifyRequest } from 'fastify';
 
 /** The file of an `upload` endpoint. */
-export async function readUpload(request: FastifyRequest): Promise<Buffer> {
+export async function readUpload(request: FastifyRequest, maxBytes?: number): Promise<Buffer> {
   const content = await request
-    .file()
+    .file(maxBytes ? { limits: { fileSize: maxBytes } } : undefined)
     .then((file) => file?.toBuffer())
     .catch((error: unknown) => {
       // The parser's errors for a broken or cut-off form have no status, and would read as our fault.

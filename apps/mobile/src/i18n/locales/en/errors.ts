@@ -60,6 +60,13 @@ const problem = {
   'unsupported-media-type': 'That kind of file isn’t accepted.',
   'idempotency-key-reused': 'That was already sent. Please try again.',
   'limit-reached': 'You can’t add any more of these.',
+  'price-needed': 'This dish needs a price before it can be switched on.',
+  'file-unreadable': 'This file can’t be read. Save it as CSV or .xlsx, without a password.',
+  'file-empty': 'This file is empty.',
+  'file-too-complex': 'This file holds far more than a menu. Copy the dishes into a new one.',
+  'too-many-rows': 'This file has more than 5,000 rows. Split it, or remove some.',
+  'columns-missing': 'Choose the columns that hold the dish name and the price.',
+  'wrong-rows': 'Some rows no longer fit your menu, so nothing changed. Choose the file again.',
   'profile-incomplete': 'Add your name and phone number first.',
   'too-many-waiting-orders':
     'You have too many orders waiting. Let one be answered, or cancel one.',

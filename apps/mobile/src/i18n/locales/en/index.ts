@@ -11,6 +11,7 @@ import { home } from './home';
 import { join } from './join';
 import { map } from './map';
 import { menu } from './menu';
+import { menuImport } from './menu-import';
 import { more } from './more';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
@@ -41,6 +42,7 @@ export const en = {
   join,
   map,
   menu,
+  menuImport,
   more,
   navigation,
   notifications,

@@ -57,6 +57,7 @@ create table menu_items (
   name text not null,
   description text not null,
   price integer not null check (price >= 0),
+  price_needed boolean not null default false check (not (price_needed and available)),
   photo_url text,
   available boolean not null,
   option_groups jsonb not null,

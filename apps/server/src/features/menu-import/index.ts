@@ -1,0 +1,1 @@
+export { menuImportRoutes } from './routes';
