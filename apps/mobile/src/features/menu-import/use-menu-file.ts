@@ -49,7 +49,7 @@ export function useMenuFile(restaurantId: string) {
       picking.reset();
       if (previewed) reading.mutate({ file: previewed.file, choices });
     },
-    forget() {
+    forget: () => {
       picking.reset();
       reading.reset();
       setPreviewed(undefined);

@@ -51,8 +51,8 @@ export async function saveToMenu(db: Db, restaurantId: string, { categories, dis
       .onConflict((conflict) =>
         conflict
           .column('id')
-          .doUpdateSet(({ ref }) =>
-            Object.fromEntries(EDITED_COLUMNS.map((name) => [name, ref(`excluded.${name}`)])),
+          .doUpdateSet((row) =>
+            Object.fromEntries(EDITED_COLUMNS.map((name) => [name, row.ref(`excluded.${name}`)])),
           ),
       )
       .execute();

@@ -12,15 +12,16 @@ const REMARK = /^(#\s|\*|\/\/|notes?:)|^(all )?prices? (are|is|include|subject|m
 const isUpperCase = (text: string) => text === text.toUpperCase() && text !== text.toLowerCase();
 
 function isNoDish(line: Line, index: number, source: Source) {
-  const { name, size, price, category, filledCells } = line;
-  if (!name && !size && !hasPriceCell(line)) return true;
+  const { id, handle, name, size, price, category, filledCells } = line;
+  if (!name) {
+    const isSum = [id, handle, category].some((cell) => SUM.test(plain(cell)));
+    return isSum || (!size && !hasPriceCell(line));
+  }
   if (isAnotherSystem(source)) {
     // Grab's template explains each column in the row under the header.
     return source === 'grab' && index === 0 && /\p{L}{4}/u.test(price);
   }
-  return (
-    !line.id && (SUM.test(plain(name || category)) || (filledCells === 1 && REMARK.test(name)))
-  );
+  return !id && (SUM.test(plain(name)) || (filledCells === 1 && REMARK.test(name)));
 }
 
 /** A lone name is a dish without a price, unless it stands out as a heading does. */

@@ -11,8 +11,14 @@ interface Header {
   body: SheetRow[];
 }
 
-const countKnown = ({ cells }: SheetRow) =>
-  new Set(cells.slice(0, MAX_SCANNED_CELLS).flatMap((cell) => guessRole(cell)?.role ?? [])).size;
+const hasAmount = ({ cells }: SheetRow) => cells.some((cell) => AMOUNT.test(cell.trim()));
+
+function countKnown(row: SheetRow) {
+  const cells = row.cells.slice(0, MAX_SCANNED_CELLS);
+  const roles = new Set(cells.flatMap((cell) => guessRole(cell)?.role ?? []));
+  // A dish's row can hold such words too: Food, Large, Available.
+  return hasAmount(row) && !roles.has('price') ? 0 : roles.size;
+}
 
 /** The row with the most known headings, or else the one above the first row with an amount. */
 export function findHeader(rows: SheetRow[]): Header {
@@ -25,9 +31,7 @@ export function findHeader(rows: SheetRow[]): Header {
   });
   if (knownHeadings >= 2) return { ...under(known.indexOf(knownHeadings)), knownHeadings };
 
-  const firstDish = top.findIndex(
-    (row) => countFilled(row) > 1 && row.cells.some((cell) => AMOUNT.test(cell.trim())),
-  );
+  const firstDish = top.findIndex((row) => countFilled(row) > 1 && hasAmount(row));
   if (firstDish === -1) return { ...under(0), knownHeadings: 0 };
   const above = top.slice(0, firstDish).map(countFilled);
   const widest = Math.max(0, ...above);

@@ -14,9 +14,10 @@ import { type PriceStyle, readPrice } from './read-price';
 const MAX_NAME = 100;
 const MAX_LABEL = 60;
 const MAX_DESCRIPTION = 500;
-const YES = /^(y|yes|true|t|1|on|oo|meron|si|available|active|enabled|in stock|visible|[✓✔✅☑])$/u;
+const YES =
+  /^(y|yes|true|t|1( 0+)?|on|oo|meron|si|available|active|enabled|in stock|visible|[✓✔✅☑])$/u;
 const NO =
-  /^(n|no|false|f|0|off|hindi|wala|ubos|unavailable.*|not available|inactive|disabled|sold out|out of stock|hide|hidden|[✗✘❌])$/u;
+  /^(n|no|false|f|0( 0+)?|off|hindi|wala|ubos|unavailable.*|not available|inactive|disabled|sold out|out of stock|hide|hidden|[✗✘❌])$/u;
 
 export interface LineStyle extends PriceStyle {
   /** Other systems write a zero for a price that is typed at the till. */
@@ -39,7 +40,7 @@ export function readLine(line: Line, style: LineStyle): { dish: FileDish; messag
   }
 
   function availability() {
-    const word = plain(line.available.toLowerCase()) || line.available.replace(/[-\ufe0f]/g, '');
+    const word = plain(line.available.toLowerCase()) || line.available.replace(/-|\ufe0f/g, '');
     if (YES.test(word) || NO.test(word)) return YES.test(word);
     if (word) say('bad-availability', line.available);
     return undefined;

@@ -8,6 +8,8 @@ const FREE = /^(free|libre)$/;
 const DECIMAL_COMMA = /\d,\d{1,2}\D*$/;
 const DECIMAL_POINT = /\d\.\d{1,2}\D*$/;
 const THOUSANDS_OR_DECIMALS = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+/** Only where it cannot be two prices side by side, as `95 120` is. */
+const SPACED_THOUSANDS = /(?<=^\D*\d)[ '’](?=\d{3}\b)|(?<=^\D*\d{2,3})[ '’](?=\d{3},\d)/;
 const LONG_DECIMALS = /^(\D*(?:[\d,]+\.|[\d.]+,)\d\d)(\d+)(\D*)$/;
 
 export interface PriceStyle {
@@ -36,18 +38,16 @@ export function readPrice(cell: string, { currency, decimalMark }: PriceStyle): 
     .normalize('NFKC')
     // Excel writes a question mark for a sign that its encoding lacks, as Windows-1252 does ₱.
     .replace(/^\?\s?(?=\d)|^php\.|\s*(pesos?|[.,]-)$/gi, '')
-    .replace(/(?<=^\D*\d{1,3})[ '’](?=\d{3}(\D|$))/, '');
+    .replace(SPACED_THOUSANDS, '');
 
   const mark = THOUSANDS_OR_DECIMALS.exec(typed)?.[1];
   const thousandsMark = decimalMark === ',' ? '.' : ',';
   if (mark && mark !== thousandsMark) return { fault: 'ambiguous-price' };
 
   const whole = mark ? typed.replace(mark, '') : typed;
-  const exact = parseMoney(whole, currency);
-  const [, start = '', rest = '', end = ''] = (exact === null && LONG_DECIMALS.exec(whole)) || [];
-  const cut = exact ?? parseMoney(start + end, currency);
-  if (cut === null || cut < 0 || cut + Number(rest >= '5') > MAX_PRICE) {
-    return { fault: 'bad-price' };
-  }
-  return { amount: cut + Number(rest >= '5'), isRounded: Number(rest) > 0 };
+  const [, start = whole, rest = '', end = ''] = mark ? [] : (LONG_DECIMALS.exec(whole) ?? []);
+  const cut = parseMoney(start + end, currency);
+  if (cut === null || cut < 0) return { fault: 'bad-price' };
+  const amount = cut + Number(rest >= '5');
+  return amount > MAX_PRICE ? { fault: 'bad-price' } : { amount, isRounded: Number(rest) > 0 };
 }
