@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+import { MAX_MENU_FILE_BYTES } from '@food-delivery/contract';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { csv, dishesOf, upload, workbook } from '../../../test/menu-file';
 import { openShop } from '../../../test/shop';
@@ -34,6 +36,30 @@ test.each<[string, string, () => string | Buffer | Promise<Buffer>]>([
 ])('a file %s is refused as %s', async (_name, code, make) => {
   const { body } = await upload(await openShop(server), await make(), { dryRun: true });
   expect(body.code).toBe(code);
+});
+
+test('a file is refused, not cut short, when a pause in its upload falls on the limit', async () => {
+  const shop = await openShop(server);
+  async function* form() {
+    yield Buffer.from(
+      '--edge\r\nContent-Disposition: form-data; name="file"; filename="m"\r\n\r\n',
+    );
+    yield Buffer.from('Name,Price\nTuron,30\n'.padEnd(MAX_MENU_FILE_BYTES));
+    await setTimeout(500);
+    yield Buffer.from('\nSisig,150\r\n--edge--\r\n');
+  }
+
+  const { status } = await fetch(`${server.url}${shop.path}/menu/import`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${shop.owner.token()}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+    body: form(),
+    duplex: 'half',
+  });
+
+  expect(status).toBe(413);
 });
 
 test('5,000 rows are read, and fill the menu no further than its limit', async () => {
