@@ -65,7 +65,7 @@ export const menuImport = {
     large: 'Drinks|Iced tea|Large|65',
   },
   export: 'Export menu',
-  exportHint: 'Edit it in Excel or Sheets and import it again. It is also the template.',
+  exportHint: 'For a template, export your menu. Edit it in Excel or Sheets, then import it.',
   chooseFile: 'Choose a file',
   chooseAnother: 'Choose another file',
   tooLarge: 'That file is over 5 MB. Remove its pictures or other sheets, or save it as CSV.',
