@@ -10,6 +10,7 @@ import { registerLiveChannel } from './features/live';
 import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
+import { menuImportRoutes } from './features/menu-import';
 import { notificationRoutes } from './features/notifications';
 import { orderRoutes, orderSearchRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
@@ -37,6 +38,7 @@ const routes = [
   kitchenRoutes,
   mapRoutes,
   mediaRoutes,
+  menuImportRoutes,
   menuRoutes,
   notificationRoutes,
   orderRoutes,

@@ -18,6 +18,8 @@ export * from './endpoints/kitchen';
 export * from './endpoints/map';
 export * from './endpoints/media';
 export * from './endpoints/menu';
+export * from './endpoints/menu-import';
+export * from './endpoints/menu-import-causes';
 export * from './endpoints/menu-item';
 export * from './endpoints/notifications';
 export * from './endpoints/order';

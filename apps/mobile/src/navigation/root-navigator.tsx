@@ -11,6 +11,7 @@ import { CashScreen } from '../features/cash/cash-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
 import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
+import { MenuImportScreen } from '../features/menu-import/menu-import-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
 import { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
 import { PayScreen } from '../features/payment/pay-screen';
@@ -84,6 +85,7 @@ export function RootNavigator() {
         <Stack.Group navigationKey={user.id}>
           <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+          <Stack.Screen name="MenuImport" component={MenuImportScreen} />
           <Stack.Screen name="RestaurantSettings" component={SettingsScreen} />
           <Stack.Screen name="Promotions" component={PromotionsScreen} />
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />

@@ -28,8 +28,8 @@ export function BoardColumns({ board }: { board: Board }) {
     <Row fills align="stretch" style={styles.columns}>
       {COLUMNS.map((column) => (
         <Stack key={column} gap="sm" fills>
-          {/* Inside New's column, so that no other card moves from under a finger. */}
-          {column === 'new' && board.payments.length > 0 && (
+          {/* Done has no buttons, so Received never appears under a finger that meant another. */}
+          {column === 'done' && board.payments.length > 0 && (
             <Pane section="payments" board={board} />
           )}
           <Pane section={column} board={board} />
@@ -43,7 +43,7 @@ function Pane({ section, board }: { section: Section; board: Board }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`board.column.${section}`);
-  const givesWay = section === 'new' && board.new.length === 0 && board.payments.length > 0;
+  const givesWay = section === 'done' && board.payments.length > 0;
 
   return (
     <View role="region" aria-label={label} style={[styles.pane, !givesWay && styles.fills]}>

@@ -5,10 +5,15 @@ import { formatUpcoming } from '../../i18n/format-time';
 
 /** Nothing for a dish or a choice that is on. */
 export function describeStock(
-  { available, soldOutUntil }: Pick<MenuItem, 'available' | 'soldOutUntil'>,
+  {
+    available,
+    soldOutUntil,
+    priceNeeded,
+  }: Pick<MenuItem, 'available' | 'soldOutUntil'> & { priceNeeded?: boolean },
   t: TFunction,
 ): string | undefined {
   if (available) return undefined;
+  if (priceNeeded) return t('menuImport.priceNeeded');
   return soldOutUntil
     ? t('rush.soldOutUntil', { time: formatUpcoming(soldOutUntil, serverNow()) })
     : t('restaurant.unavailable');

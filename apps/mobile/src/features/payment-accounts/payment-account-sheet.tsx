@@ -70,6 +70,7 @@ export function PaymentAccountSheet({
       footer={
         <FormFooter
           form={form}
+          fieldNotice={form.formState.errors.password && t('paymentAccounts.passwordNeeded')}
           label={t(isRemoval ? 'common.remove' : 'common.save')}
           onPress={submit}
         />

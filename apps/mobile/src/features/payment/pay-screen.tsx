@@ -132,9 +132,7 @@ function PayNotice({ order }: { order: Order }) {
     <Banner
       icon={Clock}
       message={
-        isDemo
-          ? t('transfer.demo')
-          : t('tracking.cancelsAt.unpaid', { time: formatTime(order.expiresAt) })
+        isDemo ? t('transfer.demo') : t('transfer.payBy', { time: formatTime(order.expiresAt) })
       }
     />
   );

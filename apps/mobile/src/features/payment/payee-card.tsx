@@ -80,4 +80,6 @@ export function PayeeCard({
   );
 }
 
-const styles = StyleSheet.create({ qr: { width: pictureSize.lg * 2, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  qr: { width: pictureSize.lg * 3, maxWidth: '100%', alignSelf: 'center' },
+});

@@ -13,6 +13,7 @@ import { home } from './home';
 import { idDiscount } from './id-discount';
 import { join } from './join';
 import { map } from './map';
+import { menuImport } from './menu-import';
 import { menu } from './menu';
 import { more } from './more';
 import { navigation } from './navigation';
@@ -53,6 +54,7 @@ export const en = {
   idDiscount,
   join,
   map,
+  menuImport,
   menu,
   more,
   navigation,

@@ -33,4 +33,6 @@ export const settle = {
   refundSteps: 'Send it from your wallet or bank, then enter that transfer’s reference number.',
   refundReference: 'Refund’s reference number',
   markRefunded: 'Mark as refunded',
+  checkFirst:
+    'Nobody has confirmed this transfer. Find ref. {{reference}} in your own wallet before you send anything.',
 } as const;

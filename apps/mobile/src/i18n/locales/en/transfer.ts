@@ -44,4 +44,5 @@ export const transfer = {
   askRefundAccount: 'Say where to send a refund',
   refundAccountTitle: 'Where should a refund go?',
   refundGoesTo: 'Refund to {{provider}} {{accountNumber}}, {{accountName}}',
+  payBy: 'Pay by {{time}}, or the order is cancelled.',
 } as const;
