@@ -38,6 +38,7 @@ test('each access rule turns away those whom it should', async () => {
     money: 'kept',
     isRefunded: true,
     isShown: true,
+    stars: 5,
     claimId: cook.id,
     reference: '1234',
     provider: 'a',

@@ -6,6 +6,7 @@ import { blockRoutes } from './features/blocks';
 import { cashRoutes } from './features/cash';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
+import { discoveryRoutes } from './features/discovery';
 import { registerLiveChannel } from './features/live';
 import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
@@ -16,7 +17,9 @@ import { orderRoutes, orderSearchRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { placeRoutes } from './features/places';
 import { promotionRoutes } from './features/promotions';
+import { ratingRoutes } from './features/ratings';
 import { reportRoutes } from './features/reports';
+import { registerAppLinks } from './features/restaurant-links';
 import { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
 import { systemRoutes } from './features/system';
@@ -35,6 +38,7 @@ const routes = [
   credentialRoutes,
   deletionRoutes,
   deliveryRoutes,
+  discoveryRoutes,
   kitchenRoutes,
   mapRoutes,
   mediaRoutes,
@@ -47,6 +51,7 @@ const routes = [
   paymentRoutes,
   placeRoutes,
   promotionRoutes,
+  ratingRoutes,
   reportRoutes,
   restaurantRoutes,
   staffRoutes,
@@ -62,6 +67,7 @@ export async function buildApp(
   const app = await createHttpServer(services.log);
   registerRoutes(app, [...routes, ...extraRoutes], services, identifyRequest);
   registerLiveChannel(app, services);
+  registerAppLinks(app, services.config);
   if (services.config.PAYMENTS === 'test') await registerTestPayPage(app, services);
   return app;
 }

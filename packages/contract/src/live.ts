@@ -1,4 +1,4 @@
-import type { OrderStatus } from '@food-delivery/domain';
+import type { Fulfilment, OrderStatus } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { label, oneOf, shape } from './core/fields';
 import type { ProblemCode } from './core/problems';
@@ -39,6 +39,7 @@ export interface OrderNotice {
   orderId: string;
   orderNumber: string;
   status: OrderStatus;
+  fulfilment: Fulfilment;
   restaurantName: string;
 }
 

@@ -52,7 +52,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
   /** Always open, with a fee of 49.00 and one dish, Adobo, at 250.00. */
   async function openShop(fields: Partial<RestaurantInput> = {}) {
     const owner = await signUp('owner', 'Sample Owner');
-    const { id, name } = await owner.api.createRestaurant({
+    const { id, name, slug } = await owner.api.createRestaurant({
       body: {
         name: 'Sample Kitchen',
         cuisine: 'Filipino',
@@ -69,6 +69,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         hours: everyDay([ALL_DAY]),
         specialHours: [],
         isVatRegistered: false,
+        offersPickup: false,
         posNoticeAccepted: true,
         ...fields,
       },
@@ -152,6 +153,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     return {
       id,
       name,
+      slug,
       params,
       owner,
       category,

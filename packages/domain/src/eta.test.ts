@@ -2,6 +2,7 @@ import { estimatedArrivalAt, etaMinutes } from './eta';
 
 const door = { lat: 14.65, lng: 121.1 };
 const order = {
+  fulfilment: 'delivery' as const,
   timeline: { out: '2027-01-08T12:00:00Z' },
   readyBy: null,
   distanceKm: 6,

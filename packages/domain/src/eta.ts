@@ -20,16 +20,17 @@ export function etaMinutes(kitchen: Kitchen, km: number): number {
   return kitchenMinutes(kitchen) + travelMinutes(km);
 }
 
-type TimedOrder = Pick<OrderState, 'timeline' | 'readyBy'> & {
+type TimedOrder = Pick<OrderState, 'fulfilment' | 'timeline' | 'readyBy'> & {
   distanceKm: number;
   addressSnapshot: Point | null;
 };
 
-/** The rest of the ride, counted from the latest thing known about it. Null until accepted. */
+/** When a pickup is ready, or else the rest of the ride, counted from the latest thing known about it. Null until accepted. */
 export function estimatedArrivalAt(
   order: TimedOrder,
   rider: (Point & { at: string }) | null,
 ): Date | null {
+  if (order.fulfilment === 'pickup') return order.readyBy === null ? null : new Date(order.readyBy);
   if (rider && order.addressSnapshot) {
     return minutesAfter(rider.at, travelMinutes(distanceKm(rider, order.addressSnapshot)));
   }

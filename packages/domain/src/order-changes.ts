@@ -88,6 +88,8 @@ function changesOfCommand(
       return { refundDecision: command.isRefunded ? 'granted' : 'declined' };
     case 'void':
       return { voidedAt: at, voidReason: command.reason, moneyOutcome: command.money };
+    case 'rate':
+      return { rating: { stars: command.stars, comment: command.comment } };
     case 'noteStrayCash':
       return { hasStrayCash: true };
     case 'settleStrayCash':

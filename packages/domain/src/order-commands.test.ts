@@ -53,7 +53,7 @@ const COMMANDS: OrderCommand[] = [
 
 const placed = (paymentMethod: 'cod' | 'online') =>
   newOrderState(
-    { paymentMethod, discount: 0, total: 100, idDiscount: null },
+    { fulfilment: 'delivery', paymentMethod, discount: 0, total: 100, idDiscount: null },
     { now: now.toISOString(), expiresAt },
   );
 

@@ -1,5 +1,6 @@
 import { cashDue } from './cash';
 import {
+  isAtHandover,
   type MoneyOutcome,
   ORDER_STATUSES,
   type OrderStage,
@@ -24,7 +25,10 @@ interface Rule {
 const AWAITING_PAYMENT = ['unpaid', 'claimed'] as const;
 const EVERY_STAGE = [...AWAITING_PAYMENT, ...ORDER_STATUSES];
 const COOKING = ['accepted', 'preparing'] as const;
-const IN_HAND = [...COOKING, 'ready', 'out'] as const;
+const HANDOVER = ['ready', 'out'] as const;
+const IN_HAND = [...COOKING, ...HANDOVER];
+
+const isDelivery = ({ fulfilment }: OrderState) => fulfilment === 'delivery';
 
 /** The state table. It drives the server's checks, the board's buttons and the offline display. */
 export const ORDER_RULES: Record<OrderCommandType, Rule> = {
@@ -34,27 +38,28 @@ export const ORDER_RULES: Record<OrderCommandType, Rule> = {
   expire: { from: [...AWAITING_PAYMENT, 'placed'], to: 'cancelled', by: 'system' },
   prepare: { from: ['accepted'], to: 'preparing', by: 'staff' },
   ready: { from: COOKING, to: 'ready', by: 'staff' },
-  dispatch: { from: ['ready'], to: 'out', by: 'staff', isRide: true },
+  dispatch: { from: ['ready'], to: 'out', by: 'staff', isRide: true, when: isDelivery },
   deliver: {
-    from: ['out'],
+    from: HANDOVER,
     to: 'delivered',
     by: 'staff',
     isRide: true,
-    when: (order) => !awaitsIdCheck(order),
+    when: (order) => isAtHandover(order) && !awaitsIdCheck(order),
   },
   callOff: { from: IN_HAND, to: 'cancelled', by: 'staff' },
-  failDelivery: { from: ['out'], to: 'cancelled', by: 'staff', isRide: true },
+  failDelivery: { from: HANDOVER, to: 'cancelled', by: 'staff', isRide: true, when: isAtHandover },
 
   delay: { from: COOKING, by: 'staff' },
-  assign: { from: IN_HAND, by: 'staff' },
+  assign: { from: IN_HAND, by: 'staff', when: isDelivery },
   unassign: { from: IN_HAND, by: 'system' },
   checkId: {
-    from: ['out'],
+    from: HANDOVER,
     by: 'staff',
     isRide: true,
-    when: ({ idDiscount }) => idDiscount !== null,
+    when: (order) => isAtHandover(order) && order.idDiscount !== null,
   },
   recordReceipt: { from: [...IN_HAND, 'delivered'], by: 'staff' },
+  rate: { from: ['delivered'], by: 'customer', when: ({ rating }) => rating === null },
   void: { from: ['delivered'], by: 'owner', when: ({ voidedAt }) => voidedAt === null },
 
   switchToCash: { from: AWAITING_PAYMENT, by: 'customer' },
@@ -102,6 +107,7 @@ export type OrderCommand =
   | StaffCommand
   | { type: 'switchToCash' | 'confirmPayment'; expiresAt: string }
   | { type: 'claimPayment'; claim: WaitingClaim; expiresAt: string }
+  | { type: 'rate'; stars: number; comment: string }
   | { type: 'settleClaim'; refundStatus: OrderState['refundStatus'] }
   | { type: 'claimLate' | 'cancel' | 'expire' | 'unassign' | 'noteStrayCash' }
   | { type: 'failPayment' | 'oweRefund' | 'completeRefund' };
@@ -150,6 +156,9 @@ export function refusalOf(
   if (command.type === 'expire' && !isOverdue) return 'order-conflict';
   if (command.type === 'void' && !moneyOutcomesOf(order).includes(command.money))
     return 'order-conflict';
+
+  // A restaurant's own people do not get to raise its average.
+  if (command.type === 'rate' && actor.roles.includes('staff')) return 'forbidden';
 
   const isClaim = command.type === 'assign' && command.riderId === actor.id;
   return isClaim && isAnotherRiders(order, actor) ? 'rider-taken' : null;

@@ -5,6 +5,9 @@ export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out
 export const ORDER_STATUSES = [...ACTIVE_STATUSES, 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+export const FULFILMENTS = ['delivery', 'pickup'] as const;
+export type Fulfilment = (typeof FULFILMENTS)[number];
+
 export const PAYMENT_METHODS = ['cod', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
@@ -43,6 +46,7 @@ export interface WaitingClaim {
 /** The part of an order that commands read and change. Times are ISO 8601. */
 export interface OrderState {
   status: OrderStatus;
+  fulfilment: Fulfilment;
   /** When each status was reached. */
   timeline: Partial<Record<OrderStatus, string>>;
   /** When the restaurant could first see the order. Null while it waits for payment. */
@@ -81,6 +85,8 @@ export interface OrderState {
   riderName: string;
   receiptIssued: boolean;
   receiptNumber: string;
+  /** The comment is for the restaurant alone. */
+  rating: { stars: number; comment: string } | null;
 }
 
 /** A status, with `placed` told apart by whether the order still waits for its payment. */
@@ -100,6 +106,11 @@ export const awaitsPayment = ({ status, submittedAt }: OrderState) =>
 
 export const isOnBoard = ({ submittedAt, claim }: OrderState) =>
   submittedAt !== null || claim !== null;
+
+/** The food is with whoever gives it to the customer: a rider on the road, or the counter. */
+export function isAtHandover({ status, fulfilment }: OrderState): boolean {
+  return status === (fulfilment === 'pickup' ? 'ready' : 'out');
+}
 
 export function isActive(status: OrderStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
@@ -147,16 +158,20 @@ export function lacksReceipt(
   return order.status === 'delivered' && !order.receiptIssued && order.voidedAt === null;
 }
 
-export type NewOrderTerms = Pick<OrderState, 'paymentMethod' | 'discount' | 'total' | 'idDiscount'>;
+export type NewOrderTerms = Pick<
+  OrderState,
+  'fulfilment' | 'paymentMethod' | 'discount' | 'total' | 'idDiscount'
+>;
 
 export function newOrderState(
-  { paymentMethod, discount, total, idDiscount }: NewOrderTerms,
+  { fulfilment, paymentMethod, discount, total, idDiscount }: NewOrderTerms,
   { now, expiresAt }: { now: string; expiresAt: string },
 ): OrderState {
   const isOnline = paymentMethod === 'online';
   const needsPayment = isOnline && total > 0;
   return {
     status: 'placed',
+    fulfilment,
     timeline: { placed: now },
     submittedAt: needsPayment ? null : now,
     expiresAt,
@@ -186,5 +201,6 @@ export function newOrderState(
     riderName: '',
     receiptIssued: false,
     receiptNumber: '',
+    rating: null,
   };
 }

@@ -27,6 +27,7 @@ export const PROMOTION_PROBLEMS = [
   'promo-used-up',
   'promo-already-used',
   'promo-min-spend',
+  'promo-delivery-only',
 ] as const;
 type PromotionProblem = (typeof PROMOTION_PROBLEMS)[number];
 

@@ -11,6 +11,7 @@ const restaurant = {
   maxCashOrder: null,
   busyMinutes: 0,
   isVatRegistered: true,
+  offersPickup: false,
   isOpen: true,
   isPaused: false,
   opensAt: null,

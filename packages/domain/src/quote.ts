@@ -3,7 +3,7 @@ import { deliversTo, type Point } from './distance';
 import { type IdPortion, type IdSaving, idSavingOf, totalSaved } from './id-discount';
 import { type Centavos, sumOf } from './money';
 import { areChoicesValid, soldOutChoices } from './options';
-import type { PaymentMethod } from './order';
+import type { Fulfilment, PaymentMethod } from './order';
 import {
   type CartLine,
   isOrderable,
@@ -22,6 +22,7 @@ export const QUOTE_PROBLEMS = [
   'restaurant-paused',
   'restaurant-closed',
   'customer-blocked',
+  'pickup-unavailable',
   'address-required',
   'out-of-range',
   'item-unavailable',
@@ -52,7 +53,9 @@ export interface QuoteInput {
       minOrder: Centavos;
       maxCashOrder: Centavos | null;
       isVatRegistered: boolean;
+      offersPickup: boolean;
     };
+  fulfilment?: Fulfilment;
   isBlocked?: boolean;
   paymentMethod?: PaymentMethod;
   address: Point | null;
@@ -82,7 +85,7 @@ export function quote(input: QuoteInput): Quote {
   const itemsById = new Map(input.items.map((item) => [item.id, item]));
   const lines = input.lines.map((line) => priceLine(line, itemsById.get(line.itemId)));
   const subtotal = sumOf(lines.map(({ lineTotal }) => lineTotal));
-  const { deliveryFee } = restaurant;
+  const deliveryFee = input.fulfilment === 'pickup' ? 0 : restaurant.deliveryFee;
 
   const promoProblems = problemsOfPromotion(input, subtotal);
   const isDiscounted = promotion !== null && promotion !== 'unknown' && promoProblems.length === 0;
@@ -113,7 +116,9 @@ function problemsOfAvailability({ isOpen, isPaused, opensAt }: Availability): Qu
   return isOpen ? [] : [{ code, opensAt: opensAt ?? undefined }];
 }
 
-function problemsOfAddress({ restaurant, address }: QuoteInput): QuoteProblem[] {
+function problemsOfAddress({ restaurant, address, fulfilment }: QuoteInput): QuoteProblem[] {
+  if (fulfilment === 'pickup')
+    return restaurant.offersPickup ? [] : [{ code: 'pickup-unavailable' }];
   if (!address) return [{ code: 'address-required' }];
   return deliversTo(restaurant, address) ? [] : [{ code: 'out-of-range' }];
 }
@@ -138,9 +143,14 @@ export function problemsOfCash(total: Centavos, maximum: Centavos | null): Quote
   return maximum !== null && total > maximum ? [{ code: 'over-cash-limit', maximum }] : [];
 }
 
-function problemsOfPromotion({ promotion, now }: QuoteInput, subtotal: Centavos): QuoteProblem[] {
+function problemsOfPromotion(
+  { promotion, fulfilment, now }: QuoteInput,
+  subtotal: Centavos,
+): QuoteProblem[] {
   if (promotion === null) return [];
   if (promotion === 'unknown') return [{ code: 'promo-not-found' }];
+  if (promotion.type === 'freeDelivery' && fulfilment === 'pickup')
+    return [{ code: 'promo-delivery-only' }];
   const code = promotionProblem(promotion, subtotal, now);
   if (code === 'promo-min-spend') return [{ code, minimum: promotion.minSpend }];
   return code ? [{ code }] : [];

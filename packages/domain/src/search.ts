@@ -17,3 +17,32 @@ export function matchesSearch(
     .split(/\s+/)
     .every((word) => searchable.includes(word));
 }
+
+export const RESTAURANT_SORTS = ['distance', 'eta', 'fee', 'rating'] as const;
+export type RestaurantSort = (typeof RESTAURANT_SORTS)[number];
+
+interface Sortable {
+  id: string;
+  isOpen: boolean;
+  distanceKm: number;
+  etaMinutes: number;
+  deliveryFee: number;
+  rating: number | null;
+}
+
+const RANKS: Record<RestaurantSort, (restaurant: Sortable) => number> = {
+  distance: ({ distanceKm }) => distanceKm,
+  eta: ({ etaMinutes }) => etaMinutes,
+  fee: ({ deliveryFee }) => deliveryFee,
+  rating: ({ rating }) => -(rating ?? 0),
+};
+
+/** Open ones come first whatever the sort, and the nearer wins a tie. */
+export function compareRestaurants(sort: RestaurantSort) {
+  const rank = RANKS[sort];
+  return (a: Sortable, b: Sortable) =>
+    Number(b.isOpen) - Number(a.isOpen) ||
+    rank(a) - rank(b) ||
+    a.distanceKm - b.distanceKm ||
+    (a.id < b.id ? -1 : 1);
+}

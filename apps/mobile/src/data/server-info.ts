@@ -1,5 +1,6 @@
 import type { ServerInfo } from '@food-delivery/contract';
 import { create } from 'zustand';
+import { pageData } from '../platform/page-data';
 import { serverUrl } from '../platform/server-url';
 import { storage } from '../platform/storage';
 import { api } from './api';
@@ -7,7 +8,7 @@ import { api } from './api';
 const KEY = 'server-info';
 
 const useStored = create(() => ({
-  info: JSON.parse(storage.get(KEY) ?? 'null') as ServerInfo | null,
+  info: pageData?.info ?? (JSON.parse(storage.get(KEY) ?? 'null') as ServerInfo | null),
 }));
 
 /** Null only before the server has ever answered, and so never for someone signed in. */

@@ -9,14 +9,28 @@ interface SessionState {
   user: User | null;
   /** The server ended the last session; the person did not choose to. */
   wasForcedOut: boolean;
+  /** Rises when someone leaves. A guest who signs in is still the same visitor, and keeps their screens. */
+  visit: number;
 }
 
 const readUser = () => JSON.parse(storage.get(KEY) ?? 'null') as User | null;
 
-export const useSession = create<SessionState>(() => ({ user: readUser(), wasForcedOut: false }));
+export const useSession = create<SessionState>(() => ({
+  user: readUser(),
+  wasForcedOut: false,
+  visit: 0,
+}));
+
+function showUser(user: User | null, wasForcedOut = false) {
+  useSession.setState(({ user: before, visit }) => ({
+    user,
+    wasForcedOut,
+    visit: before && before.id !== user?.id ? visit + 1 : visit,
+  }));
+}
 
 // Browser tabs share one refresh cookie, so they must agree on who is signed in.
-storage.onChange(KEY, () => useSession.setState({ user: readUser() }));
+storage.onChange(KEY, () => showUser(readUser()));
 
 export const currentUserId = () => useSession.getState().user?.id;
 
@@ -24,7 +38,7 @@ export function setUser(user: User | null, { wasForcedOut = false } = {}): void 
   const text = JSON.stringify(user);
   if (text === JSON.stringify(useSession.getState().user)) return;
   storage.set(KEY, text);
-  useSession.setState({ user, wasForcedOut });
+  showUser(user, wasForcedOut);
 }
 
 /** Hears a sign-in, a sign-out or a switch of account, but not an edit to the profile. */
@@ -40,3 +54,5 @@ export function useUser(): User {
   if (!user) throw new Error('This screen needs someone to be signed in');
   return user;
 }
+
+export const useIsSignedIn = () => useSession((state) => state.user !== null);

@@ -1,10 +1,17 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { serverUrl } from '../platform/server-url';
 import type { RootParams } from './routes';
 
 /** Every screen's URL. On a phone, `fooddelivery://app/…` opens the same screens. */
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['fooddelivery://', serverUrl],
+  // A restaurant's link is as short as it can be, and so lies outside /app.
+  getStateFromPath(path, options) {
+    const [, slug] = /^\/?r\/([\w-]+)/.exec(path) ?? [];
+    return slug
+      ? { routes: [{ name: 'Link', path: `/r/${slug}`, params: { slug } }] }
+      : getStateFromPath(path, options);
+  },
   config: {
     path: 'app',
     screens: {
@@ -18,6 +25,7 @@ export const linking: LinkingOptions<RootParams> = {
       Ordering: { screens: { Home: 'home', Orders: 'orders', Deals: 'deals', Profile: 'profile' } },
       AddressEdit: 'address/:addressId?',
       Restaurant: 'restaurants/:restaurantId',
+      Link: 'r/:slug',
       Checkout: 'checkout',
       Tracking: 'orders/:orderId',
       Pay: 'orders/:orderId/pay',
@@ -40,6 +48,9 @@ export const linking: LinkingOptions<RootParams> = {
       PromotionEdit: 'kitchen/promotion/:promotionId?',
       Staff: 'kitchen/staff',
       Account: 'kitchen/account',
+      Checklist: 'kitchen/checklist',
+      Share: 'kitchen/share',
+      Ratings: 'kitchen/ratings',
       PaymentAccounts: 'kitchen/payments',
       Blocked: 'kitchen/blocked',
       Cash: 'kitchen/cash',

@@ -8,6 +8,7 @@ import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { BlockedScreen } from '../features/blocks/blocked-screen';
 import { CashScreen } from '../features/cash/cash-screen';
+import { ChecklistScreen } from '../features/checklist/checklist-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
 import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
@@ -19,11 +20,14 @@ import { PaymentAccountsScreen } from '../features/payment-accounts/payment-acco
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
 import { PromotionsScreen } from '../features/promotions/promotions-screen';
+import { RatingsScreen } from '../features/ratings/ratings-screen';
 import { ReceiptsScreen } from '../features/receipts/receipts-screen';
+import { LinkScreen } from '../features/restaurant/link-screen';
 import { RestaurantScreen } from '../features/restaurant/restaurant-screen';
 import { SettingsScreen } from '../features/restaurant-setup/settings-screen';
 import { SetupScreen } from '../features/restaurant-setup/setup-screen';
 import { SettleScreen } from '../features/settle/settle-screen';
+import { ShareScreen } from '../features/share/share-screen';
 import { StaffScreen } from '../features/staff/staff-screen';
 import { TrackingScreen } from '../features/tracking/tracking-screen';
 import { KitchenTabs } from './kitchen-tabs';
@@ -54,6 +58,7 @@ function entrances(user: User) {
 /** Only the screens that this person may see exist, so losing a right closes its screens. */
 export function RootNavigator() {
   const user = useSession((state) => state.user);
+  const visit = useSession((state) => state.visit);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -74,8 +79,7 @@ export function RootNavigator() {
         <Stack.Group navigationKey={user.id}>
           {entrances(user)}
           <Stack.Screen name="AddressEdit" component={AddressEditScreen} />
-          <Stack.Screen name="Restaurant" component={RestaurantScreen} />
-          <Stack.Screen name="Checkout" component={CheckoutScreen} />
+
           <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="Pay" component={PayScreen} />
         </Stack.Group>
@@ -91,6 +95,9 @@ export function RootNavigator() {
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="Ratings" component={RatingsScreen} />
           <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
           <Stack.Screen name="Blocked" component={BlockedScreen} />
           <Stack.Screen name="Cash" component={CashScreen} />
@@ -100,6 +107,11 @@ export function RootNavigator() {
         </Stack.Group>
       )}
 
+      <Stack.Group navigationKey={String(visit)}>
+        <Stack.Screen name="Link" component={LinkScreen} />
+        <Stack.Screen name="Restaurant" component={RestaurantScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      </Stack.Group>
       <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );

@@ -19,6 +19,7 @@ interface Screens {
   Ordering: NavigatorScreenParams<OrderingTabParams> | undefined;
   AddressEdit: { addressId?: string } | undefined;
   Restaurant: { restaurantId: string };
+  Link: { slug: string };
   Checkout: undefined;
   Tracking: { orderId: string };
   Pay: { orderId: string };
@@ -33,6 +34,9 @@ interface Screens {
   PromotionEdit: { promotionId?: string } | undefined;
   Staff: undefined;
   Account: undefined;
+  Checklist: undefined;
+  Share: undefined;
+  Ratings: undefined;
   PaymentAccounts: undefined;
   Blocked: undefined;
   Cash: undefined;

@@ -15,6 +15,7 @@ export type Twins = [
   Twin<typeof import('./map'), typeof import('./map.web')>,
   Twin<typeof import('./notifications'), typeof import('./notifications.web')>,
   Twin<typeof import('./offline-shell'), typeof import('./offline-shell.web')>,
+  Twin<typeof import('./page-data'), typeof import('./page-data.web')>,
   Twin<typeof import('./photos'), typeof import('./photos.web')>,
   Twin<typeof import('./print'), typeof import('./print.web')>,
   Twin<typeof import('./secrets'), typeof import('./secrets.web')>,

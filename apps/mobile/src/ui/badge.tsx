@@ -1,6 +1,5 @@
 import type { OrderStatus } from '@food-delivery/domain';
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { Tone } from './palette';
@@ -31,15 +30,14 @@ export function Badge({ label, tone = 'neutral', icon, isSolid = false }: BadgeP
   );
 }
 
-export function StatusBadge({ status }: { status: OrderStatus }) {
-  const { t } = useTranslation();
+export function StatusBadge({ status, label }: { status: OrderStatus; label: string }) {
   const { solid, soft } = useTheme().status[status];
   return (
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: soft }]}>
         <View style={[styles.dot, { backgroundColor: solid }]} />
         <Text variant="caption" style={{ color: solid }}>
-          {t(`common.status.${status}`)}
+          {label}
         </Text>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { buildApp } from '../app';
+import { registerLinkPages } from '../features/restaurant-links';
 import type { Config } from '../infra/config';
 import { describeFailure } from '../infra/db/describe-failure';
 import type { Route } from '../infra/http/routes';
@@ -24,6 +25,7 @@ export async function runServer(
 ): Promise<void> {
   const app = await buildApp(services, extraRoutes);
   await serveWebApp(app, webRoot);
+  registerLinkPages(app, services, webRoot);
   await app.listen({ host: services.config.HOST, port: services.config.PORT });
   const stops = [...routines, ...extraRoutines].map((routine) => startRoutine(routine, services));
   const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

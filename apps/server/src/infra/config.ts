@@ -48,6 +48,17 @@ const settings = object({
   PAYMENT_WEBHOOK_TOKEN: string(),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: string(),
+  APP_ID: string().matches(
+    /^[a-z]\w*(\.[a-z]\w*)+$/i,
+    'must be an app id such as org.example.food',
+  ),
+  APPLE_TEAM_ID: string().matches(/^[A-Z\d]{10}$/, 'must be ten capital letters and digits'),
+  ANDROID_CERT_SHA256: string()
+    .uppercase()
+    .matches(
+      /^(([\dA-F]{2}:){31}[\dA-F]{2}(\s*,\s*|$))+$/,
+      'must be SHA-256 fingerprints such as AB:12:…, with commas between them',
+    ),
   TOMTOM_API_KEY: string(),
   TOMTOM_URL: url('https', 'http').default('https://api.tomtom.com'),
   ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),

@@ -6,6 +6,7 @@ import { checkoutEndpoints } from './checkout';
 import { credentialEndpoints, deletionEndpoints } from './credentials';
 import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
+import { discoveryEndpoints } from './discovery';
 import { kitchenEndpoints } from './kitchen';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
@@ -18,6 +19,7 @@ import { paymentAccountEndpoints } from './payment-accounts';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { promotionEndpoints } from './promotions';
+import { ratingEndpoints } from './ratings';
 import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
@@ -34,6 +36,7 @@ export const endpoints = {
   ...deletionEndpoints,
   ...deliveryEndpoints,
   ...demoEndpoints,
+  ...discoveryEndpoints,
   ...kitchenEndpoints,
   ...mapEndpoints,
   ...mediaEndpoints,
@@ -46,6 +49,7 @@ export const endpoints = {
   ...paymentEndpoints,
   ...placeEndpoints,
   ...promotionEndpoints,
+  ...ratingEndpoints,
   ...reportEndpoints,
   ...restaurantEndpoints,
   ...staffEndpoints,

@@ -1,4 +1,5 @@
 import {
+  FULFILMENTS,
   ID_TYPES,
   MAX_QUANTITY,
   MAX_SHARERS,
@@ -34,6 +35,9 @@ const note = text(MAX_NOTE_LENGTH).default('');
 
 const cartFields = {
   restaurantId: id(),
+  /** Delivery when left out. A pickup needs no address. */
+  fulfilment: oneOf(FULFILMENTS).optional(),
+  addressId: id().nullable().default(null),
   lines: list(
     shape({
       itemId: id(),
@@ -57,7 +61,6 @@ const cartFields = {
 
 const quoteInput = shape({
   ...cartFields,
-  addressId: id().nullable().default(null),
   paymentMethod: oneOf(PAYMENT_METHODS).optional(),
 });
 export type QuoteRequest = InferType<typeof quoteInput>;
@@ -74,7 +77,6 @@ export type IdCard = InferType<typeof idCardInput>;
 
 const orderInput = shape({
   ...cartFields,
-  addressId: id(),
   paymentMethod: oneOf(PAYMENT_METHODS),
   /** What the customer will pay with in cash, so that the rider brings change. */
   changeFor: money().nullable().optional(),

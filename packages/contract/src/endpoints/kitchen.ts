@@ -14,6 +14,8 @@ const kitchen = shape({
   autoPausedAt: out.time.nullable(),
   /** The server's operator has stopped this restaurant from taking orders. */
   isSuspended: out.flag,
+  /** False until its first order. */
+  hasHadOrders: out.flag,
   busyMinutes: out.integer,
   busyUntil: out.time.nullable(),
   /** When whatever is switched off "until next opening" would come back. */

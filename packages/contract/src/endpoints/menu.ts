@@ -33,6 +33,13 @@ export const menuEndpoints = defineEndpoints({
     access: 'anyone',
     output: menu,
   },
+  getLinkedMenu: {
+    summary: "The same, by the name in the restaurant's link",
+    method: 'GET',
+    path: '/restaurant-links/:slug',
+    access: 'anyone',
+    output: menu,
+  },
   createCategory: {
     summary: 'Add a category at the end of the menu',
     method: 'POST',

@@ -1,7 +1,7 @@
 import { ORDER_STATUSES } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { localDate, oneOf, pageQuery, shape, text } from '../core/fields';
+import { flag, localDate, oneOf, pageQuery, shape, text } from '../core/fields';
 import { page } from '../core/outputs';
 import { order } from './order';
 
@@ -14,6 +14,7 @@ const orderFilter = shape({
   status: oneOf(ORDER_STATUSES).optional(),
   /** Case and leading zeros are ignored. */
   receiptNumber: text(40).optional(),
+  isRated: flag().optional(),
   /** Orders with no receipt ticked, or whose money waits for the owner's word. */
   needs: oneOf(['receipt', 'decision']).optional(),
 });

@@ -1,5 +1,6 @@
 import {
   CANCEL_REASONS,
+  FULFILMENTS,
   ID_CHECKS,
   ID_TYPES,
   MONEY_OUTCOMES,
@@ -51,6 +52,7 @@ export const orderFields = {
   version: out.integer,
   status: oneOf(ORDER_STATUSES),
 
+  fulfilment: oneOf(FULFILMENTS),
   restaurantId: out.text,
   restaurantSnapshot: shape({
     name: out.text,
@@ -64,6 +66,7 @@ export const orderFields = {
   customerId: out.text.nullable(),
   customerName: out.text,
   customerPhone: out.text,
+  /** Null for a pickup too. */
   addressSnapshot: shape({
     label: out.text,
     line: out.text,
@@ -119,6 +122,7 @@ export const orderFields = {
   receiptIssued: out.flag,
   receiptNumber: out.text,
 
+  rating: shape({ stars: out.integer, comment: out.text }).nullable(),
   placedAt: out.time,
   submittedAt: out.time.nullable(),
   expiresAt: out.time.nullable(),

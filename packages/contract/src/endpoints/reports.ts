@@ -1,4 +1,4 @@
-import { MONEY_OUTCOMES, PAYMENT_METHODS } from '@food-delivery/domain';
+import { FULFILMENTS, MONEY_OUTCOMES, PAYMENT_METHODS } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { localDate, oneOf, shape } from '../core/fields';
@@ -34,6 +34,7 @@ const report = shape({
   ),
   salesByHour: out.list(shape({ hour: out.integer, ...share })),
   byPaymentMethod: out.list(shape({ paymentMethod: oneOf(PAYMENT_METHODS), ...share })),
+  byFulfilment: out.list(shape({ fulfilment: oneOf(FULFILMENTS), ...share })),
   /** Of the orders placed on these dates. What was collected is the sum of the other four. */
   cash: shape({
     collected: out.money,

@@ -1,25 +1,16 @@
 import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import {
-  decimal,
-  flag,
-  integer,
-  label,
-  money,
-  pageQuery,
-  photoUrl,
-  point,
-  shape,
-  text,
-} from '../core/fields';
-import { out, page } from '../core/outputs';
+import { decimal, flag, integer, label, money, photoUrl, point, shape } from '../core/fields';
+import { out } from '../core/outputs';
 import { hours, specialHours } from './hours';
 import { deal } from './promotions';
 
-const storefront = {
+export const storefront = {
   id: out.text,
   name: out.text,
+  /** The restaurant's link is `/r/` and this. It stays when the name changes. */
+  slug: out.text,
   cuisine: out.text,
   logoUrl: out.text.nullable(),
   coverUrl: out.text.nullable(),
@@ -28,6 +19,10 @@ const storefront = {
   radiusKm: out.number,
   deliveryFee: out.money,
   minOrder: out.money,
+  offersPickup: out.flag,
+  /** The average of its stars. Null until someone has rated it. */
+  rating: out.number.nullable(),
+  ratingCount: out.integer,
   /** The largest total that can be paid in cash. */
   maxCashOrder: out.money.nullable(),
   prepMinutes: out.integer,
@@ -56,9 +51,6 @@ export const restaurant = shape({
 });
 export type Restaurant = InferType<typeof restaurant>;
 
-const nearbyRestaurant = shape({ ...storefront, distanceKm: out.number, etaMinutes: out.integer });
-export type NearbyRestaurant = InferType<typeof nearbyRestaurant>;
-
 export const MAX_RADIUS_KM = 100;
 export const MAX_PREP_MINUTES = 240;
 export const prepMinutes = integer(1, MAX_PREP_MINUTES);
@@ -79,6 +71,7 @@ const restaurantFields = {
   hours,
   specialHours,
   isVatRegistered: flag(),
+  offersPickup: flag(),
   /** Taken from the pin when left out. */
   timezone: label(60).optional(),
 };
@@ -91,6 +84,7 @@ export const restaurantInput = shape({
   prepMinutes: prepMinutes.default(20),
   specialHours: specialHours.default([]),
   isVatRegistered: flag().default(false),
+  offersPickup: flag().default(false),
   posNoticeAccepted: flag()
     .default(false)
     .test({ message: 'acknowledgment-required', test: (isAccepted) => isAccepted }),
@@ -98,14 +92,6 @@ export const restaurantInput = shape({
 export type RestaurantInput = InferType<typeof restaurantInput>;
 
 export const restaurantEndpoints = defineEndpoints({
-  listRestaurants: {
-    summary: 'The restaurants that deliver to a point: open ones first, then the nearest',
-    method: 'GET',
-    path: '/restaurants',
-    access: 'anyone',
-    query: shape({ ...point, q: text(80).optional(), cuisine: text(40).optional(), ...pageQuery }),
-    output: page(nearbyRestaurant),
-  },
   getRestaurant: {
     summary: 'One restaurant',
     method: 'GET',

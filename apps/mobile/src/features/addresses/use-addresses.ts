@@ -2,6 +2,7 @@ import type { Address } from '@food-delivery/contract';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { queryClient } from '../../data/query-client';
+import { useIsSignedIn } from '../../data/session-state';
 import { createUserStore } from '../../data/user-store';
 
 const addressesQuery = queryOptions({
@@ -11,7 +12,7 @@ const addressesQuery = queryOptions({
 
 const choice = createUserStore<{ addressId?: string }>('address', {});
 
-export const useAddresses = () => useQuery(addressesQuery);
+export const useAddresses = () => useQuery({ ...addressesQuery, enabled: useIsSignedIn() });
 
 export const chooseAddress = (addressId: string) => choice.update(() => ({ addressId }));
 

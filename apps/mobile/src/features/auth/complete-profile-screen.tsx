@@ -9,7 +9,7 @@ import { ContactFields, RoleField } from './auth-fields';
 import { AuthLayout } from './auth-layout';
 
 /** Someone who came in by email code has given nothing but their address so far. */
-export function CompleteProfileScreen({ isInvited = false }: { isInvited?: boolean }) {
+export function CompleteProfileScreen({ isRoleKnown = false }: { isRoleKnown?: boolean }) {
   const { t } = useTranslation();
   const form = useContractForm(profileInput, { role: 'customer', name: '', phone: '' });
   const submit = form.submitWith(async (body) => setUser(await api.updateMe({ body })));
@@ -17,7 +17,7 @@ export function CompleteProfileScreen({ isInvited = false }: { isInvited?: boole
   return (
     <AuthLayout title={t('auth.completeTitle')} onBack={signOut}>
       <ShortForm form={form} label={t('common.continue')} onSubmit={submit}>
-        {!isInvited && <RoleField />}
+        {!isRoleKnown && <RoleField />}
         <ContactFields />
       </ShortForm>
     </AuthLayout>

@@ -23,7 +23,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const submit = form.submitWith((body) => signInWith(() => api.signIn({ body })));
 
   return (
-    <AuthLayout>
+    <AuthLayout
+      {...(navigation.canGoBack() && {
+        title: t('auth.signIn'),
+        onBack: () => navigation.goBack(),
+      })}
+    >
       {wasForcedOut && <Banner tone="warning" message={t('auth.forcedOut')} />}
       {info?.isDemo && <SampleRoles />}
       <ShortForm form={form} label={t('auth.signIn')} onSubmit={submit}>

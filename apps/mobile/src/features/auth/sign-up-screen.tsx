@@ -18,7 +18,9 @@ import { AuthLayout } from './auth-layout';
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
   const goBack = useGoBack('SignIn');
-  const isInvited = navigation.getState().routes.some(({ name }) => name === 'Join');
+  const isRoleKnown = navigation
+    .getState()
+    .routes.some(({ name }) => name === 'Join' || name === 'Checkout');
   const form = useContractForm(
     signUpInput,
     { role: 'customer', name: '', phone: '', email: '', password: '' },
@@ -29,7 +31,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   return (
     <AuthLayout title={t('auth.signUp')} onBack={goBack}>
       <ShortForm form={form} label={t('auth.signUp')} onSubmit={submit}>
-        {!isInvited && <RoleField />}
+        {!isRoleKnown && <RoleField />}
         <ContactFields />
         <EmailField />
         <NewPasswordField label={t('auth.password')} onSubmitEditing={submit} />

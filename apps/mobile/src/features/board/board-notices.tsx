@@ -1,13 +1,14 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dishesOf, menuQuery } from '../../data/menu';
+import { kitchenQuery } from '../../data/kitchen';
+import { useBoardOrders } from '../../data/orders';
 import { useWorkplace } from '../../data/workplace';
 import { isSoundBlocked, onSoundBlockedChange, unblockSound } from '../../platform/sound';
 import { Banner } from '../../ui/banner';
+import { ChecklistNotice } from '../checklist/checklist-screen';
 import { NotificationPrompt } from '../notifications/notification-prompt';
 import { RushNotices } from '../rush/rush-notices';
 import { BoardTools } from './board-tools';
@@ -15,9 +16,10 @@ import { QueueNotices } from './queue-notices';
 
 export function BoardNotices() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const { restaurantId, isOwner } = useWorkplace();
-  const { data: menu } = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() });
+  const hasHadOrders = useQuery(kitchenQuery(restaurantId)).data?.hasHadOrders;
+  const isBoardEmpty = useBoardOrders(restaurantId).data?.length === 0;
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
 
   return (
@@ -33,15 +35,7 @@ export function BoardNotices() {
         />
       )}
       <RushNotices />
-      {isOwner && menu && dishesOf(menu).length === 0 && (
-        <Banner
-          message={t('board.noMenu')}
-          action={{
-            label: t('board.openMenu'),
-            onPress: () => navigation.navigate('Kitchen', { screen: 'Menu' }),
-          }}
-        />
-      )}
+      {isOwner && hasHadOrders === false && isBoardEmpty && <ChecklistNotice />}
       <NotificationPrompt />
       <BoardTools />
     </>

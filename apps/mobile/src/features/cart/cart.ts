@@ -4,7 +4,13 @@ import {
   type MenuItem,
   type OrderRequest,
 } from '@food-delivery/contract';
-import { type CartLine, type IdPortion, MAX_QUANTITY, priceLine } from '@food-delivery/domain';
+import {
+  type CartLine,
+  type Fulfilment,
+  type IdPortion,
+  MAX_QUANTITY,
+  priceLine,
+} from '@food-delivery/domain';
 import { createUserStore } from '../../data/user-store';
 import { i18n } from '../../i18n';
 import { showToast } from '../../platform/toast';
@@ -18,6 +24,7 @@ export interface CartEntry extends CartLine {
 
 interface Cart {
   restaurant: { id: string; name: string } | null;
+  fulfilment: Fulfilment;
   lines: CartEntry[];
   note: string;
   /** As typed. */
@@ -34,8 +41,9 @@ interface Cart {
   inDoubt: { key: string; request: OrderRequest } | null;
 }
 
-export const cart = createUserStore<Cart>('cart', {
+const EMPTY: Cart = {
   restaurant: null,
+  fulfilment: 'delivery',
   lines: [],
   note: '',
   changeFor: '',
@@ -43,6 +51,12 @@ export const cart = createUserStore<Cart>('cart', {
   changes: [],
   promo: null,
   inDoubt: null,
+};
+
+export const cart = createUserStore('cart', EMPTY, {
+  // The guest's is the one that they have just been looking at.
+  adoptGuests: (guests, { inDoubt, idCard }) =>
+    guests.lines.length > 0 ? { ...guests, inDoubt, idCard } : {},
 });
 
 /** Lines with the same dish, options and note are one line. */

@@ -1,22 +1,20 @@
 import { MAX_NOTE_LENGTH, type Menu } from '@food-delivery/contract';
 import type { PaymentMethod } from '@food-delivery/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dishesOf } from '../../data/menu';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
-import { Divider } from '../../ui/divider';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { cart, lineKey } from '../cart/cart';
+import { cart } from '../cart/cart';
+import { FulfilmentChoice } from '../cart/fulfilment-choice';
 import { OrderTotals } from '../order-record/order-totals';
-import { CartLine } from './cart-line';
+import { PickupPlace } from '../order-record/pickup-place';
+import { CartLines } from './cart-lines';
 import { DeliveryAddress } from './delivery-address';
 import { IdDiscountField } from './id-discount-field';
 import { PaymentChoice } from './payment-choice';
@@ -26,42 +24,28 @@ import { useCartQuote } from './use-cart-quote';
 
 export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { lines, note, changes } = cart.use();
+
+  const { note, changes } = cart.use();
 
   const { onlinePayment } = menu.restaurant;
   const [chosenMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
   const paymentMethod = onlinePayment ? chosenMethod : 'cod';
   const quote = useCartQuote(menu, paymentMethod);
-  const dishes = new Map(dishesOf(menu).map((item) => [item.id, item]));
 
-  const addMore = () =>
-    navigation.dispatch(StackActions.popTo('Restaurant', { restaurantId: menu.restaurant.id }));
+  const isPickup = quote.request.fulfilment === 'pickup';
 
   const order = (
     <>
       {changes.length > 0 && (
         <Banner tone="warning" title={t('history.changedTitle')} message={changes.join('\n')} />
       )}
-      <Section
-        title={t('checkout.items')}
-        trailing={<Button variant="quiet" label={t('checkout.addMore')} onPress={addMore} />}
-      >
-        <Card gap="lg">
-          {lines.map((entry, index) => (
-            <Fragment key={lineKey(entry)}>
-              {index > 0 && <Divider />}
-              <CartLine
-                entry={entry}
-                item={dishes.get(entry.itemId)}
-                priced={quote.priced.lines[index]}
-                problem={quote.blocks.find(({ lineIndex }) => lineIndex === index)}
-              />
-            </Fragment>
-          ))}
-        </Card>
-      </Section>
-      <DeliveryAddress isOutOfRange={quote.blocks.some(({ code }) => code === 'out-of-range')} />
+      <CartLines menu={menu} priced={quote.priced.lines} problems={quote.blocks} />
+      {menu.restaurant.offersPickup && <FulfilmentChoice />}
+      {isPickup ? (
+        <PickupPlace place={menu.restaurant} />
+      ) : (
+        <DeliveryAddress isOutOfRange={quote.blocks.some(({ code }) => code === 'out-of-range')} />
+      )}
       <TextField
         label={t('checkout.note')}
         value={note}
@@ -76,12 +60,19 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
         value={paymentMethod}
         onChange={setPaymentMethod}
         provider={onlinePayment}
+        isPickup={isPickup}
         total={quote.priced.total}
       />
       <PromoCodeField quote={quote} />
       <IdDiscountField quote={quote} />
       <Card>
-        <OrderTotals order={{ ...quote.priced, idDiscount: quote.priced.idSaving }} />
+        <OrderTotals
+          order={{
+            ...quote.priced,
+            fulfilment: quote.request.fulfilment,
+            idDiscount: quote.priced.idSaving,
+          }}
+        />
       </Card>
       <Text variant="small" tone="muted">
         {t('orderRecord.notice')}

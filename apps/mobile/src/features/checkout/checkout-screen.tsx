@@ -2,15 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { menuQuery } from '../../data/menu';
+import { useSession } from '../../data/session-state';
 import { useGoBack } from '../../navigation/use-go-back';
 import { LoadingScreen } from '../../shell/loading-screen';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { CompleteProfileScreen } from '../auth/complete-profile-screen';
 import { cart } from '../cart/cart';
 import { CheckoutForm } from './checkout-form';
+import { GuestCheckout } from './guest-checkout';
 
+/** It exists for guests too, so it is still here, with their cart, once they have signed in. */
 export function CheckoutScreen() {
+  const user = useSession((state) => state.user);
+  if (user?.name === '') return <CompleteProfileScreen isRoleKnown />;
+  return <Checkout key={user?.id} isGuest={!user} />;
+}
+
+function Checkout({ isGuest }: { isGuest: boolean }) {
   const { t } = useTranslation();
   const goBack = useGoBack('Ordering');
   const restaurantId = cart.use(({ restaurant, lines }) =>
@@ -31,8 +41,9 @@ export function CheckoutScreen() {
     );
   }
   if (!query.data) return <LoadingScreen title={title} onBack={goBack} query={query} />;
+  const Form = isGuest ? GuestCheckout : CheckoutForm;
   return (
-    <CheckoutForm
+    <Form
       menu={query.data}
       header={<Header title={title} subtitle={query.data.restaurant.name} onBack={goBack} />}
     />

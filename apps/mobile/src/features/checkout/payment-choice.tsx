@@ -17,13 +17,14 @@ interface PaymentChoiceProps {
   value: PaymentMethod;
   onChange: (method: PaymentMethod) => void;
   provider: PaymentProviderName | null;
+  isPickup: boolean;
   total: number;
 }
 
-export function PaymentChoice({ value, onChange, provider, total }: PaymentChoiceProps) {
+export function PaymentChoice({ value, onChange, provider, isPickup, total }: PaymentChoiceProps) {
   const { t } = useTranslation();
   const methods = [
-    { value: 'cod', label: t('checkout.cod') } as const,
+    { value: 'cod', label: t(isPickup ? 'pickup.cash' : 'checkout.cod') } as const,
     ...(provider
       ? [
           {
@@ -43,7 +44,7 @@ export function PaymentChoice({ value, onChange, provider, total }: PaymentChoic
         value={value}
         onChange={onChange}
       />
-      {value === 'cod' && <ChangeField total={total} />}
+      {value === 'cod' && !isPickup && <ChangeField total={total} />}
     </Card>
   );
 }

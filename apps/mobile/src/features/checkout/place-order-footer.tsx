@@ -35,7 +35,7 @@ export function PlaceOrderFooter({
 
   const typedChange = cart.use((state) => state.changeFor);
   const change = readChangeFor(
-    paymentMethod === 'cod' ? typedChange : '',
+    paymentMethod === 'cod' && request.fulfilment !== 'pickup' ? typedChange : '',
     priced.total,
     useCurrency(),
   );
@@ -65,12 +65,9 @@ export function PlaceOrderFooter({
   });
 
   function place() {
-    const { addressId } = request;
-    if (!addressId) return;
     const promoCode = promoProblem ? null : request.promoCode;
     mutate({
       ...request,
-      addressId,
       promoCode,
       paymentMethod,
       changeFor: change.amount,

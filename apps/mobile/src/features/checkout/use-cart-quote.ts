@@ -23,7 +23,8 @@ export type CartQuote = ReturnType<typeof useCartQuote>;
 export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
   const { restaurant } = menu;
   const address = useDeliveryAddress();
-  const { lines: entries, idMarks } = cart.use();
+  const { lines: entries, idMarks, fulfilment: wanted } = cart.use();
+  const fulfilment = restaurant.offersPickup ? wanted : 'delivery';
   const idPortions = idPortionsOf({ lines: entries, idMarks });
   const promoCode = usePromoCode(restaurant.id);
   const lines = entries.map(({ itemId, qty, choiceIds, note }) => ({
@@ -34,6 +35,7 @@ export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
   }));
   const request: QuoteRequest = {
     restaurantId: restaurant.id,
+    fulfilment,
     addressId: address?.id ?? null,
     lines,
     promoCode,
@@ -56,6 +58,7 @@ export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
       ? data
       : quote({
           restaurant,
+          fulfilment,
           address: address ?? null,
           items: dishesOf(menu),
           lines,

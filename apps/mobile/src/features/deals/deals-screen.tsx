@@ -1,10 +1,11 @@
-import type { Deal, NearbyRestaurant } from '@food-delivery/contract';
+import type { Address, Deal, NearbyRestaurant } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
 import { formatDate } from '../../i18n/format-time';
 import { OfflineBanner } from '../../shell/offline-banner';
+import { QueryView } from '../../shell/query-view';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -19,13 +20,13 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/use-breakpoint';
 import { setPromoCode } from '../cart/cart';
-import { NearbyView } from '../home/nearby-view';
+import { AddressGate, PADDED_SKELETON } from '../home/address-gate';
+import { useNearby } from '../home/use-nearby';
 import { OpenState } from '../restaurant/open-state';
 import { useDealWording } from './use-deal-wording';
 
 export function DealsScreen() {
   const { t } = useTranslation();
-  const isWide = useIsWide();
 
   return (
     <Screen
@@ -34,27 +35,35 @@ export function DealsScreen() {
       header={<Header title={t('deals.title')} />}
       banner={<OfflineBanner />}
     >
-      <NearbyView>
-        {(restaurants) => (
-          <LongList
-            items={restaurants.flatMap((restaurant) =>
-              restaurant.deals.map((deal) => ({ restaurant, deal })),
-            )}
-            keyOf={({ deal }) => deal.id}
-            columns={isWide ? 2 : 1}
-            empty={
-              <EmptyState
-                icon={TicketPercent}
-                title={t('deals.emptyTitle')}
-                message={t('deals.emptyMessage')}
-              />
-            }
-          >
-            {(offer) => <DealCard {...offer} />}
-          </LongList>
-        )}
-      </NearbyView>
+      <AddressGate>{(address) => <Deals address={address} />}</AddressGate>
     </Screen>
+  );
+}
+
+function Deals({ address }: { address: Address }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <QueryView query={useNearby(address)} skeleton={PADDED_SKELETON}>
+      {(restaurants) => (
+        <LongList
+          items={restaurants.flatMap((restaurant) =>
+            restaurant.deals.map((deal) => ({ restaurant, deal })),
+          )}
+          keyOf={({ deal }) => deal.id}
+          columns={isWide ? 2 : 1}
+          empty={
+            <EmptyState
+              icon={TicketPercent}
+              title={t('deals.emptyTitle')}
+              message={t('deals.emptyMessage')}
+            />
+          }
+        >
+          {(offer) => <DealCard {...offer} />}
+        </LongList>
+      )}
+    </QueryView>
   );
 }
 

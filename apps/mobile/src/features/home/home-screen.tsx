@@ -1,24 +1,27 @@
-import type { NearbyRestaurant } from '@food-delivery/contract';
-import { foldText, matchesSearch } from '@food-delivery/domain';
+import type { Address } from '@food-delivery/contract';
+import { compareRestaurants, matchesSearch } from '@food-delivery/domain';
+import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerInfo } from '../../data/server-info';
 import { OfflineBanner } from '../../shell/offline-banner';
-import { Chip } from '../../ui/chip';
-import { ChipRow } from '../../ui/chip-row';
+import { QueryView } from '../../shell/query-view';
+import { useSettled } from '../../shell/use-settled';
 import { EmptyState } from '../../ui/empty-state';
 import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
-import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/use-breakpoint';
+import { cart } from '../cart/cart';
 import { useCartBar } from '../cart/use-cart-bar';
+import { useFavouriteIds } from '../favourites/use-favourites';
 import { ActiveOrders } from './active-orders';
 import { AddressBar } from './address-bar';
-import { NearbyView } from './nearby-view';
+import { AddressGate, PADDED_SKELETON } from './address-gate';
+import { HomeFilters, NO_FILTER } from './home-filters';
+import { OrderAgain } from './order-again';
 import { RestaurantCard } from './restaurant-card';
+import { useNearby } from './use-nearby';
 
 const COLUMNS = { phone: 1, tablet: 2, desktop: 3 };
 
@@ -31,60 +34,72 @@ export function HomeScreen() {
       banner={<OfflineBanner />}
       footer={useCartBar()}
     >
-      <NearbyView>{(restaurants) => <Restaurants restaurants={restaurants} />}</NearbyView>
+      <AddressGate>{(address) => <Restaurants address={address} />}</AddressGate>
     </Screen>
   );
 }
 
-/** The whole list is on the device, so searching it is instant and works offline. */
-function Restaurants({ restaurants }: { restaurants: NearbyRestaurant[] }) {
+/** Names and cuisines are searched on the device, at once and offline. The server's finds follow. */
+function Restaurants({ address }: { address: Address }) {
   const { t } = useTranslation();
-  const isDemo = useServerInfo()?.isDemo;
   const columns = COLUMNS[useBreakpoint()];
-  const [filter, setFilter] = useState<{ q: string; cuisine?: string }>({ q: '' });
-  const cuisines = [
-    ...new Map(restaurants.map(({ cuisine }) => [foldText(cuisine), cuisine])).values(),
-  ].sort();
+  const fulfilment = cart.use((state) => state.fulfilment);
+  const favouriteIds = useFavouriteIds();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const q = filter.q.trim();
+  const asked = useSettled(q);
+  const all = useNearby(address, { fulfilment });
+  const search = useNearby(address, { fulfilment, q: asked });
 
-  if (restaurants.length === 0)
-    return <EmptyState icon={Store} title={t('home.noneTitle')} message={t('home.noneMessage')} />;
+  const isAnswered = asked === q && !search.isPlaceholderData;
+  const matches =
+    q && isAnswered && search.data
+      ? search.data
+      : all.data?.filter((restaurant) => matchesSearch(restaurant, { q }));
+  const shown = (matches ?? [])
+    .filter(
+      (restaurant) =>
+        matchesSearch(restaurant, { cuisine: filter.cuisine }) &&
+        (!filter.isFavourite || favouriteIds.includes(restaurant.id)),
+    )
+    .sort(compareRestaurants(filter.sort));
+
+  function emptyState() {
+    if (q && (asked !== q || search.isFetching)) return PADDED_SKELETON;
+    if (all.data?.length === 0)
+      return (
+        <EmptyState
+          icon={Store}
+          title={t(fulfilment === 'pickup' ? 'pickup.none' : 'home.noneTitle')}
+          message={t('home.noneMessage')}
+        />
+      );
+    return (
+      <EmptyState
+        icon={filter.isFavourite ? Heart : SearchX}
+        title={t('home.noMatchTitle')}
+        message={filter.isFavourite ? t('home.favouritesHint') : undefined}
+        action={{ label: t('home.showAll'), onPress: () => setFilter(NO_FILTER) }}
+      />
+    );
+  }
 
   return (
     <LongList
-      items={restaurants.filter((restaurant) => matchesSearch(restaurant, filter))}
+      items={shown}
       keyOf={({ id }) => id}
       columns={columns}
       header={
         <>
           <ActiveOrders />
-          <SearchField
-            label={t('home.search')}
-            value={filter.q}
-            onChangeText={(q) => setFilter({ ...filter, q })}
-          />
-          <ChipRow label={t('home.cuisines')}>
-            {[undefined, ...cuisines].map((cuisine) => (
-              <Chip
-                key={cuisine ?? ''}
-                label={cuisine ?? t('home.all')}
-                isSelected={cuisine === filter.cuisine}
-                onPress={() => setFilter({ ...filter, cuisine })}
-              />
-            ))}
-          </ChipRow>
-          {isDemo && (
-            <Text variant="small" tone="muted">
-              {t('home.demo')}
-            </Text>
-          )}
+          <HomeFilters restaurants={all.data ?? []} filter={filter} onChange={setFilter} />
+          {!q && !filter.cuisine && !filter.isFavourite && <OrderAgain />}
         </>
       }
       empty={
-        <EmptyState
-          icon={SearchX}
-          title={t('home.noMatchTitle')}
-          action={{ label: t('home.showAll'), onPress: () => setFilter({ q: '' }) }}
-        />
+        <QueryView query={all} skeleton={PADDED_SKELETON}>
+          {emptyState}
+        </QueryView>
       }
     >
       {(restaurant) => <RestaurantCard restaurant={restaurant} />}

@@ -4,6 +4,8 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pictureUri } from '../../data/connection';
+import { useMoney } from '../../shell/use-money';
+import { AmountRow } from '../../ui/amount-row';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Picture } from '../../ui/picture';
@@ -12,6 +14,8 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { useDealWording } from '../deals/use-deal-wording';
+import { FavouriteButton } from '../favourites/favourite-button';
+import { AverageRating } from '../ratings/rating-views';
 import { DeliveryFacts } from '../restaurant/delivery-facts';
 import { OpenState } from '../restaurant/open-state';
 
@@ -21,6 +25,7 @@ export const RestaurantCard = memo(function RestaurantCard({
   restaurant: NearbyRestaurant;
 }) {
   const navigation = useNavigation();
+  const money = useMoney();
   const wording = useDealWording();
   const {
     id,
@@ -34,37 +39,49 @@ export const RestaurantCard = memo(function RestaurantCard({
   } = restaurant;
 
   return (
-    <Card
-      padding="none"
-      gap="none"
-      onPress={() => navigation.navigate('Restaurant', { restaurantId: id })}
-    >
-      <Picture
-        uri={pictureUri(coverUrl ?? logoUrl)}
-        name={name}
-        aspectRatio={2.3}
-        corner="none"
-        isDimmed={!isOpen}
-      />
-      <Stack gap="sm" padding="md">
-        <Text variant="heading" numberOfLines={1}>
-          {name}
-        </Text>
-        <Row wraps>
-          <OpenState restaurant={restaurant} />
-          <Text variant="small" tone="muted">
-            {cuisine}
+    <View>
+      <Card
+        padding="none"
+        gap="none"
+        onPress={() => navigation.navigate('Restaurant', { restaurantId: id })}
+      >
+        <Picture
+          uri={pictureUri(coverUrl ?? logoUrl)}
+          name={name}
+          aspectRatio={2.3}
+          corner="none"
+          isDimmed={!isOpen}
+        />
+        <Stack gap="sm" padding="md">
+          <Text variant="heading" numberOfLines={1}>
+            {name}
           </Text>
-        </Row>
-        <DeliveryFacts restaurant={restaurant} distanceKm={distanceKm} />
-      </Stack>
-      {deal && (
-        <View style={styles.deal}>
-          <Badge tone="accent" isSolid icon={TicketPercent} label={wording(deal).headline} />
-        </View>
-      )}
-    </Card>
+          <Row wraps>
+            <OpenState restaurant={restaurant} />
+            <AverageRating restaurant={restaurant} />
+            <Text variant="small" tone="muted">
+              {cuisine}
+            </Text>
+          </Row>
+          <DeliveryFacts restaurant={restaurant} distanceKm={distanceKm} />
+          {restaurant.dishes.map((dish) => (
+            <AmountRow key={dish.id} label={dish.name} amount={money(dish.price)} />
+          ))}
+        </Stack>
+        {deal && (
+          <View style={styles.deal}>
+            <Badge tone="accent" isSolid icon={TicketPercent} label={wording(deal).headline} />
+          </View>
+        )}
+      </Card>
+      <View style={styles.heart}>
+        <FavouriteButton restaurant={restaurant} />
+      </View>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ deal: { position: 'absolute', top: space.md, left: space.md } });
+const styles = StyleSheet.create({
+  deal: { position: 'absolute', top: space.md, left: space.md },
+  heart: { position: 'absolute', top: space.sm, right: space.sm },
+});

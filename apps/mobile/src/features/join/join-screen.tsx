@@ -26,7 +26,7 @@ export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
       openKitchen();
     },
   });
-  if (user && !user.name) return <CompleteProfileScreen isInvited />;
+  if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
 
   function switchAccount() {
     reset();

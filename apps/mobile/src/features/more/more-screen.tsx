@@ -1,8 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import Link from 'lucide-react-native/icons/link';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Star from 'lucide-react-native/icons/star';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -98,6 +100,18 @@ export function MoreScreen() {
           />
         </ListCard>
       )}
+      <ListCard>
+        <ListRow
+          icon={Link}
+          title={t('share.title')}
+          onPress={() => navigation.navigate('Share')}
+        />
+        <ListRow
+          icon={Star}
+          title={t('ratings.title')}
+          onPress={() => navigation.navigate('Ratings')}
+        />
+      </ListCard>
       <ListCard>
         <ListRow
           icon={ShoppingBag}

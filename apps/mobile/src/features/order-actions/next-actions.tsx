@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
+import { describeAction } from './describe-action';
 import { act, answerClaim, askAbout } from './order-sheet';
 
 /** Of those that the state table allows, the first is the large button and the second the small. */
@@ -53,9 +54,9 @@ export function NextActions({ order, actions, hasMore = false }: NextActionsProp
       key={rank}
       size={rank === 0 ? 'large' : 'normal'}
       variant={rank === 0 ? 'primary' : 'quiet'}
-      label={t(`board.action.${type}`)}
+      label={describeAction(type, order, t)}
       aria-label={t('board.actionOn', {
-        action: t(`board.action.${type}`),
+        action: describeAction(type, order, t),
         number: order.number,
       })}
       onPress={() => press(type)}

@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { PrintTicket } from '../ticket/print-ticket';
+import { describeAction } from './describe-action';
 import { act, askAbout } from './order-sheet';
 
 const DELAYS = [5, 10, 15];
@@ -57,9 +58,7 @@ export function OtherActions({ order, except }: { order: Order; except?: 'assign
               key={type}
               icon={icon}
               tone={tone}
-              title={t(
-                type === 'assign' && order.riderId ? 'board.changeRider' : `board.action.${type}`,
-              )}
+              title={describeAction(type, order, t)}
               onPress={() => askAbout(order, type)}
             />
           ))}

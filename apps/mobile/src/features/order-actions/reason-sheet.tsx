@@ -12,27 +12,40 @@ import { act, closeOrderSheet } from './order-sheet';
 const COMMON_REASONS = {
   reject: ['soldOut', 'busy', 'noRider', 'closing'],
   callOff: ['soldOut', 'noRider', 'customerAsked', 'kitchenProblem'],
+  noShow: ['neverCame', 'refused'],
   failDelivery: ['nobodyHome', 'wrongAddress', 'refused', 'accident'],
 } as const;
 
 /** Asks why an order ends without its food. */
-export function ReasonSheet({ order, type }: { order: Order; type: keyof typeof COMMON_REASONS }) {
+export function ReasonSheet({
+  order,
+  type,
+}: {
+  order: Order;
+  type: 'reject' | 'callOff' | 'failDelivery';
+}) {
   const { t } = useTranslation();
   const { control, submitWith, setValue } = useContractForm(reasonInput, { reason: '' });
+  const wording = type === 'failDelivery' && order.fulfilment === 'pickup' ? 'noShow' : type;
   const submit = submitWith(({ reason }) => act(order, { type, reason }));
 
   return (
     <Sheet
-      title={t(`board.${type}.title`, { number: order.number })}
+      title={t(`board.${wording}.title`, { number: order.number })}
       isOpen
       onClose={closeOrderSheet}
       footer={
-        <Button size="large" variant="danger" label={t(`board.${type}.confirm`)} onPress={submit} />
+        <Button
+          size="large"
+          variant="danger"
+          label={t(`board.${wording}.confirm`)}
+          onPress={submit}
+        />
       }
     >
       <Row wraps>
         {[
-          ...COMMON_REASONS[type],
+          ...COMMON_REASONS[wording],
           ...(type === 'reject' && order.idDiscount ? ['idClaim' as const] : []),
         ]
           .map((key) => t(`board.reasons.${key}`))

@@ -16,7 +16,7 @@ export function CustomerContact({ order }: { order: Order }) {
   const { customerId, customerName, customerPhone, addressSnapshot } = order;
   return (
     <Section title={t('orderDetail.customer')}>
-      {addressSnapshot ? (
+      {customerId ? (
         <Card>
           <Row>
             <Subtitled subtitle={customerPhone}>
@@ -24,9 +24,9 @@ export function CustomerContact({ order }: { order: Order }) {
             </Subtitled>
             <CallButton name={customerName} phone={customerPhone} />
           </Row>
-          <Fact icon={MapPin} tone="default" label={addressSnapshot.line} />
-          {addressSnapshot.notes ? <Note text={addressSnapshot.notes} /> : null}
-          {customerId && <BlockButton order={order} customerId={customerId} />}
+          {addressSnapshot && <Fact icon={MapPin} tone="default" label={addressSnapshot.line} />}
+          {addressSnapshot?.notes ? <Note text={addressSnapshot.notes} /> : null}
+          <BlockButton order={order} customerId={customerId} />
         </Card>
       ) : (
         <Text tone="muted">{t('orderDetail.deletedCustomer')}</Text>

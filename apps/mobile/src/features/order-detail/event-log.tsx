@@ -7,7 +7,7 @@ import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Timeline } from '../../ui/timeline';
 
-export function EventLog({ order: { id: orderId, version } }: { order: Order }) {
+export function EventLog({ order: { id: orderId, version, fulfilment } }: { order: Order }) {
   const { t } = useTranslation();
   const { data } = useQuery({
     queryKey: ['order-events', orderId, version],
@@ -19,7 +19,11 @@ export function EventLog({ order: { id: orderId, version } }: { order: Order }) 
   if (!data) return null;
 
   const steps = data.items.map(({ type, at, actorName }) => ({
-    label: t(`orderDetail.event.${type}`),
+    label: t(
+      fulfilment === 'pickup' && (type === 'deliver' || type === 'failDelivery')
+        ? `pickup.action.${type}`
+        : `orderDetail.event.${type}`,
+    ),
     state: 'done' as const,
     time: formatTime(at),
     detail: actorName ?? undefined,

@@ -30,6 +30,7 @@ import { IdClaim } from '../order-record/id-claim';
 import { OrderLines } from '../order-record/order-lines';
 import { OrderTotals } from '../order-record/order-totals';
 import { PaymentState } from '../order-record/payment-state';
+import { GivenRating } from '../ratings/rating-views';
 import { OwnerDecisions } from '../settle/owner-decisions';
 import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
@@ -87,6 +88,11 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
         <OrderTotals order={order} />
         <PaymentState order={order} />
       </Card>
+      {order.rating && (
+        <Card>
+          <GivenRating rating={order.rating} />
+        </Card>
+      )}
       <CustomerContact order={order} />
     </>
   );

@@ -12,9 +12,11 @@ import { Picture } from '../../ui/picture';
 import { Pressable } from '../../ui/pressable';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
+import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
+import { summariseLines } from '../order-record/order-wording';
 import { TestPaymentBadge } from '../order-record/payment-state';
-import { StageBadge } from '../order-record/stage-badge';
+import { describeStage, StageBadge } from '../order-record/stage-badge';
 import { ReorderButton } from './reorder-button';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }) {
@@ -24,8 +26,6 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
   const {
     id: orderId,
     number,
-    status,
-    lines,
     restaurantSnapshot: { name, logoUrl },
   } = order;
   const track = () => navigation.navigate('Tracking', { orderId });
@@ -33,7 +33,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
   return (
     <Card>
       <Pressable
-        aria-label={t('history.open', { number, name, status: t(`common.status.${status}`) })}
+        aria-label={t('history.open', { number, name, status: describeStage(order, t) })}
         onPress={track}
       >
         <Row gap="md" align="flex-start">
@@ -41,9 +41,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
           <Stack gap="none" fills>
             <Text variant="large">{name}</Text>
             <Text variant="small" numberOfLines={1}>
-              {lines
-                .map((line) => t('history.line', { count: line.qty, name: line.name }))
-                .join(', ')}
+              {summariseLines(order, t)}
             </Text>
             <Text variant="small" tone="muted" isTabular>
               {`${formatDateTime(order.placedAt)} · ${money(order.total)}`}
@@ -51,6 +49,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
           </Stack>
         </Row>
       </Pressable>
+      {order.rating && <Stars value={order.rating.stars} />}
       <Row justify="space-between" wraps>
         <Row wraps fills>
           <StageBadge order={order} />

@@ -1,15 +1,16 @@
 import type { Order } from '@food-delivery/contract';
-import type { IdSaving, OrderLine } from '@food-delivery/domain';
+import type { Fulfilment, IdSaving, OrderLine } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 
 export type Totals = Pick<Order, 'subtotal' | 'deliveryFee' | 'discount' | 'total'> & {
   promoCode?: string;
+  fulfilment?: Fulfilment;
   idDiscount?: IdSaving | null;
 };
 
 /** The amounts that add up to the total, on screen and on paper. */
 export function totalsOf(
-  { subtotal, deliveryFee, discount, promoCode: code, idDiscount }: Totals,
+  { subtotal, deliveryFee, discount, promoCode: code, idDiscount, fulfilment }: Totals,
   t: TFunction,
 ) {
   const discountLabel = code
@@ -23,7 +24,9 @@ export function totalsOf(
     : [{ label: discountLabel, value: discount }];
   return [
     { label: t('orderRecord.subtotal'), value: subtotal },
-    { label: t('orderRecord.deliveryFee'), value: deliveryFee },
+    ...(fulfilment === 'pickup'
+      ? []
+      : [{ label: t('orderRecord.deliveryFee'), value: deliveryFee }]),
     ...savings
       .filter(({ value }) => discount > 0 && value > 0)
       .map(({ label, value }) => ({ label, value: -value })),
@@ -34,4 +37,8 @@ export function totalsOf(
 export function describeOptions({ options: chosen, qty }: OrderLine, t: TFunction): string {
   const options = chosen.map(({ name }) => name).join(', ');
   return options && qty > 1 ? t('board.each', { options }) : options;
+}
+
+export function summariseLines({ lines }: Order, t: TFunction): string {
+  return lines.map(({ qty, name }) => t('history.line', { count: qty, name })).join(', ');
 }

@@ -44,7 +44,11 @@ export function PaymentState({ order }: { order: Order }) {
   return (
     <Row wraps>
       <Badge
-        label={t(`orderRecord.payment.${state}`)}
+        label={t(
+          state === 'cashDue' && order.fulfilment === 'pickup'
+            ? 'pickup.cash'
+            : `orderRecord.payment.${state}`,
+        )}
         tone={TONES[state]}
         icon={order.paymentMethod === 'cod' ? Banknote : CreditCard}
       />

@@ -44,6 +44,17 @@ export function ReportFigures({ report }: { report: Report }) {
     share: sales / (report.grossSales || 1),
   }));
 
+  const ways = report.byFulfilment.map(({ fulfilment, orderCount, sales }) => ({
+    key: fulfilment,
+    label: t(`pickup.way.${fulfilment}`),
+    detail: t('reports.orders', { count: orderCount }),
+    sales,
+    share: sales / (report.grossSales || 1),
+  }));
+  const hasPickups = report.byFulfilment.some(
+    ({ fulfilment, orderCount }) => fulfilment === 'pickup' && orderCount > 0,
+  );
+
   return (
     <Columns
       main={
@@ -57,6 +68,7 @@ export function ReportFigures({ report }: { report: Report }) {
         <>
           <RankedBars title={t('reports.topItems')} rows={topItems} />
           <RankedBars title={t('reports.byPayment')} rows={methods} />
+          {hasPickups && <RankedBars title={t('pickup.choice')} rows={ways} />}
           {report.testSales > 0 && (
             <Banner
               tone="warning"

@@ -67,6 +67,11 @@ export function RestaurantFields({ children }: { children: ReactNode }) {
               label={t('setup.prepMinutes')}
               inputMode="numeric"
             />
+            <FormSwitch
+              name="offersPickup"
+              label={t('pickup.offer')}
+              hint={t('pickup.offerHint')}
+            />
           </Section>
           {hasIdDiscount(country) && (
             <FormSwitch name="isVatRegistered" label={t('setup.vat')} hint={t('setup.vatHint')} />

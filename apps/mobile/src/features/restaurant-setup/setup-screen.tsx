@@ -31,6 +31,7 @@ const BLANK = {
   minOrder: 0,
   prepMinutes: 20,
   isVatRegistered: false,
+  offersPickup: false,
   hours: everyDay([USUAL_SPAN]),
   posNoticeAccepted: false,
 };

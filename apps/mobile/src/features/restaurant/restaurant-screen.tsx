@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dishesOf, menuQuery } from '../../data/menu';
+import { useIsSignedIn } from '../../data/session-state';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
 import { OfflineBanner } from '../../shell/offline-banner';
@@ -12,11 +13,16 @@ import { Screen } from '../../ui/screen';
 import { addToCart } from '../cart/cart';
 import { DishSheet } from '../cart/dish-sheet';
 import { useCartBar } from '../cart/use-cart-bar';
+import { FavouriteButton } from '../favourites/favourite-button';
 import { MenuList } from './menu-list';
 
 export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
+  return <RestaurantMenu restaurantId={route.params.restaurantId} />;
+}
+
+export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
   const { t } = useTranslation();
-  const { restaurantId } = route.params;
+  const isSignedIn = useIsSignedIn();
   const goBack = useGoBack('Ordering');
   const query = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() });
   const [openId, setOpenId] = useState<string>();
@@ -33,6 +39,7 @@ export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {
           title={restaurant?.name ?? t('restaurant.title')}
           subtitle={restaurant?.cuisine}
           onBack={goBack}
+          actions={isSignedIn && restaurant && <FavouriteButton restaurant={restaurant} />}
         />
       }
       banner={<OfflineBanner />}

@@ -15,8 +15,10 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/use-breakpoint';
 import { useDeliveryAddress } from '../addresses/use-addresses';
-import { setPromoCode, usePromoCode } from '../cart/cart';
+import { cart, setPromoCode, usePromoCode } from '../cart/cart';
+import { FulfilmentChoice } from '../cart/fulfilment-choice';
 import { useDealWording } from '../deals/use-deal-wording';
+import { AverageRating } from '../ratings/rating-views';
 import { DeliveryFacts } from './delivery-facts';
 import { HoursSheet } from './hours-sheet';
 import { OpenState } from './open-state';
@@ -28,6 +30,7 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
   const wording = useDealWording();
   const address = useDeliveryAddress();
   const promoCode = usePromoCode(restaurant.id);
+  const isPickup = cart.use(({ fulfilment }) => fulfilment === 'pickup') && restaurant.offersPickup;
   const [isShowingHours, setIsShowingHours] = useState(false);
   const { id, name, coverUrl, logoUrl, minOrder, deals } = restaurant;
 
@@ -45,6 +48,7 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
             <Picture uri={pictureUri(logoUrl)} name={name} size="sm" />
             <Stack gap="xs" fills>
               <OpenState restaurant={restaurant} />
+              <AverageRating restaurant={restaurant} />
               {minOrder > 0 && (
                 <Text variant="small" tone="muted">
                   {t('restaurant.minOrder', { amount: money(minOrder) })}
@@ -63,7 +67,8 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
           />
         </Stack>
       </Card>
-      {address && !deliversTo(restaurant, address) && (
+      {restaurant.offersPickup && <FulfilmentChoice />}
+      {address && !isPickup && !deliversTo(restaurant, address) && (
         <Banner tone="warning" message={t('errors.problem.out-of-range')} />
       )}
       {deals.map((deal) => (

@@ -1,12 +1,10 @@
 import { awaitsIdCheck } from '@food-delivery/domain';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShownOrder } from '../../data/pending-orders';
 import { useUser } from '../../data/session-state';
-import { openDirections } from '../../platform/open-directions';
-import { showToast } from '../../platform/toast';
 import { CallButton } from '../../shell/call-button';
+import { NavigateButton } from '../../shell/navigate-button';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -26,10 +24,6 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
   const { number, status, customerName, customerPhone, addressSnapshot: address } = order;
   if (!address) return null;
 
-  const navigate = () =>
-    void openDirections(address).catch(() =>
-      showToast({ kind: 'error', title: t('rider.cannotNavigate') }),
-    );
   return (
     <Card status={status} aria-label={t('board.order', { number })}>
       <Row justify="space-between" wraps>
@@ -51,12 +45,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
           <CallButton name={customerName} phone={customerPhone} />
         </Stack>
         <Stack fills>
-          <Button
-            variant="secondary"
-            icon={Navigation}
-            label={t('rider.navigate')}
-            onPress={navigate}
-          />
+          <NavigateButton to={address} />
         </Stack>
       </Row>
       <RiderAction order={order} />

@@ -8,6 +8,11 @@ export function useDeliveries() {
   const mine = board
     ? [...board.out, ...board.ready, ...board.preparing].filter(({ riderId }) => riderId === id)
     : [];
-  const data = board && [...mine, ...board.ready.filter(({ riderId }) => riderId === null)];
+  const data = board && [
+    ...mine,
+    ...board.ready.filter(
+      ({ riderId, fulfilment }) => riderId === null && fulfilment === 'delivery',
+    ),
+  ];
   return { ...query, data, ownCount: mine.length };
 }

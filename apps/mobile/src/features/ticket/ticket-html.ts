@@ -60,6 +60,7 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
       `<h1>${title}</h1>`,
       line(restaurantSnapshot.name, 'centre'),
       line(t('board.number', { number }), 'number'),
+      line(order.fulfilment === 'pickup' ? t('pickup.way.pickup') : '', 'centre note'),
       line(formatDateTime(order.placedAt), 'centre'),
       line(readyBy && t('ticket.readyBy', { time: formatTime(readyBy) }), 'centre strong'),
       line(isLostSale(order.status) ? t(`common.status.${order.status}`) : '', 'centre note'),

@@ -16,7 +16,8 @@ export function ArrivalTime({ order, rider }: { order: Order; rider: RiderLocati
   const now = useNow(10);
   const isMapDown = useIsMapDown();
   const arrival = estimatedArrivalAt(order, rider);
-  if (!arrival || isMapDown) return null;
+  const isPickup = order.fulfilment === 'pickup';
+  if (!arrival || (isPickup ? order.status === 'ready' : isMapDown)) return null;
 
   const minutes = Math.round((arrival.getTime() - now.getTime()) / 60_000);
   if (minutes < -GRACE_MINUTES || (minutes <= 0 && order.status !== 'out')) {
@@ -29,7 +30,7 @@ export function ArrivalTime({ order, rider }: { order: Order; rider: RiderLocati
   return (
     <Stack accessible gap="none">
       <Text variant="label" tone="muted">
-        {t('tracking.arrival')}
+        {t(isPickup ? 'pickup.readyAt' : 'tracking.arrival')}
       </Text>
       <Row wraps align="baseline">
         <Text variant="display" tone="accent" isTabular>

@@ -5,6 +5,7 @@ import { formatTime } from '../../i18n/format-time';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
+import { describeStatus } from '../order-record/stage-badge';
 
 function stepState({ status, timeline }: Order, step: OrderStatus): TimelineStep['state'] {
   if (!timeline[step]) return 'upcoming';
@@ -16,11 +17,14 @@ export function OrderTimeline({ order }: { order: Order }) {
   const { t } = useTranslation();
   const path: OrderStatus[] = isLostSale(order.status)
     ? [...ACTIVE_STATUSES.filter((status) => order.timeline[status]), order.status]
-    : [...ACTIVE_STATUSES, 'delivered'];
+    : [
+        ...ACTIVE_STATUSES.filter((status) => status !== 'out' || order.fulfilment === 'delivery'),
+        'delivered',
+      ];
   const steps = path.map((status) => {
     const reachedAt = order.timeline[status];
     return {
-      label: t(`common.status.${status}`),
+      label: describeStatus(status, order.fulfilment, t),
       state: stepState(order, status),
       time: reachedAt && formatTime(reachedAt),
     };

@@ -1,5 +1,12 @@
 import type { Order, RiderLocation } from '@food-delivery/contract';
-import { awaitsIdCheck, awaitsPayment, cashDue, isCooking, stageOf } from '@food-delivery/domain';
+import {
+  awaitsIdCheck,
+  awaitsPayment,
+  cashDue,
+  isAtHandover,
+  isCooking,
+  stageOf,
+} from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
@@ -23,6 +30,8 @@ function detailOf(order: Order, t: TFunction): string {
       reason: order.cancelNote,
     });
   if (order.voidedAt) return t('tracking.voided', { reason: order.voidReason });
+  if (stage === 'ready' && order.fulfilment === 'pickup')
+    return t('pickup.come', { number: order.number });
   if (stage === 'out' && order.riderName)
     return t('tracking.outWithRider', { name: order.riderName });
   if ((stage === 'unpaid' || stage === 'claimed' || stage === 'placed') && order.expiresAt) {
@@ -42,8 +51,6 @@ interface StatusCardProps {
 export function StatusCard({ order, rider, children }: StatusCardProps) {
   const { t } = useTranslation();
   const money = useMoney();
-  const stage = stageOf(order);
-
   return (
     <Card status={order.status} padding="xl" gap="lg">
       <Stack gap="xs" aria-live="polite">
@@ -60,7 +67,7 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
           message={t('tracking.delayed', { count: order.delayMinutes })}
         />
       )}
-      {stage === 'out' && cashDue(order) > 0 && (
+      {isAtHandover(order) && cashDue(order) > 0 && (
         <Banner
           tone="warning"
           icon={Banknote}

@@ -11,8 +11,10 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { NotificationPrompt } from '../notifications/notification-prompt';
 import { ReorderButton } from '../order-history/reorder-button';
+import { PickupPlace } from '../order-record/pickup-place';
 import { PaymentActions } from '../payment/payment-actions';
 import { TransferHistory } from '../payment/transfer-history';
+import { RatingCard } from '../ratings/rating-card';
 import { CancelButton } from './cancel-button';
 import { CustomerRecord } from './customer-record';
 import { DeliveryMap } from './delivery-map';
@@ -47,7 +49,8 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
 function Tracking({ order }: { order: Order }) {
   const rider = useRiderLocation(order);
   const isUnpaid = awaitsPayment(order);
-  const destination = order.closedAt === null && !isUnpaid ? order.addressSnapshot : null;
+  const isUnderWay = order.closedAt === null && !isUnpaid;
+  const destination = isUnderWay && order.addressSnapshot;
 
   return (
     <Columns
@@ -58,9 +61,13 @@ function Tracking({ order }: { order: Order }) {
             {order.status === 'placed' && <CancelButton order={order} />}
             {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
+          <RatingCard order={order} />
           <TransferHistory order={order} />
           {destination && <DeliveryMap order={order} rider={rider} destination={destination} />}
-          {destination && <NotificationPrompt />}
+          {isUnderWay && order.fulfilment === 'pickup' && (
+            <PickupPlace place={order.restaurantSnapshot} />
+          )}
+          {isUnderWay && <NotificationPrompt />}
           <RestaurantContact restaurant={order.restaurantSnapshot} />
         </>
       }

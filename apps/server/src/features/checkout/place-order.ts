@@ -1,4 +1,5 @@
 import {
+  type Address,
   type IdCard,
   invalidField,
   type Order,
@@ -26,7 +27,7 @@ export async function placeOrder(
   const promotion = idSaving ? null : cart.promotion;
 
   if (problems[0]) throw problem(problems[0].code, { problems });
-  if (!address) throw problem('address-required');
+
   if (request.expectedTotal !== undefined && request.expectedTotal !== pricing.total) {
     throw problem('total-changed', { total: pricing.total });
   }
@@ -40,7 +41,7 @@ export async function placeOrder(
     throw invalidField('changeFor', 'below-total');
 
   const { name, phone, addressLine, logoUrl, lat, lng } = restaurant;
-  const { label, line, notes } = address;
+
   const draft = {
     ...pricing,
     restaurantId: restaurant.id,
@@ -48,8 +49,9 @@ export async function placeOrder(
     customerId,
     customerName: customer.name,
     customerPhone: customer.phone,
-    addressSnapshot: { label, line, notes, lat: address.lat, lng: address.lng },
-    distanceKm: distanceKm(restaurant, address),
+    fulfilment: request.fulfilment ?? 'delivery',
+    addressSnapshot: address && snapshotOf(address),
+    distanceKm: address ? distanceKm(restaurant, address) : 0,
     note: request.note,
     promoId: promotion?.id ?? null,
     promoCode: promotion?.code ?? '',
@@ -60,6 +62,14 @@ export async function placeOrder(
   };
   return createOrder(tx, draft, restaurant.timezone);
 }
+
+const snapshotOf = ({ label, line, notes, lat, lng }: Address) => ({
+  label,
+  line,
+  notes,
+  lat,
+  lng,
+});
 
 function idDiscountOf(saving: IdSaving, card: IdCard | undefined): IdDiscount {
   if (!card) throw invalidField('idCard', 'required');

@@ -3,14 +3,22 @@ import { type CartLine, hasIdDiscount, type IdPortion, quote } from '@food-deliv
 import type { Services } from '../../infra/services';
 import { findAddress } from '../accounts';
 import { isBlocked } from '../blocks';
-import { findItems, itemAt } from '../menu';
+import { itemAt, storedMenuOf } from '../menu';
 import { findOffer } from '../promotions';
 import { availabilityOf, findRestaurant } from '../restaurants';
 
 /** Prices a cart from what the database holds now. Nothing that the client says is a price. */
 export async function priceCart(
   { db, clock, installation }: Services,
-  { restaurantId, addressId, lines, promoCode, paymentMethod, idPortions = [] }: QuoteRequest,
+  {
+    restaurantId,
+    fulfilment,
+    addressId,
+    lines,
+    promoCode,
+    paymentMethod,
+    idPortions = [],
+  }: QuoteRequest,
   { customerId, shouldHold }: { customerId: string; shouldHold: boolean },
 ) {
   if (idPortions.length > 0 && !hasIdDiscount(installation.country))
@@ -18,13 +26,13 @@ export async function priceCart(
   assertPortionsFit(lines, idPortions);
   const restaurant = await findRestaurant(db, restaurantId);
   if (!restaurant) throw invalidField('restaurantId', 'unknown');
-  const address = addressId ? await findAddress(db, { userId: customerId, id: addressId }) : null;
+  const address =
+    addressId && fulfilment !== 'pickup'
+      ? await findAddress(db, { userId: customerId, id: addressId })
+      : null;
   if (address === undefined) throw invalidField('addressId', 'unknown');
-  const items = await findItems(
-    db,
-    restaurantId,
-    lines.map(({ itemId }) => itemId),
-  );
+  const menu = await storedMenuOf(db, restaurant);
+  const items = lines.flatMap(({ itemId }) => menu.items.get(itemId) ?? []);
   const offer = promoCode
     ? await findOffer(db, { restaurantId, code: promoCode, customerId, shouldHold })
     : null;
@@ -33,6 +41,7 @@ export async function priceCart(
   const priced = quote({
     restaurant: { ...restaurant, ...availabilityOf(restaurant, now) },
     isBlocked: await isBlocked(db, { restaurantId, customerId }),
+    fulfilment,
     paymentMethod,
     idPortions,
     address,

@@ -1,3 +1,3 @@
-export { photoAsPng } from './photo-as-png';
+export { openPhoto } from './open-photo';
 export { mediaRoutes } from './routes';
 export { savePhoto } from './save-photo';

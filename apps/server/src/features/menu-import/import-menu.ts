@@ -10,7 +10,7 @@ import { found } from '../../infra/http/found';
 import type { Services } from '../../infra/services';
 import { transact } from '../../infra/transaction';
 import { loadWholeMenu, saveToMenu } from '../menu';
-import { lockRestaurant } from '../restaurants';
+import { lockMenu } from '../restaurants';
 import { planImport } from './plan/plan-import';
 import { readApart } from './read-apart';
 
@@ -31,7 +31,7 @@ export async function importMenu(
 
   if (reading.layout.missingColumns.length > 0) throw problem('columns-missing');
   return transact(services, async ({ db }) => {
-    found(await lockRestaurant(db, restaurantId));
+    found(await lockMenu(db, restaurantId));
     const menu = await loadWholeMenu(db, restaurantId, { isLocked: true });
     const { outcome, writes } = await planImport(reading, menu);
     if (!skipWrongRows) assertNoFaults(outcome.skipped);

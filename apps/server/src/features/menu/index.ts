@@ -1,4 +1,4 @@
-export { findItems } from './item-store';
+export { storedMenuOf } from './menu-cache';
 export { menuRoutes } from './routes';
 export { createCategory } from './edit-categories';
 export { createItem } from './edit-items';

@@ -3,7 +3,7 @@ import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { transact, type Tx } from '../../infra/transaction';
-import { lockRestaurant, type RestaurantRow } from '../restaurants';
+import { findRestaurant, findRestaurantBySlug, lockMenu, type RestaurantRow } from '../restaurants';
 import {
   createCategory,
   deleteCategory,
@@ -22,13 +22,15 @@ function editMenu<Result>(
   restaurantId: string,
   edit: (tx: Tx, restaurant: RestaurantRow) => Promise<Result>,
 ) {
-  return transact(services, async (tx) =>
-    edit(tx, found(await lockRestaurant(tx.db, restaurantId))),
-  );
+  return transact(services, async (tx) => edit(tx, found(await lockMenu(tx.db, restaurantId))));
 }
 
 export const menuRoutes = implement(menuEndpoints, {
-  getMenu: ({ params }, services) => readMenu(services, params.restaurantId),
+  getMenu: async ({ params }, services) =>
+    readMenu(services, found(await findRestaurant(services.db, params.restaurantId))),
+
+  getLinkedMenu: async ({ params }, services) =>
+    readMenu(services, found(await findRestaurantBySlug(services.db, params.slug.toLowerCase()))),
 
   createCategory: ({ params: { restaurantId }, body }, services) =>
     editMenu(services, restaurantId, (tx) => createCategory(tx, restaurantId, body.name)),
@@ -62,6 +64,8 @@ export const menuRoutes = implement(menuEndpoints, {
       itemAt(await setAvailability(tx, restaurant, itemId, body), tx.now),
     ),
 
-  deleteItem: async ({ params: { restaurantId, itemId: id } }, { db, clock }) =>
-    found(await updateItem(db, { restaurantId, id }, { deletedAt: clock.now() })),
+  deleteItem: ({ params: { restaurantId, itemId: id } }, services) =>
+    editMenu(services, restaurantId, async ({ db, now }) =>
+      found(await updateItem(db, { restaurantId, id }, { deletedAt: now })),
+    ),
 });

@@ -17,12 +17,13 @@ export function sendNotice(
   tx: Tx,
   to: Notice['to'],
   kind: NotificationKind,
-  { id, number, status, restaurantSnapshot }: Order,
+  { id, number, status, fulfilment, restaurantSnapshot }: Order,
 ): Promise<void> {
   const notice = {
     orderId: id,
     orderNumber: number,
     status,
+    fulfilment,
     restaurantName: restaurantSnapshot.name,
   };
   return noticeJob.enqueue(tx, { to, kind, notice });

@@ -38,6 +38,7 @@ export async function anonymiseOrders(
     .set({ customerId: null, customerName: '', customerPhone: '', addressSnapshot: null })
     .set({ distanceKm: 0, note: '', lines: linesWithoutNotes })
     .set({ idDiscount: sql`id_discount || '{"name": "", "number": ""}'` })
+    .set({ rating: sql`rating || '{"comment": ""}'` })
     // A restaurant's own words may name the customer too.
     .set({ rejectReason: '', cancelNote: '', voidReason: '' })
     .where('customerId', '=', userId)

@@ -36,7 +36,7 @@ function matching(q: string) {
 export async function searchOrders(
   db: Db,
   restaurantId: string,
-  { q, from, to, status, receiptNumber, needs, ...page }: OrderFilter & PageQuery,
+  { q, from, to, status, receiptNumber, isRated, needs, ...page }: OrderFilter & PageQuery,
 ): Promise<Order[]> {
   const { timezone } = await db
     .selectFrom('restaurants')
@@ -50,6 +50,7 @@ export async function searchOrders(
     status && sql<boolean>`status = ${status}`,
     receiptNumber &&
       sql<boolean>`receipt_number <> '' and lower(ltrim(receipt_number, '0')) = lower(ltrim(${receiptNumber}, '0'))`,
+    isRated !== undefined && sql<boolean>`rating is ${sql.raw(isRated ? 'not null' : 'null')}`,
     needs && NEEDS[needs],
   ].flatMap((condition) => (typeof condition === 'object' ? condition : []));
 

@@ -1,5 +1,5 @@
 import type { Report } from '@food-delivery/contract';
-import { PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
+import { FULFILMENTS, PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
 import { sumCash } from '../cash';
 import type { resolvePeriod } from './period';
@@ -7,8 +7,10 @@ import { listMissingReceipts, listTopItems, sumByHourAndMethod, sumVoids } from 
 
 type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
 
-const total = (sums: Sums, figure: Exclude<keyof Sums[number], 'hour' | 'paymentMethod'>) =>
-  sumOf(sums.map((sum) => sum[figure]));
+const total = (
+  sums: Sums,
+  figure: Exclude<keyof Sums[number], 'hour' | 'paymentMethod' | 'fulfilment'>,
+) => sumOf(sums.map((sum) => sum[figure]));
 
 const shareOf = (sums: Sums) => ({
   sales: total(sums, 'sales'),
@@ -62,6 +64,10 @@ export async function buildReport(
         paymentMethod === 'online'
           ? total(sums, 'paidOnline')
           : total(sums, 'sales') - total(sums, 'paidOnline'),
+    })),
+    byFulfilment: FULFILMENTS.map((fulfilment) => ({
+      fulfilment,
+      ...shareOf(sums.filter((sum) => sum.fulfilment === fulfilment)),
     })),
     cash,
     ...voids,

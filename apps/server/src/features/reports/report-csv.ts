@@ -6,8 +6,9 @@ import { listSales, type Sale } from './report-store';
 const describeLine = ({ qty, name, options }: OrderLine) =>
   `${qty} × ${name}${options.length > 0 ? ` (${options.map((option) => option.name).join(', ')})` : ''}`;
 
-function describePayment({ paymentMethod, paymentProvider }: Sale): string {
-  if (paymentMethod === 'cod') return 'Cash on delivery';
+function describePayment({ paymentMethod, paymentProvider, fulfilment }: Sale): string {
+  if (paymentMethod === 'cod')
+    return fulfilment === 'pickup' ? 'Cash at pickup' : 'Cash on delivery';
   return paymentProvider === 'test' ? 'Online (test)' : 'Online';
 }
 
@@ -24,6 +25,7 @@ const COLUMNS: Columns<Sale> = {
   Payment: describePayment,
   'Receipt issued': ({ receiptIssued }) => (receiptIssued ? 'Yes' : 'No'),
   'Receipt number': ({ receiptNumber }) => asNumberText(receiptNumber),
+  'Delivery or pickup': ({ fulfilment }) => (fulfilment === 'pickup' ? 'Pickup' : 'Delivery'),
 };
 
 const MONEY_OUTCOMES = { 'never-taken': 'Never taken', returned: 'Returned', kept: 'Kept' };

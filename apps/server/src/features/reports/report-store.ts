@@ -27,6 +27,7 @@ export function sumByHourAndMethod(db: Db, period: Period) {
     .select(({ fn }) => [
       sql<number>`extract(hour from placed_at at time zone ${period.timezone})`.as('hour'),
       'paymentMethod',
+      'fulfilment',
       fn.countAll<number>().as('orderCount'),
       fn.sum<number>('total').as('sales'),
       fn.sum<number>('subtotal').as('foodSales'),
@@ -41,7 +42,7 @@ export function sumByHourAndMethod(db: Db, period: Period) {
       sumOfIdDiscount('amountOff').as('amountOff'),
       fn.countAll<number>().filterWhere('receiptIssued', '=', false).as('missingReceiptCount'),
     ])
-    .groupBy(['hour', 'paymentMethod'])
+    .groupBy(['hour', 'paymentMethod', 'fulfilment'])
     .execute();
 }
 
@@ -98,7 +99,17 @@ export interface SaleBatch {
 
 const selectSales = (db: Db, period: Period, { after, limit }: SaleBatch, isVoided = false) =>
   delivered(db, period, { isVoided })
-    .select(['id', 'number', 'placedAt', 'lines', 'subtotal', 'deliveryFee', 'discount', 'total'])
+    .select([
+      'id',
+      'number',
+      'placedAt',
+      'fulfilment',
+      'lines',
+      'subtotal',
+      'deliveryFee',
+      'discount',
+      'total',
+    ])
     .select([
       'promoCode',
       'paymentMethod',

@@ -11,8 +11,10 @@ import {
   insertRestaurant,
   knowsTimezone,
   lockRestaurant,
+  type RestaurantRow,
   updateRestaurant,
 } from './restaurant-store';
+import { freeSlug } from './slug';
 
 const MAX_RESTAURANTS_OF_AN_OWNER = 200;
 
@@ -25,13 +27,17 @@ export async function registerRestaurant(
   if (owner.memberships.length >= MAX_RESTAURANTS_OF_AN_OWNER) {
     throw problem('limit-reached', { limit: MAX_RESTAURANTS_OF_AN_OWNER });
   }
-  const restaurant = await insertRestaurant(tx.db, {
+  const row = {
     ...input,
     ownerId: owner.id,
     phone: normalisePhone(input.phone, tx.installation),
     timezone: await checkTimezone(tx, input.timezone ?? timezoneOf(input)),
     posNoticeAcceptedAt: tx.now,
-  });
+  };
+  let restaurant: RestaurantRow | undefined;
+  // Someone may register the same name at the same moment.
+  while (!restaurant)
+    restaurant = await insertRestaurant(tx.db, { ...row, slug: await freeSlug(tx.db, row.name) });
   await addOwner(tx, restaurant.id, owner);
   return restaurant;
 }

@@ -2,11 +2,15 @@ export { closeRestaurant, registerRestaurant } from './edit-restaurant';
 export { announceKitchenChange, changeKitchen } from './kitchen';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './payment-accounts';
 export {
+  addStars,
   findRestaurant,
+  findRestaurantBySlug,
+  listRestaurantsNear,
+  lockMenu,
   listRestaurantsWithOwners,
   lockRestaurant,
   type RestaurantRow,
   updateRestaurant,
 } from './restaurant-store';
 export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './routes';
-export { availabilityOf, viewRestaurant } from './view-restaurant';
+export { availabilityOf, ratingOf, viewRestaurant } from './view-restaurant';

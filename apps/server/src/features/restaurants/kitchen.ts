@@ -1,20 +1,27 @@
 import { type BusyInput, type Kitchen, type PauseInput, topics } from '@food-delivery/contract';
 import { minutesAfter, nextReopening, rushAt, withOffset } from '@food-delivery/domain';
 import { found } from '../../infra/http/found';
+import type { Services } from '../../infra/services';
 import { publish, type Tx } from '../../infra/transaction';
 import {
+  hasHadOrders,
   lockRestaurant,
   type RestaurantChanges,
   type RestaurantRow,
   updateRestaurant,
 } from './restaurant-store';
 
-export function viewKitchen(restaurant: RestaurantRow, now: Date): Kitchen {
+export async function viewKitchen(
+  { db, clock }: Services,
+  restaurant: RestaurantRow,
+): Promise<Kitchen> {
+  const now = clock.now();
   const { timezone, autoPausedAt } = restaurant;
   const { pausedUntil, busyUntil, ...rush } = rushAt(restaurant, now);
   const local = (time: string | null) => time && withOffset(time, timezone);
   return {
     ...rush,
+    hasHadOrders: await hasHadOrders(db, restaurant.id),
     isSuspended: restaurant.suspendedAt !== null,
     pausedUntil: local(pausedUntil),
     autoPausedAt: local(autoPausedAt),

@@ -20,13 +20,65 @@ export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | unde
   return selectListed(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 }
 
-/** Those whose radius reaches the point's latitude: a superset of those that deliver there. */
-export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantRow[]> {
-  const widest = MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
+export function findRestaurantBySlug(db: Db, slug: string): Promise<RestaurantRow | undefined> {
+  return selectListed(db).where('slug', '=', slug).executeTakeFirst();
+}
+
+/** Like `lockRestaurant`, and also outdates every copy of the menu that any instance holds. */
+export function lockMenu(db: Db, id: string): Promise<RestaurantRow | undefined> {
+  return db
+    .updateTable('restaurants')
+    .set({ menuVersion: sql`gen_random_uuid()` })
+    .where('id', '=', id)
+    .where('isListed', '=', true)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Those that reach the point's latitude, by their radius or by `reachKm`: a superset of those that reach the point. */
+export function listRestaurantsNear(
+  db: Db,
+  { lat }: Point,
+  reachKm?: number,
+): Promise<RestaurantRow[]> {
+  const widest = (reachKm ?? MAX_RADIUS_KM) / KM_PER_DEGREE_OF_LATITUDE;
   return selectListed(db)
     .where('suspendedAt', 'is', null)
     .where((row) => row.between('lat', lat - widest, lat + widest))
-    .where(sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= radius_km`)
+    .where(
+      sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= coalesce(${reachKm ?? null}, radius_km)`,
+    )
+    .execute();
+}
+
+export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('restaurants')
+    .select('slug')
+    .where('slug', '^@', stem)
+    .execute();
+  return rows.map(({ slug }) => slug);
+}
+
+export async function hasHadOrders(db: Db, id: string): Promise<boolean> {
+  return (
+    (await db
+      .selectFrom('orderCounters')
+      .select('day')
+      .where('restaurantId', '=', id)
+      .limit(1)
+      .executeTakeFirst()) !== undefined
+  );
+}
+
+export async function addStars(db: Db, id: string, stars: number): Promise<void> {
+  await db
+    .updateTable('restaurants')
+    .set((row) => ({
+      starTotal: row('starTotal', '+', stars),
+      ratingCount: row('ratingCount', '+', 1),
+    }))
+    .where('id', '=', id)
     .execute();
 }
 
@@ -40,6 +92,7 @@ export function listRestaurantsWithOwners(db: Db) {
     .execute();
 }
 
+/** Undefined when the slug is taken. */
 export function insertRestaurant(
   db: Db,
   restaurant: WithSpecialHours<Insertable<Tables['restaurants']>>,
@@ -47,8 +100,9 @@ export function insertRestaurant(
   return db
     .insertInto('restaurants')
     .values({ ...restaurant, specialHours: JSON.stringify(restaurant.specialHours) })
+    .onConflict((conflict) => conflict.column('slug').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
 }
 
 export function updateRestaurant(

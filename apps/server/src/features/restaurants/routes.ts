@@ -9,14 +9,11 @@ import { transact } from '../../infra/transaction';
 import { withProof } from '../auth';
 import { changeRestaurant, registerRestaurant } from './edit-restaurant';
 import { setBusy, setPause, viewKitchen } from './kitchen';
-import { listNearby } from './list-nearby';
 import { setPaymentAccounts, viewPaymentAccounts } from './payment-accounts';
 import { findRestaurant } from './restaurant-store';
 import { viewRestaurant } from './view-restaurant';
 
 export const restaurantRoutes = implement(restaurantEndpoints, {
-  listRestaurants: ({ query }, services) => listNearby(services, query),
-
   getRestaurant: async ({ params }, services) =>
     viewRestaurant(services, found(await findRestaurant(services.db, params.restaurantId))),
 
@@ -32,18 +29,16 @@ export const restaurantRoutes = implement(restaurantEndpoints, {
 });
 
 export const kitchenRoutes = implement(kitchenEndpoints, {
-  getKitchen: async ({ params }, { db, clock }) =>
-    viewKitchen(found(await findRestaurant(db, params.restaurantId)), clock.now()),
+  getKitchen: async ({ params }, services) =>
+    viewKitchen(services, found(await findRestaurant(services.db, params.restaurantId))),
 
   pauseRestaurant: ({ params, body }, services) =>
     transact(services, async (tx) =>
-      viewKitchen(await setPause(tx, params.restaurantId, body), tx.now),
+      viewKitchen(tx, await setPause(tx, params.restaurantId, body)),
     ),
 
   setBusy: ({ params, body }, services) =>
-    transact(services, async (tx) =>
-      viewKitchen(await setBusy(tx, params.restaurantId, body), tx.now),
-    ),
+    transact(services, async (tx) => viewKitchen(tx, await setBusy(tx, params.restaurantId, body))),
 });
 
 export const paymentAccountRoutes = implement(paymentAccountEndpoints, {

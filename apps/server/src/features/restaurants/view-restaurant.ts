@@ -10,6 +10,10 @@ export function availabilityOf(row: RestaurantRow, now: Date): Availability {
   return availabilityAt(row.suspendedAt ? { ...row, isPaused: true, pausedUntil: null } : row, now);
 }
 
+export function ratingOf({ starTotal, ratingCount }: RestaurantRow): number | null {
+  return ratingCount === 0 ? null : Math.round((starTotal / ratingCount) * 10) / 10;
+}
+
 export async function viewRestaurant(
   { db, clock, payments }: Services,
   row: RestaurantRow,
@@ -18,6 +22,7 @@ export async function viewRestaurant(
   return {
     ...row,
     ...availabilityOf(row, now),
+    rating: ratingOf(row),
     onlinePayment: onlinePaymentOf(row, payments),
     deals: await listDeals(db, [row.id], now),
   };

@@ -1,1 +1,2 @@
 export { systemRoutes } from './routes';
+export { describeServer } from './describe-server';

@@ -1,6 +1,7 @@
 import { systemEndpoints } from '@food-delivery/contract';
 import { ping } from '../../infra/db/database';
 import { implement } from '../../infra/http/routes';
+import { describeServer } from './describe-server';
 
 export const systemRoutes = implement(systemEndpoints, {
   async getHealth(_call, { db }) {
@@ -8,12 +9,5 @@ export const systemRoutes = implement(systemEndpoints, {
     return { status: 'ok' as const };
   },
 
-  getServerInfo: (_call, { installation, config, notifier, isDemo }) => ({
-    country: installation.country,
-    currency: installation.currency,
-    payments: config.PAYMENTS,
-    canSendMail: notifier.sendMail !== undefined,
-    isDemo,
-    publicUrl: config.PUBLIC_URL,
-  }),
+  getServerInfo: (_call, services) => describeServer(services),
 });

@@ -5,7 +5,7 @@ import { type Call, implement } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { publish, transact } from '../../infra/transaction';
 import { listUnsettledClaims, saveRefundAccount } from '../claims';
-import { photoAsPng } from '../media';
+import { openPhoto } from '../media';
 import { findOrders, lockOrder, withOrder } from '../orders';
 import { findPaymentById, settlePayment } from '../payments';
 import { claimPayment } from './claim-payment';
@@ -28,7 +28,12 @@ export const transferRoutes = implement(transferEndpoints, {
   async getTransferQr({ params, caller }, services) {
     const { accounts } = await viewTransfer(services, params.orderId, caller);
     const qrUrl = found(accounts.find(({ id }) => id === params.accountId)?.qrUrl ?? undefined);
-    return { base64: (await photoAsPng(services, qrUrl)).toString('base64') };
+    const png = await (
+      await openPhoto(services, qrUrl)
+    )
+      .png({ palette: true, effort: 1 })
+      .toBuffer();
+    return { base64: png.toString('base64') };
   },
 
   claimPayment: (call, services) =>

@@ -1,6 +1,7 @@
 import type { Endpoint } from '@food-delivery/contract';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { FastifySchema } from 'fastify';
+import type { AnyObjectSchema } from 'yup';
 
 const UPLOAD = {
   consumes: ['multipart/form-data'],
@@ -29,8 +30,12 @@ export function routeSchema(operationId: string, endpoint: Endpoint): FastifySch
   };
 }
 
+export const outputSchema = (output: AnyObjectSchema): Record<string, unknown> => ({
+  ...convertSchema(output),
+});
+
 function responseOf({ output, mediaType, status }: Endpoint) {
-  if (output) return { [status ?? 200]: convertSchema(output) };
+  if (output) return { [status ?? 200]: outputSchema(output) };
   if (mediaType) return { 200: { content: { [mediaType]: { schema: { type: 'string' } } } } };
   return { 204: { type: 'null' } };
 }

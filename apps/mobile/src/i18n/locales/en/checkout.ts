@@ -41,4 +41,5 @@ export const checkout = {
   changeHint: 'Optional. The bill you’ll pay with, so the rider brings change.',
   changeIs: 'Your change will be {{amount}}.',
   checkChange: '“Change for” must be at least the total, or empty.',
+  guest: 'Sign in to place your order. Your cart stays as it is.',
 } as const;

@@ -4,6 +4,7 @@ import { blocks } from './blocks';
 import { board } from './board';
 import { cart } from './cart';
 import { cash } from './cash';
+import { checklist } from './checklist';
 import { checkout } from './checkout';
 import { common } from './common';
 import { deals } from './deals';
@@ -23,8 +24,10 @@ import { orderRecord } from './order-record';
 import { pastOrders } from './past-orders';
 import { paymentAccounts } from './payment-accounts';
 import { photos } from './photos';
+import { pickup } from './pickup';
 import { profile } from './profile';
 import { promotions } from './promotions';
+import { ratings } from './ratings';
 import { receipts } from './receipts';
 import { reports } from './reports';
 import { restaurant } from './restaurant';
@@ -32,6 +35,7 @@ import { rider } from './rider';
 import { rush } from './rush';
 import { settle } from './settle';
 import { setup } from './setup';
+import { share } from './share';
 import { staff } from './staff';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
@@ -45,6 +49,7 @@ export const en = {
   board,
   cart,
   cash,
+  checklist,
   checkout,
   common,
   deals,
@@ -64,8 +69,10 @@ export const en = {
   pastOrders,
   paymentAccounts,
   photos,
+  pickup,
   profile,
   promotions,
+  ratings,
   receipts,
   reports,
   restaurant,
@@ -73,6 +80,7 @@ export const en = {
   rush,
   settle,
   setup,
+  share,
   staff,
   ticket,
   tracking,

@@ -44,6 +44,7 @@ export const orderDetail = {
     refuseClaim: 'Transfer not received',
     settleClaim: 'Transfer settled',
     checkId: 'ID asked for',
+    rate: 'Rated',
     callOff: 'Cancelled by the restaurant',
     failDelivery: 'Delivery failed',
     delay: 'Delayed',

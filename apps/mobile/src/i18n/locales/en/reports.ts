@@ -28,7 +28,7 @@ export const reports = {
   topItems: 'Top items',
   sold: '{{count}} sold',
   byPayment: 'Payment methods',
-  method: { cod: 'Cash on delivery', online: 'Online' },
+  method: { cod: 'Cash', online: 'Online' },
   orders_one: '{{count}} order',
   orders_other: '{{count}} orders',
   missing_one: '{{count}} delivered order has no receipt ticked',
@@ -46,7 +46,7 @@ export const reports = {
   cash: {
     title: 'Cash',
     collected: 'Collected',
-    held: 'Still with riders',
+    held: 'Not handed over yet',
     handedOver: 'Handed over',
     returned: 'Returned to customers',
     shortfall: 'Shortfall',

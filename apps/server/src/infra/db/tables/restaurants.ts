@@ -36,9 +36,15 @@ export interface RestaurantTables {
     /** When the operator let it take transfers. */
     approvedAt: Timestamp | null;
     suspendedAt: Timestamp | null;
+    slug: string;
+    starTotal: Generated<number>;
+    ratingCount: Generated<number>;
+    /** A new random id with every change to the menu, by which a copy in memory is known to be current. */
+    menuVersion: Generated<string>;
     isListed: Generated<boolean>;
     posNoticeAcceptedAt: Timestamp;
   };
+  favourites: { userId: string; restaurantId: string };
   staffMembers: {
     id: Generated<string>;
     restaurantId: string;

@@ -13,7 +13,8 @@ create table orders (
   status text not null check (status in
     ('placed', 'accepted', 'preparing', 'ready', 'out', 'delivered', 'rejected', 'cancelled')),
 
-  restaurant_id uuid not null references restaurants,
+  fulfilment text not null check (fulfilment in ('delivery', 'pickup')),
+    restaurant_id uuid not null references restaurants,
   restaurant_snapshot jsonb not null,
   customer_id uuid references users,
   customer_name text not null,
@@ -57,7 +58,8 @@ create table orders (
   receipt_issued boolean not null,
   receipt_number text not null,
 
-  placed_at timestamptz not null,
+  rating jsonb,
+    placed_at timestamptz not null,
   submitted_at timestamptz,
   expires_at timestamptz,
   closed_at timestamptz,
@@ -74,7 +76,8 @@ create index orders_by_date on orders (restaurant_id, placed_at, id);
     where receipt_number <> '';
   create index orders_to_decide on orders (restaurant_id, placed_at, id)
     where refund_decision = 'undecided' or (has_stray_cash and money_outcome is null);
-create index orders_of_rider on orders (rider_id) where rider_id is not null;
+create index orders_rated on orders (restaurant_id, placed_at, id) where rating is not null;
+  create index orders_of_rider on orders (rider_id) where rider_id is not null;
 create index orders_by_deadline on orders (expires_at) where expires_at is not null;
 create index orders_waiting on orders (customer_id) where status = 'placed';
 create index orders_holding_promotion on orders (promo_id) where status = 'placed';

@@ -9,7 +9,8 @@ create table restaurants (
   id uuid primary key default gen_random_uuid(),
   owner_id uuid references users,
   name text not null,
-  cuisine text not null,
+  slug text not null unique,
+    cuisine text not null,
   phone text not null,
   address_line text not null,
   logo_url text,
@@ -30,7 +31,11 @@ create table restaurants (
     missed_order_id uuid,
     busy_minutes integer not null default 0,
     busy_until timestamptz,
-  is_vat_registered boolean not null,
+  offers_pickup boolean not null,
+    star_total integer not null default 0,
+    rating_count integer not null default 0,
+    menu_version uuid not null default gen_random_uuid(),
+    is_vat_registered boolean not null,
     payment_accounts jsonb not null default '[]',
     approved_at timestamptz,
     suspended_at timestamptz,
@@ -39,7 +44,13 @@ create table restaurants (
 );
 create index on restaurants (lat);
 
-create table staff_members (
+create table favourites (
+    user_id uuid not null references users on delete cascade,
+    restaurant_id uuid not null references restaurants,
+    primary key (user_id, restaurant_id)
+  );
+
+  create table staff_members (
   id uuid primary key default gen_random_uuid(),
   restaurant_id uuid not null references restaurants,
   user_id uuid references users,

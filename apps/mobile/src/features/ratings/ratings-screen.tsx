@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { menuQuery } from '../../data/menu';
+import { useWorkplace } from '../../data/workplace';
+import { useGoBack } from '../../navigation/use-go-back';
+import { OfflineBanner } from '../../shell/offline-banner';
+import { EmptyState } from '../../ui/empty-state';
+import { Header } from '../../ui/header';
+import { Screen } from '../../ui/screen';
+import { FoundOrders } from '../past-orders/found-orders';
+import { AverageRating, GivenRating } from './rating-views';
+
+export function RatingsScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack('Kitchen');
+  const restaurant = useQuery(menuQuery(useWorkplace().restaurantId)).data?.restaurant;
+
+  return (
+    <Screen
+      isFixed
+      header={
+        <Header
+          title={t('ratings.title')}
+          onBack={goBack}
+          actions={restaurant && <AverageRating restaurant={restaurant} />}
+        />
+      }
+      banner={<OfflineBanner />}
+    >
+      <FoundOrders
+        filter={{ isRated: true }}
+        empty={
+          <EmptyState
+            icon={Star}
+            title={t('ratings.emptyTitle')}
+            message={t('ratings.emptyMessage')}
+          />
+        }
+      >
+        {({ rating }) => rating && <GivenRating rating={rating} />}
+      </FoundOrders>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { NearbyQuery, NearbyRestaurant, Page } from '@food-delivery/contract';
+import {
+  compareRestaurants,
+  deliversTo,
+  distanceKm,
+  etaMinutes,
+  kitchenMinutes,
+  matchesSearch,
+} from '@food-delivery/domain';
+import { rowsToRead, toPage } from '../../infra/http/paging';
+import type { Services } from '../../infra/services';
+import { listDeals } from '../promotions';
+import { availabilityOf, listRestaurantsNear, ratingOf, type RestaurantRow } from '../restaurants';
+import { searchMenus } from './search-menus';
+
+const PICKUP_REACH_KM = 15;
+
+export async function listNearby(
+  services: Services,
+  query: NearbyQuery,
+): Promise<Page<NearbyRestaurant>> {
+  const { db, clock } = services;
+  const { q = '', cuisine, sort = 'distance' } = query;
+  const now = clock.now();
+  const isPickup = query.fulfilment === 'pickup';
+  const isInReach = (row: RestaurantRow) =>
+    isPickup
+      ? row.offersPickup && distanceKm(row, query) <= PICKUP_REACH_KM
+      : deliversTo(row, query);
+
+  const rows = await listRestaurantsNear(db, query, isPickup ? PICKUP_REACH_KM : undefined);
+  const matches = await searchMenus(
+    services,
+    rows.filter((row) => isInReach(row) && matchesSearch(row, { cuisine })),
+    q,
+  );
+  const nearby = matches
+    .map(({ row, dishes }) => {
+      const restaurant = {
+        ...row,
+        ...availabilityOf(row, now),
+        rating: ratingOf(row),
+        distanceKm: distanceKm(row, query),
+        dishes,
+      };
+      return {
+        ...restaurant,
+        etaMinutes: isPickup
+          ? kitchenMinutes(restaurant)
+          : etaMinutes(restaurant, restaurant.distanceKm),
+      };
+    })
+    .sort(compareRestaurants(sort));
+
+  const start = nearby.findIndex(({ id }) => id === query.cursor) + 1;
+  const { items, nextCursor } = toPage(nearby.slice(start, start + rowsToRead(query)), query);
+  const deals = await listDeals(
+    db,
+    items.map(({ id }) => id),
+    now,
+  );
+
+  return {
+    items: items.map((restaurant) => ({
+      ...restaurant,
+      deals: deals.filter(({ restaurantId }) => restaurantId === restaurant.id),
+    })),
+    nextCursor,
+  };
+}

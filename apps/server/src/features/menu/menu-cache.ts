@@ -1,0 +1,37 @@
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../../infra/db/database';
+import type { StoredItem } from '../../infra/db/tables/restaurants';
+import type { RestaurantRow } from '../restaurants';
+import { listCategories } from './category-store';
+import { listItems } from './item-store';
+
+const MAX_DISHES_KEPT = 50_000;
+
+export interface StoredMenu {
+  categories: Awaited<ReturnType<typeof listCategories>>;
+  /** In menu order, by id. */
+  items: Map<string, StoredItem>;
+}
+
+// Keyed by a version that the caller has just read from the database, so no entry can be stale.
+const menus = new LRUCache<string, StoredMenu>({
+  maxSize: MAX_DISHES_KEPT,
+  sizeCalculation: ({ items }) => items.size + 1,
+});
+
+export async function storedMenuOf(
+  db: Db,
+  { id, menuVersion }: RestaurantRow,
+): Promise<StoredMenu> {
+  const known = menus.get(menuVersion);
+  if (known) return known;
+
+  // Categories after dishes: a dish then never names a category that was made in between.
+  const items = await listItems(db, id);
+  const menu = {
+    items: new Map(items.map((item) => [item.id, item])),
+    categories: await listCategories(db, id),
+  };
+  menus.set(menuVersion, menu);
+  return menu;
+}

@@ -1,0 +1,1 @@
+export { rateOrder, ratingRoutes } from './routes';

@@ -1,0 +1,2 @@
+export { registerAppLinks } from './app-links';
+export { registerLinkPages } from './routes';

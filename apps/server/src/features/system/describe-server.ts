@@ -1,0 +1,13 @@
+import type { ServerInfo } from '@food-delivery/contract';
+import type { Services } from '../../infra/services';
+
+export function describeServer({ installation, config, notifier, isDemo }: Services): ServerInfo {
+  return {
+    country: installation.country,
+    currency: installation.currency,
+    payments: config.PAYMENTS,
+    canSendMail: notifier.sendMail !== undefined,
+    isDemo,
+    publicUrl: config.PUBLIC_URL,
+  };
+}
