@@ -33,6 +33,16 @@ program
     (await import('./import-places')).importPlaces(file, options),
   );
 
+program
+  .command('backup <file>')
+  .description('save everything, photos included, in one file; the server may be running')
+  .action(async (file: string) => (await import('./backup')).backUpTo(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database of either kind; stop the server first')
+  .action(async (file: string) => (await import('./backup')).restoreFrom(file));
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;

@@ -12,9 +12,39 @@ const fromSql = (statements: string): Migration => ({
 
 const migrations = { '0001-first-release': fromSql(firstRelease) };
 
+export const MIGRATION_TABLES = ['kysely_migration', 'kysely_migration_lock'];
+
+export const isKnownMigration = (name: string) => Object.hasOwn(migrations, name);
+
+/** The newest migration that has run, or undefined in a database that was never set up. */
+export async function schemaVersionOf(db: Db): Promise<string | undefined> {
+  const found = await sql`select where to_regclass('kysely_migration') is not null`.execute(db);
+  if (found.rows.length === 0) return undefined;
+  const { rows } = await sql<{ name: string }>`
+    select name from kysely_migration order by name desc limit 1`.execute(db);
+  return rows[0]?.name;
+}
+
+interface MigrateOptions {
+  /** Stops after this migration. */
+  upTo?: string;
+  /** The caller has begun a transaction on the only connection of `db`. */
+  isInTransaction?: boolean;
+}
+
 /** One transaction under an advisory lock, so instances that start together take turns. */
-export async function migrate(db: Db): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+export async function migrate(db: Db, { upTo, isInTransaction }: MigrateOptions = {}) {
+  const version = await schemaVersionOf(db);
+  if (version !== undefined && !isKnownMigration(version)) {
+    throw new StartupError(
+      `This database is from a newer release (schema ${version}). Upgrade food-delivery, or restore a backup that this release made.`,
+    );
+  }
+  const migrator = new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+    disableTransactions: isInTransaction,
+  });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw new StartupError(`Cannot prepare the database: ${describeFailure(error)}.`);
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
-import pg from 'pg';
+import type pg from 'pg';
 import { RESYNC_TOPIC } from './hub';
+import { CHANNEL, keepListening } from './postgres-listener';
 
-const CHANNEL = 'live';
 const BATCH_MS = 10;
-const RECONNECT_MS = 1_000;
+const RETRY_MS = 1_000;
 /** PostgreSQL refuses a payload of 8,000 bytes. */
 const MAX_BATCH_BYTES = 7_500;
 
@@ -23,55 +23,47 @@ export async function openPostgresRelay(
   const instance = randomUUID();
   const waiting: string[] = [];
   let flushing: Promise<void> | undefined;
-  let listener: pg.Client | undefined;
-  let reconnection: NodeJS.Timeout | undefined;
+  let retry: NodeJS.Timeout | undefined;
 
-  async function listen() {
-    const client = new pg.Client(pool.options);
-    listener = client;
-    client.on('notification', ({ payload = '[]' }) => {
+  const listener = await keepListening({
+    connection: pool.options,
+    log,
+    onPayload(payload) {
       const [sender, ...messages] = JSON.parse(payload) as [string, ...Message[]];
       if (sender !== instance) for (const message of messages) deliver(...message);
-    });
-    client.on('error', (error) =>
-      log.warn({ err: error }, 'The live listener lost its connection'),
-    );
-    client.once('end', () => {
-      if (listener === client) reconnection = setTimeout(listenAgain, RECONNECT_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-  }
+    },
+    onRecovered: () => deliver(RESYNC_TOPIC, ''),
+  });
 
-  function listenAgain() {
-    listen().then(
-      () => deliver(RESYNC_TOPIC, ''),
-      () => listener?.end(),
-    );
+  function send(...message: Message) {
+    waiting.push(JSON.stringify(message));
+    flushing ??= flush();
   }
 
   async function flush() {
     await new Promise((resolve) => setTimeout(resolve, BATCH_MS));
     while (waiting.length > 0) {
       const payload = `["${instance}",${takeBatch(waiting).join(',')}]`;
-      await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch((error: unknown) => {
-        log.warn({ err: error }, 'Live messages did not reach the other instances');
-      });
+      await pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(giveUpOnBacklog);
     }
     flushing = undefined;
   }
 
-  await listen();
+  /** The others cannot know that they missed something, so their clients are told to refetch. */
+  function giveUpOnBacklog(error: unknown) {
+    log.warn({ err: error }, 'Live messages did not reach the other instances');
+    waiting.length = 0;
+    clearTimeout(retry);
+    retry = setTimeout(() => send(RESYNC_TOPIC, ''), RETRY_MS);
+  }
+
   return {
-    send(...message: Message) {
-      waiting.push(JSON.stringify(message));
-      flushing ??= flush();
-    },
+    send,
+    isListening: listener.isListening,
     async close() {
-      const client = listener;
-      listener = undefined;
-      clearTimeout(reconnection);
-      await Promise.all([flushing, client?.end()]);
+      listener.close();
+      await flushing;
+      clearTimeout(retry);
     },
   };
 }
