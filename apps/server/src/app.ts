@@ -48,7 +48,7 @@ export async function buildApp(
   services: Services,
   extraRoutes: Route[] = [],
 ): Promise<FastifyInstance> {
-  const app = await createHttpServer(services.log);
+  const app = await createHttpServer(services);
   registerRoutes(app, [...routes, ...extraRoutes], services, identifyRequest);
   registerLiveChannel(app, services);
   if (services.config.PAYMENTS === 'test') await registerTestPayPage(app, services);

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { pino } from 'pino';
 import { createLocalNotifier } from './features/notifications';
 import { createTestProvider } from './features/payments';
 import { createAccessTokens } from './infra/access-tokens';
@@ -10,6 +9,7 @@ import { createDb } from './infra/db/database';
 import { migrate } from './infra/db/migrate';
 import { loadInstallation } from './infra/installation';
 import { openLive } from './infra/live/open-live';
+import { createLog } from './infra/log';
 import type { Notifier } from './infra/notifier';
 import type { Services } from './infra/services';
 
@@ -20,9 +20,6 @@ export interface ServiceOptions {
   sendMail?: Notifier['sendMail'];
 }
 
-/** A database error's other fields can quote the row that caused it, with someone's details. */
-const withoutData = ({ name, message, stack }: Error) => ({ name, message, stack });
-
 /** Connects to the database, brings its schema up to date, and puts the services together. */
 export async function openServices({
   config,
@@ -30,7 +27,7 @@ export async function openServices({
   clock = systemClock,
   sendMail,
 }: ServiceOptions) {
-  const log = pino({ level: config.LOG_LEVEL, serializers: { err: withoutData } });
+  const log = createLog(config);
   const connection = await connect({ databaseUrl: config.DATABASE_URL, dataDir: config.DATA_DIR });
   try {
     const db = createDb(connection.pool);
@@ -40,6 +37,11 @@ export async function openServices({
     const services: Services = {
       config,
       installation,
+      instance: {
+        isDraining: false,
+        isListening: live.isListening,
+        waitingQueries: () => connection.pool.waitingCount,
+      },
       isDemo,
       db,
       clock,

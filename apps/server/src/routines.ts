@@ -1,9 +1,15 @@
-import { deleteExpiredCodes, forgetExpiredSessions } from './features/auth';
+import {
+  deleteExpiredCodes,
+  deleteExpiredResetLinks,
+  forgetExpiredSessions,
+} from './features/auth';
+import { photoCleanUp } from './features/media';
 import { mailRunner, noticeRunner } from './features/notifications';
 import { expiryRoutine } from './features/orders';
 import { refundRunner } from './features/payments';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
+import { forgetFailedJobs } from './infra/outbox/outbox-store';
 import { forgetOldTries } from './infra/rate-limit';
 import type { Routine } from './infra/scheduler';
 
@@ -13,10 +19,19 @@ const tidyUp: Routine = {
   async run(services) {
     await forgetExpiredSessions(services);
     await deleteExpiredCodes(services.db, services.clock.now());
+    await deleteExpiredResetLinks(services.db, services.clock.now());
+    await forgetFailedJobs(services);
     await forgetOldOutcomes(services);
     await forgetOldTries(services);
   },
 };
 
 /** All of the server's background work. */
-export const routines = [expiryRoutine, refundRunner, noticeRunner, mailRunner, tidyUp];
+export const routines = [
+  expiryRoutine,
+  refundRunner,
+  noticeRunner,
+  mailRunner,
+  tidyUp,
+  photoCleanUp,
+];

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { freePort } from '../../../scripts/lib/free-port';
 import { ROOT } from '../../../scripts/lib/root';
+import { until } from './until';
 
 interface Database {
   databaseUrl?: string;
@@ -28,21 +29,12 @@ export async function startProcess(database: Database, settings: NodeJS.ProcessE
   const PORT = String(await freePort());
   const { child, ended, output } = launch(['serve'], database, { PORT, ...settings });
 
-  async function printed(text: string) {
-    while (!output().includes(text)) {
-      const hasEnded = await Promise.race([
-        once(child.stdout, 'data').then(() => false),
-        ended.then(() => true),
-      ]);
-      if (hasEnded && !output().includes(text)) throw new Error(`It ended with:\n${output()}`);
-    }
-  }
-
   function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
     return ended;
   }
 
-  await printed('is ready');
-  return { url: `http://127.0.0.1:${PORT}`, output, printed, stop };
+  await until(() => output().includes('is ready') || child.exitCode !== null);
+  if (child.exitCode !== null) throw new Error(`It did not start:\n${output()}`);
+  return { url: `http://127.0.0.1:${PORT}`, output, stop };
 }

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import type { ServerMessage } from '@food-delivery/contract';
 import WebSocket from 'ws';
-import type { TestServer } from './test-server';
 
 /** A live connection that keeps all it hears. The server closes it when it stops. */
-export async function listen(server: TestServer, token: string, ...topics: string[]) {
+export async function listen(server: { url: string }, token: string, ...topics: string[]) {
   const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
   const heard: ServerMessage[] = [];
   const closed = new Promise<number>((resolve) => socket.once('close', resolve));

@@ -12,6 +12,7 @@ export const linking: LinkingOptions<RootParams> = {
       SignUp: 'sign-up',
       EmailCode: 'sign-in/code',
       ResetPassword: 'sign-in/reset',
+      ResetLink: 'reset/:token',
       CompleteProfile: 'welcome',
       Join: 'join/:inviteToken',
 

@@ -4,6 +4,7 @@ import { useSession } from '../data/session-state';
 import { AddressEditScreen } from '../features/addresses/address-edit-screen';
 import { CompleteProfileScreen } from '../features/auth/complete-profile-screen';
 import { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
+import { ResetLinkScreen } from '../features/auth/reset-link-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
@@ -84,6 +85,8 @@ export function RootNavigator() {
         </Stack.Group>
       )}
 
+      {/* Signing in changes the key, which closes the screen. */}
+      <Stack.Screen name="ResetLink" component={ResetLinkScreen} navigationKey={user?.id ?? ''} />
       <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );

@@ -13,6 +13,7 @@ interface Screens {
   SignUp: undefined;
   EmailCode: undefined;
   ResetPassword: undefined;
+  ResetLink: { token: string };
   CompleteProfile: undefined;
   Join: { inviteToken: string };
 

@@ -43,6 +43,26 @@ program
   .description('load a backup into an empty database of either kind; stop the server first')
   .action(async (file: string) => (await import('./backup')).restoreFrom(file));
 
+program
+  .command('accounts')
+  .description("help with people's accounts")
+  .command('reset <email>')
+  .description('print a one-time link with which a locked-out person sets a new password')
+  .action(async (email: string) => (await import('./reset-account')).resetAccount(email));
+
+const mail = program
+  .command('mail')
+  .description('show the mail that is waiting or has failed')
+  .action(async () => (await import('./mail')).showMail());
+mail
+  .command('retry')
+  .description('try the failed mail again')
+  .action(async () => (await import('./mail')).retryMail());
+mail
+  .command('test <email>')
+  .description("send one mail now, and print the mail server's answer")
+  .action(async (email: string) => (await import('./mail')).testMail(email));
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = 1;

@@ -1,14 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '../app';
+import { serveMetrics } from '../features/metrics';
 import type { Config } from '../infra/config';
 import { describeFailure } from '../infra/db/describe-failure';
+import { serveApiReference } from '../infra/http/api-reference';
+import { drain } from '../infra/http/drain';
 import type { Route } from '../infra/http/routes';
 import { serveWebApp } from '../infra/http/serve-web-app';
 import { type Routine, startRoutine } from '../infra/scheduler';
 import type { Services } from '../infra/services';
 import { StartupError } from '../infra/startup-error';
 import { routines } from '../routines';
+
+const LAST_REQUESTS_MS = 20_000;
 
 interface ServerOptions {
   webRoot: string;
@@ -24,14 +30,25 @@ export async function runServer(
 ): Promise<void> {
   const app = await buildApp(services, extraRoutes);
   await serveWebApp(app, webRoot);
-  await app.listen({ host: services.config.HOST, port: services.config.PORT });
+  await serveApiReference(app);
+  await serveMetrics(app, services);
+  await app
+    .listen({ host: services.config.HOST, port: services.config.PORT })
+    .catch(async (error: unknown) => {
+      await app.close();
+      throw new StartupError(`Cannot listen on PORT: ${describeFailure(error)}.`);
+    });
   const stops = [...routines, ...extraRoutines].map((routine) => startRoutine(routine, services));
   const told = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   onReady();
 
   await told;
+  services.instance.isDraining = true;
+  services.log.info('Stopping');
+  // A load balancer goes on sending requests until it has seen that this instance is not ready.
+  await sleep(services.config.DRAIN_SECONDS * 1000);
   await Promise.all(stops.map((stop) => stop()));
-  await app.close();
+  await drain(app, LAST_REQUESTS_MS);
 }
 
 /** Fails at once, and not after the database has been opened or a town has been built. */

@@ -29,6 +29,10 @@ async function whatIsMissing({ db, config }: Services): Promise<string[]> {
     config.SMTP_URL
       ? ''
       : 'Mail is off, so the app offers no email codes. Set SMTP_URL to turn it on.',
+    'Push is off, so alerts reach only a device that has the app open.',
+    config.PUBLIC_URL.startsWith('https:') && !config.TRUSTED_PROXIES
+      ? "TRUSTED_PROXIES is not set, so all visitors share the proxy's limit on sign-ins."
+      : '',
     config.PAYMENTS === 'test'
       ? 'PAYMENTS is test: online orders count as paid, and no money moves.'
       : '',

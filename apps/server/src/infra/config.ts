@@ -1,6 +1,7 @@
 import { PAYMENT_MODES } from '@food-delivery/contract';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { type InferType, number, object, string, ValidationError } from 'yup';
+import { isProxyAddress, splitProxies } from './http/proxy-list';
 import { StartupError } from './startup-error';
 
 // No message repeats a setting's value, which may hold a password.
@@ -30,6 +31,13 @@ const settings = object({
     message: 'must have no path: the server needs a host name of its own',
     test: (value) => !value || (URL.parse(value)?.pathname ?? '/') === '/',
   }),
+  TRUSTED_PROXIES: string().test({
+    message: 'must be IP addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/24',
+    test: (value) => splitProxies(value).every(isProxyAddress),
+  }),
+  DRAIN_SECONDS: wholeNumber(0, 300).default(0),
+  METRICS_PORT: wholeNumber(1, 65_535),
+  METRICS_HOST: string().default('127.0.0.1'),
   DATA_DIR: string().default('data'),
   DATABASE_URL: string().matches(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   COUNTRY: string()

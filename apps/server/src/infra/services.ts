@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './db/database';
 import type { Installation } from './installation';
+import type { Instance } from './instance';
 import type { LiveHub } from './live/hub';
 import type { Notifier } from './notifier';
 import type { PaymentProvider } from './payment-provider';
@@ -13,6 +14,7 @@ import type { PaymentProvider } from './payment-provider';
 export interface Services {
   config: Config;
   installation: Installation;
+  instance: Instance;
   isDemo: boolean;
   db: Db;
   clock: Clock;

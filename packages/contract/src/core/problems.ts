@@ -13,6 +13,7 @@ const PROBLEMS = {
   'invite-for-another': [403, 'This invite is for another email address'],
   'not-found': [404, 'There is no such thing here'],
   'invite-invalid': [404, 'This invite was used, was withdrawn or has expired'],
+  'reset-link-invalid': [404, 'This link was used, was replaced or has expired'],
   'email-taken': [409, 'An account with this email already exists'],
   'order-conflict': [409, 'The order has changed, and this no longer applies'],
   'order-expired': [409, 'The time to accept this order has run out'],
@@ -45,6 +46,7 @@ const PROBLEMS = {
   'promo-min-spend': [422, 'Minimum spend not reached'],
   'rate-limited': [429, 'Too many tries; wait a little'],
   internal: [500, 'The server could not finish this'],
+  'not-ready': [503, 'This server cannot take requests now'],
   'map-unavailable': [502, "The map's provider did not answer"],
   'payment-provider-unavailable': [502, 'The payment provider did not answer'],
 } as const;

@@ -10,6 +10,7 @@ const code = label(20).transform(tidied((typed) => typed.replace(/[\s-]/g, '')))
 export const emailInput = shape({ email: email() });
 export const codeInput = shape({ code });
 export const resetInput = shape({ code, password: newPassword });
+export const newPasswordInput = shape({ password: newPassword });
 export const passwordInput = shape({ password: newPassword, currentPassword: password.optional() });
 export const deletionInput = shape({
   password: password.optional(),
@@ -40,6 +41,15 @@ export const credentialEndpoints = defineEndpoints({
     path: '/auth/resetPassword',
     access: 'anyone',
     body: resetInput.shape({ email: email() }),
+    output: session,
+  },
+  resetByLink: {
+    summary:
+      "Set a new password with the token from an operator's link, and end every other session",
+    method: 'POST',
+    path: '/auth/resetByLink',
+    access: 'anyone',
+    body: newPasswordInput.shape({ token: label(200) }),
     output: session,
   },
   setPassword: {

@@ -25,6 +25,13 @@ export const systemEndpoints = defineEndpoints({
     access: 'anyone',
     output: shape({ status: oneOf(['ok']) }),
   },
+  getReadiness: {
+    summary: 'Whether a load balancer should send requests here; a 503 if not',
+    method: 'GET',
+    path: '/readyz',
+    access: 'anyone',
+    output: shape({ status: oneOf(['ok']) }),
+  },
   getServerInfo: {
     summary: 'What the app needs to know about this server',
     method: 'GET',

@@ -5,6 +5,7 @@ import { resetPassword, setPassword } from './change-password';
 import { confirmEmail, signInByCode } from './code-sign-in';
 import { mailCode, withCode } from './email-codes';
 import { TRIES_PER_IP } from './limits';
+import { resetByLink } from './reset-links';
 import { handOverSession } from './session-transport';
 
 export const credentialRoutes = implement(credentialEndpoints, {
@@ -23,6 +24,11 @@ export const credentialRoutes = implement(credentialEndpoints, {
   async resetPassword(call, services) {
     await spendTry(services, TRIES_PER_IP, call.request.ip);
     return handOverSession(call, await resetPassword(services, call.body), services.config);
+  },
+
+  async resetByLink(call, services) {
+    await spendTry(services, TRIES_PER_IP, call.request.ip);
+    return handOverSession(call, await resetByLink(services, call.body), services.config);
   },
 
   setPassword: ({ caller, body }, services) => setPassword(services, caller, body),

@@ -4,6 +4,8 @@ export { credentialRoutes } from './credential-routes';
 export { withCode } from './email-codes';
 export { identifyRequest } from './identify';
 export { hashPassword } from './passwords';
+export { deleteExpiredResetLinks } from './reset-link-store';
+export { issueResetToken, RESET_LINK_HOURS } from './reset-links';
 export { authRoutes } from './routes';
 export { forgetExpiredSessions } from './session-store';
 export { handOverSession } from './session-transport';

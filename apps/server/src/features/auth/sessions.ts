@@ -5,6 +5,7 @@ import type { Services } from '../../infra/services';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { findUser } from '../accounts';
 import { readRefreshToken, writeRefreshToken } from './refresh-token';
+import { deleteResetLinkOf } from './reset-link-store';
 import { advanceSession, deleteSession, deleteSessionsOf, insertSession } from './session-store';
 
 /** Counted from the last refresh, so only a device that is left unused is signed out. */
@@ -34,8 +35,10 @@ export async function endSession({ db, live, installation }: Services, token: st
   if (session) live.announceRightsChange(session.userId);
 }
 
+/** A reset link is a way in too, so it ends with them. */
 export async function endOtherSessions(tx: Tx, userId: string, keptId?: string): Promise<void> {
   await deleteSessionsOf(tx.db, userId, keptId);
+  await deleteResetLinkOf(tx.db, userId);
   announceRightsChange(tx, userId);
 }
 

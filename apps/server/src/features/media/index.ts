@@ -1,2 +1,3 @@
 export { mediaRoutes } from './routes';
 export { savePhoto } from './save-photo';
+export { photoCleanUp } from './unused-photo-store';

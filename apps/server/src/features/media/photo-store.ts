@@ -7,7 +7,8 @@ export async function insertPhoto(
   await db
     .insertInto('photos')
     .values(photo)
-    .onConflict((conflict) => conflict.doNothing())
+    // Uploading it again renews its time of grace before the clean-up.
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ createdAt: photo.createdAt }))
     .execute();
 }
 

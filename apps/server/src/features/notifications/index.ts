@@ -1,5 +1,5 @@
 export { createLocalNotifier } from './local-notifier';
-export { mailJob, mailRunner } from './mail';
+export { type Mail, mailJob, mailRunner } from './mail';
 export { noticeJob, noticeRunner } from './notices';
 export { notificationRoutes } from './routes';
 export { smtpSender } from './smtp';

@@ -1,7 +1,7 @@
 import { jobRunner } from '../../infra/outbox/job-runner';
 import { defineJob } from '../../infra/outbox/jobs';
 
-interface Mail {
+export interface Mail {
   to: string;
   subject: string;
   body: string;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -5,14 +6,21 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { problem, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { type FastifyInstance } from 'fastify';
 import { version } from '../../../package.json';
+import type { Services } from '../services';
 import { replyWithProblem } from './problem-replies';
+import { splitProxies } from './proxy-list';
+import { REQUEST_ID_HEADER, RequestLog } from './request-log';
 
 const MAX_JSON_BYTES = 512 * 1024;
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 4 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+
+const API_DESCRIPTION = `Amounts are whole centavos, and times are ISO 8601. An error is an RFC 9457 problem
+document with a stable \`code\`. To try a route, sign in with \`POST /auth/signIn\` and give the
+\`accessToken\` to **Authorize**. What you send here acts on this server's real data.`;
 
 const contentSecurityPolicy = {
   directives: {
@@ -27,12 +35,22 @@ const contentSecurityPolicy = {
 };
 
 /** Fastify with its plugins and limits, and no route of the product yet. */
-export async function createHttpServer(log: FastifyBaseLogger): Promise<FastifyInstance> {
+export async function createHttpServer({ log, config }: Services): Promise<FastifyInstance> {
+  const proxies = splitProxies(config.TRUSTED_PROXIES);
   const app = fastify({
     loggerInstance: log,
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
+    trustProxy: proxies.length > 0 && proxies,
+    // A request that has reached a stopping server is still answered.
+    return503OnClosing: false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithProblem,
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(REQUEST_ID_HEADER, request.id);
+    done();
   });
   app.setErrorHandler(replyWithProblem);
   app.setNotFoundHandler((request, reply) =>
@@ -55,7 +73,7 @@ export async function createHttpServer(log: FastifyBaseLogger): Promise<FastifyI
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Food Delivery Restaurant Manager', version },
+      info: { title: 'Food Delivery Restaurant Manager', version, description: API_DESCRIPTION },
       components: {
         securitySchemes: {
           bearer: { type: 'http', scheme: 'bearer' },

@@ -1,5 +1,6 @@
 import { Problem, problem } from '@food-delivery/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { routeOf } from './request-log';
 
 /** The one error handler: whatever went wrong, the reply is a problem document. */
 export function replyWithProblem(
@@ -8,7 +9,8 @@ export function replyWithProblem(
   reply: FastifyReply,
 ): void {
   const { document } = error instanceof Problem ? error : problemOf(error);
-  if (document.status >= 500) request.log.error({ err: error }, 'A request failed');
+  if (document.status >= 500 && document.code !== 'not-ready')
+    request.log.error({ err: error, route: routeOf(request) }, 'A request failed');
   if (document.retryAfterSeconds) reply.header('retry-after', document.retryAfterSeconds);
   reply
     .code(document.status)

@@ -18,6 +18,7 @@ export function routeSchema(operationId: string, endpoint: Endpoint): FastifySch
   return {
     operationId,
     summary,
+    tags: [sectionOf(endpoint)],
     description: `Access: ${access}.`,
     security:
       access === 'anyone' ? [] : [{ [access === 'payment-provider' ? 'webhook' : 'bearer']: [] }],
@@ -27,6 +28,12 @@ export function routeSchema(operationId: string, endpoint: Endpoint): FastifySch
     ...(endpoint.idempotent && { headers: IDEMPOTENCY_HEADER }),
     response: responseOf(endpoint),
   };
+}
+
+/** The reference's heading: the path's first word, and for a restaurant its next word too. */
+function sectionOf({ path }: Endpoint): string {
+  const words = path.match(/(?<=\/)[a-z-]+/g) ?? [];
+  return words.slice(0, words[0] === 'restaurants' ? 2 : 1).join(': ');
 }
 
 function responseOf({ output, mediaType, status }: Endpoint) {

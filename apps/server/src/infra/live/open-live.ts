@@ -8,5 +8,9 @@ export async function openLive({ engine, pool }: Connection, log: FastifyBaseLog
   const hub = createLiveHub((topic, text) => relay?.send(topic, text));
   const relay: Awaited<ReturnType<typeof openPostgresRelay>> | undefined =
     engine === 'postgres' ? await openPostgresRelay(pool, log, hub.deliver) : undefined;
-  return { hub, close: async () => relay?.close() };
+  return {
+    hub,
+    isListening: () => relay?.isListening() ?? true,
+    close: async () => relay?.close(),
+  };
 }

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, secondsAfter } from '../clock';
 import { describeFailure } from '../db/describe-failure';
+import { describeForLog } from '../log';
 import type { Routine } from '../scheduler';
 import type { Services } from '../services';
 import { withinSeconds } from '../time-limit';
@@ -29,7 +30,7 @@ export function jobRunner<Payload extends object>(
         ),
       );
       if (done.length > 0) await services.db.deleteFrom('outbox').where('id', 'in', done).execute();
-      isFull = jobs.length === BATCH_SIZE;
+      isFull = jobs.length === BATCH_SIZE && !services.instance.isDraining;
     }
   }
   return { name: kind.name, everySeconds: POLL_SECONDS, run };
@@ -65,7 +66,9 @@ async function postpone(
   error: unknown,
 ) {
   const lastError = describeFailure(error);
-  log.warn({ job: id, kind, attempts, lastError }, 'A job failed');
+  // A mail server's refusal can quote the mail, so the log gets the error's code where it has one.
+  const { code, message } = describeForLog(error);
+  log.warn({ job: id, kind, attempts, cause: code ?? message }, 'A job failed');
   const backoff = Math.min(2 ** attempts, HOUR);
   const dueAt = attempts < maxAttempts ? secondsAfter(clock.now(), backoff) : null;
   await db.updateTable('outbox').set({ dueAt, lastError }).where('id', '=', id).execute();

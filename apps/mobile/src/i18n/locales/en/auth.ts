@@ -18,6 +18,8 @@ export const auth = {
   forgot: 'Forgot password?',
   codeTitle: 'Sign in with a code',
   resetTitle: 'Reset your password',
+  resetLinkMessage: 'Choose a new password. Your other devices will be signed out.',
+  resetLinkAction: 'Save and sign in',
   codeWarning:
     'If you have never confirmed this address, signing in by code removes its password and signs out other devices. You can then set a new password.',
   sendCode: 'Send code',

@@ -43,6 +43,7 @@ const problem = {
   'owner-only': 'Access denied. Only the owner can open this.',
   'invite-for-another': 'This invite is for another email address.',
   'not-found': 'This no longer exists.',
+  'reset-link-invalid': 'This link was used, was replaced or has expired. Ask for a new one.',
   'invite-invalid': 'This invite was used, was withdrawn or has expired. Ask for a new one.',
   'email-taken': 'There is already an account with this email.',
   'order-conflict': 'The order had already changed.',
@@ -80,6 +81,7 @@ const problem = {
   'rate-limited': 'Too many tries. Wait a few minutes and try again.',
   'payment-provider-unavailable': 'Online payment isn’t working right now. Try again, or pay cash.',
   'map-unavailable': 'The map isn’t available right now.',
+  'not-ready': 'The server is busy. Please try again in a moment.',
   internal: 'Something went wrong on the server. Please try again.',
 } as const satisfies Record<ProblemCode, string>;
 

@@ -18,6 +18,7 @@ export interface AccountTables {
     createdAt: Timestamp;
     expiresAt: Timestamp;
   };
+  resetLinks: { userId: string; tokenHash: string; expiresAt: Timestamp };
   emailCodes: { email: string; codeHash: string; expiresAt: Timestamp };
   deviceTokens: { token: string; userId: string; sessionId: string; platform: string };
 }

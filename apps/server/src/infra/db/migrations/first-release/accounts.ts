@@ -37,6 +37,12 @@ create table email_codes (
   expires_at timestamptz not null
 );
 
+create table reset_links (
+  user_id uuid primary key references users on delete cascade,
+  token_hash text not null unique,
+  expires_at timestamptz not null
+);
+
 create table device_tokens (
   token text primary key,
   user_id uuid not null references users on delete cascade,

@@ -1,0 +1,37 @@
+import { newPasswordInput } from '@food-delivery/contract';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
+import { signInWith } from '../../data/session';
+import { useSession } from '../../data/session-state';
+import { ShortForm } from '../../forms/short-form';
+import { useContractForm } from '../../forms/use-contract-form';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGoBack } from '../../navigation/use-go-back';
+import { showToast } from '../../platform/toast';
+import { Text } from '../../ui/text';
+import { NewPasswordField, signInFailures } from './auth-fields';
+import { AuthLayout } from './auth-layout';
+
+/** Opened by the one-time link that the server's operator gives to someone who is locked out. */
+export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
+  const { t } = useTranslation();
+  const user = useSession((state) => state.user);
+  const goBack = useGoBack(user ? 'Ordering' : 'SignIn');
+  const form = useContractForm(newPasswordInput, { password: '' }, signInFailures);
+  const submit = form.submitWith(async ({ password }) => {
+    const body = { ...route.params, password };
+    const session = await signInWith(() => api.resetByLink({ body }));
+    showToast({ kind: 'done', title: t('profile.passwordSaved') });
+    // A change of account closes this screen by itself.
+    if (session.user.id === user?.id) goBack();
+  });
+
+  return (
+    <AuthLayout title={t('auth.resetTitle')} onBack={goBack}>
+      <Text>{t('auth.resetLinkMessage')}</Text>
+      <ShortForm form={form} label={t('auth.resetLinkAction')} onSubmit={submit}>
+        <NewPasswordField label={t('auth.newPassword')} onSubmitEditing={submit} />
+      </ShortForm>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import { DAY, secondsAfter } from '../../infra/clock';
+import type { Routine } from '../../infra/scheduler';
+import { PHOTO_REFERENCES } from './photo-references';
+
+/** A photo is uploaded before the form that will use it is saved. */
+const GRACE_DAYS = 7;
+
+function namesIn(reference: string) {
+  const table = sql.table(reference.slice(0, reference.indexOf('.')));
+  return sql<string>`(
+    select (regexp_matches(held::text, '/photos/([0-9a-f]+[.]webp)', 'g'))[1]
+    from (select distinct ${sql.ref(reference)}::text as held from ${table}) different
+  )`;
+}
+
+export const photoCleanUp: Routine = {
+  name: 'photo-clean-up',
+  everySeconds: DAY,
+  async run({ db, clock }) {
+    await db
+      .deleteFrom('photos')
+      .where('createdAt', '<', secondsAfter(clock.now(), -GRACE_DAYS * DAY).toISOString())
+      .where((photo) =>
+        photo.and(PHOTO_REFERENCES.map((column) => photo('name', 'not in', namesIn(column)))),
+      )
+      .execute();
+  },
+};
