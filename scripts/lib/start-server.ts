@@ -10,10 +10,13 @@ import { ROOT } from './root';
 export interface ServerOptions {
   command?: 'demo' | 'serve';
   settings?: Record<string, string>;
+  /** An installed copy of the command, instead of this checkout's. */
+  cli?: string;
 }
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
+const BUILT_CLI = path.join(ROOT, 'dist/cli.mjs');
 const POLL_MS = 100;
 const MAX_POLLS = 1200;
 
@@ -21,7 +24,11 @@ const MAX_POLLS = 1200;
 const SYSTEM_VARIABLES = ['PATH', 'HOME', 'TMPDIR', 'TEMP', 'SystemRoot'];
 
 /** Starts the built server on a free port with an empty data folder, and waits until it answers. */
-export async function startServer({ command = 'demo', settings }: ServerOptions = {}) {
+export async function startServer({
+  command = 'demo',
+  settings,
+  cli = BUILT_CLI,
+}: ServerOptions = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'food-delivery-data-'));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -35,7 +42,7 @@ export async function startServer({ command = 'demo', settings }: ServerOptions 
   let endProcess: ((signal: NodeJS.Signals) => Promise<unknown>) | undefined;
 
   async function start() {
-    const child = spawn(process.execPath, [path.join(ROOT, 'dist/cli.mjs'), command], { env });
+    const child = spawn(process.execPath, [cli, command], { env });
     const closed = new Promise((resolve) => child.once('close', resolve));
     endProcess = (signal) => (child.kill(signal) ? closed : Promise.resolve());
     for (const stream of [child.stdout, child.stderr]) {
