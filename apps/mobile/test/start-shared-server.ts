@@ -17,5 +17,6 @@ export default async function startSharedServers() {
   globalThis.sharedServers = [usual, impatient, mail];
   process.env.MAIL_FOLDER = mail.folder;
   process.env.EXPO_PUBLIC_SERVER_URL = usual.url;
+  process.env.SERVER_DATA_DIR = usual.dataDir;
   process.env.IMPATIENT_SERVER_URL = impatient.url;
 }

@@ -86,7 +86,7 @@ export function RootNavigator() {
       )}
 
       {/* Signing in changes the key, which closes the screen. */}
-      <Stack.Screen name="ResetLink" component={ResetLinkScreen} navigationKey={user?.id ?? ''} />
+      <Stack.Screen name="ResetLink" component={ResetLinkScreen} navigationKey={user?.id} />
       <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );
