@@ -14,7 +14,12 @@ const isShipping = !isInCheckout || global === 'true' || ['pack', 'publish'].inc
 const OUTER_OPTIONS =
   /^npm_config_(global|location|prefix|omit|production|dry_run|json|install_links)$/i;
 
-if (isShipping) {
+// Without this option, npm links a global install to a clone and deletes the clone midway.
+const isFromGit = '_PACOTE_NO_PREPARE_' in process.env;
+if (isFromGit && global === 'true' && process.env.npm_config_install_links !== 'true') {
+  console.error('To install from git with --global, add --install-links.');
+  process.exitCode = 1;
+} else if (isShipping) {
   const env = Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !OUTER_OPTIONS.test(name)),
   );

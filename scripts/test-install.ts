@@ -5,7 +5,7 @@ import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { name } from '../package.json';
+import { name, version } from '../package.json';
 import { exercise } from './install-check/exercise';
 import { ROOT } from './lib/root';
 import { npm } from './lib/run';
@@ -15,13 +15,14 @@ const BUILD_TOOLS = /(^|node_modules\/)(@?expo|react|metro|esbuild|typescript|ts
 
 function runNpm(cwd: string, ...args: string[]) {
   const [program, ...rest] = npm(...args);
-  return execFileSync(program, rest, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 2] });
+  execFileSync(program, rest, { cwd, stdio: ['ignore', 'inherit', 'inherit'] });
 }
 
 const SOURCES: Record<string, (folder: string) => string[]> = {
-  tarball: (folder) => [
-    path.join(folder, runNpm(ROOT, 'pack', '--loglevel=warn', '--pack-destination', folder).trim()),
-  ],
+  tarball(folder) {
+    runNpm(ROOT, 'pack', '--loglevel=warn', '--pack-destination', folder);
+    return [path.join(folder, `${name}-${version}.tgz`)];
+  },
   // Without --install-links, npm leaves a link to a clone that it then deletes.
   git: () => ['--install-links', `git+${pathToFileURL(ROOT).href}`],
 };

@@ -1,9 +1,10 @@
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json';
 import { ROOT } from '../lib/root';
 
+const SWAGGER_UI_FILES = 'node_modules/@fastify/swagger-ui/static';
 const SHEBANG = '#!/usr/bin/env node\n';
 
 // Bundled CommonJS libraries still call `require` for Node's own modules.
@@ -35,6 +36,9 @@ export async function buildServer() {
   });
 
   await mkdir(outdir, { recursive: true });
+  await cp(path.join(ROOT, SWAGGER_UI_FILES), path.join(outdir, 'api-reference'), {
+    recursive: true,
+  });
   const oldChunks = (await readdir(outdir)).filter((name) => name.endsWith('.mjs'));
   await Promise.all(oldChunks.map((name) => rm(path.join(outdir, name))));
   for (const file of outputFiles) {

@@ -39,10 +39,12 @@ export async function startServer({
     ...settings,
   };
   let output = '';
+  let pid = 0;
   let endProcess: ((signal: NodeJS.Signals) => Promise<unknown>) | undefined;
 
   async function start() {
     const child = spawn(process.execPath, [cli, command], { env });
+    pid = child.pid ?? 0;
     const closed = new Promise((resolve) => child.once('close', resolve));
     endProcess = (signal) => (child.kill(signal) ? closed : Promise.resolve());
     for (const stream of [child.stdout, child.stderr]) {
@@ -74,6 +76,7 @@ export async function startServer({
   return {
     url,
     dataDir,
+    pid: () => pid,
     /** All that it has printed, across restarts. The demo prints its mail here. */
     output: () => output,
     /** Ends the process and keeps its data. Pass 'SIGKILL' for a crash. */

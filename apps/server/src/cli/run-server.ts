@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '../app';
 import { serveMetrics } from '../features/metrics';
@@ -30,7 +31,7 @@ export async function runServer(
 ): Promise<void> {
   const app = await buildApp(services, extraRoutes);
   await serveWebApp(app, webRoot);
-  await serveApiReference(app);
+  await serveApiReference(app, path.join(webRoot, '../api-reference'));
   await serveMetrics(app, services);
   await app
     .listen({ host: services.config.HOST, port: services.config.PORT })
