@@ -21,7 +21,10 @@ export async function backUpTo(file: string): Promise<void> {
     throw new StartupError(`There is no folder ${folder}.`);
 
   await withConnection(config, async (connection) => {
-    const { rows, heldMs } = await backUp(connection, file).catch(inOneLine('backup'));
+    // Ending at once would leave half a file behind.
+    const stop = new AbortController();
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop.abort());
+    const { rows, heldMs } = await backUp(connection, file, stop.signal).catch(inOneLine('backup'));
     const megabytes = (statSync(file).size / 1e6).toFixed(1);
     console.log(`Saved ${rows} rows to ${file} (${megabytes} MB).`);
     if (heldMs) console.log(`It had the database to itself for ${(heldMs / 1000).toFixed(2)} s.`);

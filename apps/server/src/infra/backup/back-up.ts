@@ -21,7 +21,7 @@ const quote = pg.escapeIdentifier;
  * embedded database has one session, which a transaction takes from everyone else, so there the
  * cursors are held: the commit copies them to temporary files, and they are read between requests.
  */
-export function backUp({ pool, engine }: Connection, file: string) {
+export function backUp({ pool, engine }: Connection, file: string, signal?: AbortSignal) {
   const run = `backup_${randomBytes(4).toString('hex')}`;
   const cursorOf = (index: number) => `${run}_${index}`;
   const summary = { rows: 0, heldMs: 0 };
@@ -52,7 +52,7 @@ export function backUp({ pool, engine }: Connection, file: string) {
   }
 
   return withClient(pool, async (client, db) => {
-    await writeBackupFile(file, entries(client, db));
+    await writeBackupFile(file, entries(client, db), signal);
     return summary;
   });
 }

@@ -18,9 +18,9 @@ import { restore } from './restore';
 const server = setUpServer();
 const inFolder = (name: string) => path.join(server.database.dataDir, name);
 
-async function backUpTo(file: string) {
+async function backUpTo(file: string, signal?: AbortSignal) {
   const connection = await connectForTask(server.database);
-  await backUp(connection, file).finally(connection.close);
+  await backUp(connection, file, signal).finally(connection.close);
   return file;
 }
 
@@ -71,7 +71,10 @@ test('a backup shows one moment, while the server goes on writing', async () => 
   ).toEqual([]);
 });
 
-test('a backup replaces an earlier one, and never another file', async () => {
+test('a backup replaces an earlier one only when it is whole, and never another file', async () => {
+  await expect(backUpTo(saved(sound), AbortSignal.abort())).rejects.toThrow('aborted');
+  expect(readFileSync(inFolder('changed'))).toEqual(sound);
+
   const earlier = await backUpTo(saved(sound));
   expect(readFileSync(earlier)).not.toEqual(sound);
 

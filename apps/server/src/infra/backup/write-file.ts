@@ -10,13 +10,17 @@ import { isBackup } from './read-file';
 const OWNER_ONLY = 0o600;
 
 /** The file gets its name only once all of it is on disk, so a failure spares an earlier backup. */
-export async function writeBackupFile(file: string, entries: AsyncIterable<Entry>) {
+export async function writeBackupFile(
+  file: string,
+  entries: AsyncIterable<Entry>,
+  signal?: AbortSignal,
+) {
   await assertReplaceable(file);
   const draft = `${file}.${randomBytes(4).toString('hex')}.partial`;
   try {
     const handle = await open(draft, 'wx', OWNER_ONLY);
     const gzip = createGzip({ level: constants.Z_BEST_SPEED });
-    await pipeline(toLines(entries), gzip, handle.createWriteStream());
+    await pipeline(toLines(entries), gzip, handle.createWriteStream(), { signal });
     await flush(draft, 'r+');
     await rename(draft, file);
     if (process.platform !== 'win32') await flush(path.dirname(file), 'r');
