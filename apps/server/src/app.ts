@@ -2,6 +2,8 @@ import type { FastifyInstance } from 'fastify';
 import { deletionRoutes } from './features/account-deletion';
 import { accountRoutes } from './features/accounts';
 import { authRoutes, credentialRoutes, identifyRequest } from './features/auth';
+import { blockRoutes } from './features/blocks';
+import { cashRoutes } from './features/cash';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
 import { registerLiveChannel } from './features/live';
@@ -9,14 +11,15 @@ import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
 import { notificationRoutes } from './features/notifications';
-import { orderRoutes } from './features/orders';
+import { orderRoutes, orderSearchRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
 import { placeRoutes } from './features/places';
 import { promotionRoutes } from './features/promotions';
 import { reportRoutes } from './features/reports';
-import { restaurantRoutes } from './features/restaurants';
+import { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './features/restaurants';
 import { staffRoutes } from './features/staff';
 import { systemRoutes } from './features/system';
+import { transferRoutes } from './features/transfers';
 import { createHttpServer } from './infra/http/create-http-server';
 import { registerRoutes } from './infra/http/register-routes';
 import type { Route } from './infra/http/routes';
@@ -25,15 +28,20 @@ import type { Services } from './infra/services';
 const routes = [
   accountRoutes,
   authRoutes,
+  blockRoutes,
+  cashRoutes,
   checkoutRoutes,
   credentialRoutes,
   deletionRoutes,
   deliveryRoutes,
+  kitchenRoutes,
   mapRoutes,
   mediaRoutes,
   menuRoutes,
   notificationRoutes,
   orderRoutes,
+  orderSearchRoutes,
+  paymentAccountRoutes,
   paymentRoutes,
   placeRoutes,
   promotionRoutes,
@@ -41,6 +49,7 @@ const routes = [
   restaurantRoutes,
   staffRoutes,
   systemRoutes,
+  transferRoutes,
 ].flat();
 
 /** The whole API. It does not listen, and starts no background work. */

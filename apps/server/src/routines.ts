@@ -5,8 +5,8 @@ import {
 } from './features/auth';
 import { photoCleanUp } from './features/media';
 import { mailRunner, noticeRunner } from './features/notifications';
-import { expiryRoutine } from './features/orders';
 import { refundRunner } from './features/payments';
+import { expiryRoutine } from './features/timeouts';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
 import { forgetFailedJobs } from './infra/outbox/outbox-store';

@@ -4,6 +4,7 @@ import { newCustomer } from './people';
 import { uploadPhoto } from './photo';
 import { openShop } from './shop';
 import type { TestServer } from './test-server';
+import { placeTransferOrder } from './transfer-order';
 
 /** Values that a careless copy would change. */
 const AWKWARD_TEXT = 'Niño\'s "lomi" \\N \\x00 🍜\ttab\nline\u2028null';
@@ -17,6 +18,7 @@ export async function fillTown(server: TestServer) {
   await shop.hire({ isRider: true });
   await shop.advance(await shop.order(customer, { promoCode: 'SAVE10' }), 'accept', 'ready');
   await customer.post('/orders', shop.cart(customer)).set('idempotency-key', 'k').expect(201);
+  await (await placeTransferOrder(server)).claim().expect(200);
 
   const { db } = server.services;
   await sql`insert into place_sources (name, credit, lat, lng)

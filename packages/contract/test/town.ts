@@ -64,8 +64,11 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         radiusKm: 0.3,
         deliveryFee: 4900,
         minOrder: 0,
+        maxCashOrder: null,
         prepMinutes: 20,
         hours: everyDay([ALL_DAY]),
+        specialHours: [],
+        isVatRegistered: false,
         posNoticeAccepted: true,
         ...fields,
       },
@@ -105,6 +108,21 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       return { ...person, staffId: invite.id };
     }
 
+    /** Customers see it once the operator has approved the restaurant. */
+    function addWallet() {
+      const wallet = {
+        kind: 'wallet',
+        provider: 'GCash',
+        accountName: 'Sample Owner',
+        accountNumber: '0917 123 4567',
+        qrUrl: null,
+      } as const;
+      return owner.api.setPaymentAccounts({
+        params,
+        body: { password: PASSWORD, accounts: [wallet] },
+      });
+    }
+
     const item = await addItem();
 
     function order(
@@ -122,7 +140,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     /** Has the owner give each command in turn, and returns the order after the last. */
     async function advance(
       placed: Order,
-      ...commands: ('accept' | 'reject' | 'prepare' | 'ready' | 'dispatch' | 'deliver')[]
+      ...commands: ('accept' | 'reject' | 'cancel' | 'prepare' | 'ready' | 'dispatch' | 'deliver')[]
     ) {
       const body = { prepMinutes: 20, reason: 'Out of rice' };
       const input = { params: { orderId: placed.id }, idempotencyKey: '', body };
@@ -131,7 +149,20 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       return latest;
     }
 
-    return { id, name, params, owner, category, item, addItem, addPromotion, hire, order, advance };
+    return {
+      id,
+      name,
+      params,
+      owner,
+      category,
+      item,
+      addItem,
+      addPromotion,
+      addWallet,
+      hire,
+      order,
+      advance,
+    };
   }
 
   return { centre, home, signUp, newCustomer, openShop };

@@ -1,3 +1,6 @@
+import type { IdDiscount } from './id-discount';
+import type { Centavos } from './money';
+
 export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out'] as const;
 export const ORDER_STATUSES = [...ACTIVE_STATUSES, 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -5,11 +8,37 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const PAYMENT_METHODS = ['cod', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+export const PAYMENT_PROVIDERS = ['transfer', 'test'] as const;
+export type PaymentProviderName = (typeof PAYMENT_PROVIDERS)[number];
+
 export const PAYMENT_STATUSES = ['pending', 'paid', 'failed', 'refunded', 'collected'] as const;
+
 export const REFUND_STATUSES = ['due', 'done'] as const;
 
-/** Who cancelled and why: the customer did, or the server did when a deadline passed. */
-export const CANCEL_REASONS = ['customer', 'unanswered', 'unpaid'] as const;
+/** After a prepaid delivery fails, the owner says whether the customer gets their money back. */
+export const REFUND_DECISIONS = ['undecided', 'granted', 'declined'] as const;
+
+/** Who cancelled and why: the customer, the server when a deadline passed, or the restaurant. */
+export const CANCEL_REASONS = [
+  'customer',
+  'unanswered',
+  'unpaid',
+  'unconfirmed',
+  'restaurant',
+  'failed-delivery',
+] as const;
+
+/** What the owner says became of money that belongs to no sale. */
+export const MONEY_OUTCOMES = ['never-taken', 'returned', 'kept'] as const;
+export type MoneyOutcome = (typeof MONEY_OUTCOMES)[number];
+
+export interface WaitingClaim {
+  id: string;
+  reference: string;
+  /** Which of the restaurant's accounts the customer says that they paid. */
+  account: string;
+  isRepeated: boolean;
+}
 
 /** The part of an order that commands read and change. Times are ISO 8601. */
 export interface OrderState {
@@ -21,40 +50,107 @@ export interface OrderState {
   /** When the server cancels the order, unless it is paid or answered first. */
   expiresAt: string | null;
   closedAt: string | null;
+  discount: Centavos;
+  total: Centavos;
+  idDiscount: IdDiscount | null;
   paymentMethod: PaymentMethod;
   paymentStatus: (typeof PAYMENT_STATUSES)[number];
+  paidOnline: Centavos;
   lastPaymentFailed: boolean;
+  /** The transfer that staff are to look for now. */
+  claim: WaitingClaim | null;
+  /** When a transfer was first claimed. From then on the restaurant can open the order. */
+  claimedAt: string | null;
   refundStatus: (typeof REFUND_STATUSES)[number] | null;
+  refundDecision: (typeof REFUND_DECISIONS)[number] | null;
   prepMinutes: number | null;
+  /** When the kitchen has promised the food, delays included. */
+  readyBy: string | null;
+  delayMinutes: number;
   rejectReason: string;
   cancelReason: (typeof CANCEL_REASONS)[number] | null;
+  /** The restaurant's own words on why it cancelled. */
+  cancelNote: string;
+  /** A rider took the customer's cash, not knowing that the order had been cancelled. */
+  hasStrayCash: boolean;
+  voidedAt: string | null;
+  voidReason: string;
+  /** Of a voided order's money, or of stray cash. */
+  moneyOutcome: MoneyOutcome | null;
   riderId: string | null;
   riderName: string;
   receiptIssued: boolean;
   receiptNumber: string;
 }
 
-/** A status, with `placed` told apart by whether the restaurant can see the order yet. */
-export type OrderStage = OrderStatus | 'unpaid';
+/** A status, with `placed` told apart by whether the order still waits for its payment. */
+export type OrderStage = OrderStatus | 'unpaid' | 'claimed';
 
-export function stageOf(order: Pick<OrderState, 'status' | 'submittedAt'>): OrderStage {
-  return order.status === 'placed' && order.submittedAt === null ? 'unpaid' : order.status;
+export function stageOf({
+  status,
+  submittedAt,
+  claim,
+}: Pick<OrderState, 'status' | 'submittedAt' | 'claim'>): OrderStage {
+  if (status !== 'placed' || submittedAt !== null) return status;
+  return claim ? 'claimed' : 'unpaid';
 }
+
+export const awaitsPayment = ({ status, submittedAt }: OrderState) =>
+  status === 'placed' && submittedAt === null;
+
+export const isOnBoard = ({ submittedAt, claim }: OrderState) =>
+  submittedAt !== null || claim !== null;
 
 export function isActive(status: OrderStatus): boolean {
   return ACTIVE_STATUSES.some((active) => active === status);
+}
+
+export function isCooking(status: OrderStatus): boolean {
+  return status === 'accepted' || status === 'preparing';
 }
 
 export function isLostSale(status: OrderStatus): boolean {
   return status === 'rejected' || status === 'cancelled';
 }
 
-export function lacksReceipt(order: Pick<OrderState, 'status' | 'receiptIssued'>): boolean {
-  return order.status === 'delivered' && !order.receiptIssued;
+/** Whatever was paid online for such an order goes back to the customer. */
+export function earnsNothing({
+  status,
+  refundDecision,
+  voidedAt,
+  moneyOutcome,
+}: OrderState): boolean {
+  if (voidedAt) return moneyOutcome === 'returned';
+  return isLostSale(status) && (refundDecision === null || refundDecision === 'granted');
 }
 
+export function becomesRefundable(before: OrderState, after: OrderState): boolean {
+  return after.paidOnline > 0 && earnsNothing(after) && !earnsNothing(before);
+}
+
+export function isTestPayment(
+  order: OrderState & { paymentProvider: PaymentProviderName | null },
+): boolean {
+  return (
+    order.paymentProvider === 'test' &&
+    (order.paymentMethod === 'online' || order.refundStatus !== null)
+  );
+}
+
+export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: OrderState): boolean {
+  return refundDecision === 'undecided' || (hasStrayCash && moneyOutcome === null);
+}
+
+export function lacksReceipt(
+  order: Pick<OrderState, 'status' | 'receiptIssued' | 'voidedAt'>,
+): boolean {
+  return order.status === 'delivered' && !order.receiptIssued && order.voidedAt === null;
+}
+
+export type NewOrderTerms = Pick<OrderState, 'paymentMethod' | 'discount' | 'total' | 'idDiscount'>;
+
 export function newOrderState(
-  { paymentMethod, total }: { paymentMethod: PaymentMethod; total: number },
+  { paymentMethod, discount, total, idDiscount }: NewOrderTerms,
   { now, expiresAt }: { now: string; expiresAt: string },
 ): OrderState {
   const isOnline = paymentMethod === 'online';
@@ -65,13 +161,27 @@ export function newOrderState(
     submittedAt: needsPayment ? null : now,
     expiresAt,
     closedAt: null,
+    discount,
+    total,
+    idDiscount,
     paymentMethod,
     paymentStatus: isOnline && !needsPayment ? 'paid' : 'pending',
+    paidOnline: 0,
     lastPaymentFailed: false,
+    claim: null,
+    claimedAt: null,
     refundStatus: null,
+    refundDecision: null,
     prepMinutes: null,
+    readyBy: null,
+    delayMinutes: 0,
     rejectReason: '',
     cancelReason: null,
+    cancelNote: '',
+    hasStrayCash: false,
+    voidedAt: null,
+    voidReason: '',
+    moneyOutcome: null,
     riderId: null,
     riderName: '',
     receiptIssued: false,

@@ -9,6 +9,7 @@ export const orderKeys = {
   one: (orderId: string) => ['orders', 'one', orderId],
   board: (restaurantId: string) => ['orders', 'board', restaurantId],
   mine: ['orders', 'mine'],
+  searches: ['orders', 'search'],
 } as const;
 
 type Pages = InfiniteData<Page<Order>>;
@@ -25,6 +26,13 @@ const isIn = (orders: Order[], heard: Order) => orders.some(({ id }) => id === h
 /** A finished order is never added: it may be weeks old, and only the server knows the list's range. */
 function upsert(orders: Order[], heard: Order): Order[] {
   return isIn(orders, heard) || heard.closedAt ? replaceIn(orders, heard) : [heard, ...orders];
+}
+
+function replaceInPages({ pages, pageParams }: Pages, heard: Order): Pages {
+  return {
+    pageParams,
+    pages: pages.map((page) => ({ ...page, items: replaceIn(page.items, heard) })),
+  };
 }
 
 /** An order that is older than everything loaded belongs to a page that is yet to come. */
@@ -54,7 +62,7 @@ export async function withLaterNews<List extends { items: Order[] }>(
 }
 
 export const isOnBoardOf = (restaurantId: string) => (order: Order) =>
-  order.restaurantId === restaurantId && order.submittedAt !== null;
+  order.restaurantId === restaurantId && (order.submittedAt ?? order.claimedAt) !== null;
 
 export const isMine = (order: Order) => order.customerId === currentUserId();
 
@@ -62,7 +70,7 @@ export const isMine = (order: Order) => order.customerId === currentUserId();
 export function storeOrder(order: Order): void {
   for (const news of listsInFlight) news.push(order);
   queryClient.setQueryData<Order>(orderKeys.one(order.id), (known) => newer(known, order));
-  if (order.submittedAt) {
+  if (order.submittedAt ?? order.claimedAt) {
     const board = orderKeys.board(order.restaurantId);
     const shown = queryClient.setQueryData<Order[]>(
       board,
@@ -70,6 +78,10 @@ export function storeOrder(order: Order): void {
     );
     if (shown && !isIn(shown, order)) void refetchAfresh(board);
   }
+  queryClient.setQueriesData<Pages>(
+    { queryKey: orderKeys.searches },
+    (found) => found && replaceInPages(found, order),
+  );
   if (isMine(order)) {
     queryClient.setQueryData<Pages>(
       orderKeys.mine,

@@ -21,6 +21,7 @@ export const linking: LinkingOptions<RootParams> = {
       Restaurant: 'restaurants/:restaurantId',
       Checkout: 'checkout',
       Tracking: 'orders/:orderId',
+      Pay: 'orders/:orderId/pay',
 
       Setup: 'setup',
       Kitchen: {
@@ -39,6 +40,12 @@ export const linking: LinkingOptions<RootParams> = {
       PromotionEdit: 'kitchen/promotion/:promotionId?',
       Staff: 'kitchen/staff',
       Account: 'kitchen/account',
+      PaymentAccounts: 'kitchen/payments',
+      Blocked: 'kitchen/blocked',
+      Cash: 'kitchen/cash',
+      Settle: 'kitchen/settle',
+      Receipts: 'kitchen/receipts',
+      PastOrders: 'kitchen/past-orders',
     },
   },
 };

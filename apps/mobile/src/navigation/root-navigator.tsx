@@ -7,16 +7,23 @@ import { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-cod
 import { ResetLinkScreen } from '../features/auth/reset-link-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
+import { BlockedScreen } from '../features/blocks/blocked-screen';
+import { CashScreen } from '../features/cash/cash-screen';
 import { CheckoutScreen } from '../features/checkout/checkout-screen';
 import { JoinScreen } from '../features/join/join-screen';
 import { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
 import { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
+import { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
+import { PayScreen } from '../features/payment/pay-screen';
+import { PaymentAccountsScreen } from '../features/payment-accounts/payment-accounts-screen';
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
 import { PromotionsScreen } from '../features/promotions/promotions-screen';
+import { ReceiptsScreen } from '../features/receipts/receipts-screen';
 import { RestaurantScreen } from '../features/restaurant/restaurant-screen';
 import { SettingsScreen } from '../features/restaurant-setup/settings-screen';
 import { SetupScreen } from '../features/restaurant-setup/setup-screen';
+import { SettleScreen } from '../features/settle/settle-screen';
 import { StaffScreen } from '../features/staff/staff-screen';
 import { TrackingScreen } from '../features/tracking/tracking-screen';
 import { KitchenTabs } from './kitchen-tabs';
@@ -70,6 +77,7 @@ export function RootNavigator() {
           <Stack.Screen name="Restaurant" component={RestaurantScreen} />
           <Stack.Screen name="Checkout" component={CheckoutScreen} />
           <Stack.Screen name="Tracking" component={TrackingScreen} />
+          <Stack.Screen name="Pay" component={PayScreen} />
         </Stack.Group>
       )}
 
@@ -82,6 +90,12 @@ export function RootNavigator() {
           <Stack.Screen name="PromotionEdit" component={PromotionEditScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
+          <Stack.Screen name="Blocked" component={BlockedScreen} />
+          <Stack.Screen name="Cash" component={CashScreen} />
+          <Stack.Screen name="Settle" component={SettleScreen} />
+          <Stack.Screen name="Receipts" component={ReceiptsScreen} />
+          <Stack.Screen name="PastOrders" component={PastOrdersScreen} />
         </Stack.Group>
       )}
 

@@ -22,6 +22,7 @@ interface Screens {
   Restaurant: { restaurantId: string };
   Checkout: undefined;
   Tracking: { orderId: string };
+  Pay: { orderId: string };
 
   Setup: undefined;
   Kitchen: NavigatorScreenParams<KitchenTabParams> | undefined;
@@ -32,6 +33,12 @@ interface Screens {
   PromotionEdit: { promotionId?: string } | undefined;
   Staff: undefined;
   Account: undefined;
+  PaymentAccounts: undefined;
+  Blocked: undefined;
+  Cash: undefined;
+  Settle: undefined;
+  Receipts: undefined;
+  PastOrders: undefined;
 }
 
 // React Navigation needs an index signature, which a mapped type has and an interface lacks.

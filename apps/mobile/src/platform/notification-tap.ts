@@ -1,13 +1,19 @@
+import { NOTIFICATION_KINDS, type NotificationKind } from '@food-delivery/contract';
+
 export interface NotificationTap {
-  kind: 'order-new' | 'order-status';
+  kind: NotificationKind;
   orderId: string;
 }
+
+/** These must be answered within minutes, and so have the loud sound. */
+export const isUrgent = (kind: NotificationKind) =>
+  kind === 'order-new' || kind === 'payment-claimed';
 
 /** Reads the data that a notification carried, whether the app or the server made it. */
 export function readTap(data: unknown): NotificationTap | undefined {
   if (typeof data !== 'object' || data === null) return undefined;
   if (!('kind' in data && 'orderId' in data)) return undefined;
-  const { kind, orderId } = data;
-  const isKnownKind = kind === 'order-new' || kind === 'order-status';
-  return isKnownKind && typeof orderId === 'string' ? { kind, orderId } : undefined;
+  const { orderId } = data;
+  const kind = NOTIFICATION_KINDS.find((known) => known === data.kind);
+  return kind && typeof orderId === 'string' ? { kind, orderId } : undefined;
 }

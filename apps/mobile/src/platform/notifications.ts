@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-
-import { type NotificationTap, readTap } from './notification-tap';
+import { isUrgent, type NotificationTap, readTap } from './notification-tap';
 
 type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
@@ -37,7 +36,7 @@ function readPermission(answer: Notifications.NotificationPermissionsStatus) {
   return answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Creates Android's channels, whose ids are the two kinds. Call it before asking permission. */
+/** Creates Android's channels: one that rings, and one for the rest. Call it before asking permission. */
 export async function prepareNotifications(names: {
   newOrderChannelName: string;
   statusChannelName: string;
@@ -65,9 +64,12 @@ export async function showNotification(notification: OrderNotification): Promise
       title,
       body,
       data: { kind, orderId },
-      sound: kind === 'order-new' ? NEW_ORDER_SOUND : true,
+      sound: isUrgent(kind) ? NEW_ORDER_SOUND : true,
     },
-    trigger: Platform.OS === 'android' ? { channelId: kind } : null,
+    trigger:
+      Platform.OS === 'android'
+        ? { channelId: isUrgent(kind) ? 'order-new' : 'order-status' }
+        : null,
   });
 }
 

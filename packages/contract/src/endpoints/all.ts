@@ -1,14 +1,19 @@
 import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
+import { blockEndpoints } from './blocks';
+import { cashEndpoints } from './cash';
 import { checkoutEndpoints } from './checkout';
 import { credentialEndpoints, deletionEndpoints } from './credentials';
 import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
+import { kitchenEndpoints } from './kitchen';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
+import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
+import { paymentAccountEndpoints } from './payment-accounts';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { promotionEndpoints } from './promotions';
@@ -16,20 +21,26 @@ import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
 import { systemEndpoints } from './system';
+import { transferEndpoints } from './transfers';
 
 export const endpoints = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...blockEndpoints,
+  ...cashEndpoints,
   ...checkoutEndpoints,
   ...credentialEndpoints,
   ...deletionEndpoints,
   ...deliveryEndpoints,
   ...demoEndpoints,
+  ...kitchenEndpoints,
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
+  ...orderSearchEndpoints,
+  ...paymentAccountEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
   ...promotionEndpoints,
@@ -37,4 +48,5 @@ export const endpoints = {
   ...restaurantEndpoints,
   ...staffEndpoints,
   ...systemEndpoints,
+  ...transferEndpoints,
 };

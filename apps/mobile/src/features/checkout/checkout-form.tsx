@@ -4,14 +4,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dishesOf } from '../../data/menu';
-import { useServerInfo } from '../../data/server-info';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
 import { Divider } from '../../ui/divider';
-import { RadioGroup } from '../../ui/radio-group';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -20,6 +18,8 @@ import { cart, lineKey } from '../cart/cart';
 import { OrderTotals } from '../order-record/order-totals';
 import { CartLine } from './cart-line';
 import { DeliveryAddress } from './delivery-address';
+import { IdDiscountField } from './id-discount-field';
+import { PaymentChoice } from './payment-choice';
 import { PlaceOrderFooter } from './place-order-footer';
 import { PromoCodeField } from './promo-code-field';
 import { useCartQuote } from './use-cart-quote';
@@ -28,16 +28,13 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lines, note, changes } = cart.use();
-  const quote = useCartQuote(menu);
-  const takesOnline = useServerInfo()?.payments === 'test';
-  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+
+  const { onlinePayment } = menu.restaurant;
+  const [chosenMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+  const paymentMethod = onlinePayment ? chosenMethod : 'cod';
+  const quote = useCartQuote(menu, paymentMethod);
   const dishes = new Map(dishesOf(menu).map((item) => [item.id, item]));
-  const methods = [
-    { value: 'cod', label: t('checkout.cod') } as const,
-    ...(takesOnline
-      ? [{ value: 'online', label: t('checkout.online'), hint: t('checkout.onlineTest') } as const]
-      : []),
-  ];
+
   const addMore = () =>
     navigation.dispatch(StackActions.popTo('Restaurant', { restaurantId: menu.restaurant.id }));
 
@@ -75,17 +72,16 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
   );
   const payment = (
     <Section title={t('checkout.payment')}>
-      <Card padding="md">
-        <RadioGroup
-          label={t('checkout.payment')}
-          options={methods}
-          value={paymentMethod}
-          onChange={setPaymentMethod}
-        />
-      </Card>
+      <PaymentChoice
+        value={paymentMethod}
+        onChange={setPaymentMethod}
+        provider={onlinePayment}
+        total={quote.priced.total}
+      />
       <PromoCodeField quote={quote} />
+      <IdDiscountField quote={quote} />
       <Card>
-        <OrderTotals order={quote.priced} />
+        <OrderTotals order={{ ...quote.priced, idDiscount: quote.priced.idSaving }} />
       </Card>
       <Text variant="small" tone="muted">
         {t('orderRecord.notice')}

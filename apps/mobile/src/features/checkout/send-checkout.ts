@@ -38,6 +38,8 @@ function takeOutOfCart({ lines: ordered }: OrderRequest) {
       lines.map((line) => ({ ...line, qty: line.qty - (orderedQty.get(lineKey(line)) ?? 0) })),
     ),
     note: '',
+    changeFor: '',
+    idMarks: {},
     changes: [],
     promo: null,
     inDoubt: null,

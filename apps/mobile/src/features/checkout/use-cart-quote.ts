@@ -1,11 +1,16 @@
 import type { Menu, QuoteRequest } from '@food-delivery/contract';
-import { PROMOTION_PROBLEMS, quote, type QuoteProblem } from '@food-delivery/domain';
+import {
+  type PaymentMethod,
+  PROMOTION_PROBLEMS,
+  quote,
+  type QuoteProblem,
+} from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { dishesOf } from '../../data/menu';
 import { serverNow } from '../../data/server-time';
 import { useDeliveryAddress } from '../addresses/use-addresses';
-import { cart, usePromoCode } from '../cart/cart';
+import { cart, idPortionsOf, usePromoCode } from '../cart/cart';
 
 const REFRESH_MS = 30_000;
 
@@ -15,10 +20,11 @@ export const isAboutPromotion = ({ code }: QuoteProblem) =>
 export type CartQuote = ReturnType<typeof useCartQuote>;
 
 /** An edit is priced at once on the device, with the same function; the server's answer follows. */
-export function useCartQuote(menu: Menu) {
+export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
   const { restaurant } = menu;
   const address = useDeliveryAddress();
-  const entries = cart.use((state) => state.lines);
+  const { lines: entries, idMarks } = cart.use();
+  const idPortions = idPortionsOf({ lines: entries, idMarks });
   const promoCode = usePromoCode(restaurant.id);
   const lines = entries.map(({ itemId, qty, choiceIds, note }) => ({
     itemId,
@@ -31,6 +37,8 @@ export function useCartQuote(menu: Menu) {
     addressId: address?.id ?? null,
     lines,
     promoCode,
+    paymentMethod,
+    idPortions,
   };
 
   const { data, isPlaceholderData, isFetchedAfterMount, error, refetch } = useQuery({
@@ -52,6 +60,8 @@ export function useCartQuote(menu: Menu) {
           items: dishesOf(menu),
           lines,
           promotion,
+          paymentMethod,
+          idPortions,
           now: serverNow(),
         });
 

@@ -19,14 +19,18 @@ import { Note } from '../../ui/note';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { ClaimFacts } from '../board/claim-facts';
 import { OrderBadges } from '../board/order-badges';
 import { OrderClock } from '../board/order-clock';
 import { QueueNotices } from '../board/queue-notices';
 import { NextActions, useNextActions } from '../order-actions/next-actions';
 import { askAbout } from '../order-actions/order-sheet';
+import { OtherActions } from '../order-actions/other-actions';
+import { IdClaim } from '../order-record/id-claim';
 import { OrderLines } from '../order-record/order-lines';
 import { OrderTotals } from '../order-record/order-totals';
 import { PaymentState } from '../order-record/payment-state';
+import { OwnerDecisions } from '../settle/owner-decisions';
 import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
 import { ReceiptFields } from './receipt-fields';
@@ -63,9 +67,21 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
           />
         ) : null}
         {order.cancelReason && (
-          <Banner tone="neutral" message={t(`orderDetail.cancelled.${order.cancelReason}`)} />
+          <Banner
+            tone="neutral"
+            message={t(`orderDetail.cancelled.${order.cancelReason}`, { reason: order.cancelNote })}
+          />
         )}
+        {order.voidedAt && (
+          <Banner
+            tone="neutral"
+            message={t('settle.voidedBecause', { reason: order.voidReason })}
+          />
+        )}
+        <OwnerDecisions order={order} />
+        {order.claim && <ClaimFacts order={order} claim={order.claim} />}
         <OrderLines order={order} />
+        <IdClaim order={order} />
         {order.note ? <Note text={order.note} /> : null}
         <Divider />
         <OrderTotals order={order} />
@@ -89,6 +105,11 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
       )}
       {canCommand(order, 'recordReceipt', actor) && (
         <ReceiptFields key={order.receiptNumber} order={order} />
+      )}
+      {order.submittedAt && (
+        <Section title={t('orderDetail.actions')}>
+          <OtherActions order={order} except="assign" />
+        </Section>
       )}
       <EventLog order={order} />
     </>

@@ -9,6 +9,7 @@ type Column = { [Table in keyof Tables]: `${Table}.${keyof Tables[Table] & strin
 export const PHOTO_REFERENCES: Column[] = [
   'restaurants.logoUrl',
   'restaurants.coverUrl',
+  'restaurants.paymentAccounts',
   'menuItems.photoUrl',
   'orders.restaurantSnapshot',
 ];

@@ -1,7 +1,8 @@
-import { newCustomer } from '../../../test/people';
+import { newCustomer, PASSWORD } from '../../../test/people';
 import { uploadPhoto } from '../../../test/photo';
 import { openShop } from '../../../test/shop';
 import { setUpServer } from '../../../test/test-server';
+import { WALLET } from '../../../test/transfer-order';
 import { DAY } from '../../infra/clock';
 import { PHOTO_REFERENCES } from './photo-references';
 
@@ -15,6 +16,7 @@ test('a photo is deleted once it is a week old and nothing shows it', async () =
     logo: await upload('green'),
     cover: await upload('blue'),
     dish: await upload('gold'),
+    paymentQr: await upload('black'),
     uploadedAgain: await upload('pink'),
     unused: await upload('grey'),
   };
@@ -22,6 +24,10 @@ test('a photo is deleted once it is a week old and nothing shows it', async () =
   await shop.order(await newCustomer(server));
   await shop.owner.patch(shop.path, { logoUrl: photos.logo, coverUrl: photos.cover }).expect(200);
   await shop.addItem({ name: 'Lomi', photoUrl: photos.dish });
+  const accounts = [{ ...WALLET, qrUrl: photos.paymentQr }];
+  await shop.owner
+    .post(`${shop.path}/payment-accounts`, { accounts, password: PASSWORD })
+    .expect(200);
 
   async function goneAfter(days: number) {
     server.clock.advance(days * DAY);

@@ -7,7 +7,15 @@ export function findOrder(db: Db, id: string): Promise<Order | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-const newestFirst = (db: Db, page: PageQuery) =>
+export function findOrders(db: Db, ids: string[]): Promise<Order[]> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+}
+
+export const newestFirst = (db: Db, page: PageQuery) =>
   db
     .selectFrom('orders')
     .selectAll()
@@ -38,7 +46,7 @@ export async function listBoardOrders(
     .executeTakeFirstOrThrow();
   return newestFirst(db, page)
     .where('restaurantId', '=', restaurantId)
-    .where('submittedAt', 'is not', null)
+    .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
     .where((row) => row.or([row('closedAt', 'is', null), row('closedAt', '>=', startOfDay)]))
     .execute();
 }
@@ -52,6 +60,25 @@ export async function countWaitingOrders(db: Db, customerId: string): Promise<nu
     .where('status', '=', sql.lit('placed'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** Whether anyone has accepted or rejected an order after this time. */
+export async function hasAnsweredSince(
+  db: Db,
+  restaurantId: string,
+  time: string,
+): Promise<boolean> {
+  const answered = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('restaurantId', '=', restaurantId)
+    .where((row) => row.or([row('closedAt', 'is', null), row('closedAt', '>', time)]))
+    .where(
+      sql<boolean>`coalesce(timeline ->> 'accepted', timeline ->> 'rejected')::timestamptz > ${time}`,
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return answered !== undefined;
 }
 
 export function listEvents(db: Db, orderId: string): Promise<OrderEvent[]> {

@@ -1,8 +1,9 @@
 import type { Report } from '@food-delivery/contract';
 import { PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
+import { sumCash } from '../cash';
 import type { resolvePeriod } from './period';
-import { listMissingReceipts, listTopItems, sumByHourAndMethod } from './report-store';
+import { listMissingReceipts, listTopItems, sumByHourAndMethod, sumVoids } from './report-store';
 
 type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
 
@@ -24,11 +25,13 @@ export async function buildReport(
   db: Db,
   { period, previous, ...dates }: ReturnType<typeof resolvePeriod>,
 ): Promise<Report> {
-  const [sums, previousSums, topItems, missingReceipts] = await Promise.all([
+  const [sums, previousSums, topItems, missingReceipts, voids, cash] = await Promise.all([
     sumByHourAndMethod(db, period),
     sumByHourAndMethod(db, previous),
     listTopItems(db, period),
     listMissingReceipts(db, period),
+    sumVoids(db, period),
+    sumCash(db, period),
   ]);
   return {
     ...dates,
@@ -36,6 +39,12 @@ export async function buildReport(
     foodSales: total(sums, 'foodSales'),
     deliveryFees: total(sums, 'deliveryFees'),
     discounts: total(sums, 'discounts'),
+    idDiscounts: {
+      orderCount: total(sums, 'idOrderCount'),
+      vatRemoved: total(sums, 'vatRemoved'),
+      amountOff: total(sums, 'amountOff'),
+    },
+    testSales: total(sums, 'testSales'),
     previous: headlineOf(previousSums),
     topItems,
     salesByHour: Array.from({ length: 24 }, (_, hour) => ({
@@ -44,8 +53,18 @@ export async function buildReport(
     })),
     byPaymentMethod: PAYMENT_METHODS.map((paymentMethod) => ({
       paymentMethod,
-      ...shareOf(sums.filter((sum) => sum.paymentMethod === paymentMethod)),
+      orderCount: total(
+        sums.filter((sum) => sum.paymentMethod === paymentMethod),
+        'orderCount',
+      ),
+      // By the money and not by the order: a prepaid order with no ID is partly paid in cash.
+      sales:
+        paymentMethod === 'online'
+          ? total(sums, 'paidOnline')
+          : total(sums, 'sales') - total(sums, 'paidOnline'),
     })),
+    cash,
+    ...voids,
     missingReceiptCount: total(sums, 'missingReceiptCount'),
     missingReceipts,
   };

@@ -1,16 +1,17 @@
 import { formatAmount, type OrderLine } from '@food-delivery/domain';
-import { stringify } from 'csv-stringify/sync';
 import type { Services } from '../../infra/services';
-import type { resolvePeriod } from './period';
+import { asNumberText, type Columns, csvTable, csvTitle, type ExportRange } from './csv-export';
 import { listSales, type Sale } from './report-store';
-
-const BATCH_SIZE = 500;
-const NOTICE = 'Not an official receipt or registered invoice, and not from an accredited POS.';
 
 const describeLine = ({ qty, name, options }: OrderLine) =>
   `${qty} × ${name}${options.length > 0 ? ` (${options.map((option) => option.name).join(', ')})` : ''}`;
 
-const COLUMNS: Record<string, (sale: Sale) => string> = {
+function describePayment({ paymentMethod, paymentProvider }: Sale): string {
+  if (paymentMethod === 'cod') return 'Cash on delivery';
+  return paymentProvider === 'test' ? 'Online (test)' : 'Online';
+}
+
+const COLUMNS: Columns<Sale> = {
   Date: ({ localTime }) => localTime.slice(0, 10),
   Time: ({ localTime }) => localTime.slice(11),
   Order: ({ number }) => number,
@@ -20,36 +21,29 @@ const COLUMNS: Record<string, (sale: Sale) => string> = {
   Discount: ({ discount }) => formatAmount(discount),
   Total: ({ total }) => formatAmount(total),
   'Promo code': ({ promoCode }) => promoCode,
-  Payment: ({ paymentMethod }) => (paymentMethod === 'cod' ? 'Cash on delivery' : 'Online'),
+  Payment: describePayment,
   'Receipt issued': ({ receiptIssued }) => (receiptIssued ? 'Yes' : 'No'),
-  // Bare, a spreadsheet would read 000123 as a number and drop its zeros.
-  'Receipt number': ({ receiptNumber }) => receiptNumber && `No. ${receiptNumber}`,
+  'Receipt number': ({ receiptNumber }) => asNumberText(receiptNumber),
 };
 
-/** Where a spreadsheet splits on semicolons or tabs, a cell can start in the middle of ours. */
-const defuse = (cell: string) => cell.replace(/([;\t\r\n][\s"]*)(?=[=+\-@])/g, "$1'");
+const MONEY_OUTCOMES = { 'never-taken': 'Never taken', returned: 'Returned', kept: 'Kept' };
 
-const toCsv = (rows: string[][], { bom = false } = {}) =>
-  stringify(
-    rows.map((row) => row.map(defuse)),
-    { bom, escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ },
-  );
+/** None of these shares a column with the amounts above, so a column's sum is still the sales. */
+const VOID_COLUMNS: Columns<Sale> = {
+  'Voided orders, not counted above': ({ localTime }) => localTime,
+  Order: ({ number }) => number,
+  Total: ({ total }) => formatAmount(total),
+  Money: ({ moneyOutcome }) => (moneyOutcome ? MONEY_OUTCOMES[moneyOutcome] : ''),
+};
 
-/** Reads in batches as the download proceeds, so memory stays flat and no transaction stays open. */
 export async function* reportCsv(
   { db, installation }: Services,
   restaurantName: string,
-  { from, to, period }: ReturnType<typeof resolvePeriod>,
+  range: ExportRange,
 ): AsyncGenerator<string> {
-  const scope = `Delivered orders, ${from} to ${to} (${period.timezone}), in ${installation.currency}`;
-  // Excel reads the file as UTF-8 only if it starts with a byte order mark.
-  yield toCsv([['Order record'], [restaurantName], [scope], [NOTICE], [], Object.keys(COLUMNS)], {
-    bom: true,
+  yield csvTitle('Delivered orders', restaurantName, range, installation.currency);
+  yield* csvTable(COLUMNS, (batch) => listSales(db, range.period, batch, false));
+  yield* csvTable(VOID_COLUMNS, (batch) => listSales(db, range.period, batch, true), {
+    isOptional: true,
   });
-
-  let sales: Sale[] = [];
-  do {
-    sales = await listSales(db, period, sales.at(-1), BATCH_SIZE);
-    yield toCsv(sales.map((sale) => Object.values(COLUMNS).map((cell) => cell(sale))));
-  } while (sales.length === BATCH_SIZE);
 }

@@ -5,6 +5,9 @@ import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
 
 export type RestaurantRow = Selectable<Tables['restaurants']>;
 
+type WithSpecialHours<Row> = Omit<Row, 'specialHours'> & Pick<RestaurantRow, 'specialHours'>;
+export type RestaurantChanges = Partial<WithSpecialHours<Updateable<Tables['restaurants']>>>;
+
 const selectListed = (db: Db) =>
   db.selectFrom('restaurants').selectAll().where('isListed', '=', true);
 
@@ -21,19 +24,41 @@ export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | unde
 export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantRow[]> {
   const widest = MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
   return selectListed(db)
+    .where('suspendedAt', 'is', null)
     .where((row) => row.between('lat', lat - widest, lat + widest))
     .where(sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= radius_km`)
     .execute();
 }
 
-export function insertRestaurant(db: Db, restaurant: Insertable<Tables['restaurants']>) {
-  return db.insertInto('restaurants').values(restaurant).returningAll().executeTakeFirstOrThrow();
+export function listRestaurantsWithOwners(db: Db) {
+  return db
+    .selectFrom('restaurants')
+    .innerJoin('users', 'users.id', 'restaurants.ownerId')
+    .selectAll('restaurants')
+    .select('users.email as ownerEmail')
+    .orderBy('restaurants.name')
+    .execute();
 }
 
-export function updateRestaurant(db: Db, id: string, changes: Updateable<Tables['restaurants']>) {
+export function insertRestaurant(
+  db: Db,
+  restaurant: WithSpecialHours<Insertable<Tables['restaurants']>>,
+) {
+  return db
+    .insertInto('restaurants')
+    .values({ ...restaurant, specialHours: JSON.stringify(restaurant.specialHours) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateRestaurant(
+  db: Db,
+  id: string,
+  { specialHours, ...changes }: RestaurantChanges,
+) {
   return db
     .updateTable('restaurants')
-    .set({ ...changes, id })
+    .set({ ...changes, specialHours: specialHours && JSON.stringify(specialHours), id })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();

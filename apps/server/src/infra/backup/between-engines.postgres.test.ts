@@ -25,7 +25,7 @@ test('a town moves from PostgreSQL to the embedded database and back, and every 
     expect(await runCommand(['backup', file], embedded)).toEqual(succeeded('to itself for'));
     expect(await runCommand(['restore', file], last)).toEqual(succeeded('Restored'));
     expect(await contentsOf(last)).toEqual(original);
-    expect(original.orders).toHaveLength(2);
+    expect(original.orders).toHaveLength(3);
 
     await server.stop();
     server = await startTestServer(last);

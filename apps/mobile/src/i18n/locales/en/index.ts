@@ -1,13 +1,16 @@
 import { addresses } from './addresses';
 import { auth } from './auth';
+import { blocks } from './blocks';
 import { board } from './board';
 import { cart } from './cart';
+import { cash } from './cash';
 import { checkout } from './checkout';
 import { common } from './common';
 import { deals } from './deals';
 import { errors } from './errors';
 import { history } from './history';
 import { home } from './home';
+import { idDiscount } from './id-discount';
 import { join } from './join';
 import { map } from './map';
 import { menu } from './menu';
@@ -16,28 +19,38 @@ import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { orderDetail } from './order-detail';
 import { orderRecord } from './order-record';
+import { pastOrders } from './past-orders';
+import { paymentAccounts } from './payment-accounts';
 import { photos } from './photos';
 import { profile } from './profile';
 import { promotions } from './promotions';
+import { receipts } from './receipts';
 import { reports } from './reports';
 import { restaurant } from './restaurant';
 import { rider } from './rider';
+import { rush } from './rush';
+import { settle } from './settle';
 import { setup } from './setup';
 import { staff } from './staff';
+import { ticket } from './ticket';
 import { tracking } from './tracking';
+import { transfer } from './transfer';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
   addresses,
   auth,
+  blocks,
   board,
   cart,
+  cash,
   checkout,
   common,
   deals,
   errors,
   history,
   home,
+  idDiscount,
   join,
   map,
   menu,
@@ -46,13 +59,20 @@ export const en = {
   notifications,
   orderDetail,
   orderRecord,
+  pastOrders,
+  paymentAccounts,
   photos,
   profile,
   promotions,
+  receipts,
   reports,
   restaurant,
   rider,
+  rush,
+  settle,
   setup,
   staff,
+  ticket,
   tracking,
+  transfer,
 };
