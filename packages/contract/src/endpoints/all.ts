@@ -10,6 +10,7 @@ import { kitchenEndpoints } from './kitchen';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
+import { menuImportEndpoints } from './menu-import';
 import { notificationEndpoints } from './notifications';
 import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
@@ -37,6 +38,7 @@ export const endpoints = {
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,
+  ...menuImportEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...orderSearchEndpoints,

@@ -30,7 +30,11 @@ export function DishRow({
   const summary = (
     <Row gap="md" fills>
       <Picture uri={pictureUri(photoUrl)} name={name} size="sm" isDimmed={!available} />
-      <Subtitled subtitle={[money(price), describeStock(item, t)].filter(Boolean).join(' · ')}>
+      <Subtitled
+        subtitle={[!item.priceNeeded && money(price), describeStock(item, t)]
+          .filter(Boolean)
+          .join(' · ')}
+      >
         <Text variant="strong">{name}</Text>
       </Subtitled>
     </Row>

@@ -88,6 +88,7 @@ function DishStock({ item, isChoiceShown, onChange }: DishStockProps) {
         label={item.name}
         hint={describeStock(item, t)}
         isChecked={item.available}
+        isDisabled={item.priceNeeded}
         onChange={(available) => onChange({ available })}
       />
       {shown.length > 0 && <Divider />}

@@ -96,6 +96,9 @@ export function RefundSheet({ claim, onClose }: { claim: ClaimToSettle; onClose:
 
   return (
     <Sheet title={t('settle.refundTitle', { number })} isOpen onClose={onClose}>
+      {claim.status !== 'refund-due' && (
+        <Banner tone="warning" message={t('settle.checkFirst', { reference: claim.reference })} />
+      )}
       <Text tone="muted">{t('settle.refundSteps')}</Text>
       <CopyRow
         isLarge

@@ -24,6 +24,7 @@ export async function createItem(
   const item = {
     ...input,
     restaurantId,
+    priceNeeded: false,
     optionGroups: resolveOptionGroups(input.optionGroups, []),
   };
   await assertValid(tx, item);
@@ -39,10 +40,15 @@ export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Pr
   );
   await assertValid(tx, { ...stored, ...changes, optionGroups });
 
+  const priceNeeded = stored.priceNeeded && changes.price === undefined;
+  if (priceNeeded && changes.available) throw problem('price-needed');
+
   const categoryId = changes.categoryId === stored.categoryId ? undefined : changes.categoryId;
   const soldOut =
     changes.available === undefined ? undefined : { ...stored.soldOut, [stored.id]: undefined };
-  return found(await updateItem(tx.db, key, { ...changes, categoryId, optionGroups, soldOut }));
+  return found(
+    await updateItem(tx.db, key, { ...changes, categoryId, optionGroups, soldOut, priceNeeded }),
+  );
 }
 
 async function assertValid(

@@ -1,4 +1,9 @@
-import { type AvailabilityInput, invalidField, type MenuItem } from '@food-delivery/contract';
+import {
+  type AvailabilityInput,
+  invalidField,
+  type MenuItem,
+  problem,
+} from '@food-delivery/contract';
 import { isStillOn, nextReopening, withOffset } from '@food-delivery/domain';
 import type { StoredItem } from '../../infra/db/tables/restaurants';
 import { found } from '../../infra/http/found';
@@ -37,6 +42,8 @@ export async function setAvailability(
   const choiceIds = item.optionGroups.flatMap(({ choices }) => choices.map(({ id }) => id));
   if (choiceId && !choiceIds.includes(choiceId)) throw invalidField('choiceId', 'unknown');
 
+  if (!choiceId && available && item.priceNeeded) throw problem('price-needed');
+
   const isTimed = !available && untilNextOpening === true;
   const until = isTimed
     ? withOffset(nextReopening(restaurant, tx.now), restaurant.timezone)
@@ -44,7 +51,10 @@ export async function setAvailability(
   // A dish has a switch of its own for "until switched back"; a choice has only its entry here.
   const changes = choiceId
     ? { soldOut: { ...item.soldOut, [choiceId]: available ? undefined : (until ?? null) } }
-    : { soldOut: { ...item.soldOut, [itemId]: until }, available: available || isTimed };
+    : {
+        soldOut: { ...item.soldOut, [itemId]: until },
+        available: available || (isTimed && !item.priceNeeded),
+      };
 
   announceKitchenChange(tx, restaurant.id);
   return found(await updateItem(tx.db, { restaurantId: restaurant.id, id: itemId }, changes));

@@ -14,4 +14,5 @@ export const paymentAccounts = {
   testServer:
     'This server uses test payments, which move no money. These accounts are not shown to customers.',
   proof: 'This decides where your customers’ money goes, so confirm that it is you.',
+  passwordNeeded: 'Enter your own password at the end of this form.',
 } as const;
