@@ -18,6 +18,7 @@ export default async function startSharedServers() {
   globalThis.sharedServers = [usual, impatient, real, mail];
   process.env.MAIL_FOLDER = mail.folder;
   process.env.EXPO_PUBLIC_SERVER_URL = usual.url;
+  process.env.SERVER_DATA_DIR = usual.dataDir;
   process.env.IMPATIENT_SERVER_URL = impatient.url;
   process.env.TRANSFER_SERVER_URL = real.url;
   process.env.TRANSFER_DATA_DIR = real.dataDir;

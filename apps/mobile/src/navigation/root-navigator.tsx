@@ -4,6 +4,7 @@ import { useSession } from '../data/session-state';
 import { AddressEditScreen } from '../features/addresses/address-edit-screen';
 import { CompleteProfileScreen } from '../features/auth/complete-profile-screen';
 import { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
+import { ResetLinkScreen } from '../features/auth/reset-link-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
 import { BlockedScreen } from '../features/blocks/blocked-screen';
@@ -112,6 +113,8 @@ export function RootNavigator() {
         <Stack.Screen name="Restaurant" component={RestaurantScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
       </Stack.Group>
+      {/* Signing in changes the key, which closes the screen. */}
+      <Stack.Screen name="ResetLink" component={ResetLinkScreen} navigationKey={user?.id} />
       <Stack.Screen name="Join" component={JoinScreen} />
     </Stack.Navigator>
   );

@@ -11,6 +11,7 @@ const code = label(20).transform(tidied((typed) => typed.replace(/[\s-]/g, '')))
 export const emailInput = shape({ email: email() });
 export const codeInput = shape({ code });
 export const resetInput = shape({ code, password: newPassword });
+export const newPasswordInput = shape({ password: newPassword });
 export const passwordInput = shape({ password: newPassword, currentPassword: password.optional() });
 /** One or the other shows that the account's own person is at the device. */
 export const proofInput = shape({ password: password.optional(), code: code.optional() });
@@ -43,6 +44,15 @@ export const credentialEndpoints = defineEndpoints({
     path: '/auth/resetPassword',
     access: 'anyone',
     body: resetInput.shape({ email: email() }),
+    output: session,
+  },
+  resetByLink: {
+    summary:
+      "Set a new password with the token from an operator's link, and end every other session",
+    method: 'POST',
+    path: '/auth/resetByLink',
+    access: 'anyone',
+    body: newPasswordInput.shape({ token: label(200) }),
     output: session,
   },
   setPassword: {
