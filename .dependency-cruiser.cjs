@@ -13,7 +13,7 @@ const DEVICE_LIBRARIES = installed(
   'expo-clipboard',
   'expo-file-system',
   'expo-keep-awake',
-  'expo-location',
+  'expo-localization', 'expo-location',
   'expo-notifications',
   'expo-print',
   'expo-secure-store',

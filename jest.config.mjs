@@ -7,7 +7,7 @@ const node = {
   },
   // These are published only as ES modules, which Jest cannot load untransformed.
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*/)?(cookie|content-disposition|@maplibre|@mapbox|pbf|osm-pbf-parser-node|kdbush)/)',
+    '/node_modules/(?!(.*/)?(cookie|expo-server-sdk|content-disposition|@maplibre|@mapbox|pbf|osm-pbf-parser-node|kdbush)/)',
   ],
   testMatch: ['**/src/**/*.test.ts'],
 };

@@ -3,6 +3,10 @@ import { withInfoPlist } from 'expo/config-plugins';
 
 const { APP_ID = 'org.fooddelivery.app', EXPO_PROJECT_ID, GOOGLE_SERVICES_FILE } = process.env;
 
+const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+// Both systems verify an app's links only over https.
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+
 const brandColor = '#D3361A';
 
 const interFaces = ['400Regular', '600SemiBold', '800ExtraBold'].map((face) => ({
@@ -22,6 +26,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryUsageDescription: 'Choose photos of your restaurant and its dishes.',
       // Without this, the share sheet's Save Image ends the app.
@@ -36,6 +42,20 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/monochrome-icon.png',
       backgroundColor: brandColor,
     },
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/r/', '/app/join/'].map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
     googleServicesFile: GOOGLE_SERVICES_FILE,
     // Location fixes reach the app as persisted jobs, which Android refuses without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
@@ -77,6 +97,11 @@ const config: ExpoConfig = {
         color: brandColor,
         sounds: ['./assets/sounds/new_order.wav'],
       },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'fil'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icons/adaptive-icon.png', imageWidth: 240, backgroundColor: brandColor },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     '@maplibre/maplibre-react-native',

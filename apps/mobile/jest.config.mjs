@@ -13,6 +13,7 @@ const faked = [
   'expo-crypto',
   'expo-file-system',
   'expo-keep-awake',
+  'expo-localization',
   'expo-location',
   'expo-notifications',
   'expo-print',

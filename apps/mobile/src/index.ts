@@ -1,7 +1,13 @@
 import { registerRootComponent } from 'expo';
-
 import { App } from './app';
+import { applyLanguage } from './i18n/language';
+import { onForegroundChange } from './platform/connectivity';
 import { keepShellOffline } from './platform/offline-shell';
 
 registerRootComponent(App);
 keepShellOffline();
+
+// With no network the words may fail to load; English then serves until the app is next in front.
+const followLanguage = () => void applyLanguage().catch(() => undefined);
+followLanguage();
+onForegroundChange(followLanguage);

@@ -38,6 +38,9 @@ export const device = {
   setPermission(name: keyof typeof phone.permissions, permission: Permission) {
     phone.permissions[name] = permission;
   },
+  setLanguages(...languages: string[]) {
+    phone.languages = languages;
+  },
   setKeychainFailing(isFailing: boolean) {
     phone.isKeychainFailing = isFailing;
   },

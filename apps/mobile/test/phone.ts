@@ -33,6 +33,7 @@ interface PhoneState {
   notifications: ShownNotification[];
   notificationChannels: Set<string>;
   lastNotificationResponse: unknown;
+  languages: string[];
   isRinging: boolean;
   chimes: number;
   wakeLocks: Set<string>;
@@ -61,6 +62,7 @@ export const newPhoneState = (): PhoneState => ({
   notifications: [],
   notificationChannels: new Set(),
   lastNotificationResponse: null,
+  languages: ['en'],
   isRinging: false,
   chimes: 0,
   wakeLocks: new Set(),

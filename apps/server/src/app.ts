@@ -12,6 +12,7 @@ import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
 import { menuRoutes } from './features/menu';
 import { menuImportRoutes } from './features/menu-import';
+import { myDataRoutes } from './features/my-data';
 import { notificationRoutes } from './features/notifications';
 import { orderRoutes, orderSearchRoutes } from './features/orders';
 import { paymentRoutes, registerTestPayPage } from './features/payments';
@@ -44,6 +45,7 @@ const routes = [
   mediaRoutes,
   menuImportRoutes,
   menuRoutes,
+  myDataRoutes,
   notificationRoutes,
   orderRoutes,
   orderSearchRoutes,

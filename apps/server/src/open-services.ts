@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { createLocalNotifier } from './features/notifications';
+import { createLocalNotifier, withExpoPush } from './features/notifications';
 import { createTestProvider, createTransferProvider } from './features/payments';
 import { createAccessTokens } from './infra/access-tokens';
 import { type Clock, systemClock } from './infra/clock';
@@ -55,6 +55,7 @@ export async function openServices({
       accessTokens: createAccessTokens(installation.tokenSecret, clock),
       newJobs: new EventEmitter(),
     };
+    if (config.PUSH === 'expo') services.notifier = withExpoPush(services, services.notifier);
     return { services, close: () => live.close().then(connection.close) };
   } catch (error) {
     await connection.close();

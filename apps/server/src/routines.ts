@@ -4,7 +4,7 @@ import {
   forgetExpiredSessions,
 } from './features/auth';
 import { photoCleanUp } from './features/media';
-import { mailRunner, noticeRunner } from './features/notifications';
+import { mailRunner, noticeRunner, pushReceiptRunner, pushRunner } from './features/notifications';
 import { refundRunner } from './features/payments';
 import { expiryRoutine } from './features/timeouts';
 import { HOUR } from './infra/clock';
@@ -31,6 +31,8 @@ export const routines = [
   expiryRoutine,
   refundRunner,
   noticeRunner,
+  pushRunner,
+  pushReceiptRunner,
   mailRunner,
   tidyUp,
   photoCleanUp,

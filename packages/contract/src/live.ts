@@ -35,6 +35,14 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** These must be answered within minutes, and so ring. Both names are also known to the phone's build. */
+export function alertOf(kind: NotificationKind) {
+  const isUrgent = kind === 'order-new' || kind === 'payment-claimed';
+  return isUrgent
+    ? { channelId: 'order-new', sound: 'new_order.wav' }
+    : { channelId: 'order-status', sound: 'default' };
+}
+
 export interface OrderNotice {
   orderId: string;
   orderNumber: string;

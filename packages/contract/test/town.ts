@@ -28,8 +28,11 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     createClient(endpoints, async (endpoint, input) => {
       const response = await send(serverUrl + pathOf(endpoint, input), {
         method: endpoint.method,
-        headers: { 'content-type': 'application/json', authorization: `Bearer ${token ?? ''}` },
-        body: JSON.stringify(input.body),
+        headers: {
+          ...(!endpoint.upload && { 'content-type': 'application/json' }),
+          authorization: `Bearer ${token ?? ''}`,
+        },
+        body: endpoint.upload ? (input.body as FormData) : JSON.stringify(input.body),
       });
       const text = await response.text();
       if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path}: ${text}`);

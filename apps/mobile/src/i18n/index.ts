@@ -13,7 +13,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 // Hermes has no Intl.PluralRules, and i18next then takes 1 as "one" and the rest as "other".
-// That is English's own rule. A language with another rule needs a polyfill.
+// That is English's own rule, and Filipino words both forms alike. Any other needs a polyfill.
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',

@@ -21,6 +21,8 @@ export const linking: LinkingOptions<RootParams> = {
       ResetPassword: 'sign-in/reset',
       ResetLink: 'reset/:token',
       CompleteProfile: 'welcome',
+      Privacy: 'privacy',
+      DeleteAccount: 'delete-account',
       Join: 'join/:inviteToken',
 
       Ordering: { screens: { Home: 'home', Orders: 'orders', Deals: 'deals', Profile: 'profile' } },

@@ -18,6 +18,8 @@ import { OrderDetailScreen } from '../features/order-detail/order-detail-screen'
 import { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
 import { PayScreen } from '../features/payment/pay-screen';
 import { PaymentAccountsScreen } from '../features/payment-accounts/payment-accounts-screen';
+import { DeleteAccountScreen } from '../features/privacy/delete-account-screen';
+import { PrivacyScreen } from '../features/privacy/privacy-screen';
 import { AccountScreen } from '../features/profile/account-screen';
 import { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
 import { PromotionsScreen } from '../features/promotions/promotions-screen';
@@ -112,6 +114,8 @@ export function RootNavigator() {
         <Stack.Screen name="Link" component={LinkScreen} />
         <Stack.Screen name="Restaurant" component={RestaurantScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>
       {/* Signing in changes the key, which closes the screen. */}
       <Stack.Screen name="ResetLink" component={ResetLinkScreen} navigationKey={user?.id} />

@@ -15,6 +15,8 @@ interface Screens {
   ResetPassword: undefined;
   ResetLink: { token: string };
   CompleteProfile: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   Join: { inviteToken: string };
 
   Ordering: NavigatorScreenParams<OrderingTabParams> | undefined;

@@ -5,10 +5,6 @@ export interface NotificationTap {
   orderId: string;
 }
 
-/** These must be answered within minutes, and so have the loud sound. */
-export const isUrgent = (kind: NotificationKind) =>
-  kind === 'order-new' || kind === 'payment-claimed';
-
 /** Reads the data that a notification carried, whether the app or the server made it. */
 export function readTap(data: unknown): NotificationTap | undefined {
   if (typeof data !== 'object' || data === null) return undefined;

@@ -1,7 +1,8 @@
+import { alertOf } from '@food-delivery/contract';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { isUrgent, type NotificationTap, readTap } from './notification-tap';
+import { type NotificationTap, readTap } from './notification-tap';
 
 type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
@@ -9,8 +10,6 @@ interface OrderNotification extends NotificationTap {
   title: string;
   body: string;
 }
-
-const NEW_ORDER_SOUND = 'new_order.wav';
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
@@ -42,13 +41,14 @@ export async function prepareNotifications(names: {
   statusChannelName: string;
 }): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync('order-new', {
+  const ringing = alertOf('order-new');
+  await Notifications.setNotificationChannelAsync(ringing.channelId, {
     name: names.newOrderChannelName,
     importance: Notifications.AndroidImportance.MAX,
-    sound: NEW_ORDER_SOUND,
+    sound: ringing.sound,
     vibrationPattern: [0, 400, 200, 400],
   });
-  await Notifications.setNotificationChannelAsync('order-status', {
+  await Notifications.setNotificationChannelAsync(alertOf('order-status').channelId, {
     name: names.statusChannelName,
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -58,18 +58,16 @@ export async function prepareNotifications(names: {
 export async function showNotification(notification: OrderNotification): Promise<void> {
   if ((await notificationPermission()) !== 'granted') return;
   const { kind, orderId, title, body } = notification;
+  const { channelId, sound } = alertOf(kind);
   await Notifications.scheduleNotificationAsync({
     identifier: `${kind}:${orderId}`,
     content: {
       title,
       body,
       data: { kind, orderId },
-      sound: isUrgent(kind) ? NEW_ORDER_SOUND : true,
+      sound,
     },
-    trigger:
-      Platform.OS === 'android'
-        ? { channelId: isUrgent(kind) ? 'order-new' : 'order-status' }
-        : null,
+    trigger: Platform.OS === 'android' ? { channelId } : null,
   });
 }
 

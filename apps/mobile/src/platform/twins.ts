@@ -5,6 +5,7 @@ type Twin<Native, Web extends Native> = Web;
 
 export type Twins = [
   Twin<typeof import('./connectivity'), typeof import('./connectivity.web')>,
+  Twin<typeof import('./device-language'), typeof import('./device-language.web')>,
   Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,
   Twin<typeof import('./files'), typeof import('./files.web')>,
   Twin<typeof import('./keep-awake'), typeof import('./keep-awake.web')>,

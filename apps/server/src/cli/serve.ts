@@ -29,7 +29,12 @@ async function whatIsMissing({ db, config }: Services): Promise<string[]> {
     config.SMTP_URL
       ? ''
       : 'Mail is off, so the app offers no email codes. Set SMTP_URL to turn it on.',
-    'Push is off, so alerts reach only a device that has the app open.',
+    config.PUSH === 'off'
+      ? 'Push is off, so alerts reach only a device that has the app open. Set PUSH=expo to turn it on.'
+      : '',
+    config.OPERATOR
+      ? ''
+      : 'OPERATOR is not set, so the privacy notice cannot say who runs this server.',
     config.PUBLIC_URL.startsWith('https:') && !config.TRUSTED_PROXIES
       ? "TRUSTED_PROXIES is not set, so all visitors share the proxy's limit on sign-ins."
       : '',

@@ -56,6 +56,9 @@ const settings = object({
   PAYMENT_WEBHOOK_TOKEN: string(),
   SMTP_URL: url('smtp', 'smtps'),
   MAIL_FROM: string(),
+  OPERATOR: string(),
+  PUSH: choice(['off', 'expo']).default('off'),
+  EXPO_ACCESS_TOKEN: string(),
   APP_ID: string().matches(
     /^[a-z]\w*(\.[a-z]\w*)+$/i,
     'must be an app id such as org.example.food',

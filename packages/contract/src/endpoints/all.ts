@@ -12,6 +12,7 @@ import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
 import { menuImportEndpoints } from './menu-import';
+import { myDataEndpoints } from './my-data';
 import { notificationEndpoints } from './notifications';
 import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
@@ -42,6 +43,7 @@ export const endpoints = {
   ...mediaEndpoints,
   ...menuEndpoints,
   ...menuImportEndpoints,
+  ...myDataEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...orderSearchEndpoints,

@@ -1,5 +1,6 @@
 import { defineEndpoints } from '../core/endpoint';
 import { label, oneOf, shape } from '../core/fields';
+import { LANGUAGES } from '../notice-wording';
 
 export const notificationEndpoints = defineEndpoints({
   registerDevice: {
@@ -7,6 +8,10 @@ export const notificationEndpoints = defineEndpoints({
     method: 'PUT',
     path: '/me/device',
     access: 'signed-in',
-    body: shape({ token: label(500), platform: oneOf(['ios', 'android', 'web']) }),
+    body: shape({
+      token: label(500),
+      platform: oneOf(['ios', 'android', 'web']),
+      language: oneOf(LANGUAGES).optional(),
+    }),
   },
 });

@@ -10,6 +10,9 @@ const serverInfo = shape({
   /** How online payments are taken. */
   payments: oneOf(PAYMENT_PROVIDERS),
   canSendMail: out.flag,
+  canPush: out.flag,
+  /** Who runs this server, and how to reach them. Empty if they have not said. */
+  operator: out.text,
   isDemo: out.flag,
   /** Where people reach this server, for links that they pass on. */
   publicUrl: out.text,

@@ -11,6 +11,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
+import { LanguageSelect } from '../profile/language-select';
 import { EmailField, PasswordField, signInFailures } from './auth-fields';
 import { AuthLayout } from './auth-layout';
 import { SampleRoles } from './sample-roles';
@@ -56,6 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           </Row>
         )}
       </Stack>
+      <LanguageSelect />
     </AuthLayout>
   );
 }

@@ -6,6 +6,7 @@ import { ShortForm } from '../../forms/short-form';
 import { useContractForm } from '../../forms/use-contract-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
+import { Button } from '../../ui/button';
 import {
   ContactFields,
   EmailField,
@@ -36,6 +37,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         <EmailField />
         <NewPasswordField label={t('auth.password')} onSubmitEditing={submit} />
       </ShortForm>
+      <Button
+        variant="quiet"
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </AuthLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../i18n/format-time';
+import { describeStatus } from '../../i18n/language';
 import { useMoney } from '../../shell/use-money';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -49,7 +50,7 @@ export function HolderCard({
             title={t('board.order', { number: order.number })}
             subtitle={[
               formatDateTime(order.collectedAt),
-              order.isStray && t('common.status.cancelled'),
+              order.isStray && describeStatus('cancelled'),
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -1,36 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../data/api';
-import { i18n } from '../../i18n';
+import { useServerInfo } from '../../data/server-info';
 import {
-  devicePushToken,
   notificationPermission,
-  prepareNotifications,
   requestNotificationPermission,
 } from '../../platform/notifications';
 import { storage } from '../../platform/storage';
 import { Banner } from '../../ui/banner';
+import { prepareChannels, registerForPush } from './push-registration';
 
 const HAS_ASKED = 'asked-for-notifications';
 
-async function registerDevice() {
-  const device = await devicePushToken();
-  if (device) await api.registerDevice({ body: device });
-}
-
 async function askOnce() {
-  await prepareNotifications({
-    newOrderChannelName: i18n.t('notifications.newOrderChannel'),
-    statusChannelName: i18n.t('notifications.statusChannel'),
-  });
+  await prepareChannels();
   let permission = await notificationPermission();
   if (permission === 'undetermined' && !storage.get(HAS_ASKED)) {
     storage.set(HAS_ASKED, 'yes');
     permission = await requestNotificationPermission();
   }
-  // A failure costs nothing while the app is open, and the next start tries again.
-  if (permission === 'granted') registerDevice().catch(() => undefined);
+
   return permission;
 }
 
@@ -43,6 +33,11 @@ export function NotificationPrompt() {
     staleTime: Infinity,
     meta: { isTransient: true },
   });
+  const canPush = useServerInfo()?.canPush ?? false;
+  useEffect(() => {
+    if (permission === 'granted') void registerForPush(canPush);
+  }, [permission, canPush]);
+
   if (permission !== 'undetermined') return null;
 
   const onPress = () => void requestNotificationPermission().then(() => refetch());

@@ -1,12 +1,16 @@
-import { type NotificationKind, topics } from '@food-delivery/contract';
+import { type NotificationKind, topics, wordNotice } from '@food-delivery/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../data/connection';
 import { useLiveTopic } from '../../data/live';
+import { useServerInfo } from '../../data/server-info';
 import { useUser } from '../../data/session-state';
+import { currentLanguage } from '../../i18n/language';
 import { navigateWhenReady } from '../../navigation/navigation-ref';
 import type { NotificationTap } from '../../platform/notification-tap';
 import { onNotificationTap, showNotification } from '../../platform/notifications';
 import { showToast } from '../../platform/toast';
+import { isPushedTo, registerForPush } from './push-registration';
 
 const FOR_CUSTOMERS: NotificationKind[] = [
   'order-status',
@@ -24,16 +28,23 @@ function open({ kind, orderId }: NotificationTap) {
 
 /** Shows the person's notifications as they come, and opens the order of one that is tapped. */
 export function useOrderNotifications(): void {
-  const { t } = useTranslation();
+  const { id: userId } = useUser();
+  const { language } = useTranslation().i18n;
+  const canPush = useServerInfo()?.canPush ?? false;
+  const isOnline = useIsOnline();
 
-  useLiveTopic(topics.user(useUser().id), (message) => {
+  // Again in a new language, since the server words a push.
+  useEffect(() => {
+    if (isOnline) void registerForPush(canPush);
+  }, [language, canPush, isOnline]);
+
+  useLiveTopic(topics.user(userId), (message) => {
     if (message.type !== 'notification') return;
-    const { kind, orderId, orderNumber: number, status, restaurantName: name } = message;
-    const words = { number, name, status: t(`common.status.${status}`) };
-    const title = t(`notifications.${kind}.title`, words);
+    const { kind, orderId } = message;
+    const { title, body } = wordNotice(currentLanguage(), kind, message);
     // The restaurant's side has sounds and banners of its own.
     if (isForCustomer(kind)) showToast({ kind: 'info', title });
-    void showNotification({ kind, orderId, title, body: t(`notifications.${kind}.body`, words) });
+    if (!isPushedTo(userId)) void showNotification({ kind, orderId, title, body });
   });
 
   useEffect(() => onNotificationTap(open), []);

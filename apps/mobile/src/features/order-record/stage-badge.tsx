@@ -1,19 +1,15 @@
 import type { Order } from '@food-delivery/contract';
-import { awaitsPayment, type Fulfilment, type OrderStatus, stageOf } from '@food-delivery/domain';
+import { awaitsPayment, stageOf } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { describeStatus } from '../../i18n/language';
 import { Badge, StatusBadge } from '../../ui/badge';
-
-export function describeStatus(status: OrderStatus, fulfilment: Fulfilment, t: TFunction): string {
-  const isWordedApart = fulfilment === 'pickup' && (status === 'ready' || status === 'delivered');
-  return isWordedApart ? t(`pickup.status.${status}`) : t(`common.status.${status}`);
-}
 
 export function describeStage(order: Order, t: TFunction): string {
   const stage = stageOf(order);
   return stage === 'unpaid' || stage === 'claimed'
     ? t(`tracking.${stage}`)
-    : describeStatus(stage, order.fulfilment, t);
+    : describeStatus(stage, order.fulfilment);
 }
 
 export function StageBadge({ order }: { order: Order }) {

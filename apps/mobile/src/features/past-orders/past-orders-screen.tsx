@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverNow } from '../../data/server-time';
+import { describeStatus } from '../../i18n/language';
 import { useGoBack } from '../../navigation/use-go-back';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { useSettled } from '../../shell/use-settled';
@@ -48,7 +49,7 @@ export function PastOrdersScreen() {
         {STATUSES.map((value) => (
           <Chip
             key={value ?? ''}
-            label={value ? t(`common.status.${value}`) : t('home.all')}
+            label={value ? describeStatus(value) : t('home.all')}
             isSelected={value === status}
             onPress={() => setStatus(value)}
           />

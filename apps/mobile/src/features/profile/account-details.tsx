@@ -1,14 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { api } from '../../data/api';
 import { usePendingCommands } from '../../data/command-queue';
 import { useServerInfo } from '../../data/server-info';
 import { signOut } from '../../data/session';
 import { useUser } from '../../data/session-state';
+import { shareTextFile } from '../../platform/share';
 import { toastError } from '../../shell/toast-error';
 import { confirm } from '../../ui/confirm';
 import { ListCard } from '../../ui/list-card';
@@ -19,9 +24,18 @@ import { mailCode } from '../auth/code-field';
 import { cart } from '../cart/cart';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { ConfirmEmailSheet, ContactSheet } from './detail-sheets';
+import { LanguageSelect } from './language-select';
 import { askForPassword } from './password-sheet';
 
 type OpenSheet = 'contact' | 'email' | 'delete';
+
+async function downloadMyData() {
+  await shareTextFile({
+    name: 'my-data.json',
+    mimeType: 'application/json',
+    text: await api.downloadMyData(),
+  });
+}
 
 /** The person's own details and the ways out. `children` go between the two. */
 export function AccountDetails({ children }: { children?: ReactNode }) {
@@ -30,6 +44,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
   const canSendMail = useServerInfo()?.canSendMail;
   const unsent = usePendingCommands().length + cart.use(({ inDoubt }) => (inDoubt ? 1 : 0));
   const [sheet, setSheet] = useState<OpenSheet>();
+  const navigation = useNavigation();
   const close = () => setSheet(undefined);
   const openWithCode = (next: OpenSheet) =>
     void mailCode(email).then(() => setSheet(next), toastError);
@@ -58,6 +73,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
         />
       </ListCard>
       {children}
+      <LanguageSelect />
       <Section title={t('profile.account')}>
         <ListCard>
           {canSendMail && !isEmailVerified && (
@@ -71,6 +87,16 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
             icon={KeyRound}
             title={t(hasPassword ? 'profile.changePassword' : 'profile.setPassword')}
             onPress={askForPassword}
+          />
+          <ListRow
+            icon={Shield}
+            title={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon={Download}
+            title={t('privacy.download')}
+            onPress={() => void downloadMyData().catch(toastError)}
           />
           <ListRow icon={LogOut} title={t('profile.signOut')} onPress={() => void leave()} />
           <ListRow

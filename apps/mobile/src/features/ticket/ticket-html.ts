@@ -9,6 +9,7 @@ import {
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { formatDateTime, formatTime } from '../../i18n/format-time';
+import { describeStatus } from '../../i18n/language';
 import { describeOptions, totalsOf } from '../order-record/order-wording';
 
 /** Each roll's width, and how much of it a thermal head can print on. */
@@ -63,7 +64,7 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
       line(order.fulfilment === 'pickup' ? t('pickup.way.pickup') : '', 'centre note'),
       line(formatDateTime(order.placedAt), 'centre'),
       line(readyBy && t('ticket.readyBy', { time: formatTime(readyBy) }), 'centre strong'),
-      line(isLostSale(order.status) ? t(`common.status.${order.status}`) : '', 'centre note'),
+      line(isLostSale(order.status) ? describeStatus(order.status) : '', 'centre note'),
       line(order.voidedAt && t('settle.voided'), 'centre note'),
     ),
     section(...dishes, line(order.note, 'note')),

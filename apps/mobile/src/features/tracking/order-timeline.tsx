@@ -2,10 +2,10 @@ import type { Order } from '@food-delivery/contract';
 import { ACTIVE_STATUSES, isLostSale, type OrderStatus } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../i18n/format-time';
+import { describeStatus } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
-import { describeStatus } from '../order-record/stage-badge';
 
 function stepState({ status, timeline }: Order, step: OrderStatus): TimelineStep['state'] {
   if (!timeline[step]) return 'upcoming';
@@ -24,7 +24,7 @@ export function OrderTimeline({ order }: { order: Order }) {
   const steps = path.map((status) => {
     const reachedAt = order.timeline[status];
     return {
-      label: describeStatus(status, order.fulfilment, t),
+      label: describeStatus(status, order.fulfilment),
       state: stepState(order, status),
       time: reachedAt && formatTime(reachedAt),
     };

@@ -5,7 +5,7 @@ import { deleteUser, findUser, lockUser } from '../accounts';
 import { deleteCodeOf } from '../auth';
 import { forgetHandoverNotes, holdsCash } from '../cash';
 import { forgetClaimDetails, hasUnsettledClaims } from '../claims';
-import { mailJob } from '../notifications';
+import { forgetPushesTo, mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
 import { closeRestaurant } from '../restaurants';
 import { deleteMembershipsOf } from '../staff';
@@ -35,6 +35,7 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
   await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
   await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });
+  await forgetPushesTo(tx, userId);
   await deleteCodeOf(db, user.email);
   await deleteUser(db, userId);
   announceRightsChange(tx, userId);

@@ -18,3 +18,15 @@ export async function saveDeviceToken(db: Db, device: Tables['deviceTokens']): P
     .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
     .execute();
 }
+
+export function listDevices(db: Db, userId: string) {
+  return db
+    .selectFrom('deviceTokens')
+    .select(['token', 'language'])
+    .where('userId', '=', userId)
+    .execute();
+}
+
+export async function deleteDeviceToken(db: Db, token: string): Promise<void> {
+  await db.deleteFrom('deviceTokens').where('token', '=', token).execute();
+}

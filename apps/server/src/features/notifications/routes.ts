@@ -8,6 +8,11 @@ export const notificationRoutes = implement(notificationEndpoints, {
   registerDevice: ({ caller, body }, services) =>
     transact(services, async ({ db }) => {
       await lockUser(db, caller.id);
-      await saveDeviceToken(db, { ...body, userId: caller.id, sessionId: caller.sessionId });
+      await saveDeviceToken(db, {
+        ...body,
+        language: body.language ?? 'en',
+        userId: caller.id,
+        sessionId: caller.sessionId,
+      });
     }),
 });

@@ -7,6 +7,8 @@ export function describeServer({ installation, config, notifier, isDemo }: Servi
     currency: installation.currency,
     payments: config.PAYMENTS,
     canSendMail: notifier.sendMail !== undefined,
+    canPush: config.PUSH === 'expo',
+    operator: config.OPERATOR ?? '',
     isDemo,
     publicUrl: config.PUBLIC_URL,
   };

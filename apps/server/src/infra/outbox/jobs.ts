@@ -4,7 +4,7 @@ import type { Tx } from '../transaction';
 export interface JobKind<Payload extends object> {
   name: string;
   maxAttempts: number;
-  enqueue: (tx: Tx, payload: Payload) => Promise<void>;
+  enqueue: (tx: Tx, payload: Payload, dueAt?: Date) => Promise<void>;
   /** Removes the waiting jobs whose payloads have these values. */
   withdraw: (tx: Tx, match: Partial<Payload>) => Promise<void>;
 }
@@ -13,10 +13,10 @@ export function defineJob<Payload extends object>(
   name: string,
   { maxAttempts }: { maxAttempts: number },
 ): JobKind<Payload> {
-  async function enqueue(tx: Tx, payload: Payload) {
+  async function enqueue(tx: Tx, payload: Payload, dueAt = tx.now) {
     await tx.db
       .insertInto('outbox')
-      .values({ kind: name, payload, createdAt: tx.now, dueAt: tx.now })
+      .values({ kind: name, payload, createdAt: tx.now, dueAt })
       .execute();
     tx.afterCommit(() => tx.newJobs.emit(name));
   }

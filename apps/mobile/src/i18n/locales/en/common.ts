@@ -37,14 +37,4 @@ export const common = {
     upcoming: 'still to come',
     stopped: 'ended here',
   },
-  status: {
-    placed: 'Placed',
-    accepted: 'Accepted',
-    preparing: 'Preparing',
-    ready: 'Ready',
-    out: 'Out for delivery',
-    delivered: 'Delivered',
-    rejected: 'Rejected',
-    cancelled: 'Cancelled',
-  },
 } as const;

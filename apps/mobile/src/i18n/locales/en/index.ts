@@ -25,6 +25,7 @@ import { pastOrders } from './past-orders';
 import { paymentAccounts } from './payment-accounts';
 import { photos } from './photos';
 import { pickup } from './pickup';
+import { privacy } from './privacy';
 import { profile } from './profile';
 import { promotions } from './promotions';
 import { ratings } from './ratings';
@@ -70,6 +71,7 @@ export const en = {
   paymentAccounts,
   photos,
   pickup,
+  privacy,
   profile,
   promotions,
   ratings,

@@ -3,7 +3,7 @@ export const pickup = {
   way: { delivery: 'Delivery', pickup: 'Pickup' },
   from: 'Pick up from',
   cash: 'Cash at pickup',
-  status: { ready: 'Ready for pickup', delivered: 'Picked up' },
+
   action: { deliver: 'Handed over', failDelivery: 'Not picked up' },
   readyAt: 'Ready at about',
   come: 'Come and get it. Ask for order {{number}}.',

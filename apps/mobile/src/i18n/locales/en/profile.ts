@@ -24,4 +24,6 @@ export const profile = {
   deleted: 'Your account was deleted',
   notice:
     'Food Delivery records orders. It is not an accredited POS, and issues no official receipts.',
+  language: 'Language',
+  deviceLanguage: 'Same as this device',
 } as const;

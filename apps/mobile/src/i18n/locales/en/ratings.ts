@@ -10,5 +10,6 @@ export const ratings = {
   average_one: '{{average}} stars from {{count}} rating',
   average_other: '{{average}} stars from {{count}} ratings',
   emptyTitle: 'No ratings yet',
-  emptyMessage: 'Customers can rate an order once it is delivered. Only you see their comments.',
+  emptyMessage:
+    'Customers can rate an order once it is delivered. Only your restaurant sees their comments.',
 } as const;

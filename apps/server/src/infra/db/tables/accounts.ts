@@ -1,4 +1,4 @@
-import type { AddressInput, User } from '@food-delivery/contract';
+import type { AddressInput, Language, User } from '@food-delivery/contract';
 import type { Generated } from 'kysely';
 import type { Timestamp } from './columns';
 
@@ -20,5 +20,11 @@ export interface AccountTables {
   };
   resetLinks: { userId: string; tokenHash: string; expiresAt: Timestamp };
   emailCodes: { email: string; codeHash: string; expiresAt: Timestamp };
-  deviceTokens: { token: string; userId: string; sessionId: string; platform: string };
+  deviceTokens: {
+    token: string;
+    userId: string;
+    sessionId: string;
+    platform: string;
+    language: Language;
+  };
 }

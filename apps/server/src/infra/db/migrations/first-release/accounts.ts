@@ -47,7 +47,8 @@ create table device_tokens (
   token text primary key,
   user_id uuid not null references users on delete cascade,
   session_id uuid not null unique references sessions on delete cascade,
-  platform text not null
+  platform text not null,
+    language text not null
 );
 create index on device_tokens (user_id);
 `;
