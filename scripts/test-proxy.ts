@@ -1,6 +1,7 @@
 // Runs deploy/Caddyfile in front of two instances on loopback, with a certificate of Caddy's own.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { PASSWORD, createTown } from '../packages/contract/test/town';
 import { buildStale } from './build/build-stale';
 import { freePort } from './lib/free-port';
@@ -8,6 +9,9 @@ import { runScript } from './lib/run-script';
 import { startCaddy } from './lib/start-caddy';
 import { startPostgres } from './lib/start-postgres';
 import { startServer } from './lib/start-server';
+
+/** Stopping the next instance before the proxy has seen this one return would leave it none. */
+const PROXY_NOTICES_MS = 5_000;
 
 runScript(async () => {
   await buildStale();
@@ -64,7 +68,10 @@ async function check(
   let orders = 0;
   for (const server of servers) {
     const progress = { isRestarted: false };
-    const restart = server.restart().finally(() => (progress.isRestarted = true));
+    const restart = server
+      .restart()
+      .then(() => sleep(PROXY_NOTICES_MS))
+      .finally(() => (progress.isRestarted = true));
     for (; !progress.isRestarted; orders += 1)
       await shop.advance(await shop.order(customer), 'reject');
     await restart;
