@@ -1,0 +1,13 @@
+import type { cart as english } from '../en/cart';
+import type { Translation } from './translation';
+
+export const cart: Translation<typeof english> = {
+  viewWithCount_one: 'Tingnan ang cart · {{count}} item',
+  viewWithCount_other: 'Tingnan ang cart · {{count}} item',
+  clearTitle: 'Alisin ang laman ng cart mo?',
+  clearMessage:
+    'May laman itong galing sa {{current}}. Isang kainan lang ang puwede sa bawat order.',
+  clear: 'Alisin ang laman',
+  keep: 'Huwag alisin',
+  full: 'Hanggang {{count}} magkakaibang item lang ang kasya sa cart',
+};

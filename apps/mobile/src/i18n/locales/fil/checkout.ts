@@ -1,0 +1,50 @@
+import type { checkout as english } from '../en/checkout';
+import type { Translation } from './translation';
+
+export const checkout: Translation<typeof english> = {
+  title: 'Checkout',
+  emptyTitle: 'Walang laman ang cart mo',
+  emptyAction: 'Maghanap ng makakain',
+  items: 'Ang order mo',
+  addMore: 'Magdagdag',
+  editNamed: 'I-edit ang {{name}}',
+  unavailable: 'Hindi na available',
+  optionsChanged: 'Nagbago ang mga option nito. I-edit o alisin ito.',
+  priceChanged: 'Dating {{amount}} bawat isa',
+  note: 'Bilin sa kainan',
+  tooFar: 'Masyadong malayo para sa kainang ito. Pumili ng ibang address.',
+  promoCode: 'Promo code',
+  apply: 'Gamitin',
+  removeCode: 'Alisin ang code',
+  codeApplied: 'Naka-apply ang {{code}}',
+  codeNotApplied: 'Hindi naka-apply ang {{code}}',
+  minSpend: 'Kailangang umabot sa {{amount}} ang pagkain para sa code na ito.',
+  payment: 'Bayad',
+  cod: 'Cash on delivery',
+  online: 'Magbayad online',
+  onlineHint: {
+    test: 'Test na bayad lang. Walang totoong pera.',
+    transfer: 'Mula sa e-wallet o bangko mo, diretso sa kainan',
+  },
+  closedUntil: 'Sarado ang kainan. Magbubukas ito nang {{time}}.',
+  belowMinimum:
+    'Kulang pa sa minimum order. Magdagdag pa ng {{missing}} para umabot sa {{minimum}}.',
+  itemUnavailable: 'Hindi na available ang {{name}}. Alisin ito para magpatuloy.',
+  itemOptions: 'Nagbago ang mga option ng {{name}}.',
+  totalChanged: 'Naging {{to}} ang total mula {{from}}. I-check ito, saka umorder ulit.',
+  offline: 'Makakaorder ka kapag online ka na ulit.',
+  place: 'Umorder',
+  unsureTitle: 'Tinitingnan ang order mo',
+  unsure:
+    'Hindi namin makumpirma kung pumasok ito. Patuloy naming titingnan, at hindi ito madodoble.',
+  placed: 'Pumasok na ang order mo',
+  choiceSoldOut: 'Ubos na ang {{name}}. I-edit o alisin ang item na ito.',
+  pausedUntil: 'Naka-pause ang mga order sa kainan hanggang {{time}}.',
+  overCashLimit: 'Hanggang {{amount}} lang ang order na puwedeng i-cash sa kainang ito.',
+  changeFor: 'Sukli para sa',
+  changeHint: 'Opsyonal. Ang perang iaabot mo, para may dalang sukli ang rider.',
+  changeIs: '{{amount}} ang magiging sukli mo.',
+  checkChange:
+    'Hindi dapat mas mababa sa total ang “Sukli para sa”. Puwede rin itong iwang blangko.',
+  guest: 'Mag-sign in para makaorder. Hindi mawawala ang laman ng cart mo.',
+};

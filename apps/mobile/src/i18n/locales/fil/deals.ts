@@ -1,0 +1,18 @@
+import type { deals as english } from '../en/deals';
+import type { Translation } from './translation';
+
+export const deals: Translation<typeof english> = {
+  title: 'Mga promo',
+  percent: '{{percent}}% off',
+  fixed: '{{amount}} off',
+  freeDelivery: 'Libreng delivery',
+  minSpend: 'Sa order na {{amount}} pataas',
+  cap: 'hanggang {{amount}}',
+  anyOrder: 'Sa kahit anong order',
+  until: 'Hanggang {{date}}',
+  use: 'Gamitin',
+  useNamed: 'Gamitin ang {{code}} sa {{name}}',
+  applied: 'Ia-apply ang {{code}} sa checkout',
+  emptyTitle: 'Walang promo malapit sa iyo ngayon',
+  emptyMessage: 'Kapag may promo ang kainang naghahatid sa iyo, lalabas ito rito.',
+};

@@ -1,0 +1,30 @@
+import type { home as english } from '../en/home';
+import type { Translation } from './translation';
+
+export const home: Translation<typeof english> = {
+  search: 'Maghanap ng kainan o pagkain',
+  cuisines: 'Uri ng pagkain',
+  all: 'Lahat',
+  demo: 'Kathang-isip na bayan ito. Kusang sumasagot ang mga kusina, maliban sa Kusina sa Kanto na ikaw ang magpapatakbo.',
+  noneTitle: 'Wala pang kainang naghahatid dito.',
+  noneMessage: 'Sumubok ng ibang address, o bumalik sa susunod.',
+  noMatchTitle: 'Walang nahanap',
+  showAll: 'Ipakita lahat',
+  open: 'Bukas',
+  closed: 'Sarado',
+  paused: 'Hindi muna tumatanggap ng order',
+  opensAt: 'Sarado · magbubukas {{time}}',
+  distance: '{{km}} km',
+  freeDelivery: 'Libreng delivery',
+  track: 'I-track',
+  busy: 'Busy',
+  pausedUntil: 'Naka-pause · balik {{time}}',
+  filters: 'I-sort at i-filter',
+  sortTitle: 'I-sort ayon sa',
+  sort: { distance: 'Malapit', eta: 'Mabilis', fee: 'Murang fee', rating: 'Top rated' },
+  favourites: 'Paborito',
+  favouriteNamed: 'Paborito: {{name}}',
+  favouritesHint: 'I-tap ang puso sa isang kainan para mapunta ito rito.',
+  orderAgain: 'Umorder ulit',
+  orderAgainNamed: 'Umorder ulit sa {{name}}',
+};

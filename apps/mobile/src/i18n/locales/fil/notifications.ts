@@ -1,0 +1,10 @@
+import type { notifications as english } from '../en/notifications';
+import type { Translation } from './translation';
+
+export const notifications: Translation<typeof english> = {
+  newOrderChannel: 'Mga bagong order',
+  statusChannel: 'Mga update sa order',
+
+  ask: 'Makatanggap ng alert kapag may update sa order.',
+  allow: 'Payagan',
+};

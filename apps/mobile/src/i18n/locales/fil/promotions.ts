@@ -1,0 +1,36 @@
+import type { promotions as english } from '../en/promotions';
+import type { Translation } from './translation';
+
+export const promotions: Translation<typeof english> = {
+  title: 'Mga promo',
+  add: 'Bagong promo',
+  edit: 'I-edit ang promo',
+  emptyTitle: 'Wala pang promo',
+  emptyMessage: 'Lalabas ang promo sa card mo at sa “Mga promo” ng lahat ng nasa malapit.',
+  state: { running: 'Aktibo', scheduled: 'Nakatakda', usedUp: 'Ubos na', ended: 'Tapos na' },
+  unlisted: 'Nakatago',
+  used: 'Nagamit: {{count}}',
+  usedOf: 'Nagamit: {{count}} sa {{max}}',
+  code: 'Code',
+  type: 'Uri ng discount',
+  types: {
+    percent: 'Bawas na porsiyento',
+    fixed: 'Bawas na halaga',
+    freeDelivery: 'Libreng delivery',
+  },
+  percent: 'Porsiyentong ibabawas',
+  amount: 'Halagang ibabawas',
+  maxDiscount: 'Maximum na discount',
+  minSpend: 'Minimum na halaga',
+  dates: 'Mga petsa',
+  maxUses: 'Kabuuang gamit',
+  perCustomerLimit: 'Gamit kada customer',
+  noLimit: 'Iwang blangko kung walang limit',
+  listed: 'Ipakita sa “Mga promo”',
+  listedHint: 'Kapag naka-off, ang may alam lang ng code ang makakagamit',
+  end: 'Tapusin ang promo',
+  endTitle: 'Tapusin na ang {{code}}?',
+  endMessage: 'Hindi mawawala ang discount sa mga order na gumamit na nito.',
+  endConfirm: 'Tapusin',
+  restart: 'Simulan ulit',
+};

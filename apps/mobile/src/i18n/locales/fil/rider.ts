@@ -1,0 +1,28 @@
+import type { rider as english } from '../en/rider';
+import type { Translation } from './translation';
+
+export const rider: Translation<typeof english> = {
+  title: 'Mga delivery',
+  emptyTitle: 'Wala ka pang delivery',
+  emptyMessage:
+    'Dito lalabas ang mga order na ibinigay sa iyo, at ang mga handa na pero wala pang rider.',
+  collect: 'Sisingiling cash',
+  collectNothing: 'Bayad na. Walang sisingilin.',
+  navigate: 'Direksyon',
+  cannotNavigate: 'Walang mabuksang app ng mapa',
+  start: 'Ihatid na',
+  delivered: 'Naihatid na',
+  take: 'Kunin ang order',
+  inKitchen: 'Nasa kusina pa',
+  sharing: 'Kita ng customer ang lokasyon mo hanggang maihatid mo ang order.',
+  keepOpen:
+    'Hindi maibabahagi ng browser ang lokasyon mo sa background. Iwang bukas ang page na ito habang bumibiyahe.',
+  denied:
+    'Naka-off ang lokasyon, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
+  unavailable:
+    'Hindi makita ang lokasyon mo, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
+  noticeTitle: 'Naghahatid ng order',
+  couldNotDeliver: 'Hindi naihatid',
+  assignedNews_one: 'Ikaw ang maghahatid ng order {{numbers}}.',
+  assignedNews_other: 'Ikaw ang maghahatid ng order {{numbers}}.',
+};

@@ -1,0 +1,42 @@
+import type { rush as english } from '../en/rush';
+import type { Translation } from './translation';
+
+export const rush: Translation<typeof english> = {
+  pause: 'I-pause',
+  pauseTitle: 'I-pause ang mga bagong order',
+  pauseMessage:
+    'Kita ng mga customer ang menu, pero hindi sila makakaorder. Tuloy ang mga order na hawak mo na.',
+  howLong: 'Gaano katagal',
+  halfAnHour: '30 minuto',
+  anHour: 'Isang oras',
+  twoHours: 'Dalawang oras',
+  untilOpening: 'Hanggang magbukas ulit',
+  untilOpeningAt: 'Hanggang magbukas ulit, {{time}}',
+  untilResumed: 'Hanggang may magtuloy',
+  untilSwitchedBack: 'Hanggang i-on ulit',
+  paused: 'Naka-pause ang mga order. Hindi makakaorder ang mga customer.',
+  pausedUntil: 'Naka-pause ang mga order hanggang {{time}}.',
+  resume: 'Ituloy',
+  resumeNow: 'Ituloy na',
+  autoPaused: 'Dalawang magkasunod na order ang hindi nasagot',
+  wasAutoPaused: 'Pansamantalang na-pause ang mga order mula {{time}}, at bukas na ulit.',
+  busy: 'Busy',
+  busyTitle: 'Busy mode',
+  busyMessage: 'Makikita ng mga customer na mas matagal ang hintay bago sila umorder.',
+  addMinutes: 'Magdagdag ng {{count}} min',
+  plusMinutes: '+{{count}} min',
+  busyUntil: 'Busy: may dagdag na {{count}} min sa bawat tantiya hanggang {{time}}.',
+  endBusy: 'Itigil',
+  soldOut: 'Ubos na',
+  soldOutUntil: 'Ubos hanggang {{time}}',
+  searchStock: 'Maghanap ng item o choice',
+  searchForMore: 'Maghanap para makita ang {{count}} pa.',
+  choices_one: '{{count}} choice',
+  choices_other: '{{count}} choice',
+  choicesOf: 'Mga choice ng {{name}}',
+  toCook: 'Lulutuin',
+  plain: 'Plain',
+  incoming: '{{count}} pa sa mga bagong order',
+  suspended:
+    'Sinuspinde ng nagpapatakbo ng server na ito ang kainan mo. Hindi ito mahahanap o maoorderan ng mga customer.',
+};

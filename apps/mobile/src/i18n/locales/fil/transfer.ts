@@ -1,0 +1,52 @@
+import type { transfer as english } from '../en/transfer';
+import type { Translation } from './translation';
+
+export const transfer: Translation<typeof english> = {
+  title: 'Ipadala ang bayad',
+  stepSend: '1. Ipadala ang eksaktong halagang ito',
+  stepClaim: '2. Sabihan ang kainan',
+  amount: 'Halaga',
+  provider: 'Wallet o bangko',
+  providerHint: 'Gaya ng GCash, Maya o BPI',
+  accountName: 'Account name',
+  accountNumber: 'Account number',
+  numberAt: '{{provider}} number',
+  qr: 'QR code',
+  saveQr: 'I-save ang QR code',
+  qrHint: 'Sa app ng wallet o bangko mo, piliing mag-upload ng QR code.',
+  reference: 'Reference number',
+  referenceHint: 'Nasa kumpirmasyon ito ng padala mo.',
+  submit: 'Naipadala ko na',
+  referenceIs: 'Ref. {{reference}}',
+  sentTo: 'Sa {{account}}',
+  repeated: 'Nagamit na ang reference',
+  demo: 'Sample na account ito. Huwag magpadala, at mag-imbento lang ng reference number.',
+  noAccounts:
+    'Hindi makatanggap ng padala ang kainang ito ngayon. Bumalik at magbayad na lang ng cash.',
+  notFound:
+    'Hindi nakita ng kainan ang padala mo. I-check ang reference number at ilagay ulit, o magbayad ng cash. Huwag ipadala nang dalawang beses ang pera.',
+  sendNothing: 'Huwag nang magpadala ng pera',
+  notAwaited:
+    'Hindi na naghihintay ng bayad ang order na ito. Kung nakapagpadala ka na, ilagay ang reference number para maibalik ito sa iyo.',
+  alreadySent: 'Nakapagpadala ka na?',
+  sentAnother: 'I-report ang isa pang padala',
+  cashTitle: 'Cash na lang ang ibabayad?',
+  willBeRefunded: 'Ire-refund ng kainan ang ibinayad mo.',
+  history: 'Ang padala mo',
+  status: {
+    waiting: 'Tinitingnan',
+    received: 'Natanggap',
+    'not-received': 'Hindi nakita',
+    unanswered: 'Ire-refund',
+    overtaken: 'Ire-refund',
+    late: 'Ire-refund',
+    'refund-due': 'Ire-refund',
+    refunded: 'Na-refund na',
+    'no-money': 'Walang dumating',
+  },
+  refundReferenceIs: 'Refund ref. {{reference}}',
+  askRefundAccount: 'Ilagay kung saan ire-refund',
+  refundAccountTitle: 'Saan ipapadala ang refund?',
+  refundGoesTo: 'Refund sa {{provider}} {{accountNumber}}, {{accountName}}',
+  payBy: 'Magbayad bago mag-{{time}}, kung hindi ay makakansela ang order.',
+};
