@@ -1,23 +1,56 @@
-import { array, boolean, type ISchema, number, object, type ObjectShape, string } from 'yup';
+import {
+  array,
+  boolean,
+  type ISchema,
+  number,
+  object,
+  type ObjectShape,
+  type Schema,
+  string,
+} from 'yup';
 
 // yup's own casts are loose: "1 2" becomes 12, and 7 becomes "7". Every input is built from these.
 
 const MAX_AMOUNT = 100_000_000;
 const PLAIN_NUMBER = /^-?\d+(\.\d+)?(e-\d+)?$/;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const INSTANT = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 
 /** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
+/** They make what follows read backwards, an account's number included. Pasted contacts carry them. */
+export const DIRECTION_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g;
+
+/** In place of yup's own message, which prints the value however large or deep it is. */
+const WRONG_TYPE = 'invalid';
+
+/** A rule that spans fields also sees the wrong ones, and can compare this with anything. */
+const scalar = (value: unknown) => (typeof value === 'object' && value !== null ? NaN : value);
+
+/** Drops yup's own casts, which also throw on `{ "toString": 0 }`. */
+const uncast = <Kind extends Schema>(schema: Kind): Kind =>
+  Object.assign(schema, { transforms: [scalar] }).typeError(WRONG_TYPE);
+
+/** yup would take a key such as `valueOf` for a field of the schema, and throw. */
+function withoutInheritedNames(value: unknown) {
+  const isInherited = (key: string) => key in Object.prototype;
+  if (typeof value !== 'object' || value === null || !Object.keys(value).some(isInherited))
+    return value;
+  return Object.fromEntries(Object.entries(value).filter(([key]) => !isInherited(key)));
+}
+
 /** An object that must be there: yup would otherwise make up an empty one. */
 export const shape = <Fields extends ObjectShape>(fields: Fields) =>
-  object(fields).default(undefined).defined();
+  object(fields)
+    .transform(withoutInheritedNames)
+    .typeError(WRONG_TYPE)
+    .default(undefined)
+    .defined();
 
 /** Text kept exactly as typed, such as a password. */
 export const rawText = (maxLength: number) =>
-  string()
-    .transform((_cast, raw: unknown) => raw)
+  uncast(string())
     .defined()
     .max(maxLength, 'too-long')
     .test({ message: 'invalid', skipAbsent: true, test: (value) => !UNSTORABLE.test(value) });
@@ -27,7 +60,14 @@ export const tidied = (tidy: (value: string) => string) => (value: unknown) =>
 
 /** May be empty, and may run over several lines. */
 export const text = (maxLength: number) =>
-  rawText(maxLength).transform(tidied((value) => value.normalize().trim()));
+  rawText(maxLength).transform(
+    tidied((value) =>
+      // Normalising a long run of accents takes quadratic time, and this much is refused anyway.
+      value.length > 4 * maxLength + 100
+        ? value
+        : value.replace(DIRECTION_OVERRIDES, '').normalize().trim(),
+    ),
+  );
 
 /** One line that is not empty. */
 export const label = (maxLength: number) =>
@@ -44,13 +84,24 @@ export const id = () => label(36).transform(lowerCase).matches(UUID, 'invalid');
 export const isId = (value: string) => UUID.test(value);
 
 export const oneOf = <const Value extends string>(values: readonly Value[]) =>
-  string<Value>().oneOf(values).defined();
+  uncast(string<Value>()).oneOf(values).defined();
 
-export const flag = () => boolean().defined();
+/** A query gives these as text. */
+const FLAGS = new Map<unknown, boolean>([
+  ['true', true],
+  ['1', true],
+  ['false', false],
+  ['0', false],
+]);
+
+export const flag = () =>
+  uncast(boolean())
+    .transform((raw: unknown) => FLAGS.get(raw) ?? raw)
+    .defined();
 
 const numeric = () =>
-  number()
-    .transform((_cast, raw: unknown) =>
+  uncast(number())
+    .transform((raw: unknown) =>
       typeof raw === 'string' && PLAIN_NUMBER.test(raw) ? Number(raw) : raw,
     )
     .defined();
@@ -97,6 +148,7 @@ export const photoUrl = () =>
 
 export const list = <Item>(item: ISchema<Item>, maxLength: number) =>
   array(item)
+    .typeError(WRONG_TYPE)
     // One item past the limit is enough to refuse, however many were sent.
     .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value))
     .defined()
