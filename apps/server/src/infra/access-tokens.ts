@@ -23,11 +23,11 @@ export function createAccessTokens(key: string, clock: Clock) {
       const iat = nowInSeconds();
       return signToken({ sub: userId, sid: sessionId, iat, exp: iat + ACCESS_TOKEN_SECONDS });
     },
-    verify(token: string): { sessionId: string; secondsLeft: number } | undefined {
+    verify(token: string): { userId: string; sessionId: string; secondsLeft: number } | undefined {
       try {
-        const { sid, exp } = verifyToken(token) as Claims;
+        const { sub, sid, exp } = verifyToken(token) as Claims;
         const secondsLeft = exp - nowInSeconds();
-        return secondsLeft > 0 ? { sessionId: sid, secondsLeft } : undefined;
+        return secondsLeft > 0 ? { userId: sub, sessionId: sid, secondsLeft } : undefined;
       } catch (error) {
         if (error instanceof TokenError) return undefined;
         throw error;

@@ -40,7 +40,8 @@ export async function transactOnce<Reply extends { id: string }>(
     });
   } catch (error) {
     if (error instanceof AlreadyDecided) return firstOutcome(services, idempotency);
-    if (!isRefusal(error)) throw error;
+    // Someone who can no longer see an order must not be shown its stored copy either.
+    if (!isRefusal(error) || error.code === 'not-found') throw error;
     if (await record(services, idempotency, { refusal: error.document })) throw error;
     return firstOutcome(services, idempotency);
   }
@@ -72,6 +73,15 @@ export async function forgetOutcomesOf(db: Db, userId: string, orderIds: string[
   await db
     .deleteFrom('idempotencyKeys')
     .where(sql<boolean>`user_id = ${userId} or order_id = any(${orderIds})`)
+    .execute();
+}
+
+/** The keys stay, since they are other people's. A reply may name a rider who was later replaced. */
+export async function forgetRiderInOutcomes(db: Db, riderId: string): Promise<void> {
+  await db
+    .updateTable('idempotencyKeys')
+    .set({ reply: sql`(reply::jsonb || '{"riderId": null, "riderName": ""}')::json` })
+    .where(sql<boolean>`strpos(reply::text, ${riderId}) > 0 and reply ->> 'riderId' = ${riderId}`)
     .execute();
 }
 

@@ -7,6 +7,8 @@ import { restaurant } from './restaurants';
 
 export const MAX_CATEGORIES = 200;
 export const MAX_ITEMS = 5_000;
+/** Of all dishes together. Anyone can ask for a whole menu, so it must fit in memory many times. */
+export const MAX_MENU_CHOICES = 50_000;
 
 const categoryFields = {
   id: out.text,

@@ -3,6 +3,7 @@ import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { renderSVG } from 'uqr';
 import { brand } from '../../ui/brand';
+import { PRINT_POLICY } from '../../ui/print-policy';
 
 export const POSTER_WIDTH_MM = 210;
 
@@ -20,7 +21,7 @@ const STYLE = /* css */ `
 export function posterHtml({ name, offersPickup }: Restaurant, url: string, t: TFunction): string {
   return /* html */ `<!doctype html>
 <html>
-<head><meta charset="utf-8"><title>${escapeHtml(name)}</title><style>${STYLE}</style></head>
+<head><meta charset="utf-8">${PRINT_POLICY}<title>${escapeHtml(name)}</title><style>${STYLE}</style></head>
 <body><main>
 <h1>${escapeHtml(name)}</h1>
 <p class="call">${escapeHtml(t('share.scan'))}</p>

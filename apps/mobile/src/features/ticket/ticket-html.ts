@@ -10,6 +10,7 @@ import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
 import { formatDateTime, formatTime } from '../../i18n/format-time';
 import { describeStatus } from '../../i18n/language';
+import { PRINT_POLICY } from '../../ui/print-policy';
 import { describeOptions, totalsOf } from '../order-record/order-wording';
 
 /** Each roll's width, and how much of it a thermal head can print on. */
@@ -89,7 +90,7 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
 
   return /* html */ `<!doctype html>
 <html>
-<head><meta charset="utf-8"><title>${title}</title><style>${style(paper)}</style></head>
+<head><meta charset="utf-8">${PRINT_POLICY}<title>${title}</title><style>${style(paper)}</style></head>
 <body>${body.join('')}</body>
 </html>`;
 }

@@ -1,10 +1,11 @@
 import { problem } from '@food-delivery/contract';
-import { forgetOutcomesOf } from '../../infra/idempotency';
+import { forgetOutcomesOf, forgetRiderInOutcomes } from '../../infra/idempotency';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { deleteUser, findUser, lockUser } from '../accounts';
 import { deleteCodeOf } from '../auth';
 import { forgetHandoverNotes, holdsCash } from '../cash';
 import { forgetClaimDetails, hasUnsettledClaims } from '../claims';
+import { deleteUnusedPhotos } from '../media';
 import { forgetPushesTo, mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
 import { closeRestaurant } from '../restaurants';
@@ -30,9 +31,11 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
   if (!despiteRefund && unsettled.some(({ customerId }) => customerId === userId))
     throw problem('refund-on-its-way');
 
-  for (const restaurantId of ownedIds) await closeRestaurant(tx, restaurantId);
+  // A wallet's QR code holds its owner's name and number.
+  for (const id of ownedIds) await deleteUnusedPhotos(db, await closeRestaurant(tx, id));
   await forgetClaimDetails(db, userId, ownedIds);
   await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
+  await forgetRiderInOutcomes(db, userId);
   await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });
   await forgetPushesTo(tx, userId);

@@ -1,4 +1,5 @@
 import { invalidField, problem } from '@food-delivery/contract';
+import { MINUTE, secondsAfter } from '../../infra/clock';
 import type { Caller } from '../../infra/http/routes';
 import { forgiveTries, spendTry } from '../../infra/rate-limit';
 import type { Services } from '../../infra/services';
@@ -7,7 +8,10 @@ import { findCaller, findCredentials, updateUser } from '../accounts';
 import { withCode } from './email-codes';
 import { PASSWORD_TRIES } from './limits';
 import { hashPassword, isPasswordRight } from './passwords';
+import { hasBegunSince } from './session-store';
 import { endOtherSessions, startSession } from './sessions';
+
+const FIRST_PASSWORD_SECONDS = 15 * MINUTE;
 
 /** For what a borrowed, unlocked phone must not be enough to do. */
 export async function confirmPassword(
@@ -24,6 +28,12 @@ export async function confirmPassword(
   await forgiveTries(services, PASSWORD_TRIES, email);
 }
 
+/** A password is proof for grave changes, so the first one needs a code that was typed just now. */
+async function assertJustSignedIn({ db, clock }: Services, { sessionId }: Caller) {
+  const since = secondsAfter(clock.now(), -FIRST_PASSWORD_SECONDS);
+  if (!(await hasBegunSince(db, sessionId, since))) throw problem('sign-in-again');
+}
+
 export async function setPassword(
   services: Services,
   caller: Caller,
@@ -31,6 +41,7 @@ export async function setPassword(
 ) {
   if (caller.hasPassword)
     await confirmPassword(services, caller, 'currentPassword', input.currentPassword);
+  else await assertJustSignedIn(services, caller);
   const passwordHash = await hashPassword(input.password);
   await transact(services, async (tx) => {
     await updateUser(tx.db, caller.id, { passwordHash });

@@ -43,3 +43,13 @@ export async function deleteSessionsOf(
     .where('id', 'is distinct from', exceptId ?? null)
     .execute();
 }
+
+export async function hasBegunSince(db: Db, id: string, time: Date): Promise<boolean> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', id)
+    .where('createdAt', '>', time.toISOString())
+    .executeTakeFirst();
+  return session !== undefined;
+}

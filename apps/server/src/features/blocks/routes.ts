@@ -13,8 +13,9 @@ export const blockRoutes = implement(blockEndpoints, {
     transact(services, async ({ db, now }) => {
       // Locked, so that its customer cannot be deleted between here and the insert.
       const order = await lockOrder(db, orderId);
-      if (order?.restaurantId !== restaurantId || !order.customerId)
-        throw invalidField('orderId', 'unknown');
+      // The list shows the order's name and phone, so it must be one that the restaurant can open.
+      const isSeen = order?.restaurantId === restaurantId && (order.submittedAt ?? order.claimedAt);
+      if (!isSeen || !order.customerId) throw invalidField('orderId', 'unknown');
       await insertBlock(db, {
         restaurantId,
         customerId: order.customerId,

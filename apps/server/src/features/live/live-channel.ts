@@ -8,6 +8,7 @@ import {
   type ServerMessage,
 } from '@food-delivery/contract';
 import type { FastifyInstance } from 'fastify';
+import { createQuota, type Quota } from '../../infra/quota';
 import type { Services } from '../../infra/services';
 import { openSubscriber, type Subscriber } from './subscriber';
 
@@ -18,22 +19,31 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 
 const POLICY_VIOLATION = 1008;
 const SERVER_ERROR = 1011;
+const TRY_AGAIN_LATER = 1013;
 
 export function registerLiveChannel(app: FastifyInstance, services: Services): void {
-  app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) =>
-    serve(socket, services),
-  );
+  const { MAX_SOCKETS, MAX_SOCKETS_PER_ACCOUNT } = services.config;
+  const takePlace = createQuota({ total: Infinity, each: MAX_SOCKETS_PER_ACCOUNT });
+  app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
+    // A closing handshake would let the other side hold the socket open.
+    if (app.websocketServer.clients.size > MAX_SOCKETS) socket.terminate();
+    else serve(socket, services, takePlace);
+  });
 }
 
-function serve(socket: WebSocket, services: Services) {
+function serve(socket: WebSocket, services: Services, takePlace: Quota) {
+  let releasePlace: (() => void) | undefined;
   let subscriber: Subscriber | undefined;
   let turns = Promise.resolve();
   let waiting = 0;
   let deadline = endIn(AUTH_SECONDS);
 
-  function sendText(text: string) {
+  function cutIfStalled() {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-    else socket.send(text);
+  }
+  function sendText(text: string) {
+    cutIfStalled();
+    socket.send(text);
   }
   const send = (message: ServerMessage) => sendText(JSON.stringify(message));
 
@@ -45,6 +55,7 @@ function serve(socket: WebSocket, services: Services) {
     if (isProblem(error)) {
       send({ type: 'error', code: error.code });
       if (error.code === 'unauthenticated') socket.close(POLICY_VIOLATION);
+      if (error.code === 'limit-reached') socket.close(TRY_AGAIN_LATER);
     } else {
       services.log.error({ err: error }, 'A live connection failed');
       socket.close(SERVER_ERROR);
@@ -65,6 +76,8 @@ function serve(socket: WebSocket, services: Services) {
     if (subscriber) throw problem('bad-request');
     const claims = services.accessTokens.verify(token);
     if (!claims) throw problem('unauthenticated');
+    releasePlace = takePlace(claims.userId);
+    if (!releasePlace) throw problem('limit-reached');
     subscriber = await openSubscriber(services, claims.sessionId, { send, sendText, inTurn });
     clearTimeout(deadline);
     deadline = endIn(claims.secondsLeft);
@@ -84,10 +97,13 @@ function serve(socket: WebSocket, services: Services) {
     // React Native on Android sends an empty message where others send a ping frame.
     if (data.length > 0) inTurn(() => answer(data));
   });
+  // The library answers a ping frame by itself, whether or not the answers are being read.
+  socket.on('ping', cutIfStalled);
   socket.on('close', () => {
     void turns.then(() => {
       clearTimeout(deadline);
       subscriber?.close();
+      releasePlace?.();
     });
   });
 }

@@ -1,4 +1,4 @@
 export { openPhoto } from './open-photo';
 export { mediaRoutes } from './routes';
 export { savePhoto } from './save-photo';
-export { photoCleanUp } from './unused-photo-store';
+export { deleteUnusedPhotos, photoCleanUp } from './unused-photo-store';

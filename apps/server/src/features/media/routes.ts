@@ -1,7 +1,7 @@
 import { mediaEndpoints, problem } from '@food-delivery/contract';
 import { DAY } from '../../infra/clock';
 import { found } from '../../infra/http/found';
-import { readUpload } from '../../infra/http/read-upload';
+import { withUpload } from '../../infra/http/read-upload';
 import { implement } from '../../infra/http/routes';
 import { spendTry } from '../../infra/rate-limit';
 import { findPhoto } from './photo-store';
@@ -14,7 +14,7 @@ export const mediaRoutes = implement(mediaEndpoints, {
     const isOwner = caller.role === 'owner' || caller.memberships.some((place) => place.isOwner);
     if (!isOwner) throw problem('owner-only');
     await spendTry(services, UPLOADS, caller.id);
-    return { url: await savePhoto(services, await readUpload(request)) };
+    return { url: await withUpload({ request, caller }, (file) => savePhoto(services, file)) };
   },
 
   async getPhoto({ params, reply }, { db }) {

@@ -1,7 +1,7 @@
 import { formatAmount } from '@food-delivery/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { StoredDish, WholeMenu } from '../menu';
-import { guardFormulas } from './formula-guard';
+import { guardFormulas } from '../../infra/formula-guard';
 import { formatOptions } from './options-text';
 
 const COLUMNS: Record<string, (dish: StoredDish, category: string) => string> = {

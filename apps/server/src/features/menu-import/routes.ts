@@ -1,6 +1,6 @@
 import { MAX_MENU_FILE_BYTES, menuImportEndpoints } from '@food-delivery/contract';
 import { HOUR } from '../../infra/clock';
-import { readUpload } from '../../infra/http/read-upload';
+import { withUpload } from '../../infra/http/read-upload';
 import { implement } from '../../infra/http/routes';
 import { spendTry } from '../../infra/rate-limit';
 import { loadWholeMenu } from '../menu';
@@ -12,8 +12,8 @@ const IMPORTS = { name: 'menu-import', max: 1_000, windowSeconds: HOUR };
 export const menuImportRoutes = implement(menuImportEndpoints, {
   async importMenu({ params, query, caller, request }, services) {
     await spendTry(services, IMPORTS, caller.id);
-    const file = await readUpload(request, MAX_MENU_FILE_BYTES);
-    return importMenu(services, params.restaurantId, file, query);
+    const work = (file: Buffer) => importMenu(services, params.restaurantId, file, query);
+    return withUpload({ request, caller }, work, MAX_MENU_FILE_BYTES);
   },
 
   async exportMenu({ params, reply }, { db }) {

@@ -11,6 +11,7 @@ import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import { findCategory, type MenuKey } from './category-store';
 import { countItems, findItems, insertItem, updateItem } from './item-store';
+import { assertChoicesFit } from './menu-size-store';
 import { resolveOptionGroups } from './option-groups';
 
 export async function createItem(
@@ -28,7 +29,9 @@ export async function createItem(
     optionGroups: resolveOptionGroups(input.optionGroups, []),
   };
   await assertValid(tx, item);
-  return insertItem(tx.db, item);
+  const created = await insertItem(tx.db, item);
+  if (item.optionGroups.length > 0) await assertChoicesFit(tx.db, restaurantId);
+  return created;
 }
 
 export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Promise<StoredItem> {
@@ -46,9 +49,11 @@ export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Pr
   const categoryId = changes.categoryId === stored.categoryId ? undefined : changes.categoryId;
   const soldOut =
     changes.available === undefined ? undefined : { ...stored.soldOut, [stored.id]: undefined };
-  return found(
+  const changed = found(
     await updateItem(tx.db, key, { ...changes, categoryId, optionGroups, soldOut, priceNeeded }),
   );
+  if (changes.optionGroups) await assertChoicesFit(tx.db, key.restaurantId);
+  return changed;
 }
 
 async function assertValid(

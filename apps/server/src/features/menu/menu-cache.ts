@@ -5,7 +5,7 @@ import type { RestaurantRow } from '../restaurants';
 import { listCategories } from './category-store';
 import { listItems } from './item-store';
 
-const MAX_DISHES_KEPT = 50_000;
+const MAX_DISHES_AND_CHOICES_KEPT = 200_000;
 
 export interface StoredMenu {
   categories: Awaited<ReturnType<typeof listCategories>>;
@@ -15,8 +15,11 @@ export interface StoredMenu {
 
 // Keyed by a version that the caller has just read from the database, so no entry can be stale.
 const menus = new LRUCache<string, StoredMenu>({
-  maxSize: MAX_DISHES_KEPT,
-  sizeCalculation: ({ items }) => items.size + 1,
+  maxSize: MAX_DISHES_AND_CHOICES_KEPT,
+  sizeCalculation: ({ categories, items }) =>
+    [...items.values()]
+      .flatMap(({ optionGroups }) => optionGroups)
+      .reduce((size, { choices }) => size + choices.length, 1 + categories.length + items.size),
 });
 
 export async function storedMenuOf(

@@ -1,5 +1,6 @@
 import type { Db } from '../../infra/db/database';
 import { listCategories } from './category-store';
+import { assertChoicesFit } from './menu-size-store';
 
 /** Keeps a statement far below PostgreSQL's limit on parameters, and quick to build. */
 const BATCH_SIZE = 250;
@@ -57,4 +58,5 @@ export async function saveToMenu(db: Db, restaurantId: string, { categories, dis
       )
       .execute();
   }
+  await assertChoicesFit(db, restaurantId);
 }

@@ -24,7 +24,10 @@ const linesWithoutNotes = sql<string>`(
   from jsonb_array_elements(lines) with ordinality as listed (line, position)
 )`;
 
-/** Keeps every amount. The version rises so that boards drop their copies. Returns the orders' ids. */
+/**
+ * Keeps every amount. The version rises so that boards drop their copies. Returns the ids of the
+ * orders that this person bought or sold.
+ */
 export async function anonymiseOrders(
   db: Db,
   userId: string,
@@ -43,8 +46,8 @@ export async function anonymiseOrders(
     .set({ rejectReason: '', cancelNote: '', voidReason: '' })
     .where('customerId', '=', userId)
     .execute();
-  const carried = await update
-    .set({ riderId: null, riderName: '' })
+  await update
+    .set({ riderId: null, riderName: '', cancelNote: '', voidReason: '' })
     .where('riderId', '=', userId)
     .execute();
   // A small restaurant's phone and address are often its owner's own.
@@ -54,5 +57,5 @@ export async function anonymiseOrders(
     })
     .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
     .execute();
-  return [...ordered, ...carried, ...sold].map(({ id }) => id);
+  return [...ordered, ...sold].map(({ id }) => id);
 }

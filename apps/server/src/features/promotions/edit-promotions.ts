@@ -8,13 +8,22 @@ import {
 import { blameDuplicateOn } from '../../infra/db/database';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
-import { insertPromotion, lockPromotion, updatePromotion } from './promotion-store';
+import {
+  countPromotions,
+  insertPromotion,
+  lockPromotion,
+  updatePromotion,
+} from './promotion-store';
 
-export function createPromotion(
+const MAX_PROMOTIONS = 2_000;
+
+export async function createPromotion(
   tx: Tx,
   restaurantId: string,
   input: PromotionInput,
 ): Promise<Promotion> {
+  if ((await countPromotions(tx.db, restaurantId)) >= MAX_PROMOTIONS)
+    throw problem('limit-reached', { limit: MAX_PROMOTIONS });
   return insertPromotion(tx.db, restaurantId, input, tx.now).catch(blameDuplicateOn('code'));
 }
 

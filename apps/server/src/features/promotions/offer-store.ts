@@ -53,16 +53,28 @@ export async function countPromotionUse(db: Db, id: string, uses: number): Promi
     .execute();
 }
 
+/** They go to everyone who sees the restaurant in a list. */
+const DEALS_SHOWN = 50;
+
 /** The listed promotions that a customer could use now, newest first. */
 export function listDeals(db: Db, restaurantIds: string[], now: Date): Promise<Promotion[]> {
-  return db
+  const usable = db
     .selectFrom('promotions')
     .selectAll()
+    .select(
+      sql<number>`row_number() over (partition by restaurant_id order by created_at desc)`.as(
+        'place',
+      ),
+    )
     .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
     .where((row) => row.and({ active: true, listed: true }))
     .where('startsAt', '<=', now.toISOString())
     .where('endsAt', '>=', now.toISOString())
-    .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`)
+    .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`);
+  return db
+    .selectFrom(usable.as('usable'))
+    .selectAll()
+    .where('place', '<=', DEALS_SHOWN)
     .orderBy('createdAt', 'desc')
     .execute();
 }

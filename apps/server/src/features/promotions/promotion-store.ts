@@ -53,3 +53,12 @@ export function updatePromotion(db: Db, id: string, input: PromotionInput): Prom
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export async function countPromotions(db: Db, restaurantId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('promotions')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('restaurantId', '=', restaurantId)
+    .executeTakeFirstOrThrow();
+  return count;
+}

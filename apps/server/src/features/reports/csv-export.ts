@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { guardFormulas } from '../../infra/formula-guard';
 import { resolvePeriod } from './period';
 import type { SaleBatch } from './report-store';
 
@@ -8,13 +9,10 @@ const NOTICE = 'Not an official receipt or registered invoice, and not from an a
 export type Columns<Row> = Record<string, (row: Row) => string>;
 export type ExportRange = ReturnType<typeof resolvePeriod>;
 
-/** Where a spreadsheet splits on semicolons or tabs, a cell can start in the middle of ours. */
-const defuse = (cell: string) => cell.replace(/([;\t\r\n][\s"]*)(?=[=+\-@])/g, "$1'");
-
 const toCsv = (rows: string[][], { bom = false } = {}) =>
   stringify(
-    rows.map((row) => row.map(defuse)),
-    { bom, escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n]/ },
+    rows.map((row) => row.map(guardFormulas)),
+    { bom, record_delimiter: 'windows', quoted_match: /[\r\n]/ },
   );
 
 /** Bare, a spreadsheet would read 000123 as a number and drop its zeros. */

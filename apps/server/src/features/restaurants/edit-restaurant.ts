@@ -57,8 +57,12 @@ export async function changeRestaurant(tx: Tx, id: string, { isPaused, ...change
   });
 }
 
-/** The row stays for its customers' past orders, but nobody can find it or work there. */
-export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
+/**
+ * The row stays for its customers' past orders, but nobody can find it or work there. Returns the
+ * addresses of the QR codes that it no longer uses.
+ */
+export async function closeRestaurant(tx: Tx, id: string): Promise<string[]> {
+  const { paymentAccounts } = found(await lockRestaurant(tx.db, id));
   await updateRestaurant(tx.db, id, {
     isListed: false,
     paymentAccounts: '[]',
@@ -69,6 +73,7 @@ export async function closeRestaurant(tx: Tx, id: string): Promise<void> {
     lng: 0,
   });
   await removeEveryone(tx, id);
+  return paymentAccounts.flatMap(({ qrUrl }) => qrUrl ?? []);
 }
 
 const timezoneOf = ({ lat, lng }: Point) => timezoneAt(lat, lng);

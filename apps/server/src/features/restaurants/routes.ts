@@ -3,8 +3,10 @@ import {
   paymentAccountEndpoints,
   restaurantEndpoints,
 } from '@food-delivery/contract';
+import { DAY } from '../../infra/clock';
 import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
+import { spendTry } from '../../infra/rate-limit';
 import { transact } from '../../infra/transaction';
 import { withProof } from '../auth';
 import { changeRestaurant, registerRestaurant } from './edit-restaurant';
@@ -41,12 +43,17 @@ export const kitchenRoutes = implement(kitchenEndpoints, {
     transact(services, async (tx) => viewKitchen(tx, await setBusy(tx, params.restaurantId, body))),
 });
 
+/** Each change sends a mail, to an address that may never have been confirmed. */
+const ACCOUNT_CHANGES = { name: 'payment-accounts', max: 200, windowSeconds: DAY };
+
 export const paymentAccountRoutes = implement(paymentAccountEndpoints, {
   getPaymentAccounts: async ({ params }, { db }) =>
     viewPaymentAccounts(found(await findRestaurant(db, params.restaurantId))),
 
-  setPaymentAccounts: ({ caller, params, body }, services) =>
-    withProof(services, caller, body, async (tx) =>
+  async setPaymentAccounts({ caller, params, body }, services) {
+    await spendTry(services, ACCOUNT_CHANGES, caller.id);
+    return withProof(services, caller, body, async (tx) =>
       viewPaymentAccounts(await setPaymentAccounts(tx, params.restaurantId, caller, body.accounts)),
-    ),
+    );
+  },
 });

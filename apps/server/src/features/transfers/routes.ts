@@ -1,7 +1,9 @@
 import { type PaymentEvent, problem, topics, transferEndpoints } from '@food-delivery/contract';
+import { HOUR } from '../../infra/clock';
 import { found } from '../../infra/http/found';
 import { toPage } from '../../infra/http/paging';
 import { type Call, implement } from '../../infra/http/routes';
+import { spendTry } from '../../infra/rate-limit';
 import type { Services } from '../../infra/services';
 import { publish, transact } from '../../infra/transaction';
 import { listUnsettledClaims, saveRefundAccount } from '../claims';
@@ -11,6 +13,9 @@ import { findPaymentById, settlePayment } from '../payments';
 import { claimPayment } from './claim-payment';
 import { settleClaim } from './settle-claim';
 import { viewTransfer } from './view-transfer';
+
+/** Each one is encoded afresh. */
+const QR_DOWNLOADS = { name: 'transfer-qr', max: 100, windowSeconds: HOUR };
 
 type Answer = Call<typeof transferEndpoints.confirmClaim>;
 
@@ -28,6 +33,7 @@ export const transferRoutes = implement(transferEndpoints, {
   async getTransferQr({ params, caller }, services) {
     const { accounts } = await viewTransfer(services, params.orderId, caller);
     const qrUrl = found(accounts.find(({ id }) => id === params.accountId)?.qrUrl ?? undefined);
+    await spendTry(services, QR_DOWNLOADS, caller.id);
     const png = await (
       await openPhoto(services, qrUrl)
     )

@@ -21,7 +21,8 @@ export async function viewTransfer(
 
   const restaurant =
     stageOf(order) === 'unpaid' ? await findRestaurant(db, order.restaurantId) : undefined;
-  const isPayable = restaurant && onlinePaymentOf(restaurant, payments) === 'transfer';
+  const isPayable =
+    restaurant?.suspendedAt === null && onlinePaymentOf(restaurant, payments) === 'transfer';
   const [first] = await listPayments(db, orderId);
   return {
     amount: first?.amount ?? order.total,

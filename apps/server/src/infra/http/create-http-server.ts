@@ -46,6 +46,8 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
     return503OnClosing: false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Ends a download that nobody reads. A WebSocket turns this off for itself.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithProblem,
   });
   app.addHook('onRequest', (request, reply, done) => {
@@ -68,7 +70,9 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
     globalDecompression: false,
   });
   await app.register(cookie);
-  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
+  await app.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(swagger, {
     openapi: {

@@ -15,6 +15,7 @@ import { routeSchema } from './route-schema';
 import type { Caller, Route } from './routes';
 
 const MAX_KEY_LENGTH = 200;
+const MAX_ERRORS_LISTED = 100;
 
 type Identify = (services: Services, request: FastifyRequest) => Promise<Caller | undefined>;
 type Params = Record<string, string>;
@@ -84,7 +85,8 @@ function assertIdsWellFormed(params: Params) {
 function parse(schema: AnyObjectSchema | undefined, input: unknown): unknown {
   if (!schema) return undefined;
   const checked = check(schema, input);
-  if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
+  if (checked.errors)
+    throw problem('invalid-input', { errors: checked.errors.slice(0, MAX_ERRORS_LISTED) });
   return checked.value;
 }
 

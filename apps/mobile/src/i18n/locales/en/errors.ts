@@ -42,6 +42,7 @@ const problem = {
   'invalid-input': 'Some details need another look.',
   unauthenticated: 'Please sign in again.',
   'wrong-credentials': 'That email and password don’t match.',
+  'sign-in-again': 'For your safety, sign out and sign in with a new code. Then set your password.',
   forbidden: 'You can’t do that.',
   'staff-only': 'Only this restaurant’s staff can open this.',
   'owner-only': 'Access denied. Only the owner can open this.',

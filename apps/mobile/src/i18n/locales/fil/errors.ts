@@ -43,6 +43,8 @@ export const errors: Translation<typeof english> = {
     'invalid-input': 'May mga detalyeng kailangang i-check ulit.',
     unauthenticated: 'Mag-sign in ulit.',
     'wrong-credentials': 'Hindi tugma ang email at password.',
+    'sign-in-again':
+      'Para ligtas, mag-sign out at mag-sign in gamit ang bagong code. Saka magtakda ng password.',
     forbidden: 'Hindi mo iyan puwedeng gawin.',
     'staff-only': 'Staff lang ng kainang ito ang makakapagbukas nito.',
     'owner-only': 'Wala kang access. May-ari lang ang makakapagbukas nito.',

@@ -1,5 +1,6 @@
+import { DIRECTION_OVERRIDES } from '@food-delivery/contract';
 import { compile } from 'html-to-text';
-import { unguardFormulas } from '../formula-guard';
+import { unguardFormulas } from '../../../infra/formula-guard';
 
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 const INVISIBLE = /[\u200b\u2060\ufeff]/g;
@@ -25,7 +26,7 @@ const htmlToText = compile({
 
 /** A cell of this product's own export, whose text is exactly what the owner typed. */
 export const exactText = (cell: string) =>
-  unguardFormulas(cell).replace(UNSTORABLE, '').normalize().trim();
+  unguardFormulas(cell).replace(UNSTORABLE, '').replace(DIRECTION_OVERRIDES, '').normalize().trim();
 
 export function plainText(cell: string): string {
   const text = HTML.test(cell) ? htmlToText(cell).replace(/\s*\n\s*/g, '\n') : cell;

@@ -1,5 +1,6 @@
 import {
   invalidField,
+  MAX_MENU_CHOICES,
   MAX_MENU_FILE_ROWS,
   messageAbout,
   missingColumns,
@@ -40,6 +41,8 @@ export async function readMenuFile(request: ReadRequest): Promise<Reading> {
   const lines = missing.length > 0 ? [] : linesOf({ source, headings, columns, body });
   const { dishes, skipped, notes } = readDishes(lines, source, currency);
 
+  const choices = dishes.flatMap(({ options }) => options).flatMap((group) => group.choices);
+  if (choices.length > MAX_MENU_CHOICES) throw problem('file-too-complex');
   const fileNotes = [
     ...(sheet.isEncodingAssumed ? [messageAbout(WHOLE_FILE, 'encoding-assumed')] : []),
     ...filled
