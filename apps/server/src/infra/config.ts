@@ -75,7 +75,7 @@ const settings = object({
   ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),
   MAX_WAITING_ORDERS: wholeNumber(1, 1_000_000).default(5),
   MAX_SOCKETS: wholeNumber(1, 1_000_000).default(20_000),
-  MAX_SOCKETS_PER_ACCOUNT: wholeNumber(1, 1_000_000).default(1_000),
+  MAX_ACCOUNT_SOCKETS: wholeNumber(1, 1_000_000).default(1_000),
   LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 

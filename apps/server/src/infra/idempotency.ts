@@ -78,9 +78,10 @@ export async function forgetOutcomesOf(db: Db, userId: string, orderIds: string[
 
 /** The keys stay, since they are other people's. A reply may name a rider who was later replaced. */
 export async function forgetRiderInOutcomes(db: Db, riderId: string): Promise<void> {
+  const blank = { riderId: null, riderName: '', cancelNote: '', voidReason: '' };
   await db
     .updateTable('idempotencyKeys')
-    .set({ reply: sql`(reply::jsonb || '{"riderId": null, "riderName": ""}')::json` })
+    .set({ reply: sql`(reply::jsonb || ${JSON.stringify(blank)}::jsonb)::json` })
     .where(sql<boolean>`strpos(reply::text, ${riderId}) > 0 and reply ->> 'riderId' = ${riderId}`)
     .execute();
 }

@@ -8,7 +8,7 @@ import { listen } from '../../test/socket';
 import { setUpServer } from '../../test/test-server';
 import { until } from '../../test/until';
 
-const server = setUpServer({ MAX_SOCKETS_PER_ACCOUNT: '2', MAX_WAITING_ORDERS: '200' });
+const server = setUpServer({ MAX_ACCOUNT_SOCKETS: '2', MAX_WAITING_ORDERS: '200' });
 const small = setUpServer({ MAX_SOCKETS: '2' });
 const CUT = 1006;
 

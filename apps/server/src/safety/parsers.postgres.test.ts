@@ -177,17 +177,20 @@ test('a place file is refused in one line, or gives places that survive their pa
     (await readExtract(file, { box: undefined, towns: [], onProgress: () => undefined })).places;
   let placeCount = 0;
 
-  const property = fc.asyncProperty(fc.oneof(list, list, list, damaged(extract)), async (bytes) => {
-    await writeFile(file, bytes);
-    const reading = bytes.includes('name,kind') ? readPlaceList(file, undefined) : readOsm();
-    const places = await reading.catch((error: unknown) => {
-      if (error instanceof ImportError) return [];
-      throw error;
-    });
-    const unpacked = places.length > 0 ? packPlaces(places).split('\n').map(unpackPlace) : [];
-    expect(unpacked).toMatchObject(places.map(({ name, kind, area }) => ({ name, kind, area })));
-    placeCount += places.length;
-  });
-  await fc.assert(property, runs(240)).finally(() => rm(folder, { recursive: true }));
+  const property = fc.asyncProperty(
+    fc.oneof({ weight: 12, arbitrary: list }, damaged(extract)),
+    async (bytes) => {
+      await writeFile(file, bytes);
+      const reading = bytes.includes('name,kind') ? readPlaceList(file, undefined) : readOsm();
+      const places = await reading.catch((error: unknown) => {
+        if (error instanceof ImportError) return [];
+        throw error;
+      });
+      const unpacked = places.length > 0 ? packPlaces(places).split('\n').map(unpackPlace) : [];
+      expect(unpacked).toMatchObject(places.map(({ name, kind, area }) => ({ name, kind, area })));
+      placeCount += places.length;
+    },
+  );
+  await fc.assert(property, runs(500)).finally(() => rm(folder, { recursive: true }));
   expect(placeCount).toBeGreaterThan(30);
 });

@@ -22,8 +22,8 @@ const SERVER_ERROR = 1011;
 const TRY_AGAIN_LATER = 1013;
 
 export function registerLiveChannel(app: FastifyInstance, services: Services): void {
-  const { MAX_SOCKETS, MAX_SOCKETS_PER_ACCOUNT } = services.config;
-  const takePlace = createQuota({ total: Infinity, each: MAX_SOCKETS_PER_ACCOUNT });
+  const { MAX_SOCKETS, MAX_ACCOUNT_SOCKETS } = services.config;
+  const takePlace = createQuota({ total: Infinity, each: MAX_ACCOUNT_SOCKETS });
   app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
     // A closing handshake would let the other side hold the socket open.
     if (app.websocketServer.clients.size > MAX_SOCKETS) socket.terminate();
@@ -38,12 +38,9 @@ function serve(socket: WebSocket, services: Services, takePlace: Quota) {
   let waiting = 0;
   let deadline = endIn(AUTH_SECONDS);
 
-  function cutIfStalled() {
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  }
   function sendText(text: string) {
-    cutIfStalled();
-    socket.send(text);
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    else socket.send(text);
   }
   const send = (message: ServerMessage) => sendText(JSON.stringify(message));
 
@@ -97,8 +94,6 @@ function serve(socket: WebSocket, services: Services, takePlace: Quota) {
     // React Native on Android sends an empty message where others send a ping frame.
     if (data.length > 0) inTurn(() => answer(data));
   });
-  // The library answers a ping frame by itself, whether or not the answers are being read.
-  socket.on('ping', cutIfStalled);
   socket.on('close', () => {
     void turns.then(() => {
       clearTimeout(deadline);
