@@ -28,7 +28,7 @@ function senderOf(name: string, endpoint: Endpoint, cast = sharedCast) {
   const headers = { [WEBHOOK_TOKEN_HEADER]: 'the-token' };
   return {
     example: async () => exampleOf(name, cast, caller),
-    send({ body, ...request }: Request) {
+    send: ({ body, ...request }: Request) => {
       const json = typeof body === 'object' ? toJson(body) : body;
       const all = { ...headers, ...request.headers };
       return call(endpoint, { ...request, body: json, headers: all }, cast, caller);

@@ -101,7 +101,7 @@ function table(columns: Record<string, string>) {
 test('a typed amount, price or time is read as a valid one or not at all', () => {
   const property = fc.property(typed, fc.nat(1e8), (text, amount) => {
     const price = readPrice(text, { currency: 'PHP', decimalMark: undefined });
-    const read = ('amount' in price && price.amount) || 0;
+    const read = 'amount' in price ? (price.amount ?? 0) : 0;
 
     expect(Number.isSafeInteger(parseMoney(text, 'PHP') ?? 0)).toBe(true);
     expect(Number.isInteger(read) && read >= 0 && read <= 1e8).toBe(true);

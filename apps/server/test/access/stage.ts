@@ -13,7 +13,7 @@ import type { Request } from './example';
 import { orderExamples } from './order-examples';
 import { restaurantExamples } from './restaurant-examples';
 
-export const EXAMPLES = { ...accountExamples, ...orderExamples, ...restaurantExamples };
+const EXAMPLES = { ...accountExamples, ...orderExamples, ...restaurantExamples };
 
 export function endpointOf(row: string): Endpoint {
   return endpoints[row.split(':')[0] as keyof typeof endpoints];
@@ -54,7 +54,7 @@ export function setUpStage(settings: NodeJS.ProcessEnv = {}) {
     const { body, file, query = {} } = request;
     const params = { restaurantId: cast.shop.id, ...request.params };
     const pairs = Object.entries(query).flatMap(([name, values]) =>
-      [values ?? []].flat().map((value) => [name, value as string]),
+      [values ?? []].flat().map((value): [string, string] => [name, value as string]),
     );
     const form = new FormData();
     if (file) form.set('file', new Blob([new Uint8Array(file)]), 'file');

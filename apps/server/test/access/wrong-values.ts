@@ -62,7 +62,7 @@ export function withValueAt<Whole>(whole: Whole, path: string, value: unknown): 
 }
 
 /** Stands for lists nested too deep for `JSON.stringify`. See `toJson`. */
-export const DEEP = '(deeply nested)';
+const DEEP = '(deeply nested)';
 
 export const toJson = (body: unknown, depth = 10_000) =>
   JSON.stringify(body).replace(`"${DEEP}"`, '['.repeat(depth) + ']'.repeat(depth));
@@ -81,13 +81,13 @@ const WRONG_TYPES: Record<string, unknown[]> = {
 export function wrongValuesFor(place: Place, right: unknown): unknown[] {
   const { type, min, max = 0 } = place;
   const item = valueAt(right, `${place.path}.0`) ?? NO_ID;
-  const pastLimits = {
+  const pastLimits: Record<string, () => unknown[]> = {
     string: () => ['x'.repeat(max + 1), 'a\u0000b', '\u001b[2J'],
     number: () => [max + 1, (min ?? 0) - 1, ...(place.isWhole ? [1.5] : [])],
     array: () => [Array<unknown>(max + 1).fill(item)],
-  }[type]?.();
+  };
   const values = [
-    ...(pastLimits ?? []),
+    ...(pastLimits[type]?.() ?? []),
     ...(place.isRequired && !place.path.endsWith('.0') ? [undefined] : []),
   ];
   if (place.path.startsWith('query')) return [...values, ['1', '2']];

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { guardFormulas } from '../../infra/formula-guard';
-import { resolvePeriod } from './period';
+import type { resolvePeriod } from './period';
 import type { SaleBatch } from './report-store';
 
 const BATCH_SIZE = 500;
