@@ -67,6 +67,7 @@ export const cashEndpoints = defineEndpoints({
     method: 'POST',
     path: '/restaurants/:restaurantId/handovers',
     access: 'owner',
+    idempotent: true,
     body: handoverInput,
     output: handover,
     status: 201,

@@ -7,6 +7,7 @@ import { FormMoneyField } from '../../forms/form-number-field';
 import { FormTextField } from '../../forms/form-text-field';
 import { ShortForm } from '../../forms/short-form';
 import { useContractForm } from '../../forms/use-contract-form';
+import { randomId } from '../../platform/random-id';
 import { showToast } from '../../platform/toast';
 import { useMoney } from '../../shell/use-money';
 import { AmountRow } from '../../ui/amount-row';
@@ -26,7 +27,9 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
 
   const submit = form.submitWith(async (count) => {
     const body = { ...count, holderId: holder.userId, expected: holder.amount };
-    await api.confirmHandover({ params: { restaurantId }, body }).finally(() => void reloadCash());
+    await api
+      .confirmHandover({ params: { restaurantId }, body, idempotencyKey: randomId() })
+      .finally(() => void reloadCash());
     showToast({ kind: 'done', title: t('cash.recorded') });
     onClose();
   });

@@ -7,7 +7,7 @@ import { forgetHandoverNotes, holdsCash } from '../cash';
 import { forgetClaimDetails, hasUnsettledClaims } from '../claims';
 import { mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
-import { closeRestaurant } from '../restaurants';
+import { closeRestaurant, stopCheckouts } from '../restaurants';
 import { deleteMembershipsOf } from '../staff';
 
 /** Each feature clears its own tables. Addresses, sessions and device tokens go with the user's row. */
@@ -20,7 +20,8 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
     .filter(({ isOwner }) => isOwner)
     .map(({ restaurantId }) => restaurantId);
 
-  // Before the check, so that nobody can hand this person a delivery after it.
+  // Before the check, so that no order or delivery can come to this person after it.
+  for (const restaurantId of ownedIds) await stopCheckouts(db, restaurantId);
   await deleteMembershipsOf(db, user.email);
   const unsettled = await listUnsettledOrders(db, userId, ownedIds);
   if (unsettled.some(({ closedAt }) => closedAt === null)) throw problem('orders-active');

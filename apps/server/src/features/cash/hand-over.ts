@@ -1,10 +1,4 @@
-import {
-  type Handover,
-  type HandoverInput,
-  invalidField,
-  problem,
-  topics,
-} from '@food-delivery/contract';
+import { type HandoverInput, invalidField, problem, topics } from '@food-delivery/contract';
 import { shortfallsOf, sumOf } from '@food-delivery/domain';
 import { publish, type Tx } from '../../infra/transaction';
 import { lockCashOf } from './cash-store';
@@ -20,18 +14,17 @@ export async function confirmHandover(
   tx: Tx,
   restaurantId: string,
   { holderId, expected, received, note }: HandoverInput,
-): Promise<Handover> {
+): Promise<{ id: string }> {
   if (received > expected) throw invalidField('received', 'more-than-held');
   await lockCashOf(tx.db, restaurantId);
 
   const id = await insertHandover(tx.db, { restaurantId, holderId, received, note, at: tx.now });
   const amounts = await takeHeldCash(tx.db, { restaurantId, holderId }, id);
-  // Also what stops a repeated request: by then they hold nothing.
   if (amounts.length === 0 || sumOf(amounts) !== expected) throw problem('cash-changed');
 
   await shareShortfall(tx, id);
   publish(tx, topics.board(restaurantId), { type: 'money' });
-  return findHandover(tx.db, id);
+  return { id };
 }
 
 export async function shareShortfall({ db }: Tx, handoverId: string): Promise<void> {

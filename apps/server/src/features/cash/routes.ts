@@ -1,10 +1,10 @@
 import { cashEndpoints, membershipOf } from '@food-delivery/contract';
 import { onlyPage, toPage } from '../../infra/http/paging';
 import { implement } from '../../infra/http/routes';
-import { transact } from '../../infra/transaction';
+import { transactOnce } from '../../infra/idempotency';
 import { listHolders } from './cash-store';
 import { confirmHandover } from './hand-over';
-import { listHandovers } from './handover-store';
+import { findHandover, listHandovers } from './handover-store';
 
 export const cashRoutes = implement(cashEndpoints, {
   async listCashHolders({ caller, params: { restaurantId } }, { db }) {
@@ -15,6 +15,11 @@ export const cashRoutes = implement(cashEndpoints, {
   listHandovers: async ({ params, query }, { db }) =>
     toPage(await listHandovers(db, params.restaurantId, query), query),
 
-  confirmHandover: ({ params, body }, services) =>
-    transact(services, (tx) => confirmHandover(tx, params.restaurantId, body)),
+  async confirmHandover({ params, body, idempotency }, services) {
+    // Only the id is kept with the key: the rider's name must go when their account does.
+    const { id } = await transactOnce(services, idempotency, (tx) =>
+      confirmHandover(tx, params.restaurantId, body),
+    );
+    return findHandover(services.db, id);
+  },
 });

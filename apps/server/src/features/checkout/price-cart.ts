@@ -5,7 +5,7 @@ import { findAddress } from '../accounts';
 import { isBlocked } from '../blocks';
 import { findItems, itemAt } from '../menu';
 import { findOffer } from '../promotions';
-import { availabilityOf, findRestaurant } from '../restaurants';
+import { availabilityOf, findRestaurant, holdRestaurant } from '../restaurants';
 
 /** Prices a cart from what the database holds now. Nothing that the client says is a price. */
 export async function priceCart(
@@ -16,7 +16,7 @@ export async function priceCart(
   if (idPortions.length > 0 && !hasIdDiscount(installation.country))
     throw invalidField('idPortions', 'invalid');
   assertPortionsFit(lines, idPortions);
-  const restaurant = await findRestaurant(db, restaurantId);
+  const restaurant = await (shouldHold ? holdRestaurant : findRestaurant)(db, restaurantId);
   if (!restaurant) throw invalidField('restaurantId', 'unknown');
   const address = addressId ? await findAddress(db, { userId: customerId, id: addressId }) : null;
   if (address === undefined) throw invalidField('addressId', 'unknown');

@@ -52,13 +52,15 @@ export async function commandOrder(
   const refusal = refusalOf(before, command, actor, tx.now);
   if (refusal) throw problem(refusal);
 
-  const changes = changesOf(before, command, actor, tx.now);
+  // The step before may have begun later and got the lock first, or come from a clock that is ahead.
+  const at = new Date(Math.max(tx.now.getTime(), Date.parse(before.updatedAt)));
+  const changes = changesOf(before, command, actor, at);
   const skipsPreparing = command.type === 'ready' && before.status === 'accepted';
   const steps = [
     ...(skipsPreparing ? [{ type: 'prepare', status: 'preparing' } as const] : []),
     { type: command.type, status: changes.status ?? before.status },
   ].map((step, index) => ({ ...step, version: before.version + index + 1 }));
-  const stamp = { version: before.version + steps.length, updatedAt: tx.now.toISOString() };
+  const stamp = { version: before.version + steps.length, updatedAt: at.toISOString() };
   const after = { ...before, ...changes, ...stamp };
 
   await updateOrder(tx.db, before.id, { ...changes, ...stamp });

@@ -3,9 +3,11 @@ export { announceKitchenChange, changeKitchen } from './kitchen';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './payment-accounts';
 export {
   findRestaurant,
+  holdRestaurant,
   listRestaurantsWithOwners,
   lockRestaurant,
   type RestaurantRow,
+  stopCheckouts,
   updateRestaurant,
 } from './restaurant-store';
 export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './routes';

@@ -20,6 +20,16 @@ export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | unde
   return selectListed(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
 }
 
+/** Keeps the restaurant from closing for good until a checkout commits. Edits do not wait for it. */
+export function holdRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
+  return selectListed(db).where('id', '=', id).forKeyShare().executeTakeFirst();
+}
+
+/** Waits for the checkouts that hold the restaurant, and keeps new ones out until commit. */
+export async function stopCheckouts(db: Db, id: string): Promise<void> {
+  await db.selectFrom('restaurants').select('id').where('id', '=', id).forUpdate().execute();
+}
+
 /** Those whose radius reaches the point's latitude: a superset of those that deliver there. */
 export function listRestaurantsNear(db: Db, { lat }: Point): Promise<RestaurantRow[]> {
   const widest = MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
