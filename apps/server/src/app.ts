@@ -24,6 +24,7 @@ import { transferRoutes } from './features/transfers';
 import { createHttpServer } from './infra/http/create-http-server';
 import { registerRoutes } from './infra/http/register-routes';
 import type { Route } from './infra/http/routes';
+import { shedLoad } from './infra/http/shed-load';
 import type { Services } from './infra/services';
 
 const routes = [
@@ -60,6 +61,7 @@ export async function buildApp(
   extraRoutes: Route[] = [],
 ): Promise<FastifyInstance> {
   const app = await createHttpServer(services.log);
+  shedLoad(app, services);
   registerRoutes(app, [...routes, ...extraRoutes], services, identifyRequest);
   registerLiveChannel(app, services);
   if (services.config.PAYMENTS === 'test') await registerTestPayPage(app, services);

@@ -12,6 +12,7 @@ import { currentUserId } from './session-state';
 import { accessToken, discardAccessToken } from './tokens';
 
 const BACKOFF_MS = [300, 900, 2_700];
+const MAX_TURNED_AWAY = 2;
 
 async function sendSignedIn(endpoint: Endpoint, input: CallInput) {
   const token = await accessToken();
@@ -32,6 +33,8 @@ function isSafeToRepeat(endpoint: Endpoint) {
   );
 }
 
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
 async function call(endpoint: Endpoint, input: CallInput): Promise<unknown> {
   const userId = currentUserId();
   const waits =
@@ -43,20 +46,26 @@ async function call(endpoint: Endpoint, input: CallInput): Promise<unknown> {
     if (!isAnonymous && currentUserId() !== userId) throw problem('unauthenticated');
   };
 
-  for (;;) {
+  for (let turnedAway = 0; ;) {
     try {
       const reply = await attempt(endpoint, input);
       setOnline(true);
       assertSamePerson();
       return reply;
     } catch (error) {
+      // The server did nothing with it, so any request can be repeated. Phones must not return together.
+      if (isProblem(error, 'overloaded') && turnedAway++ < MAX_TURNED_AWAY) {
+        await pause((error.document.retryAfterSeconds ?? 1) * 1000 * (1 + Math.random()));
+        assertSamePerson();
+        continue;
+      }
       if (!(error instanceof Unreachable)) throw error;
       const wait = waits.shift();
       if (wait === undefined) {
         setOnline(false);
         throw error;
       }
-      await new Promise((resolve) => setTimeout(resolve, wait));
+      await pause(wait);
       assertSamePerson();
     }
   }

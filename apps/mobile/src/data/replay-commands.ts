@@ -1,5 +1,6 @@
 import {
   type Client,
+  isProblem,
   isRefusal,
   type Order,
   type orderEndpoints,
@@ -28,7 +29,7 @@ interface Queue {
 
 /**
  * Sends the queue's commands one at a time, oldest first, until it is empty or the server cannot be
- * reached. A command that the server fails on holds up its own order and no other.
+ * reached or is too busy. A command that the server fails on holds up its own order and no other.
  */
 export async function replayCommands(client: OrderClient, queue: Queue): Promise<void> {
   const heldOrders = new Set<string>();
@@ -38,7 +39,7 @@ export async function replayCommands(client: OrderClient, queue: Queue): Promise
     try {
       queue.onDone(queued, await sendCommand(client, queued));
     } catch (error) {
-      if (error instanceof Unreachable) return;
+      if (error instanceof Unreachable || isProblem(error, 'overloaded')) return;
       if (isRefusal(error)) queue.onRefused(queued, error);
       else heldOrders.add(queued.orderId);
     }

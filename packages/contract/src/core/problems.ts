@@ -61,6 +61,7 @@ const PROBLEMS = {
   internal: [500, 'The server could not finish this'],
   'map-unavailable': [502, "The map's provider did not answer"],
   'payment-provider-unavailable': [502, 'The payment provider did not answer'],
+  overloaded: [503, 'The server is too busy, and did nothing with this; send it again shortly'],
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEMS;

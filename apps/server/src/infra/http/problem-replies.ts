@@ -8,7 +8,8 @@ export function replyWithProblem(
   reply: FastifyReply,
 ): void {
   const { document } = error instanceof Problem ? error : problemOf(error);
-  if (document.status >= 500) request.log.error({ err: error }, 'A request failed');
+  if (document.status >= 500 && document.status !== 503)
+    request.log.error({ err: error }, 'A request failed');
   if (document.retryAfterSeconds) reply.header('retry-after', document.retryAfterSeconds);
   reply
     .code(document.status)

@@ -95,6 +95,7 @@ const problem = {
   'promo-used-up': 'This promotion has been used up',
   'promo-already-used': 'You have already used this promotion',
   'promo-min-spend': 'Minimum spend not reached',
+  overloaded: 'The server is very busy. Please try again in a moment.',
   'rate-limited': 'Too many tries. Wait a few minutes and try again.',
   'payment-provider-unavailable': 'Online payment isn’t working right now. Try again, or pay cash.',
   'map-unavailable': 'The map isn’t available right now.',
