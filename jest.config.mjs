@@ -33,6 +33,13 @@ export default {
     { ...node, displayName: 'packages', roots: ['<rootDir>/packages'] },
     server('postgres', 'embedded'),
     server('embedded', 'postgres'),
+    // These stop and start the built server and a PostgreSQL of their own.
+    {
+      ...node,
+      displayName: 'outage',
+      roots: ['<rootDir>/apps/server/test/soak'],
+      testMatch: ['**/*.test.ts'],
+    },
     ...phones,
   ],
 };

@@ -6,13 +6,16 @@ import { run, tool } from '../lib/run';
 // Each of these installs what is missing where it can, and returns why it could not.
 
 export async function providePostgres(): Promise<string | undefined> {
-  if (process.env.TEST_DATABASE_URL || findPostgres()) return undefined;
+  return process.env.TEST_DATABASE_URL ? undefined : provideOwnPostgres();
+}
+
+/** For tests that stop and start PostgreSQL, which they never do to a server of someone else's. */
+export async function provideOwnPostgres(): Promise<string | undefined> {
+  if (findPostgres()) return undefined;
   if (process.env.POSTGRES_BIN) return 'POSTGRES_BIN does not hold initdb and postgres';
 
   await installWithApt('postgresql');
-  return findPostgres()
-    ? undefined
-    : 'install PostgreSQL, or set POSTGRES_BIN or TEST_DATABASE_URL';
+  return findPostgres() ? undefined : 'install PostgreSQL, or set POSTGRES_BIN';
 }
 
 export async function provideChromium(): Promise<string | undefined> {

@@ -1,6 +1,7 @@
+import { runSoak } from '../../apps/server/test/soak/run-soak';
 import { buildStale } from '../build/build-stale';
 import { npm, run, tool, type Command } from '../lib/run';
-import { provideChromium, providePostgres } from './prerequisites';
+import { provideChromium, provideOwnPostgres, providePostgres } from './prerequisites';
 import { runJest, runPlaywright } from './run-tests';
 import { tallyOne, type Tally } from './tally';
 
@@ -44,6 +45,16 @@ export const STEPS: Step[] = [
   { name: 'packages', run: () => runJest('packages') },
   { name: 'server-postgres', prepare: providePostgres, run: () => runJest('server-postgres') },
   { name: 'server-embedded', run: () => runJest('server-embedded') },
+  {
+    name: 'outage',
+    prepare: provideOwnPostgres,
+    run: afterBuilding(['server'], () => runJest('outage')),
+  },
+  {
+    name: 'soak',
+    prepare: provideOwnPostgres,
+    run: afterBuilding(['server'], () => runSoak('short', '1').then(tallyOne)),
+  },
   { name: 'ios', run: afterBuilding(['server'], () => runJest('ios')) },
   { name: 'android', run: afterBuilding(['server'], () => runJest('android')) },
   {

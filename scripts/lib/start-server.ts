@@ -5,11 +5,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from './free-port';
+import { limitFiles } from './limit-files';
 import { ROOT } from './root';
 
 export interface ServerOptions {
   command?: 'demo' | 'serve';
   settings?: Record<string, string>;
+}
+
+/** What differs for one start only. */
+interface StartOptions {
+  settings?: Record<string, string>;
+  maxFileBytes?: number;
 }
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
@@ -32,10 +39,15 @@ export async function startServer({ command = 'demo', settings }: ServerOptions 
     ...settings,
   };
   let output = '';
+  let isRunning = false;
   let endProcess: ((signal: NodeJS.Signals) => Promise<unknown>) | undefined;
 
-  async function start() {
-    const child = spawn(process.execPath, [path.join(ROOT, 'dist/cli.mjs'), command], { env });
+  async function start({ settings: changes, maxFileBytes }: StartOptions = {}) {
+    const cli = path.join(ROOT, 'dist/cli.mjs');
+    const [program, ...args] = limitFiles([process.execPath, cli, command], maxFileBytes);
+    const child = spawn(program, args, { env: { ...env, ...changes } });
+    isRunning = true;
+    child.once('exit', () => (isRunning = false));
     const closed = new Promise((resolve) => child.once('close', resolve));
     endProcess = (signal) => (child.kill(signal) ? closed : Promise.resolve());
     for (const stream of [child.stdout, child.stderr]) {
@@ -69,10 +81,11 @@ export async function startServer({ command = 'demo', settings }: ServerOptions 
     dataDir,
     /** All that it has printed, across restarts. The demo prints its mail here. */
     output: () => output,
+    isRunning: () => isRunning,
     /** Ends the process and keeps its data. Pass 'SIGKILL' for a crash. */
     stop,
     /** Starts it again on the same data and port, stopping it first if it is running. */
-    restart: () => stop().then(start),
+    restart: (options?: StartOptions) => stop().then(() => start(options)),
     /** Ends the process and deletes its data. */
     remove,
   };

@@ -1,0 +1,25 @@
+import type { Client, endpoints, Order, OrderRequest } from '@food-delivery/contract';
+import type { StaffCommand } from '@food-delivery/domain';
+
+/** What a headless app is given in place of a device. */
+export interface Handset {
+  serverUrl: string;
+  read: (key: string) => string | undefined;
+  write: (key: string, value: string | undefined) => void;
+  keys: () => string[];
+  /** Hears the server's orders as the screen has them, each time that they change. */
+  onShow: (orders: Order[]) => void;
+}
+
+/** The app without its drawing: what a person sees, and what they can tap. */
+export interface HeadlessApp {
+  api: Client<typeof endpoints>;
+  signIn: (email: string, password: string) => Promise<unknown>;
+  /** The board for staff, with their queued commands applied, and a customer's own orders. */
+  orders: () => Order[];
+  /** Whether a command is queued or a checkout is in doubt. */
+  isWaiting: () => boolean;
+  checkOut: (request: OrderRequest) => Promise<unknown>;
+  giveCommand: (order: Order, command: StaffCommand) => void;
+  close: () => void;
+}

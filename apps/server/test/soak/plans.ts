@@ -1,0 +1,27 @@
+import type { PaymentProviderName } from '@food-delivery/domain';
+import type { Engine } from './cluster';
+import type { TownSize } from './open-town';
+import type { StormSize } from './storm';
+
+/** The work of one engine. The sizes are those of each evening. */
+export interface Plan extends TownSize, StormSize {
+  engine: Engine;
+  /** How online orders are paid, evening by evening. */
+  evenings: PaymentProviderName[];
+  acceptTimeoutSeconds: number;
+}
+
+const short = { shops: 2, customers: 10, orders: 60, kills: 2, acceptTimeoutSeconds: 6 };
+const long = { shops: 8, customers: 40, orders: 1_250, acceptTimeoutSeconds: 20 };
+const evenings: PaymentProviderName[] = ['test', 'transfer', 'test', 'transfer'];
+
+export const PLANS: Record<'short' | 'long', Plan[]> = {
+  short: [
+    { ...short, engine: 'postgres', evenings: ['test'], databaseRestarts: 1 },
+    { ...short, engine: 'embedded', evenings: ['transfer'], databaseRestarts: 0 },
+  ],
+  long: [
+    { ...long, engine: 'postgres', evenings, orders: 1_750, kills: 15, databaseRestarts: 4 },
+    { ...long, engine: 'embedded', evenings, orders: 750, kills: 10, databaseRestarts: 0 },
+  ],
+};
