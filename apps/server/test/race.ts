@@ -94,7 +94,7 @@ export function setUpRace(settings?: NodeJS.ProcessEnv) {
         await expiryRoutine.run({ ...second.services, clock: { now } });
         return {};
       },
-    async stepsOf({ id }: { id: string }) {
+    stepsOf: async ({ id }: { id: string }) => {
       const { rows } = await keeper.query(
         'select type from order_events where order_id = $1 order by version',
         [id],

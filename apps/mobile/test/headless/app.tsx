@@ -47,6 +47,7 @@ function Root() {
   return workplace ? <Board restaurantId={workplace.restaurantId} /> : <MyOrders />;
 }
 
+// eslint-disable-next-line @typescript-eslint/no-deprecated -- the screen tests render with it too
 const screen = create(
   <QueryClientProvider client={queryClient}>
     <Root />

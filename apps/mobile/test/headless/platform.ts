@@ -20,8 +20,8 @@ export const storage: DeviceStorage = {
 
 export const secrets: Secrets = {
   get: (key) => Promise.resolve(storage.get(key) ?? null),
-  set: (key, value) => Promise.resolve(storage.set(key, value)),
-  remove: (key) => Promise.resolve(storage.remove(key)),
+  set: (key, value) => Promise.resolve().then(() => storage.set(key, value)),
+  remove: (key) => Promise.resolve().then(() => storage.remove(key)),
   refreshTokenTransport: 'body',
 };
 

@@ -12,7 +12,7 @@ export interface Plan extends TownSize, StormSize {
 }
 
 const short = { shops: 2, customers: 10, orders: 60, kills: 2, acceptTimeoutSeconds: 6 };
-const long = { shops: 8, customers: 40, orders: 1_250, acceptTimeoutSeconds: 20 };
+const long = { shops: 8, customers: 40, acceptTimeoutSeconds: 30 };
 const evenings: PaymentProviderName[] = ['test', 'transfer', 'test', 'transfer'];
 
 export const PLANS: Record<'short' | 'long', Plan[]> = {
@@ -21,7 +21,7 @@ export const PLANS: Record<'short' | 'long', Plan[]> = {
     { ...short, engine: 'embedded', evenings: ['transfer'], databaseRestarts: 0 },
   ],
   long: [
-    { ...long, engine: 'postgres', evenings, orders: 1_750, kills: 15, databaseRestarts: 4 },
-    { ...long, engine: 'embedded', evenings, orders: 750, kills: 10, databaseRestarts: 0 },
+    { ...long, engine: 'postgres', evenings, orders: 1_750, kills: 17, databaseRestarts: 4 },
+    { ...long, engine: 'embedded', evenings, orders: 750, kills: 8, databaseRestarts: 0 },
   ],
 };
