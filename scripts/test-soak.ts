@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
+import { runOverload } from '../apps/server/test/soak/overload';
 import { runSoak } from '../apps/server/test/soak/run-soak';
 import { buildStale } from './build/build-stale';
 import { provideOwnPostgres } from './check/prerequisites';
@@ -10,11 +11,15 @@ runScript(async () => {
     options: {
       seed: { type: 'string', default: randomUUID().slice(0, 8) },
       short: { type: 'boolean', default: false },
+      overload: { type: 'boolean', default: false },
     },
   });
   const obstacle = await provideOwnPostgres();
   if (obstacle) throw new Error(`The soak needs PostgreSQL: ${obstacle}.`);
 
   await buildStale(['server']);
-  process.exitCode = (await runSoak(values.short ? 'short' : 'long', values.seed)) ? 0 : 1;
+  const results = values.overload
+    ? [await runOverload('postgres'), await runOverload('embedded')]
+    : [await runSoak(values.short ? 'short' : 'long', values.seed)];
+  process.exitCode = results.every(Boolean) ? 0 : 1;
 });

@@ -106,13 +106,13 @@ test('a void that overlaps a short hand-over clears the shortfall', async () => 
 
 test('two voids at once each take their part off one shortfall', async () => {
   const { collect, handOver, cash } = await setScene();
-  const [one, other] = [await collect(), await collect(), await collect()];
-  await handOver(3 * TOTAL, TOTAL)();
+  const [one, other] = [await collect(), await collect(), await collect(), await collect()];
+  await handOver(4 * TOTAL, 2 * TOTAL)();
 
   const replies = await overlap(one.voidIt, other.voidIt);
 
   expect(replies.map(outcomeOf)).toEqual([200, 200]);
-  expect(await cash()).toEqual({ ...NO_CASH, collected: TOTAL, handedOver: TOTAL });
+  expect(await cash()).toEqual({ ...NO_CASH, collected: 2 * TOTAL, handedOver: 2 * TOTAL });
 });
 
 test('of two hand-overs of the same cash, one is recorded', async () => {

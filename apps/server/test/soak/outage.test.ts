@@ -119,6 +119,7 @@ test.each(['postgres', 'embedded'] as const)(
       }
     }
     await Promise.all([orderUntilFailure(), orderUntilFailure(), orderUntilFailure()]);
+    if (engine === 'embedded') await until('the server exits', () => !cluster.first.isRunning());
     await restartDatabase();
 
     expect(acknowledged.length).toBeGreaterThan(0);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints } from '@food-delivery/contract';
 import type { FastifyInstance } from 'fastify';
@@ -88,7 +89,8 @@ describe('a lane is not kept', () => {
   test('by phones that stop reading their replies', async () => {
     const moreThanSocketsBuffer = Buffer.alloc(32 * 1024 * 1024);
     app.get(endpoints.listMyOrders.path, async (_request, reply) =>
-      reply.send(moreThanSocketsBuffer),
+      // A stream, as a compressed reply is.
+      reply.send(Readable.from([moreThanSocketsBuffer, moreThanSocketsBuffer])),
     );
 
     const sockets = await ask('/orders', RUNNING_AT_ONCE + 1);

@@ -64,7 +64,7 @@ export function shedLoad(app: FastifyInstance, { clock, log }: Services): void {
       }
     };
 
-  // A handler ends only once its reply has been read, and a turn must not wait for a weak signal.
+  // A handler lasts until its compressed reply has been read, and a turn must not wait for that.
   app.addHook('onSend', (request, _reply, payload, done) => {
     turns.get(request)?.();
     done(null, payload);
