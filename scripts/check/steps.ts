@@ -1,3 +1,4 @@
+import { PLANS } from '../../apps/server/test/soak/plans';
 import { runSoak } from '../../apps/server/test/soak/run-soak';
 import { buildStale } from '../build/build-stale';
 import { npm, run, tool, type Command } from '../lib/run';
@@ -53,7 +54,7 @@ export const STEPS: Step[] = [
   {
     name: 'soak',
     prepare: provideOwnPostgres,
-    run: afterBuilding(['server'], () => runSoak('short', '1').then(tallyOne)),
+    run: afterBuilding(['server'], () => runSoak(PLANS.short, '1').then(tallyOne)),
   },
   { name: 'ios', run: afterBuilding(['server'], () => runJest('ios')) },
   { name: 'android', run: afterBuilding(['server'], () => runJest('android')) },

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { inspect } from 'node:util';
 
 const POLL_MS = 50;
 /** Only a run that is stuck waits this long, however slow the machine. */
@@ -19,11 +20,14 @@ const isRefused = (error: unknown) =>
 /** Tries again until the server has decided. Undefined is a refusal. */
 export async function insist<Reply>(request: () => Promise<Reply>): Promise<Reply | undefined> {
   let reply: Reply | undefined;
+  let lastFailure: unknown;
   await until('a request is answered', () =>
     request().then(
       (answer) => ((reply = answer), true),
-      (error: unknown) => isRefused(error) || sleep(300, false),
+      (error: unknown) => isRefused((lastFailure = error)) || sleep(300, false),
     ),
-  );
+  ).catch((cause: unknown) => {
+    throw new Error(`A request was never answered: ${inspect(lastFailure)}`, { cause });
+  });
   return reply;
 }

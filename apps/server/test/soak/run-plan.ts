@@ -14,7 +14,7 @@ export interface Findings {
 }
 
 async function work(plan: Plan, seed: string, cluster: Cluster, ledger: Ledger) {
-  const launch = await bundleApp();
+  const launch = await bundleApp(plan.pace);
   const network = createNetwork(cluster, ledger);
   for (const [index, payments] of plan.evenings.entries()) {
     if (index > 0) await cluster.change({ PAYMENTS: payments });

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 import { ROOT } from '../../../../scripts/lib/root';
-import { type Plan, PLANS } from './plans';
+import type { Plan } from './plans';
 import type { Findings } from './run-plan';
 
 const FAULTS_SHOWN = 15;
@@ -22,12 +22,18 @@ function runApart(plan: Plan, seed: string): Promise<Findings> {
   });
 }
 
-/** Runs both engines side by side, prints their counts, and tells whether every audit passed. */
-export async function runSoak(length: keyof typeof PLANS, seed: string): Promise<boolean> {
+/** Faults are printed as soon as an engine ends, which can be long before the other does. */
+async function runAndTell(plan: Plan, seed: string) {
+  const { counts, faults } = await runApart(plan, seed);
+  console.log(`${plan.engine}: ${faults.length} faults`);
+  for (const fault of faults.slice(0, FAULTS_SHOWN)) console.log(`  ${fault}`);
+  return { engine: plan.engine, counts, faults };
+}
+
+/** Runs the engines side by side, prints their counts, and tells whether every audit passed. */
+export async function runSoak(plans: Plan[], seed: string): Promise<boolean> {
   console.log(`Soaking with the seed "${seed}".`);
-  const runs = await Promise.all(
-    PLANS[length].map(async (plan) => ({ ...plan, ...(await runApart(plan, seed)) })),
-  );
+  const runs = await Promise.all(plans.map((plan) => runAndTell(plan, seed)));
 
   const names = [...new Set(runs.flatMap(({ counts }) => Object.keys(counts)))].sort((a, b) =>
     a.localeCompare(b),
@@ -38,9 +44,5 @@ export async function runSoak(length: keyof typeof PLANS, seed: string): Promise
   });
   console.table(Object.fromEntries(names.map((name) => [name, rowOf(name)])));
 
-  for (const { engine, faults } of runs) {
-    console.log(`${engine}: ${faults.length} faults`);
-    for (const fault of faults.slice(0, FAULTS_SHOWN)) console.log(`  ${fault}`);
-  }
   return runs.every(({ faults }) => faults.length === 0);
 }

@@ -9,13 +9,10 @@ const HEADLESS = path.join(ROOT, 'apps/mobile/test/headless');
 const ADAPTERS =
   /\/(platform\/(storage|secrets|random-id|server-url|toast|connectivity)|ui\/confirm)$/;
 
-/** A phone's timers run this much faster, so that less of a run is spent waiting to retry. */
-const PACE = 3;
-
 const hurried =
-  (schedule: typeof setInterval) =>
+  (schedule: typeof setInterval, pace: number) =>
   (task: () => void, ms = 0) =>
-    schedule(task, ms / PACE);
+    schedule(task, ms / pace);
 
 interface Device {
   handset: Handset;
@@ -26,7 +23,7 @@ interface Device {
 export type Launch = (device: Device) => HeadlessApp;
 
 /** The app keeps its state in modules, so each launch runs a fresh copy of one bundle. */
-export async function bundleApp(): Promise<Launch> {
+export async function bundleApp(pace: number): Promise<Launch> {
   const { outputFiles } = await build({
     entryPoints: [path.join(HEADLESS, 'app.tsx')],
     bundle: true,
@@ -49,8 +46,8 @@ export async function bundleApp(): Promise<Launch> {
     require: createRequire(path.join(HEADLESS, 'app.tsx')),
     // The query cache polls only where there is a window.
     window: {},
-    setTimeout: hurried(setTimeout),
-    setInterval: hurried(setInterval),
+    setTimeout: hurried(setTimeout, pace),
+    setInterval: hurried(setInterval, pace),
   };
   const names = ['module', 'handset', 'fetch', 'WebSocket', ...Object.keys(globals)];
   const run = compileFunction(outputFiles.map(({ text }) => text).join(''), names, {
