@@ -32,6 +32,8 @@ export function createLedger() {
 
   /** Hears every reply, also those that the network then loses. */
   function hear(userId: string, path: string, init: RequestInit, status: number, text: string) {
+    // A step that is refused for its form would pass every audit without ever being tested.
+    if (status === 400 || status === 415) faults.add(`A request was malformed: ${path} ${text}`);
     if (init.method === 'GET' || status >= 500 || status === 401) return;
     const action = path.split('/').at(-1) ?? '';
     const key = new Headers(init.headers).get('idempotency-key');

@@ -38,6 +38,7 @@ function countsOf({ orders, handovers }: Books, { answers }: Ledger) {
   return {
     orders: orders.length,
     'orders delivered': stepsOf('deliver'),
+    'orders switched to cash': stepsOf('switchToCash'),
     'orders timed out': stepsOf('expire'),
     'orders voided': stepsOf('void'),
     'orders with stray cash': stepsOf('noteStrayCash'),

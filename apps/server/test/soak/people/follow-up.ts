@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { endpoints, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
+import { type Client, endpoints, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
 import type { PaymentMethod } from '@food-delivery/domain';
 import { WEBHOOK_TOKEN } from '../cluster';
 import { insist } from '../patience';
 import type { Person, Scene } from './scene';
+
+type Api = Client<typeof endpoints>;
+type Keyed = Parameters<Api['switchToCash']>[0];
 
 /** What a customer does after checkout. Some change their mind while their money is on its way. */
 export async function followUp(
@@ -15,21 +18,19 @@ export async function followUp(
 ) {
   const { phone, dice } = person;
 
-  function tap(name: 'cancelOrder' | 'switchToCash' | 'claimPayment') {
-    const reference = String(1e12 + dice.upTo(1e9));
+  function tap(send: (api: Api, input: Keyed) => Promise<unknown>) {
     const input = { params: { orderId }, idempotencyKey: randomUUID() };
     phone.countTap();
-    return insist(() =>
-      name === 'claimPayment'
-        ? phone.app().api.claimPayment({ ...input, body: { reference } })
-        : phone.app().api[name]({ ...input, body: {} }),
-    );
+    return insist(() => send(phone.app().api, input));
+  }
+  function claim() {
+    const body = { reference: String(1e12 + dice.upTo(1e9)) };
+    return tap((api, input) => api.claimPayment({ ...input, body }));
   }
   const soon = (act: () => Promise<unknown>) => sleep(dice.upTo(200)).then(act);
-  const cancel = () => tap('cancelOrder');
-  const switchToCash = () => tap('switchToCash');
-  const pay = () =>
-    scene.payments === 'test' ? payProvider(scene, person, orderId) : tap('claimPayment');
+  const cancel = () => tap((api, input) => api.cancelOrder({ ...input, body: {} }));
+  const switchToCash = () => tap((api, input) => api.switchToCash(input));
+  const pay = () => (scene.payments === 'test' ? payProvider(scene, person, orderId) : claim());
 
   const plans = {
     wait: [],
@@ -70,6 +71,8 @@ async function payProvider({ network, ledger }: Scene, { phone, dice }: Person, 
       if (!response.ok) throw new Error(`The webhook answered ${response.status}.`);
     });
 
+  // Time on the provider's page, in which the order can move on.
+  await sleep(dice.upTo(300));
   if (dice.chance(0.1)) await report('EXPIRED');
   ledger.paid.add(external_id);
   await report('PAID');
