@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from './free-port';
+import { limitFiles } from './limit-files';
 import { ROOT } from './root';
 
 export interface ServerOptions {
@@ -12,6 +13,12 @@ export interface ServerOptions {
   settings?: Record<string, string>;
   /** An installed copy of the command, instead of this checkout's. */
   cli?: string;
+}
+
+/** What differs for one start only. */
+interface StartOptions {
+  settings?: Record<string, string>;
+  maxFileBytes?: number;
 }
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
@@ -40,11 +47,15 @@ export async function startServer({
   };
   let output = '';
   let pid = 0;
+  let isRunning = false;
   let endProcess: ((signal: NodeJS.Signals) => Promise<unknown>) | undefined;
 
-  async function start() {
-    const child = spawn(process.execPath, [cli, command], { env });
+  async function start({ settings: changes, maxFileBytes }: StartOptions = {}) {
+    const [program, ...args] = limitFiles([process.execPath, cli, command], maxFileBytes);
+    const child = spawn(program, args, { env: { ...env, ...changes } });
     pid = child.pid ?? 0;
+    isRunning = true;
+    child.once('exit', () => (isRunning = false));
     const closed = new Promise((resolve) => child.once('close', resolve));
     endProcess = (signal) => (child.kill(signal) ? closed : Promise.resolve());
     for (const stream of [child.stdout, child.stderr]) {
@@ -79,10 +90,11 @@ export async function startServer({
     pid: () => pid,
     /** All that it has printed, across restarts. The demo prints its mail here. */
     output: () => output,
+    isRunning: () => isRunning,
     /** Ends the process and keeps its data. Pass 'SIGKILL' for a crash. */
     stop,
     /** Starts it again on the same data and port, stopping it first if it is running. */
-    restart: () => stop().then(start),
+    restart: (options?: StartOptions) => stop().then(() => start(options)),
     /** Ends the process and deletes its data. */
     remove,
   };

@@ -66,6 +66,7 @@ const PROBLEMS = {
   'not-ready': [503, 'This server cannot take requests now'],
   'map-unavailable': [502, "The map's provider did not answer"],
   'payment-provider-unavailable': [502, 'The payment provider did not answer'],
+  overloaded: [503, 'The server is too busy, and did nothing with this; send it again shortly'],
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEMS;

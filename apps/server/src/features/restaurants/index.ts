@@ -7,9 +7,11 @@ export {
   findRestaurantBySlug,
   listRestaurantsNear,
   lockMenu,
+  holdRestaurant,
   listRestaurantsWithOwners,
   lockRestaurant,
   type RestaurantRow,
+  stopCheckouts,
   updateRestaurant,
 } from './restaurant-store';
 export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './routes';

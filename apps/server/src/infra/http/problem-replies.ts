@@ -9,7 +9,7 @@ export function replyWithProblem(
   reply: FastifyReply,
 ): void {
   const { document } = error instanceof Problem ? error : problemOf(error);
-  if (document.status >= 500 && document.code !== 'not-ready')
+  if (document.status >= 500 && document.status !== 503)
     request.log.error({ err: error, route: routeOf(request) }, 'A request failed');
   if (document.retryAfterSeconds) reply.header('retry-after', document.retryAfterSeconds);
   reply
