@@ -115,7 +115,7 @@ test('an Accept that was queued over a reload, for an order since cancelled, is 
 
   await page.context().setOffline(true);
   await page.reload();
-  await customer.api.cancelOrder({ params: { orderId }, idempotencyKey: '' });
+  await customer.api.cancelOrder({ body: {}, params: { orderId }, idempotencyKey: '' });
   await press(page, 'Accept, order 1');
   await press(page, '20 min');
   await page.reload();

@@ -5,7 +5,7 @@ import { type ShownOrder, useWithPending } from '../../data/pending-orders';
 import { useWorkplace } from '../../data/workplace';
 
 export const COLUMNS = ['new', 'preparing', 'ready', 'out', 'done'] as const;
-export type Column = (typeof COLUMNS)[number];
+type Column = (typeof COLUMNS)[number];
 
 const COLUMN_OF: Record<OrderStatus, Column> = {
   placed: 'new',

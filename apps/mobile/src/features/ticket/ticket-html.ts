@@ -14,7 +14,7 @@ import { PRINT_POLICY } from '../../ui/print-policy';
 import { describeOptions, totalsOf } from '../order-record/order-wording';
 
 /** Each roll's width, and how much of it a thermal head can print on. */
-export const PRINTABLE_MM = { 58: 48, 80: 72 };
+const PRINTABLE_MM = { 58: 48, 80: 72 };
 export type Paper = keyof typeof PRINTABLE_MM;
 
 const style = (paper: Paper) => /* css */ `

@@ -74,7 +74,7 @@ test('a flooded server turns the excess away unstored, serves the kitchen first,
 describe('a lane is not kept', () => {
   let app: FastifyInstance;
   beforeEach(async () => {
-    app = await createHttpServer(server.services.log);
+    app = await createHttpServer(server.services);
     shedLoad(app, server.services);
   });
   afterEach(() => app.close());

@@ -109,6 +109,7 @@ export const errors: Translation<typeof english> = {
       'Hindi gumagana ang online na bayad ngayon. Subukan ulit, o magbayad ng cash.',
     'map-unavailable': 'Hindi available ang mapa ngayon.',
     'not-ready': 'Busy ang server. Subukan ulit maya-maya.',
+    overloaded: 'Napakaabala ng server. Subukan ulit mamaya nang kaunti.',
     internal: 'Nagkaproblema sa server. Subukan ulit.',
   },
   unreachable: 'Hindi makakonekta sa server. I-check ang koneksyon mo at subukan ulit.',
