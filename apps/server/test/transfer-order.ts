@@ -44,7 +44,7 @@ export async function placeTransferOrder(server: TestServer, at?: Shop) {
     path,
     current,
     claim: (reference = newReference()) => customer.post(`${path}/claim`, { reference }),
-    async answer(word: 'confirmClaim' | 'refuseClaim') {
+    answer: async (word: 'confirmClaim' | 'refuseClaim') => {
       const claimId = (await current()).claim.id;
       return (await shop.owner.post(`${path}/${word}`, { claimId }).expect(200)).body;
     },

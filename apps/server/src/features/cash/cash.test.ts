@@ -213,7 +213,7 @@ test('whatever happens, cash collected is cash held, handed over, returned or sh
           returned: sum(slips.filter((each) => each.money === 'returned')),
           shortfall: sumOf([...new Set(slips.map(({ handover }) => handover))].map(shortOf)),
         });
-        expect(figures.held + figures.handedOver + figures.returned + figures.shortfall).toBe(
+        expect(sumOf([figures.held, figures.handedOver, figures.returned, figures.shortfall])).toBe(
           figures.collected,
         );
         expect(sumOf((await holders()).map(({ amount }: { amount: number }) => amount))).toBe(

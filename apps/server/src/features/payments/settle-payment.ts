@@ -1,5 +1,5 @@
 import type { Order, PaymentEvent } from '@food-delivery/contract';
-import { type Actor, stageOf, SYSTEM } from '@food-delivery/domain';
+import { stageOf, SYSTEM } from '@food-delivery/domain';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
 import { commandOrder, deadlineFrom, lockOrder } from '../orders';
@@ -21,7 +21,7 @@ export async function settlePayment(
   tx: Tx,
   payment: Payment,
   status: PaymentEvent['status'],
-  reporter: Actor = SYSTEM,
+  reporter = SYSTEM,
 ): Promise<Order> {
   const order = found(await lockOrder(tx.db, payment.orderId));
   const hasMoved = await movePayment(tx.db, payment.id, MOVES[status]);

@@ -48,7 +48,7 @@ test('busy mode lengthens the estimate for a while', async () => {
     const { body } = await server.anonymous.get('/restaurants').query({ ...HOME, limit: 200 });
     return body.items.find(({ id }: { id: string }) => id === shop.id).etaMinutes;
   }
-  const usual = await eta();
+  const usual: number = await eta();
 
   await shop.owner.put(`${shop.path}/busy`, { extraMinutes: 20, forMinutes: 60 }).expect(200);
   expect(await eta()).toBe(usual + 20);
