@@ -10,6 +10,8 @@ export default class NetworkedEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.global.realNetwork = { fetch, WebSocket };
+    // React Native has no such global, and a library that needs one must fail here as it would there.
+    Reflect.deleteProperty(this.global, 'MessageEvent');
     this.global.setTimeout = this.#tracked(setTimeout);
     this.global.setInterval = this.#tracked(setInterval);
   }

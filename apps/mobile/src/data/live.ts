@@ -1,6 +1,7 @@
 import { type ClientMessage, LIVE_PATH, type ServerMessage } from '@food-delivery/contract';
 import ReconnectingWebSocket from 'partysocket/ws';
 import { useEffect, useEffectEvent } from 'react';
+import '../platform/message-event';
 import { serverUrl } from '../platform/server-url';
 import { checkConnection, useConnection } from './connection';
 import { learnServerTime } from './server-time';
