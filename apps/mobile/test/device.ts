@@ -45,6 +45,16 @@ export const device = {
     phone.isKeychainFailing = isFailing;
   },
 
+  /** A call silences whatever is playing, and nothing resumes it afterwards. */
+  setInCall(isInCall: boolean) {
+    phone.isInCall = isInCall;
+    if (isInCall) phone.isRinging = false;
+  },
+
+  /** The system's own switch, which is apart from the app's permission. */
+  setLocationOn(isOn: boolean) {
+    phone.isLocationOn = isOn;
+  },
   /** Puts the phone there and tells any running location task. Until then it has no position. */
   async emitPosition(position: { lat: number; lng: number }) {
     phone.position = position;

@@ -15,6 +15,7 @@ interface PhoneState {
   isInFront: boolean;
   /** Someone who is asked says yes, so only 'denied' refuses. */
   permissions: Record<'location' | 'notifications' | 'photos', Permission>;
+  isLocationOn: boolean;
   /** Null until the phone has a fix. */
   position: { lat: number; lng: number } | null;
   locationTasks: Set<string>;
@@ -34,6 +35,7 @@ interface PhoneState {
   notificationChannels: Set<string>;
   lastNotificationResponse: unknown;
   languages: string[];
+  isInCall: boolean;
   isRinging: boolean;
   chimes: number;
   wakeLocks: Set<string>;
@@ -45,6 +47,7 @@ export const newPhoneState = (): PhoneState => ({
   isOnline: true,
   isInFront: true,
   permissions: { location: 'undetermined', notifications: 'undetermined', photos: 'undetermined' },
+  isLocationOn: true,
   position: null,
   locationTasks: new Set(),
   storage: new Map(),
@@ -63,6 +66,7 @@ export const newPhoneState = (): PhoneState => ({
   notificationChannels: new Set(),
   lastNotificationResponse: null,
   languages: ['en'],
+  isInCall: false,
   isRinging: false,
   chimes: 0,
   wakeLocks: new Set(),

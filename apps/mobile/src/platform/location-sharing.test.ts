@@ -1,4 +1,5 @@
 import { device } from '../../test/device';
+import { onForegroundChange } from './foreground';
 import { setLocationHandler, startSharingLocation, stopSharingLocation } from './location-sharing';
 
 const notice = { notificationTitle: 'Delivering', notificationBody: 'Sharing your location' };
@@ -67,6 +68,16 @@ test('shares nothing when permission is denied', async () => {
   device.setPermission('location', 'denied');
   expect(await startSharingLocation(notice)).toBe('denied');
   expect(device.isSharingLocation()).toBe(false);
+});
+
+test('with location switched off, trying does not look like a return to the app, which would try again', async () => {
+  device.setPermission('location', 'granted');
+  device.setLocationOn(false);
+  const listener = jest.fn();
+  const stopListening = onForegroundChange(listener);
+  expect(await startSharingLocation(notice)).toBe('unavailable');
+  stopListening();
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test.each([

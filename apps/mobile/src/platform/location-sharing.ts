@@ -41,9 +41,14 @@ export function stopSharingLocation(): Promise<void> {
   });
 }
 
+/** On Android, asking takes the app out of the front and back, even with nothing to ask. */
+async function hasPermission(): Promise<boolean> {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 async function startUpdates(notice: SharingNotice): Promise<'started' | NoFix> {
-  const { granted } = await Location.requestForegroundPermissionsAsync();
-  if (!granted) return 'denied';
+  if (!(await hasPermission())) return 'denied';
   if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
 
   // Starting a task that is already running only renews its options.

@@ -1,37 +1,49 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { type Sound, SOUND_FILES } from './sound-files';
 
-const chimes: Partial<Record<Sound, AudioPlayer>> = {};
-let ringer: AudioPlayer | undefined;
-let isRinging = false;
+const RING_AGAIN_MS = 5_000;
 
-/** Sounds are heard even with an iPhone's silent switch on. */
-function whenAudible(play: () => void) {
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).finally(play);
+const chimes: Partial<Record<Sound, AudioPlayer>> = {};
+let ringing: { player: AudioPlayer; timer: ReturnType<typeof setInterval> } | undefined;
+
+/** Sounds are heard even with an iPhone's silent switch on. iOS refuses to play during a call. */
+function whenAudible(play: () => unknown) {
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
+    .then(play, play)
+    .catch(() => undefined);
+}
+
+function ring() {
+  whenAudible(() => ringing?.player.play());
 }
 
 export function startRinging(): void {
-  if (isRinging) return;
-  isRinging = true;
-  whenAudible(() => {
-    if (!isRinging) return;
-    ringer ??= createAudioPlayer(SOUND_FILES.ring);
-    ringer.loop = true;
-    ringer.play();
-  });
+  if (ringing) return;
+  const player = createAudioPlayer(SOUND_FILES.ring);
+  player.loop = true;
+  // A call, another app's music or an unplugged speaker pauses the player, and nothing resumes it.
+  const timer = setInterval(() => !player.playing && ring(), RING_AGAIN_MS);
+  ringing = { player, timer };
+  ring();
 }
 
 export function stopRinging(): void {
-  isRinging = false;
-  ringer?.pause();
-  void ringer?.seekTo(0);
+  if (!ringing) return;
+  const { player, timer } = ringing;
+  ringing = undefined;
+  clearInterval(timer);
+  player.pause();
+  // A player that was ringing when the app left the front is resumed on return, even if paused since.
+  player.remove();
+  player.release();
 }
 
 /** Plays over the ringing, if there is any. */
 export function playOnce(sound: Sound): void {
-  whenAudible(() => {
+  whenAudible(async () => {
     const player = (chimes[sound] ??= createAudioPlayer(SOUND_FILES[sound]));
-    void player.seekTo(0).then(() => player.play());
+    await player.seekTo(0);
+    player.play();
   });
 }
 

@@ -1,4 +1,4 @@
-import { askPermission, phone } from '../phone';
+import { askPermission, phone, readPermission } from '../phone';
 
 export const Accuracy = { High: 4 };
 export const ActivityType = { OtherNavigation: 4 };
@@ -7,9 +7,17 @@ export const toLocation = ({ lat, lng }: { lat: number; lng: number }) => ({
   coords: { latitude: lat, longitude: lng },
 });
 
-export const requestForegroundPermissionsAsync = () => Promise.resolve(askPermission('location'));
+export const getForegroundPermissionsAsync = () => Promise.resolve(readPermission('location'));
 
-export const hasServicesEnabledAsync = () => Promise.resolve(true);
+export function requestForegroundPermissionsAsync() {
+  // Android's prompt is an activity, which pauses the app even when it has nothing to ask.
+  if (process.env.EXPO_OS === 'android' && phone.isInFront) {
+    for (const state of ['background', 'active']) phone.events.emit('appState', state);
+  }
+  return Promise.resolve(askPermission('location'));
+}
+
+export const hasServicesEnabledAsync = () => Promise.resolve(phone.isLocationOn);
 
 export const getCurrentPositionAsync = () =>
   phone.position
