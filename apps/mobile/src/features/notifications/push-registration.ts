@@ -19,7 +19,7 @@ export const prepareChannels = () =>
     statusChannelName: i18n.t('notifications.statusChannel'),
   });
 
-/** A failure costs nothing while the app is open, and the next start tries again. */
+/** A failure costs nothing while the app is open, and the next return to it tries again. */
 export async function registerForPush(canPush: boolean): Promise<void> {
   const userId = currentUserId();
   try {

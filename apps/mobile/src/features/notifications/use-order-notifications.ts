@@ -7,6 +7,7 @@ import { useServerInfo } from '../../data/server-info';
 import { useUser } from '../../data/session-state';
 import { currentLanguage } from '../../i18n/language';
 import { navigateWhenReady } from '../../navigation/navigation-ref';
+import { onForegroundChange } from '../../platform/connectivity';
 import type { NotificationTap } from '../../platform/notification-tap';
 import { onNotificationTap, showNotification } from '../../platform/notifications';
 import { showToast } from '../../platform/toast';
@@ -35,8 +36,13 @@ export function useOrderNotifications(): void {
 
   // Again in a new language, since the server words a push.
   useEffect(() => {
-    if (isOnline) void registerForPush(canPush);
-  }, [language, canPush, isOnline]);
+    if (!isOnline) return;
+    void registerForPush(canPush);
+    // The person may have been to the system's settings to allow notifications.
+    return onForegroundChange((isInFront) => {
+      if (isInFront && !isPushedTo(userId)) void registerForPush(canPush);
+    });
+  }, [userId, language, canPush, isOnline]);
 
   useLiveTopic(topics.user(userId), (message) => {
     if (message.type !== 'notification') return;
