@@ -7,6 +7,11 @@ const server = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
 // Both systems verify an app's links only over https.
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
 
+// Such a build would end as it opens, or have every request refused as insecure.
+if (process.env.EAS_BUILD && !linkHost) {
+  throw new Error('Set EXPO_PUBLIC_SERVER_URL to the https:// address of your server.');
+}
+
 const brandColor = '#D3361A';
 
 const interFaces = ['400Regular', '600SemiBold', '800ExtraBold'].map((face) => ({
@@ -22,6 +27,7 @@ const config: ExpoConfig = {
   icon: './assets/icons/icon.png',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
+  locales: { fil: './src/i18n/locales/fil/permission-prompts.json' },
   extra: EXPO_PROJECT_ID ? { eas: { projectId: EXPO_PROJECT_ID } } : {},
   ios: {
     bundleIdentifier: APP_ID,
@@ -29,7 +35,10 @@ const config: ExpoConfig = {
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSPhotoLibraryUsageDescription: 'Choose photos of your restaurant and its dishes.',
+      NSPhotoLibraryUsageDescription:
+        'Choose photos of your restaurant, its dishes and its payment QR codes.',
+      // The App Store refuses an upload without this, since the photo picker links the camera.
+      NSCameraUsageDescription: 'The app does not use the camera. Its photo picker includes one.',
       // Without this, the share sheet's Save Image ends the app.
       NSPhotoLibraryAddUsageDescription: 'Save a restaurant’s QR code, to pay it from your wallet.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -62,6 +71,9 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
+      // The keychain library brings these, for a prompt that the app never shows.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   web: { output: 'single', lang: 'en' },
@@ -81,7 +93,9 @@ const config: ExpoConfig = {
           'Your location sets the delivery pin. For riders, it shows the customer where their order is during a delivery.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store refuses an upload without this, since the library links Core Motion.
+        motionUsagePermission:
+          'The app does not read your motion. Its location library includes the feature.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
