@@ -51,6 +51,7 @@ export async function startExpoStandIn() {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  process.env.EXPO_BASE_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { state, stop: () => server.close().closeAllConnections() };
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  process.env.EXPO_BASE_URL = url;
+  return { url, state, stop: () => server.close().closeAllConnections() };
 }
