@@ -9,7 +9,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './theme';
 import { radius, space, stroke } from './tokens';
 
@@ -26,6 +26,8 @@ interface OverlayProps {
 export function Overlay({ label, placement, maxWidth, onClose, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Under the alarm's bar a screen has no top inset, but a modal still covers the notch.
+  const top = useSafeAreaFrame().y + insets.top;
   const entrance = useEntrance();
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [space.xxxl, 0] });
   const isAtBottom = placement === 'bottom';
@@ -40,7 +42,7 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={[styles.stage, styles[placement], { paddingTop: insets.top + space.xl }]}>
+        <View style={[styles.stage, styles[placement], { paddingTop: top + space.xl }]}>
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[

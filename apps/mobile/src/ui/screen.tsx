@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useInk } from './theme';
 import { contentWidth, space, stroke } from './tokens';
 import { useIsWide } from './use-breakpoint';
@@ -36,6 +36,8 @@ export function Screen({
   const accent = useInk('accent');
   const isRoomy = useIsWide() && width === 'wide';
   const insets = useSafeAreaInsets();
+  // The alarm's bar pushes the screen down, which KeyboardAvoidingView does not see.
+  const { y: top } = useSafeAreaFrame();
   // A tab bar below the screen already keeps it clear of the home bar.
   const bottomInset = use(TabBarLayoutContext)?.height ? 0 : insets.bottom;
   const column = [styles.column, width !== 'full' && { maxWidth: contentWidth[width] }];
@@ -43,7 +45,11 @@ export function Screen({
 
   return (
     // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, edges]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={top}
+      style={[styles.screen, edges]}
+    >
       <View style={column}>
         {header}
         {banner ? <View style={styles.banner}>{banner}</View> : null}
