@@ -204,6 +204,7 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
   await board.getByRole('checkbox', { name: 'By date' }).click();
   await expect(found).toHaveCount(2);
   await choose(board, 'Cancelled');
+  await expect(found).toHaveCount(1);
   await expect(found).toHaveAccessibleName('Open order 1');
   await board.getByRole('searchbox').fill('#2');
   await expect(heading(board, 'No order matches')).toBeVisible();

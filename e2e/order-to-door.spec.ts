@@ -52,7 +52,7 @@ test("an order goes from a new customer's phone to their door, and outlives a re
   });
 
   await test.step('picks dishes with options, and orders for cash', async () => {
-    await fill(customer, { 'Search restaurants': 'kanto' });
+    await fill(customer, { 'Search restaurants and dishes': 'kanto' });
     await press(customer, /Kusina sa Kanto/);
     await press(customer, /^Chicken Adobo/);
     await customer.getByRole('radio', { name: /Garlic rice/ }).click();
