@@ -9,6 +9,7 @@ import {
 import { readConfig } from '../infra/config';
 import { loadInstallation } from '../infra/installation';
 import { readDemoConfig } from './demo-config';
+import { runTransaction } from '../infra/db/run-transaction';
 import { withDatabase } from './with-database';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';
@@ -50,7 +51,7 @@ export async function importPlaces(file: string, options: ImportOptions): Promis
     }
 
     console.log('Saving…');
-    await db.transaction().execute((transaction) => replaceSource(transaction, source));
+    await runTransaction(db, (transaction) => replaceSource(transaction, source));
     console.log(`Imported ${source.places.length} places and ${source.shapes.length} map shapes.`);
   });
 }

@@ -1,7 +1,8 @@
 import { isRefusal, Problem, problem, type ProblemDocument } from '@food-delivery/contract';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { DAY, secondsAfter } from './clock';
-import type { Db } from './db/database';
+import { type Db, isDuplicate, type Tables } from './db/database';
+import { prepare } from './db/prepare';
 import type { Services } from './services';
 import { transact, type Tx } from './transaction';
 
@@ -17,12 +18,16 @@ export interface Idempotency {
 
 type Outcome<Reply> = { orderId: string; reply: Reply } | { refusal: ProblemDocument };
 
-class AlreadyDecided extends Error {}
+const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']>) =>
+  db.insertInto('idempotencyKeys').values(outcome),
+);
+
+const isRepeat = (error: unknown) => isDuplicate(error) && error.table === 'idempotency_keys';
 
 /**
  * Runs an order's transaction at most once for a key, and repeats that outcome ever after.
  *
- * The key is written last, in the same transaction: a first request costs one extra statement, and
+ * The key is written last, with the commit: a first request costs one extra statement, and
  * a repeat is rolled back. Refusals are kept too, or a request that was delayed on the network
  * could succeed after its retry had told the customer that it failed.
  */
@@ -35,25 +40,22 @@ export async function transactOnce<Reply extends { id: string }>(
   try {
     return await transact(services, async (tx) => {
       const reply = await work(tx);
-      if (await record(tx, idempotency, { orderId: reply.id, reply })) return reply;
-      throw new AlreadyDecided();
+      tx.db.include(record(tx, idempotency, { orderId: reply.id, reply }));
+      return reply;
     });
   } catch (error) {
-    if (error instanceof AlreadyDecided) return firstOutcome(services, idempotency);
+    if (isRepeat(error)) return firstOutcome(services, idempotency);
     // Someone who can no longer see an order must not be shown its stored copy either.
     if (!isRefusal(error) || error.code === 'not-found') throw error;
-    if (await record(services, idempotency, { refusal: error.document })) throw error;
+    await record(services, idempotency, { refusal: error.document }).catch((cause: unknown) => {
+      if (!isRepeat(cause)) throw cause;
+    });
     return firstOutcome(services, idempotency);
   }
 }
 
-async function record({ db, clock }: Services, idempotency: Idempotency, outcome: Outcome<object>) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('idempotencyKeys')
-    .values({ ...idempotency, ...outcome, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+function record({ db, clock }: Services, idempotency: Idempotency, outcome: Outcome<object>) {
+  return insertOutcome.all(db, { ...idempotency, ...outcome, createdAt: clock.now() });
 }
 
 async function firstOutcome<Reply>({ db }: Services, { userId, key, fingerprint }: Idempotency) {

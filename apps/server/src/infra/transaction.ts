@@ -1,5 +1,5 @@
 import type { LiveEvent } from '@food-delivery/contract';
-import type { Db } from './db/database';
+import { runTransaction, type TransactionDb } from './db/run-transaction';
 import type { Services } from './services';
 
 /**
@@ -7,19 +7,21 @@ import type { Services } from './services';
  * pool and deadlock the embedded database. No outside call is made while one is open.
  */
 export interface Tx extends Services {
+  db: TransactionDb;
   now: Date;
   afterCommit: (effect: () => void) => void;
 }
 
 export async function transact<Result>(
   services: Services,
-  work: (tx: Tx) => Promise<Result>,
+  work: (tx: Tx) => Result | Promise<Result>,
 ): Promise<Result> {
   const effects: (() => void)[] = [];
   const afterCommit = (effect: () => void) => void effects.push(effect);
-  const run = (db: Db) => work({ ...services, db, now: services.clock.now(), afterCommit });
 
-  const result = await services.db.transaction().execute(run);
+  const result = await runTransaction(services.db, (db) =>
+    work({ ...services, db, now: services.clock.now(), afterCommit }),
+  );
   for (const effect of effects) effect();
   return result;
 }

@@ -1,5 +1,6 @@
 import type { Address, AddressInput } from '@food-delivery/contract';
 import type { Db } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 
 interface AddressKey {
   userId: string;
@@ -15,12 +16,15 @@ export function listAddresses(db: Db, userId: string): Promise<Address[]> {
     .execute();
 }
 
-export function findAddress(db: Db, key: AddressKey): Promise<Address | undefined> {
-  return db
+const addressByKey = prepare((db, key: AddressKey) =>
+  db
     .selectFrom('addresses')
     .selectAll()
-    .where((row) => row.and(key))
-    .executeTakeFirst();
+    .where((row) => row.and(key)),
+);
+
+export function findAddress(db: Db, key: AddressKey): Promise<Address | undefined> {
+  return addressByKey.first(db, key);
 }
 
 export function insertAddress(db: Db, userId: string, address: AddressInput, createdAt: Date) {

@@ -1,6 +1,7 @@
 import type { Membership, User } from '@food-delivery/contract';
 import { type Insertable, sql, type Updateable } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 import type { Caller } from '../../infra/http/routes';
 
 const memberships = sql<Membership[]>`(
@@ -25,13 +26,16 @@ export function findUser(db: Db, id: string): Promise<User | undefined> {
   return selectUsers(db).where('id', '=', id).executeTakeFirst();
 }
 
-/** The session, the person and their rights in one query, since every request needs all three. */
-export function findCaller(db: Db, sessionId: string): Promise<Caller | undefined> {
-  return selectUsers(db)
+const callerOfSession = prepare((db, { sessionId }: { sessionId: string }) =>
+  selectUsers(db)
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .select('sessions.id as sessionId')
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+/** The session, the person and their rights in one query, since every request needs all three. */
+export function findCaller(db: Db, sessionId: string): Promise<Caller | undefined> {
+  return callerOfSession.first(db, { sessionId });
 }
 
 export function findCredentials(db: Db, email: string) {
@@ -42,15 +46,12 @@ export function findCredentials(db: Db, email: string) {
     .executeTakeFirst();
 }
 
+const lockById = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('users').select(['id', 'name', 'phone']).where('id', '=', id).forNoKeyUpdate(),
+);
+
 /** Makes a person's own transactions take turns, so that limits per person hold. */
-export function lockUser(db: Db, id: string) {
-  return db
-    .selectFrom('users')
-    .select(['id', 'name', 'phone'])
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+export const lockUser = (db: Db, id: string) => lockById.first(db, { id });
 
 /** Undefined when the email is taken. */
 export function insertUser(db: Db, user: Insertable<Tables['users']>) {

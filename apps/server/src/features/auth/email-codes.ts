@@ -21,7 +21,7 @@ export async function mailCode(services: Services, email: string): Promise<void>
   await transact(services, async (tx) => {
     const expiresAt = secondsAfter(tx.now, CODE_MINUTES * MINUTE);
     await saveCode(tx.db, { email, codeHash: hashOf(tx, email, code), expiresAt });
-    await mailJob.enqueue(tx, {
+    mailJob.enqueue(tx, {
       to: email,
       subject: 'Your Food Delivery code',
       body: `Your code is ${code}. It works once, for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this mail.`,

@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, rowsToRead } from '../../infra/http/paging';
 
 interface BlockKey {
@@ -7,14 +8,15 @@ interface BlockKey {
   customerId: string;
 }
 
+const blockByKey = prepare((db, key: BlockKey) =>
+  db
+    .selectFrom('blocks')
+    .select('id')
+    .where((row) => row.and(key)),
+);
+
 export async function isBlocked(db: Db, key: BlockKey): Promise<boolean> {
-  return (
-    (await db
-      .selectFrom('blocks')
-      .select('id')
-      .where((row) => row.and(key))
-      .executeTakeFirst()) !== undefined
-  );
+  return (await blockByKey.first(db, key)) !== undefined;
 }
 
 export function listBlocks(

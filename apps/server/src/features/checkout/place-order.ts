@@ -20,8 +20,11 @@ export async function placeOrder(
 ): Promise<Order> {
   if (request.validUntil && tx.now > new Date(request.validUntil))
     throw problem('checkout-expired');
-  const customer = await admitCustomer(tx, customerId);
-  const cart = await priceCart(tx, request, { customerId, shouldHold: true });
+  // Statements run in the order that they are sent, so the cart is read under the customer's lock.
+  const [customer, cart] = await Promise.all([
+    admitCustomer(tx, customerId),
+    priceCart(tx, request, { customerId, shouldHold: true }),
+  ]);
   const { restaurant, address } = cart;
   const { problems, idSaving, ...pricing } = cart.priced;
   const promotion = idSaving ? null : cart.promotion;
@@ -78,10 +81,13 @@ function idDiscountOf(saving: IdSaving, card: IdCard | undefined): IdDiscount {
 
 /** The lock makes one customer's checkouts take turns, so that no limit is passed in a race. */
 async function admitCustomer({ db, config }: Tx, customerId: string) {
-  const customer = await lockUser(db, customerId);
+  const [customer, waiting] = await Promise.all([
+    lockUser(db, customerId),
+    countWaitingOrders(db, customerId),
+  ]);
   if (!customer) throw problem('unauthenticated');
   if (!customer.name || !customer.phone) throw problem('profile-incomplete');
-  if ((await countWaitingOrders(db, customerId)) >= config.MAX_WAITING_ORDERS) {
+  if (waiting >= config.MAX_WAITING_ORDERS) {
     throw problem('too-many-waiting-orders', { limit: config.MAX_WAITING_ORDERS });
   }
   return customer;

@@ -24,23 +24,23 @@ export async function priceCart(
   if (idPortions.length > 0 && !hasIdDiscount(installation.country))
     throw invalidField('idPortions', 'invalid');
   assertPortionsFit(lines, idPortions);
-  const restaurant = await (shouldHold ? holdRestaurant : findRestaurant)(db, restaurantId);
-  if (!restaurant) throw invalidField('restaurantId', 'unknown');
-  const address =
+  const [restaurant, address, offer, isCustomerBlocked] = await Promise.all([
+    (shouldHold ? holdRestaurant : findRestaurant)(db, restaurantId),
     addressId && fulfilment !== 'pickup'
-      ? await findAddress(db, { userId: customerId, id: addressId })
-      : null;
+      ? findAddress(db, { userId: customerId, id: addressId })
+      : null,
+    promoCode ? findOffer(db, { restaurantId, code: promoCode, customerId, shouldHold }) : null,
+    isBlocked(db, { restaurantId, customerId }),
+  ]);
+  if (!restaurant) throw invalidField('restaurantId', 'unknown');
   if (address === undefined) throw invalidField('addressId', 'unknown');
   const menu = await storedMenuOf(db, restaurant);
   const items = lines.flatMap(({ itemId }) => menu.items.get(itemId) ?? []);
-  const offer = promoCode
-    ? await findOffer(db, { restaurantId, code: promoCode, customerId, shouldHold })
-    : null;
 
   const now = clock.now();
   const priced = quote({
     restaurant: { ...restaurant, ...availabilityOf(restaurant, now) },
-    isBlocked: await isBlocked(db, { restaurantId, customerId }),
+    isBlocked: isCustomerBlocked,
     fulfilment,
     paymentMethod,
     idPortions,

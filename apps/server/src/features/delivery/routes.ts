@@ -15,7 +15,7 @@ export const deliveryRoutes = implement(deliveryEndpoints, {
 
       const location = { orderId, ...body, at: tx.now.toISOString() };
       const { restaurantId, riderId } = order;
-      await saveRiderLocation(tx.db, { ...location, restaurantId, riderId });
+      saveRiderLocation(tx.db, { ...location, restaurantId, riderId });
       publish(tx, topics.rider(orderId), { type: 'rider', ...location });
       return location;
     }),

@@ -11,6 +11,8 @@ export interface StoredMenu {
   categories: Awaited<ReturnType<typeof listCategories>>;
   /** In menu order, by id. */
   items: Map<string, StoredItem>;
+  /** When what is sold out comes back. Nothing else changes a menu without a write. */
+  soldOutTimes: (string | null)[];
 }
 
 // Keyed by a version that the caller has just read from the database, so no entry can be stale.
@@ -34,6 +36,9 @@ export async function storedMenuOf(
   const menu = {
     items: new Map(items.map((item) => [item.id, item])),
     categories: await listCategories(db, id),
+    soldOutTimes: [...new Set(items.flatMap(({ soldOut }) => Object.values(soldOut)))].filter(
+      (until) => until !== undefined,
+    ),
   };
   menus.set(menuVersion, menu);
   return menu;

@@ -1,16 +1,30 @@
 import type { Menu, MenuItem } from '@food-delivery/contract';
+import { isStillOn } from '@food-delivery/domain';
+import { Reusable } from '../../infra/http/reusable-replies';
 import type { Services } from '../../infra/services';
 import { type RestaurantRow, viewRestaurant } from '../restaurants';
-import { storedMenuOf } from './menu-cache';
+import { type StoredMenu, storedMenuOf } from './menu-cache';
 import { itemAt } from './sold-out';
 
-export async function readMenu(services: Services, row: RestaurantRow): Promise<Menu> {
-  const { categories, items } = await storedMenuOf(services.db, row);
-  const now = services.clock.now();
-
+function sectionsAt({ categories, items }: StoredMenu, now: Date): Menu['categories'] {
   const sections = new Map(
     categories.map((category) => [category.id, { ...category, items: [] as MenuItem[] }]),
   );
   for (const item of items.values()) sections.get(item.categoryId)?.items.push(itemAt(item, now));
-  return { restaurant: await viewRestaurant(services, row), categories: [...sections.values()] };
+  return [...sections.values()];
+}
+
+export async function reusableMenu(services: Services, row: RestaurantRow) {
+  const menu = await storedMenuOf(services.db, row);
+  const restaurant = await viewRestaurant(services, row);
+  const now = services.clock.now();
+  const stillSoldOut = menu.soldOutTimes.filter((until) => isStillOn(until, now));
+  return new Reusable<Menu>(JSON.stringify([row.menuVersion, restaurant, stillSoldOut]), () => ({
+    restaurant,
+    categories: sectionsAt(menu, now),
+  }));
+}
+
+export async function readMenu(services: Services, row: RestaurantRow): Promise<Menu> {
+  return (await reusableMenu(services, row)).build();
 }

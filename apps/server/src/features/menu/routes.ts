@@ -1,6 +1,7 @@
 import { menuEndpoints } from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
+import { shareReads } from '../../infra/share-reads';
 import type { Services } from '../../infra/services';
 import { transact, type Tx } from '../../infra/transaction';
 import { findRestaurant, findRestaurantBySlug, lockMenu, type RestaurantRow } from '../restaurants';
@@ -13,7 +14,7 @@ import {
 } from './edit-categories';
 import { changeItem, createItem } from './edit-items';
 import { updateItem } from './item-store';
-import { readMenu } from './read-menu';
+import { reusableMenu } from './read-menu';
 import { itemAt, setAvailability } from './sold-out';
 
 /** Edits to one menu take turns, so that no dish lands in a category that is being deleted. */
@@ -25,12 +26,19 @@ function editMenu<Result>(
   return transact(services, async (tx) => edit(tx, found(await lockMenu(tx.db, restaurantId))));
 }
 
+const shareMenuRead = shareReads<Awaited<ReturnType<typeof reusableMenu>>>();
+
 export const menuRoutes = implement(menuEndpoints, {
-  getMenu: async ({ params }, services) =>
-    readMenu(services, found(await findRestaurant(services.db, params.restaurantId))),
+  getMenu: ({ params: { restaurantId } }, services) =>
+    shareMenuRead(restaurantId, async () =>
+      reusableMenu(services, found(await findRestaurant(services.db, restaurantId))),
+    ),
 
   getLinkedMenu: async ({ params }, services) =>
-    readMenu(services, found(await findRestaurantBySlug(services.db, params.slug.toLowerCase()))),
+    reusableMenu(
+      services,
+      found(await findRestaurantBySlug(services.db, params.slug.toLowerCase())),
+    ),
 
   createCategory: ({ params: { restaurantId }, body }, services) =>
     editMenu(services, restaurantId, (tx) => createCategory(tx, restaurantId, body.name)),

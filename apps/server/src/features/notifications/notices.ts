@@ -18,7 +18,7 @@ export function sendNotice(
   to: Notice['to'],
   kind: NotificationKind,
   { id, number, status, fulfilment, restaurantSnapshot }: Order,
-): Promise<void> {
+): void {
   const notice = {
     orderId: id,
     orderNumber: number,
@@ -26,7 +26,7 @@ export function sendNotice(
     fulfilment,
     restaurantName: restaurantSnapshot.name,
   };
-  return noticeJob.enqueue(tx, { to, kind, notice });
+  noticeJob.enqueue(tx, { to, kind, notice });
 }
 
 export const noticeRunner = jobRunner(noticeJob, async ({ to, kind, notice }, { db, notifier }) => {

@@ -1,11 +1,12 @@
 import type { Db, Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
+
+const membersOf = prepare((db, { restaurantId }: { restaurantId: string }) =>
+  db.selectFrom('staffMembers').select('userId').where('restaurantId', '=', restaurantId),
+);
 
 export async function listMemberIds(db: Db, restaurantId: string): Promise<string[]> {
-  const members = await db
-    .selectFrom('staffMembers')
-    .select('userId')
-    .where('restaurantId', '=', restaurantId)
-    .execute();
+  const members = await membersOf.all(db, { restaurantId });
   return members.flatMap(({ userId }) => userId ?? []);
 }
 

@@ -8,8 +8,8 @@ import { countPromotionUse } from '../promotions';
 import { openRefunds } from '../refunds';
 import { notifyOfChange, notifyOfNewOrder } from './order-notices';
 
-export async function applyEffectsOfPlacing(tx: Tx, order: Order): Promise<void> {
-  await notifyOfNewOrder(tx, order);
+export function applyEffectsOfPlacing(tx: Tx, order: Order): void {
+  notifyOfNewOrder(tx, order);
   publishChange(tx, order);
 }
 
@@ -26,7 +26,7 @@ export async function applyEffects(
   { before, after, command, actor }: OrderChange,
 ): Promise<void> {
   const uses = Number(usesPromotion(after)) - Number(usesPromotion(before));
-  if (after.promoId && uses !== 0) await countPromotionUse(tx.db, after.promoId, uses);
+  if (after.promoId && uses !== 0) countPromotionUse(tx.db, after.promoId, uses);
 
   if (before.status === 'out' && (after.status !== 'out' || after.riderId !== before.riderId)) {
     await deleteRiderLocation(tx.db, after.id);
@@ -34,7 +34,7 @@ export async function applyEffects(
   if (becomesRefundable(before, after)) await openRefunds(tx, { orderId: after.id });
   await followClaims(tx, before, after, command);
   await followCash(tx, before, after, actor);
-  await notifyOfChange(tx, before, after, actor);
+  notifyOfChange(tx, before, after, actor);
   publishChange(tx, after);
 }
 

@@ -1,29 +1,37 @@
 import type { Order, OrderEvent } from '@food-delivery/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, rowsToRead } from '../../infra/http/paging';
 
+const orderById = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('orders').selectAll().where('id', '=', id),
+);
+
 export function findOrder(db: Db, id: string): Promise<Order | undefined> {
-  return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
+  return orderById.first(db, { id });
 }
 
+/** Newest first. */
 export function findOrders(db: Db, ids: string[]): Promise<Order[]> {
   return db
     .selectFrom('orders')
     .selectAll()
     .where('id', '=', sql<string>`any(${ids})`)
+    .orderBy('placedAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
 }
+
+/** The orders that follow a page's last one. */
+export const isBefore = (cursor: string | undefined) =>
+  sql<boolean>`(placed_at, id) < (select placed_at, id from orders where id = ${cursor})`;
 
 export const newestFirst = (db: Db, page: PageQuery) =>
   db
     .selectFrom('orders')
     .selectAll()
-    .$if(page.cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(placed_at, id) < (select placed_at, id from orders where id = ${page.cursor})`,
-      ),
-    )
+    .$if(page.cursor !== undefined, (query) => query.where(isBefore(page.cursor)))
     .orderBy('placedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(rowsToRead(page));
@@ -32,34 +40,17 @@ export function listCustomerOrders(db: Db, customerId: string, page: PageQuery):
   return newestFirst(db, page).where('customerId', '=', customerId).execute();
 }
 
-export async function listBoardOrders(
-  db: Db,
-  restaurantId: string,
-  now: Date,
-  page: PageQuery,
-): Promise<Order[]> {
-  // Fetched first: as a subquery it hides how few orders match, and PostgreSQL reads them all.
-  const { startOfDay } = await db
-    .selectFrom('restaurants')
-    .select(sql<string>`date_trunc('day', ${now}::timestamptz, timezone)`.as('startOfDay'))
-    .where('id', '=', restaurantId)
-    .executeTakeFirstOrThrow();
-  return newestFirst(db, page)
-    .where('restaurantId', '=', restaurantId)
-    .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
-    .where((row) => row.or([row('closedAt', 'is', null), row('closedAt', '>=', startOfDay)]))
-    .execute();
-}
-
-/** Those that are unpaid or unanswered. */
-export async function countWaitingOrders(db: Db, customerId: string): Promise<number> {
-  const { count } = await db
+const waitingCount = prepare((db, { customerId }: { customerId: string }) =>
+  db
     .selectFrom('orders')
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('customerId', '=', customerId)
-    .where('status', '=', sql.lit('placed'))
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('status', '=', sql.lit('placed')),
+);
+
+/** Those that are unpaid or unanswered. */
+export async function countWaitingOrders(db: Db, customerId: string): Promise<number> {
+  return (await waitingCount.first(db, { customerId }))?.count ?? 0;
 }
 
 /** Whether anyone has accepted or rejected an order after this time. */

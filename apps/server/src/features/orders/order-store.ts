@@ -1,16 +1,16 @@
 import type { Order, OrderEvent } from '@food-delivery/contract';
 import type { OrderState } from '@food-delivery/domain';
-import { sql } from 'kysely';
-import type { Db } from '../../infra/db/database';
+import type { Insertable } from 'kysely';
+import type { Db, Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
+import type { TransactionDb } from '../../infra/db/run-transaction';
 
-export function lockOrder(db: Db, id: string): Promise<Order | undefined> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+const lockById = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('orders').selectAll().where('id', '=', id).forNoKeyUpdate(),
+);
+
+export const lockOrder = (db: Db, id: string): Promise<Order | undefined> =>
+  lockById.first(db, { id });
 
 /** Skips an order that someone is answering right now, or that another instance is expiring. */
 export function lockOverdueOrder(db: Db, now: Date): Promise<Order | undefined> {
@@ -61,48 +61,34 @@ export async function findCashLimit(db: Db, restaurantId: string): Promise<numbe
   return restaurant.maxCashOrder;
 }
 
-/** Numbers the order in the same statement, which keeps the day's counter locked only briefly. */
-export function insertOrder(
-  db: Db,
-  order: Omit<Order, 'id' | 'number'>,
-  day: string,
-): Promise<Order> {
-  return db
-    .with('counter', (query) =>
-      query
-        .insertInto('orderCounters')
-        .values({ restaurantId: order.restaurantId, day, lastNumber: 1 })
-        .onConflict((conflict) =>
-          conflict
-            .columns(['restaurantId', 'day'])
-            .doUpdateSet((row) => ({ lastNumber: row('orderCounters.lastNumber', '+', 1) })),
-        )
-        .returning('lastNumber'),
-    )
-    .insertInto('orders')
-    .values({
-      ...order,
-      lines: JSON.stringify(order.lines),
-      number: sql<string>`(select last_number::text from counter)`,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+const insertRow = prepare((db, row: Insertable<Tables['orders']>) =>
+  db.insertInto('orders').values(row),
+);
+
+export function insertOrder(db: TransactionDb, order: Order): void {
+  db.include(insertRow.all(db, { ...order, lines: JSON.stringify(order.lines) }));
 }
 
-export async function updateOrder(
-  db: Db,
-  id: string,
-  changes: Partial<OrderState> & Pick<Order, 'version' | 'updatedAt'>,
-): Promise<void> {
-  await db.updateTable('orders').set(changes).where('id', '=', id).execute();
+type OrderChanges = Partial<OrderState> & Pick<Order, 'id' | 'version' | 'updatedAt'>;
+
+const updateRow = prepare((db, { id, ...changes }: OrderChanges) =>
+  db.updateTable('orders').set(changes).where('id', '=', id),
+);
+
+export function updateOrder(db: TransactionDb, changes: OrderChanges): void {
+  db.include(updateRow.all(db, changes));
 }
 
-export async function insertEvents(
-  db: Db,
+const insertEvent = prepare((db, event: Insertable<Tables['orderEvents']>) =>
+  db.insertInto('orderEvents').values(event),
+);
+
+export function insertEvents(
+  db: TransactionDb,
   { id: orderId, restaurantId, updatedAt: at }: Order,
   actorId: string | null,
   steps: Pick<OrderEvent, 'type' | 'status' | 'version'>[],
-): Promise<void> {
-  const events = steps.map((step) => ({ ...step, orderId, restaurantId, actorId, at }));
-  await db.insertInto('orderEvents').values(events).execute();
+): void {
+  for (const step of steps)
+    db.include(insertEvent.all(db, { ...step, orderId, restaurantId, actorId, at }));
 }

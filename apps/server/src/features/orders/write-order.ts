@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { type Order, problem } from '@food-delivery/contract';
 import {
   type Actor,
@@ -12,6 +13,7 @@ import {
 import { secondsAfter } from '../../infra/clock';
 import type { Tx } from '../../infra/transaction';
 import { applyEffects, applyEffectsOfPlacing } from './order-effects';
+import { takeOrderNumber } from './order-number-store';
 import { insertEvents, insertOrder, updateOrder } from './order-store';
 
 type NewOrder = Omit<
@@ -29,13 +31,20 @@ export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Pr
   const now = tx.now.toISOString();
   const state = newOrderState(draft, { now, expiresAt: deadlineFrom(tx) });
   const day = localDateAt(tx.now, timezone);
-  const row = { ...draft, ...state, version: 1, placedAt: now, updatedAt: now };
+  const number = await takeOrderNumber(tx.db, { restaurantId: draft.restaurantId, day });
+  const order = {
+    ...draft,
+    ...state,
+    id: randomUUID(),
+    number,
+    version: 1,
+    placedAt: now,
+    updatedAt: now,
+  };
 
-  const order = await insertOrder(tx.db, row, day);
-  await insertEvents(tx.db, order, order.customerId, [
-    { type: 'place', status: 'placed', version: 1 },
-  ]);
-  await applyEffectsOfPlacing(tx, order);
+  insertOrder(tx.db, order);
+  insertEvents(tx.db, order, order.customerId, [{ type: 'place', status: 'placed', version: 1 }]);
+  applyEffectsOfPlacing(tx, order);
   return order;
 }
 
@@ -63,8 +72,8 @@ export async function commandOrder(
   const stamp = { version: before.version + steps.length, updatedAt: at.toISOString() };
   const after = { ...before, ...changes, ...stamp };
 
-  await updateOrder(tx.db, before.id, { ...changes, ...stamp });
-  await insertEvents(tx.db, after, actor.id, steps);
+  updateOrder(tx.db, { id: before.id, ...changes, ...stamp });
+  insertEvents(tx.db, after, actor.id, steps);
   await applyEffects(tx, { before, after, command, actor });
   return after;
 }

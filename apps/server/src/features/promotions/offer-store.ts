@@ -2,6 +2,8 @@ import type { Promotion } from '@food-delivery/contract';
 import type { PromotionOffer } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
+import type { TransactionDb } from '../../infra/db/run-transaction';
 
 /**
  * An unanswered order holds one use. Holds are counted from the orders themselves, so there is
@@ -27,54 +29,64 @@ interface OfferQuery {
   shouldHold: boolean;
 }
 
+const byCode = (db: Db, { restaurantId, code }: OfferQuery) =>
+  db.selectFrom('promotions').where((row) => row.and({ restaurantId, code }));
+
+const readOffer = prepare((db, query: OfferQuery) =>
+  byCode(db, query)
+    .selectAll()
+    .select([usesLeft.as('usesLeft'), customerUsesLeft(query.customerId).as('customerUsesLeft')]),
+);
+
 export async function findOffer(
   db: Db,
-  { restaurantId, code, customerId, shouldHold }: OfferQuery,
+  query: OfferQuery,
 ): Promise<(Promotion & PromotionOffer) | undefined> {
-  const byCode = db.selectFrom('promotions').where((row) => row.and({ restaurantId, code }));
-  const read = () =>
-    byCode
-      .selectAll()
-      .select([usesLeft.as('usesLeft'), customerUsesLeft(customerId).as('customerUsesLeft')])
-      .executeTakeFirst();
-
-  const offer = await read();
-  if (!shouldHold || !offer?.maxUses) return offer;
-  await byCode.select('id').forNoKeyUpdate().execute();
+  const offer = await readOffer.first(db, query);
+  if (!query.shouldHold || !offer?.maxUses) return offer;
+  await byCode(db, query).select('id').forNoKeyUpdate().execute();
   // Only a statement that starts after the lock sees the orders of those who held it before.
-  return read();
+  return readOffer.first(db, query);
 }
 
-export async function countPromotionUse(db: Db, id: string, uses: number): Promise<void> {
-  await db
+const addUses = prepare((db, { id, uses }: { id: string; uses: number }) =>
+  db
     .updateTable('promotions')
     .set((row) => ({ usedCount: row('usedCount', '+', uses) }))
-    .where('id', '=', id)
-    .execute();
+    .where('id', '=', id),
+);
+
+export function countPromotionUse(db: TransactionDb, id: string, uses: number): void {
+  db.include(addUses.all(db, { id, uses }));
 }
 
 /** They go to everyone who sees the restaurant in a list. */
 const DEALS_SHOWN = 50;
 
+const usableDeals = prepare(
+  (db, { restaurantIds, now }: { restaurantIds: string[]; now: string }) => {
+    const usable = db
+      .selectFrom('promotions')
+      .selectAll()
+      .select(
+        sql<number>`row_number() over (partition by restaurant_id order by created_at desc)`.as(
+          'place',
+        ),
+      )
+      .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
+      .where((row) => row.and({ active: true, listed: true }))
+      .where('startsAt', '<=', now)
+      .where('endsAt', '>=', now)
+      .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`);
+    return db
+      .selectFrom(usable.as('usable'))
+      .selectAll()
+      .where('place', '<=', DEALS_SHOWN)
+      .orderBy('createdAt', 'desc');
+  },
+);
+
 /** The listed promotions that a customer could use now, newest first. */
 export function listDeals(db: Db, restaurantIds: string[], now: Date): Promise<Promotion[]> {
-  const usable = db
-    .selectFrom('promotions')
-    .selectAll()
-    .select(
-      sql<number>`row_number() over (partition by restaurant_id order by created_at desc)`.as(
-        'place',
-      ),
-    )
-    .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
-    .where((row) => row.and({ active: true, listed: true }))
-    .where('startsAt', '<=', now.toISOString())
-    .where('endsAt', '>=', now.toISOString())
-    .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`);
-  return db
-    .selectFrom(usable.as('usable'))
-    .selectAll()
-    .where('place', '<=', DEALS_SHOWN)
-    .orderBy('createdAt', 'desc')
-    .execute();
+  return usableDeals.all(db, { restaurantIds, now: now.toISOString() });
 }

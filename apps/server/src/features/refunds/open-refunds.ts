@@ -9,6 +9,6 @@ export const refundJob = defineJob<{ paymentId: string }>('refund', { maxAttempt
 export async function openRefunds(tx: Tx, which: PaymentsToRefund): Promise<void> {
   for (const { paymentId, provider } of await insertRefunds(tx.db, which, tx.now)) {
     // A transfer goes back by the owner's own hand.
-    if (provider !== 'transfer') await refundJob.enqueue(tx, { paymentId });
+    if (provider !== 'transfer') refundJob.enqueue(tx, { paymentId });
   }
 }

@@ -36,7 +36,7 @@ export async function setPaymentAccounts(
     return { ...input, id };
   });
 
-  await mailJob.enqueue(tx, {
+  mailJob.enqueue(tx, {
     to: owner.email,
     subject: `The ways to pay ${name} were changed`,
     body: [

@@ -2,6 +2,7 @@ import { MAX_RADIUS_KM } from '@food-delivery/contract';
 import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 
 export type RestaurantRow = Selectable<Tables['restaurants']>;
 
@@ -11,18 +12,22 @@ export type RestaurantChanges = Partial<WithSpecialHours<Updateable<Tables['rest
 const selectListed = (db: Db) =>
   db.selectFrom('restaurants').selectAll().where('isListed', '=', true);
 
+const selectById = (db: Db, { id }: { id: string }) => selectListed(db).where('id', '=', id);
+const readById = prepare(selectById);
+const holdById = prepare((db, key: { id: string }) => selectById(db, key).forKeyShare());
+
 export function findRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).executeTakeFirst();
+  return readById.first(db, { id });
 }
 
 /** Makes edits to one restaurant take turns. Checkouts do not wait for it. */
 export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+  return selectById(db, { id }).forNoKeyUpdate().executeTakeFirst();
 }
 
 /** Keeps the restaurant from closing for good until a checkout commits. Edits do not wait for it. */
 export function holdRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).forKeyShare().executeTakeFirst();
+  return holdById.first(db, { id });
 }
 
 /** Waits for the checkouts that hold the restaurant, and keeps new ones out until commit. */
@@ -73,7 +78,7 @@ export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {
 export async function hasHadOrders(db: Db, id: string): Promise<boolean> {
   return (
     (await db
-      .selectFrom('orderCounters')
+      .selectFrom('orderNumbers')
       .select('day')
       .where('restaurantId', '=', id)
       .limit(1)

@@ -38,7 +38,7 @@ export async function invite(
 
   const inviteUrl = `${tx.config.PUBLIC_URL}/app/join/${inviteToken}`;
   const restaurantName = membershipOf(owner, restaurantId)?.restaurantName ?? '';
-  await mailJob.enqueue(tx, {
+  mailJob.enqueue(tx, {
     to: email,
     subject: `Join ${restaurantName}`,
     body: [

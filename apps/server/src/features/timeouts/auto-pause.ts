@@ -36,10 +36,10 @@ export async function countMissedOrder(tx: Tx, order: Order): Promise<void> {
 }
 
 async function tellOwner(tx: Tx, userId: string, [first, second]: [Order, Order]) {
-  await sendNotice(tx, { userId }, 'auto-paused', second);
+  sendNotice(tx, { userId }, 'auto-paused', second);
   const owner = await findUser(tx.db, userId);
   if (!owner) return;
-  await mailJob.enqueue(tx, {
+  mailJob.enqueue(tx, {
     to: owner.email,
     subject: `${second.restaurantSnapshot.name} was paused after two missed orders`,
     body: [

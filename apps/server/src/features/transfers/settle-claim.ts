@@ -37,7 +37,7 @@ export async function settleClaim(
     await movePayment(db, id, { from: ['pending', 'failed'], to: 'paid' });
     await openRefunds(tx, { id });
     await closeRefund(db, id, tx.now);
-    if (order.customerId) await sendNotice(tx, { userId: order.customerId }, 'refund-sent', order);
+    if (order.customerId) sendNotice(tx, { userId: order.customerId }, 'refund-sent', order);
   }
 
   const refundStatus = refundStatusOf((await listClaims(db, order.id)).map(({ status }) => status));

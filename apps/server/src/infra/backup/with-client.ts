@@ -1,6 +1,6 @@
-import { Kysely, PostgresDialect } from 'kysely';
 import type { ClientBase, Pool } from 'pg';
-import type { Db } from '../db/database';
+import { type Db, dbOn } from '../db/database';
+import { sessionOf } from '../db/session';
 
 /** Lends one connection, both bare and as a `Db`, and rolls back whatever is left uncommitted. */
 export async function withClient<Result>(
@@ -8,10 +8,11 @@ export async function withClient<Result>(
   work: (client: ClientBase, db: Db) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  const kept = { query: client.query.bind(client), release: () => undefined };
-  const onlyClient = { connect: () => Promise.resolve(kept), end: () => Promise.resolve() };
   try {
-    return await work(client, new Kysely({ dialect: new PostgresDialect({ pool: onlyClient }) }));
+    return await work(
+      client,
+      dbOn(() => sessionOf(client)),
+    );
   } catch (error) {
     // If the connection is what failed, the database has rolled back already.
     await client.query('rollback').catch(() => undefined);

@@ -16,6 +16,7 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
     types,
+    pipeline: true,
     ...config,
   });
   // An 'error' event with no listener ends the process. The pool replaces a lost client by

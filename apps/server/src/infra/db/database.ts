@@ -1,6 +1,13 @@
 import { invalidField } from '@food-delivery/contract';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
+import { type NamedStatement, type Session, sessionOf } from './session';
 import type { AccountTables } from './tables/accounts';
 import type { CashTables } from './tables/cash';
 import type { InfraTables } from './tables/infra';
@@ -18,19 +25,45 @@ export type Tables = AccountTables &
   RestaurantTables;
 
 /** The pool, or a transaction: a store works the same with either. */
-export type Db = Kysely<Tables>;
-
-export function createDb(pool: pg.Pool): Db {
-  return new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+export interface Db extends Kysely<Tables> {
+  /** For `prepare`, whose statements need no query builder to run. */
+  sendNamed: Session['sendNamed'];
+  /** Absent in a transaction. */
+  pool?: pg.Pool;
 }
 
-const hasSqlState = (code: string) => (error: unknown) =>
-  error instanceof pg.DatabaseError && error.code === code;
+const CAMEL_CASE = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
-const isDuplicate = hasSqlState('23505');
+const queryBuilderOn = (pool: PostgresPool) =>
+  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [CAMEL_CASE] });
+
+export function createDb(pool: pg.Pool): Db {
+  async function sendNamed(statement: NamedStatement, values: unknown[]) {
+    const client = await pool.connect();
+    return sessionOf(client)
+      .sendNamed(statement, values)
+      .finally(() => client.release());
+  }
+  return Object.assign(queryBuilderOn(pool), { pool, sendNamed });
+}
+
+/** A `Db` on one connection, which stays its lender's to release. */
+export function dbOn(session: () => Session): Db {
+  const lent = {
+    query: (sql: string, values: unknown[]) => session().send(sql, values),
+    release: () => undefined,
+  } as unknown as PostgresPoolClient;
+  const lender = { connect: () => Promise.resolve(lent), end: () => Promise.resolve() };
+  const sendNamed: Db['sendNamed'] = async (...call) => session().sendNamed(...call);
+  return Object.assign(queryBuilderOn(lender), { sendNamed });
+}
+
+const hasSqlState =
+  (code: string) =>
+  (error: unknown): error is pg.DatabaseError =>
+    error instanceof pg.DatabaseError && error.code === code;
+
+export const isDuplicate = hasSqlState('23505');
 export const isInvalidValue = hasSqlState('22023');
 
 /** For a `catch`: blames a broken unique constraint on this field of the input. */

@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema } from 'yup';
 import { isSameSecret, sha256 } from '../digest';
 import type { Services } from '../services';
+import { createReplyCache, Reusable } from './reusable-replies';
 import { routeSchema } from './route-schema';
 import type { Caller, Route } from './routes';
 
@@ -29,6 +30,8 @@ export function registerRoutes(
 ): void {
   // The schemas that fastify is given document and serialise; yup does the validating.
   app.setValidatorCompiler(() => () => true);
+
+  const sendReusable = createReplyCache();
 
   async function admit(endpoint: Endpoint, request: FastifyRequest<{ Params: Params }>) {
     if (endpoint.access === 'anyone') return undefined;
@@ -58,6 +61,7 @@ export function registerRoutes(
         reply.header('cache-control', 'no-store');
         const call = { params, query, body, caller, idempotency, request, reply };
         const result = await handler(call as never, services);
+        if (result instanceof Reusable) return sendReusable(reply, result);
         if (endpoint.mediaType) return reply.type(endpoint.mediaType).send(result);
         return endpoint.output
           ? reply.code(endpoint.status ?? 200).send(result)

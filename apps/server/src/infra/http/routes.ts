@@ -10,6 +10,7 @@ import type {
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Idempotency } from '../idempotency';
 import type { Services } from '../services';
+import type { Reusable } from './reusable-replies';
 
 /** The signed-in person, with the rights they hold at this moment. */
 export interface Caller extends User {
@@ -32,7 +33,7 @@ export interface Call<E extends Endpoint> {
 type Reply<E extends Endpoint> = E extends { mediaType: string }
   ? string | Buffer | NodeJS.ReadableStream
   : E extends { output: unknown }
-    ? OutputOf<E>
+    ? OutputOf<E> | Reusable<OutputOf<E>>
     : unknown;
 
 type Handler<E extends Endpoint> = (

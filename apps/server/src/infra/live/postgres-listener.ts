@@ -23,7 +23,7 @@ export async function keepListening(options: ListenerOptions) {
   let isListening = false;
 
   async function listen() {
-    const own = new pg.Client({ ...connection, query_timeout: heartbeatMs });
+    const own = new pg.Client({ ...connection, pipeline: false, query_timeout: heartbeatMs });
     client = own;
     own.on('notification', ({ payload }) => onPayload(payload ?? ''));
     own.on('error', (error) => replace(own, error));

@@ -1,23 +1,27 @@
+import type { Insertable } from 'kysely';
+import type { Tables } from '../db/database';
+import { prepare } from '../db/prepare';
 import type { Tx } from '../transaction';
 
 /** A side effect that is stored with a change, and carried out at least once after its commit. */
 export interface JobKind<Payload extends object> {
   name: string;
   maxAttempts: number;
-  enqueue: (tx: Tx, payload: Payload, dueAt?: Date) => Promise<void>;
+  enqueue: (tx: Tx, payload: Payload, dueAt?: Date) => void;
   /** Removes the waiting jobs whose payloads have these values. */
   withdraw: (tx: Tx, match: Partial<Payload>) => Promise<void>;
 }
+
+const insertJob = prepare((db, job: Insertable<Tables['outbox']>) =>
+  db.insertInto('outbox').values(job),
+);
 
 export function defineJob<Payload extends object>(
   name: string,
   { maxAttempts }: { maxAttempts: number },
 ): JobKind<Payload> {
-  async function enqueue(tx: Tx, payload: Payload, dueAt = tx.now) {
-    await tx.db
-      .insertInto('outbox')
-      .values({ kind: name, payload, createdAt: tx.now, dueAt })
-      .execute();
+  function enqueue(tx: Tx, payload: Payload, dueAt = tx.now) {
+    tx.db.include(insertJob.all(tx.db, { kind: name, payload, createdAt: tx.now, dueAt }));
     tx.afterCommit(() => tx.newJobs.emit(name));
   }
   async function withdraw({ db }: Tx, match: object) {

@@ -4,7 +4,7 @@ import type { Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
 export interface OrderTables {
-  orderCounters: { restaurantId: string; day: string; lastNumber: number };
+  orderNumbers: { restaurantId: string; day: string; number: number };
   /** A row is the order as the API gives it, so that reading one needs no join. */
   orders: Omit<Order, 'id' | 'lines'> & { id: Generated<string>; lines: JsonList<OrderLine> };
   orderEvents: Omit<OrderEvent, 'actorName'> & {

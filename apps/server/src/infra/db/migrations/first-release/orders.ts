@@ -1,9 +1,9 @@
 export const orders = /* sql */ `
-create table order_counters (
+create table order_numbers (
   restaurant_id uuid not null references restaurants,
   day date not null,
-  last_number integer not null,
-  primary key (restaurant_id, day)
+  number integer not null,
+    primary key (restaurant_id, day, number)
 );
 
 create table orders (
@@ -67,7 +67,8 @@ create table orders (
   timeline jsonb not null
 );
 create index orders_of_customer on orders (customer_id, placed_at, id);
-create index orders_on_board on orders (restaurant_id, closed_at);
+create index orders_open on orders (restaurant_id, placed_at, id) where closed_at is null;
+  create index orders_closed on orders (restaurant_id, closed_at) where closed_at is not null;
 create index orders_by_date on orders (restaurant_id, placed_at, id);
   create index orders_voided on orders (restaurant_id, placed_at) where voided_at is not null;
   create index orders_lacking_receipt on orders (restaurant_id, placed_at, id)
