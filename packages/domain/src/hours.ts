@@ -1,4 +1,5 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
+import { offsetAt } from './local-time';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
@@ -78,9 +79,6 @@ function closingMinute(schedule: Schedule, minute: number): number {
     );
   return closing - minute > DAY ? Infinity : closing;
 }
-
-const offsetAt = (timezone: string, minute: number) =>
-  IANAZone.create(timezone).offset(minute * MINUTE_MS);
 
 /** Hours follow the clock on the restaurant's wall, daylight saving included. */
 export function isOpenAt(schedule: Schedule, now: Date): boolean {

@@ -1,6 +1,7 @@
 import type { NotificationKind, Order, OrderNotice } from '@food-delivery/contract';
 import { jobRunner } from '../../infra/outbox/job-runner';
 import { defineJob } from '../../infra/outbox/jobs';
+import { shareReads } from '../../infra/share-reads';
 import type { Tx } from '../../infra/transaction';
 import { listMemberIds } from './recipient-store';
 
@@ -29,10 +30,14 @@ export function sendNotice(
   noticeJob.enqueue(tx, { to, kind, notice });
 }
 
+const shareMembers = shareReads<string[]>();
+
 export const noticeRunner = jobRunner(noticeJob, async ({ to, kind, notice }, { db, notifier }) => {
   const userIds =
     'userId' in to
       ? [to.userId]
-      : (await listMemberIds(db, to.restaurantId)).filter((id) => id !== to.except);
+      : (await shareMembers(to.restaurantId, () => listMemberIds(db, to.restaurantId))).filter(
+          (id) => id !== to.except,
+        );
   await Promise.all(userIds.map((userId) => notifier.send(userId, kind, notice)));
 });

@@ -15,12 +15,15 @@ const claimNext = prepare((db, { restaurantId, day }: Day) =>
     .insertInto('orderNumbers')
     .columns(['restaurantId', 'day', 'number'])
     .expression(
-      sql`select ${restaurantId}, ${day}, last + step
+      sql`select ${restaurantId}, ${day}, number
         from (
-          select coalesce(max(number), 0) as last from order_numbers
-          where restaurant_id = ${restaurantId} and day = ${day}
-        ) as taken, generate_series(1, ${sql.lit(NUMBERS_TRIED)}) as step
-        where pg_try_advisory_xact_lock(hashtext(${restaurantId}), last + step)
+          select generate_series(1, ${sql.lit(NUMBERS_TRIED)}) + coalesce((
+            select number from order_numbers
+            where restaurant_id = ${restaurantId} and day = ${day}
+            order by number desc limit 1
+          ), 0) as number
+        ) as free
+        where pg_try_advisory_xact_lock(hashtext(${restaurantId}), number)
         limit 1`,
     )
     .onConflict((conflict) => conflict.doNothing())

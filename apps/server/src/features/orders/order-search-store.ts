@@ -14,8 +14,10 @@ const NEEDS = {
 /** No day has this many orders, so more digits are part of a phone number. */
 const MAX_NUMBER_DIGITS = 3;
 
-/** As `foldText` does it. */
-const foldedName = sql`lower(regexp_replace(normalize(customer_name, nfd), ${"[\u0300-\u036f'’]"}, '', 'g'))`;
+/** As `foldText` does it. Most names are plain ASCII, which needs far less work. */
+const foldedName = sql`lower(case
+  when octet_length(customer_name) = length(customer_name) then replace(customer_name, '''', '')
+  else regexp_replace(normalize(customer_name, nfd), ${"[\u0300-\u036f'’]"}, '', 'g') end)`;
 
 function matching(q: string) {
   const digits = /^[#+(\d][\d\s()-]*$/.test(q) ? q.replace(/\D/g, '') : '';

@@ -50,20 +50,26 @@ export function lockMenu(db: Db, id: string): Promise<RestaurantRow | undefined>
     .executeTakeFirst();
 }
 
-/** Those that reach the point's latitude, by their radius or by `reachKm`: a superset of those that reach the point. */
-export function listRestaurantsNear(
-  db: Db,
-  { lat }: Point,
-  reachKm?: number,
-): Promise<RestaurantRow[]> {
-  const widest = (reachKm ?? MAX_RADIUS_KM) / KM_PER_DEGREE_OF_LATITUDE;
+const rowsNear = prepare((db, { lat, lng, reachKm }: Point & { reachKm: number | undefined }) => {
+  const reach = sql`${reachKm ?? sql.ref('radiusKm')} / ${sql.lit(KM_PER_DEGREE_OF_LATITUDE)}::float`;
+  const widest = sql.lit(MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE);
   return selectListed(db)
     .where('suspendedAt', 'is', null)
-    .where((row) => row.between('lat', lat - widest, lat + widest))
-    .where(
-      sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= coalesce(${reachKm ?? null}, radius_km)`,
-    )
-    .execute();
+    .where(sql<boolean>`lat between ${lat}::float - ${widest} and ${lat}::float + ${widest}`)
+    .where(sql<boolean>`abs(lat - ${lat}) <= ${reach}`)
+    .where(sql<boolean>`degrees(abs(sind(lng - ${lng})) * cosd(lat)) <= ${reach}`);
+});
+
+/**
+ * Those that reach the point's parallel and its meridian, by their radius or by `reachKm`: a
+ * superset of those that reach the point.
+ */
+export function listRestaurantsNear(
+  db: Db,
+  { lat, lng }: Point,
+  reachKm?: number,
+): Promise<RestaurantRow[]> {
+  return rowsNear.all(db, { lat, lng, reachKm });
 }
 
 export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {

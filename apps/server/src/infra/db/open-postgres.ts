@@ -5,12 +5,15 @@ import { describeFailure } from './describe-failure';
 
 const OLDEST_VERSION = 15;
 
+// Compiling a year's report to machine code takes longer than running it.
+const SESSION_SETTINGS = "set time zone 'UTC'; set statement_timeout = '60s'; set jit = off";
+
 export async function openPostgres(databaseUrl: string) {
   const pool = createPool({
     connectionString: databaseUrl,
     keepAlive: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this hook
-    onConnect: (client) => client.query("set time zone 'UTC'; set statement_timeout = '60s'"),
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   try {
     await checkVersion(pool);

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
+
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { problem, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
 import fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { version } from '../../../package.json';
 import type { Services } from '../services';
 import { replyWithProblem } from './problem-replies';
@@ -34,6 +35,12 @@ const contentSecurityPolicy = {
   },
 };
 
+// Built once: helmet's fastify plugin would build it again for every request.
+const addSecurityHeaders = helmet({
+  contentSecurityPolicy,
+  strictTransportSecurity: { includeSubDomains: false },
+});
+
 /** Fastify with its plugins and limits, and no route of the product yet. */
 export async function createHttpServer({ log, config }: Services): Promise<FastifyInstance> {
   const proxies = splitProxies(config.TRUSTED_PROXIES);
@@ -52,7 +59,7 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
   });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(REQUEST_ID_HEADER, request.id);
-    done();
+    addSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.setErrorHandler(replyWithProblem);
   app.setNotFoundHandler((request, reply) =>
@@ -60,10 +67,6 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
   );
   acceptEmptyJsonBodies(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy,
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   await app.register(compress, {
     encodings: ['gzip'],
     customTypes: /^text\/|json|protobuf/,

@@ -1,7 +1,7 @@
 export const orders = /* sql */ `
 create table order_numbers (
-  restaurant_id uuid not null references restaurants,
-  day date not null,
+  restaurant_id uuid not null,
+    day date not null,
   number integer not null,
     primary key (restaurant_id, day, number)
 );
