@@ -133,3 +133,15 @@ describe.each(['customer', 'owner'] as const)("the %s's account is being deleted
     expect(await ordersAt(shop)).toEqual([]);
   });
 });
+
+test("a restaurant's simultaneous orders get numbers with no repeat and no gap", async () => {
+  const shop = await openShop(first);
+  const crowd = await Promise.all(copies(30, first).map((server) => newCustomer(server)));
+
+  const replies = await stampede(
+    crowd.map((customer, index) => atEither(index)(customer, '/orders', shop.cart(customer))),
+  );
+
+  const numbers = replies.map(({ body }) => Number(body.number)).sort((a, b) => a - b);
+  expect(numbers).toEqual(crowd.map((_customer, index) => index + 1));
+});
