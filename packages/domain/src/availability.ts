@@ -14,13 +14,13 @@ export const isStillOn = (until: string | null, now: Date) =>
   until === null || now < new Date(until);
 
 export function rushAt({ isPaused, pausedUntil, busyMinutes, busyUntil }: Rush, now: Date): Rush {
+  const isStillPaused = isPaused && isStillOn(pausedUntil, now);
+  const isStillBusy = isStillOn(busyUntil, now);
   return {
-    ...(isPaused && isStillOn(pausedUntil, now)
-      ? { isPaused, pausedUntil }
-      : { isPaused: false, pausedUntil: null }),
-    ...(isStillOn(busyUntil, now)
-      ? { busyMinutes, busyUntil }
-      : { busyMinutes: 0, busyUntil: null }),
+    isPaused: isStillPaused,
+    pausedUntil: isStillPaused ? pausedUntil : null,
+    busyMinutes: isStillBusy ? busyMinutes : 0,
+    busyUntil: isStillBusy ? busyUntil : null,
   };
 }
 

@@ -12,6 +12,7 @@ export function matchesSearch(
   { q = '', cuisine }: { q?: string; cuisine?: string },
 ): boolean {
   if (cuisine && foldText(cuisine) !== foldText(restaurant.cuisine)) return false;
+  if (q === '') return true;
   const searchable = foldText(`${restaurant.name} ${restaurant.cuisine}`);
   return foldText(q)
     .split(/\s+/)

@@ -54,3 +54,15 @@ test("a board shows at once an order's next step and its customer's deletion, an
   await shop.owner.delete(`${shop.path}/staff/${cook.staffId}`).expect(204);
   await board().expect(403);
 });
+
+test('Home shows at once a new fee and a pause', async () => {
+  const place = { lat: 10.3, lng: 123.9 };
+  const shop = await openShop(first, place);
+  const listed = async () => (await readAtSecond('/restaurants').query(place)).body.items;
+  expect(await listed()).toMatchObject([{ deliveryFee: 4900, isOpen: true }]);
+
+  await shop.owner.patch(shop.path, { deliveryFee: 5900 }).expect(200);
+  await shop.owner.put(`${shop.path}/pause`, { isPaused: true }).expect(200);
+
+  expect(await listed()).toMatchObject([{ deliveryFee: 5900, isOpen: false }]);
+});

@@ -34,20 +34,22 @@ export async function listNearby(
     rows.filter((row) => isInReach(row) && matchesSearch(row, { cuisine })),
     q,
   );
+  // Only what the sort needs: a city has hundreds within reach, and a page shows a few of them.
   const nearby = matches
     .map(({ row, dishes }) => {
-      const restaurant = {
-        ...row,
-        ...availabilityOf(row, now),
-        rating: ratingOf(row),
-        distanceKm: distanceKm(row, query),
-        dishes,
-      };
+      const availability = availabilityOf(row, now);
+      const kitchen = { prepMinutes: row.prepMinutes, busyMinutes: availability.busyMinutes };
+      const km = distanceKm(row, query);
       return {
-        ...restaurant,
-        etaMinutes: isPickup
-          ? kitchenMinutes(restaurant)
-          : etaMinutes(restaurant, restaurant.distanceKm),
+        id: row.id,
+        isOpen: availability.isOpen,
+        deliveryFee: row.deliveryFee,
+        rating: ratingOf(row),
+        distanceKm: km,
+        etaMinutes: isPickup ? kitchenMinutes(kitchen) : etaMinutes(kitchen, km),
+        dishes,
+        row,
+        availability,
       };
     })
     .sort(compareRestaurants(sort));
@@ -61,9 +63,11 @@ export async function listNearby(
   );
 
   return {
-    items: items.map((restaurant) => ({
-      ...restaurant,
-      deals: deals.filter(({ restaurantId }) => restaurantId === restaurant.id),
+    items: items.map(({ row, availability, ...ranks }) => ({
+      ...row,
+      ...availability,
+      ...ranks,
+      deals: deals.filter(({ restaurantId }) => restaurantId === row.id),
     })),
     nextCursor,
   };

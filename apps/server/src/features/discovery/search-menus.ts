@@ -1,25 +1,34 @@
 import { isOrderable } from '@food-delivery/domain';
 import type { StoredItem } from '../../infra/db/tables/restaurants';
 import type { Services } from '../../infra/services';
-import { itemAt, storedMenuOf } from '../menu';
+import { itemAt, type StoredMenu, storedMenuOf } from '../menu';
 import type { RestaurantRow } from '../restaurants';
 import { wordsOf, type WordTest, wordTests } from './word-matcher';
 
 const DISHES_SHOWN = 3;
 
-// A dish's words are worked out once, and go when its menu leaves the cache.
-const wordsByDish = new WeakMap<StoredItem, string[]>();
+interface MenuWords {
+  dishes: { item: StoredItem; words: string[] }[];
+  /** Each word once, so that most menus are ruled out without looking at their dishes. */
+  vocabulary: string[];
+}
 
-function wordsOfDish(item: StoredItem): string[] {
-  const words = wordsByDish.get(item) ?? wordsOf(item.name);
-  wordsByDish.set(item, words);
-  return words;
+// A menu's words are worked out once, and go when the menu leaves the cache.
+const wordsByMenu = new WeakMap<StoredMenu, MenuWords>();
+
+function wordsOfMenu(menu: StoredMenu): MenuWords {
+  const known = wordsByMenu.get(menu);
+  if (known) return known;
+  const dishes = [...menu.items.values()].map((item) => ({ item, words: wordsOf(item.name) }));
+  const found = { dishes, vocabulary: [...new Set(dishes.flatMap(({ words }) => words))] };
+  wordsByMenu.set(menu, found);
+  return found;
 }
 
 /** Undefined when neither the restaurant nor any dish matches. "Kanto adobo" may name one of each. */
 function matchingDishes(
   row: RestaurantRow,
-  items: Iterable<StoredItem>,
+  menu: MenuWords,
   tests: WordTest[],
   now: Date,
 ): StoredItem[] | undefined {
@@ -28,8 +37,8 @@ function matchingDishes(
   const wanted = unmet.length > 0 ? unmet : tests;
 
   const dishes: StoredItem[] = [];
-  for (const item of items) {
-    const words = wordsOfDish(item);
+  const mayMatch = wanted.every((test) => test(menu.vocabulary));
+  for (const { item, words } of mayMatch ? menu.dishes : []) {
     if (wanted.every((test) => test(words)) && isOrderable(itemAt(item, now))) dishes.push(item);
     if (dishes.length === DISHES_SHOWN) break;
   }
@@ -51,7 +60,7 @@ export async function searchMenus(
 
   function search(tests: WordTest[]) {
     return menus.flatMap(({ row, menu }) => {
-      const dishes = matchingDishes(row, menu.items.values(), tests, now);
+      const dishes = matchingDishes(row, wordsOfMenu(menu), tests, now);
       return dishes ? { row, dishes } : [];
     });
   }

@@ -1,4 +1,4 @@
-export { storedMenuOf } from './menu-cache';
+export { type StoredMenu, storedMenuOf } from './menu-cache';
 export { menuRoutes } from './routes';
 export { createCategory } from './edit-categories';
 export { createItem } from './edit-items';

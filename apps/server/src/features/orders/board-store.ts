@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../../infra/db/database';
+import { type Db, lastWrite } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, rowsToRead } from '../../infra/http/paging';
 import { isBefore } from './order-list-store';
@@ -15,8 +15,8 @@ interface BoardQuery {
 const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) => {
   const shown = db
     .selectFrom('orders')
-    // PostgreSQL changes `xmin` with every write, also one that leaves the order's version alone.
-    .select(['id', 'placedAt', sql<string>`xmin::text`.as('write')])
+
+    .select(['id', 'placedAt', lastWrite])
     .where('restaurantId', '=', restaurantId)
     .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
     .$if(cursor !== undefined, (query) => query.where(isBefore(cursor)));
@@ -41,10 +41,10 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
         sql<{
           id: string;
           placedAt: string;
-          write: string;
+          lastWrite: string;
         }>`(table open union all table closed)`.as('board'),
       )
-      .select(['id', 'write'])
+      .select(['id', 'lastWrite'])
       .orderBy('placedAt', 'desc')
       .orderBy('id', 'desc')
       .limit(rows)

@@ -1,11 +1,11 @@
 export { closeRestaurant, registerRestaurant } from './edit-restaurant';
 export { announceKitchenChange, changeKitchen } from './kitchen';
+export { listRestaurantsNear } from './nearby-store';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './payment-accounts';
 export {
   addStars,
   findRestaurant,
   findRestaurantBySlug,
-  listRestaurantsNear,
   lockMenu,
   holdRestaurant,
   listRestaurantsWithOwners,

@@ -1,5 +1,3 @@
-import { MAX_RADIUS_KM } from '@food-delivery/contract';
-import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
@@ -48,28 +46,6 @@ export function lockMenu(db: Db, id: string): Promise<RestaurantRow | undefined>
     .where('isListed', '=', true)
     .returningAll()
     .executeTakeFirst();
-}
-
-const rowsNear = prepare((db, { lat, lng, reachKm }: Point & { reachKm: number | undefined }) => {
-  const reach = sql`${reachKm ?? sql.ref('radiusKm')} / ${sql.lit(KM_PER_DEGREE_OF_LATITUDE)}::float`;
-  const widest = sql.lit(MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE);
-  return selectListed(db)
-    .where('suspendedAt', 'is', null)
-    .where(sql<boolean>`lat between ${lat}::float - ${widest} and ${lat}::float + ${widest}`)
-    .where(sql<boolean>`abs(lat - ${lat}) <= ${reach}`)
-    .where(sql<boolean>`degrees(abs(sind(lng - ${lng})) * cosd(lat)) <= ${reach}`);
-});
-
-/**
- * Those that reach the point's parallel and its meridian, by their radius or by `reachKm`: a
- * superset of those that reach the point.
- */
-export function listRestaurantsNear(
-  db: Db,
-  { lat, lng }: Point,
-  reachKm?: number,
-): Promise<RestaurantRow[]> {
-  return rowsNear.all(db, { lat, lng, reachKm });
 }
 
 export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {

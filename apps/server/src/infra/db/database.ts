@@ -5,6 +5,7 @@ import {
   PostgresDialect,
   type PostgresPool,
   type PostgresPoolClient,
+  sql,
 } from 'kysely';
 import pg from 'pg';
 import { type NamedStatement, type Session, sessionOf } from './session';
@@ -50,13 +51,16 @@ export function createDb(pool: pg.Pool): Db {
 /** A `Db` on one connection, which stays its lender's to release. */
 export function dbOn(session: () => Session): Db {
   const lent = {
-    query: (sql: string, values: unknown[]) => session().send(sql, values),
+    query: (text: string, values: unknown[]) => session().send(text, values),
     release: () => undefined,
   } as unknown as PostgresPoolClient;
   const lender = { connect: () => Promise.resolve(lent), end: () => Promise.resolve() };
   const sendNamed: Db['sendNamed'] = async (...call) => session().sendNamed(...call);
   return Object.assign(queryBuilderOn(lender), { sendNamed });
 }
+
+/** A mark that PostgreSQL changes with every write to a row, whoever makes it. */
+export const lastWrite = sql<string>`xmin::text`.as('lastWrite');
 
 const hasSqlState =
   (code: string) =>

@@ -57,5 +57,11 @@ function camelNameOf({ name }: FieldDef): string {
 
 function toObjects(rows: unknown[][], fields: FieldDef[]): Values[] {
   const names = fields.map(camelNameOf);
-  return rows.map((row) => Object.fromEntries(names.map((name, column) => [name, row[column]])));
+  // Copies of one object share its layout, which makes them quicker to fill and read.
+  const blank: Values = Object.fromEntries(names.map((name) => [name, null]));
+  return rows.map((row) => {
+    const object = { ...blank };
+    names.forEach((name, column) => (object[name] = row[column]));
+    return object;
+  });
 }
