@@ -15,7 +15,6 @@ interface BoardQuery {
 const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) => {
   const shown = db
     .selectFrom('orders')
-
     .select(['id', 'placedAt', lastWrite])
     .where('restaurantId', '=', restaurantId)
     .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
@@ -28,27 +27,26 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
     .where('closedAt', 'is', null)
     .orderBy('placedAt', 'desc')
     .orderBy('id', 'desc');
+  // With no upper bound, PostgreSQL expects a third of all orders and may read the whole table.
+  const closed = shown.where(sql<boolean>`closed_at between ${startOfDay} and 'infinity'`);
 
-  return (
-    db
-      .with('open', () => open.limit(rows))
-      // Or PostgreSQL may walk the whole history, newest first, to save itself the sorting.
-      .with(
-        (name) => name('closed').materialized(),
-        () => shown.where('closedAt', '>=', startOfDay),
-      )
-      .selectFrom(
-        sql<{
-          id: string;
-          placedAt: string;
-          lastWrite: string;
-        }>`(table open union all table closed)`.as('board'),
-      )
-      .select(['id', 'lastWrite'])
-      .orderBy('placedAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(rows)
-  );
+  return db
+    .with('open', () => open.limit(rows))
+    .with(
+      (name) => name('closed').materialized(),
+      () => closed,
+    )
+    .selectFrom((query) =>
+      query
+        .selectFrom('open')
+        .selectAll()
+        .unionAll(query.selectFrom('closed').selectAll())
+        .as('board'),
+    )
+    .select(['id', 'lastWrite'])
+    .orderBy('placedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rows);
 });
 
 /** Which orders are on a page of the board, each with a mark that changes whenever it does. */
