@@ -1,7 +1,7 @@
-import { type Insertable, sql } from 'kysely';
+import { type Insertable } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 interface BlockKey {
   restaurantId: string;
@@ -38,11 +38,7 @@ export function listBlocks(
     .where((row) =>
       row.and({ 'blocks.restaurantId': restaurantId, 'blocks.customerId': customerId }),
     )
-    .$if(page.cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(created_at, blocks.id) < (select created_at, id from blocks where id = ${page.cursor})`,
-      ),
-    )
+    .where(pastCursor(page, 'blocks', 'createdAt'))
     .orderBy('createdAt', 'desc')
     .orderBy('blocks.id', 'desc')
     .limit(rowsToRead(page))

@@ -1,7 +1,7 @@
 import type { Handover } from '@food-delivery/contract';
 import { type Insertable, sql } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 import { collected } from './cash-store';
 
 const selectHandovers = (db: Db) =>
@@ -25,11 +25,7 @@ export function findHandover(db: Db, id: string): Promise<Handover> {
 export function listHandovers(db: Db, restaurantId: string, page: PageQuery): Promise<Handover[]> {
   return selectHandovers(db)
     .where('restaurantId', '=', restaurantId)
-    .$if(page.cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(at, handovers.id) < (select at, id from handovers where id = ${page.cursor})`,
-      ),
-    )
+    .where(pastCursor(page, 'handovers', 'at'))
     .orderBy('at', 'desc')
     .orderBy('handovers.id', 'desc')
     .limit(rowsToRead(page))

@@ -2,7 +2,7 @@ import type { MoneyAccount } from '@food-delivery/contract';
 import { type ClaimEvent, claimRule, UNSETTLED_CLAIMS } from '@food-delivery/domain';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 type ClaimRow = Selectable<Tables['claims']>;
 
@@ -37,11 +37,7 @@ export function listUnsettledClaims(
   return unsettled(db)
     .selectAll()
     .where('restaurantId', '=', restaurantId)
-    .$if(page.cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(created_at, id) > (select created_at, id from claims where id = ${page.cursor})`,
-      ),
-    )
+    .where(pastCursor(page, 'claims', 'createdAt', 'asc'))
     .orderBy('createdAt')
     .orderBy('id')
     .limit(rowsToRead(page))

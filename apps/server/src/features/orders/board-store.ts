@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { type Db, lastWrite } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
-import { isBefore } from './order-list-store';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 interface BoardQuery {
   restaurantId: string;
@@ -18,7 +17,7 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
     .select(['id', 'placedAt', lastWrite])
     .where('restaurantId', '=', restaurantId)
     .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
-    .$if(cursor !== undefined, (query) => query.where(isBefore(cursor)));
+    .where(pastCursor({ cursor }, 'orders', 'placedAt'));
   const startOfDay = db
     .selectFrom('restaurants')
     .select(sql<string>`date_trunc('day', ${now}::timestamptz, timezone)`.as('start'))

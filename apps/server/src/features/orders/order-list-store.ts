@@ -2,7 +2,7 @@ import type { Order, OrderEvent } from '@food-delivery/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 const orderById = prepare((db, { id }: { id: string }) =>
   db.selectFrom('orders').selectAll().where('id', '=', id),
@@ -23,15 +23,11 @@ export function findOrders(db: Db, ids: string[]): Promise<Order[]> {
     .execute();
 }
 
-/** The orders that follow a page's last one. */
-export const isBefore = (cursor: string | undefined) =>
-  sql<boolean>`(placed_at, id) < (select placed_at, id from orders where id = ${cursor})`;
-
 export const newestFirst = (db: Db, page: PageQuery) =>
   db
     .selectFrom('orders')
     .selectAll()
-    .$if(page.cursor !== undefined, (query) => query.where(isBefore(page.cursor)))
+    .where(pastCursor(page, 'orders', 'placedAt'))
     .orderBy('placedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(rowsToRead(page));

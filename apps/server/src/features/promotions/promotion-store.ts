@@ -1,7 +1,6 @@
 import type { Promotion, PromotionInput } from '@food-delivery/contract';
-import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 export function listPromotions(
   db: Db,
@@ -12,11 +11,7 @@ export function listPromotions(
     .selectFrom('promotions')
     .selectAll()
     .where('restaurantId', '=', restaurantId)
-    .$if(page.cursor !== undefined, (query) =>
-      query.where(
-        sql<boolean>`(created_at, id) < (select created_at, id from promotions where id = ${page.cursor})`,
-      ),
-    )
+    .where(pastCursor(page, 'promotions', 'createdAt'))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(rowsToRead(page))

@@ -1,4 +1,5 @@
 import type { Page } from '@food-delivery/contract';
+import { sql } from 'kysely';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -11,6 +12,19 @@ export interface PageQuery {
 /** One more than a page holds: the extra row shows that another page follows. */
 export function rowsToRead({ limit = DEFAULT_PAGE_SIZE }: PageQuery): number {
   return limit + 1;
+}
+
+/** Keeps the rows that come after the cursor's, in a table sorted by a time and then by id. */
+export function pastCursor(
+  { cursor }: PageQuery,
+  table: string,
+  time: string,
+  direction: 'asc' | 'desc' = 'desc',
+) {
+  if (cursor === undefined) return sql<boolean>`true`;
+  const place = sql`${sql.ref(`${table}.${time}`)}, ${sql.ref(`${table}.id`)}`;
+  const after = sql.raw(direction === 'asc' ? '>' : '<');
+  return sql<boolean>`(${place}) ${after} (select ${place} from ${sql.table(table)} where id = ${cursor})`;
 }
 
 export function toPage<Item extends { id: string }>(rows: Item[], query: PageQuery): Page<Item> {
