@@ -36,7 +36,7 @@ export function BoardNotices() {
       )}
       <RushNotices />
       {isOwner && hasHadOrders === false && isBoardEmpty && <ChecklistNotice />}
-      <NotificationPrompt />
+      <NotificationPrompt isAtWork />
       <BoardTools />
     </>
   );

@@ -41,17 +41,17 @@ interface Cart {
   inDoubt: { key: string; request: OrderRequest } | null;
 }
 
-const EMPTY: Cart = {
-  restaurant: null,
-  fulfilment: 'delivery',
-  lines: [],
+/** What belongs to one order, and so starts afresh once that is placed. */
+export const FOR_NEXT_ORDER = {
   note: '',
   changeFor: '',
   idMarks: {},
   changes: [],
   promo: null,
   inDoubt: null,
-};
+} satisfies Partial<Cart>;
+
+const EMPTY: Cart = { restaurant: null, fulfilment: 'delivery', lines: [], ...FOR_NEXT_ORDER };
 
 export const cart = createUserStore('cart', EMPTY, {
   // The guest's is the one that they have just been looking at.

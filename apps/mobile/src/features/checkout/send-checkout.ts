@@ -2,7 +2,7 @@ import { isRefusal, type OrderRequest } from '@food-delivery/contract';
 import { api } from '../../data/api';
 import { storeOrder } from '../../data/order-cache';
 import { randomId } from '../../platform/random-id';
-import { cart, lineKey, mergeLines } from '../cart/cart';
+import { cart, FOR_NEXT_ORDER, lineKey, mergeLines } from '../cart/cart';
 
 export const CHECKOUT_KEY = ['checkout'];
 
@@ -37,11 +37,6 @@ function takeOutOfCart({ lines: ordered }: OrderRequest) {
     lines: mergeLines(
       lines.map((line) => ({ ...line, qty: line.qty - (orderedQty.get(lineKey(line)) ?? 0) })),
     ),
-    note: '',
-    changeFor: '',
-    idMarks: {},
-    changes: [],
-    promo: null,
-    inDoubt: null,
+    ...FOR_NEXT_ORDER,
   }));
 }

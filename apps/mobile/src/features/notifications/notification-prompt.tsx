@@ -25,12 +25,14 @@ async function askOnce() {
 }
 
 /** Asks once by itself. Some browsers ask only after a tap, so a button stays until it is answered. */
-export function NotificationPrompt() {
+export function NotificationPrompt({ isAtWork = false }) {
   const { t } = useTranslation();
   const { data: permission, refetch } = useQuery({
     queryKey: ['notification-permission'],
     queryFn: askOnce,
     staleTime: Infinity,
+    // The answer can be changed in the device's settings.
+    refetchOnWindowFocus: 'always',
     meta: { isTransient: true },
   });
   const canPush = useServerInfo()?.canPush ?? false;
@@ -38,6 +40,8 @@ export function NotificationPrompt() {
     if (permission === 'granted') void registerForPush(canPush);
   }, [permission, canPush]);
 
+  if (permission === 'denied' && isAtWork && canPush)
+    return <Banner tone="warning" icon={Bell} message={t('notifications.blocked')} />;
   if (permission !== 'undetermined') return null;
 
   const onPress = () => void requestNotificationPermission().then(() => refetch());

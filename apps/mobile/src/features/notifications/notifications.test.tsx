@@ -38,3 +38,18 @@ test("notifications allowed in the system's settings are registered on return", 
     }),
   );
 });
+
+test('staff who have blocked notifications are warned until they allow them', async () => {
+  const info = await api.getServerInfo();
+  jest.spyOn(api, 'getServerInfo').mockResolvedValue({ ...info, canPush: true });
+  const shop = await newTown().openShop();
+  device.setPermission('notifications', 'denied');
+  await openApp(shop.owner);
+  const warning = await see(/Notifications are blocked/);
+
+  device.sendToBackground();
+  device.setPermission('notifications', 'granted');
+  device.bringToFront();
+
+  await until(() => expect(warning).not.toBeOnTheScreen());
+});

@@ -34,7 +34,7 @@ export function DeliveriesScreen() {
       <QueueNotices />
       <SharingNotice />
       {query.data?.length === 0 && <CashHeld />}
-      <NotificationPrompt />
+      <NotificationPrompt isAtWork />
     </>
   );
 

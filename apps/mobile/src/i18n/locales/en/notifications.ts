@@ -4,4 +4,6 @@ export const notifications = {
 
   ask: 'Get an alert when an order changes.',
   allow: 'Allow',
+  blocked:
+    'Notifications are blocked, so you could miss an order. Allow them in this device’s settings.',
 } as const;

@@ -7,4 +7,6 @@ export const notifications: Translation<typeof english> = {
 
   ask: 'Makatanggap ng alert kapag may update sa order.',
   allow: 'Payagan',
+  blocked:
+    'Naka-block ang mga notification, kaya baka may order kang hindi mapansin. Payagan ang mga ito sa settings ng device.',
 };
