@@ -16,8 +16,6 @@ export interface Idempotency {
   fingerprint: string;
 }
 
-type Outcome<Reply> = { orderId: string; reply: Reply } | { refusal: ProblemDocument };
-
 const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']>) =>
   db.insertInto('idempotencyKeys').values(outcome),
 );
@@ -40,22 +38,29 @@ export async function transactOnce<Reply extends { id: string }>(
   try {
     return await transact(services, async (tx) => {
       const reply = await work(tx);
-      tx.db.include(record(tx, idempotency, { orderId: reply.id, reply }));
+      const outcome = { ...idempotency, orderId: reply.id, reply, createdAt: tx.now };
+      tx.db.include(insertOutcome.all(tx.db, outcome));
       return reply;
     });
   } catch (error) {
     if (isRepeat(error)) return firstOutcome(services, idempotency);
     // Someone who can no longer see an order must not be shown its stored copy either.
     if (!isRefusal(error) || error.code === 'not-found') throw error;
-    await record(services, idempotency, { refusal: error.document }).catch((cause: unknown) => {
-      if (!isRepeat(cause)) throw cause;
-    });
+    await recordRefusal(services, idempotency, error.document);
     return firstOutcome(services, idempotency);
   }
 }
 
-function record({ db, clock }: Services, idempotency: Idempotency, outcome: Outcome<object>) {
-  return insertOutcome.all(db, { ...idempotency, ...outcome, createdAt: clock.now() });
+async function recordRefusal(
+  { db, clock }: Services,
+  idempotency: Idempotency,
+  refusal: ProblemDocument,
+) {
+  await db
+    .insertInto('idempotencyKeys')
+    .values({ ...idempotency, refusal, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 async function firstOutcome<Reply>({ db }: Services, { userId, key, fingerprint }: Idempotency) {

@@ -56,6 +56,8 @@ test.each([
 
   await expect(transaction).rejects.toThrow(reason);
   expect(await readNotes.all(db, {})).toEqual([]);
+  await insertNote.all(db, { id: 3, body: {} });
+  expect(await readNotes.all(db, {})).toEqual([{ noteId: 3, body: {} }]);
 });
 
 test('the first failure is reported, not what followed from it', async () => {

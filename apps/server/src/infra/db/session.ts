@@ -26,8 +26,9 @@ function openSession(client: pg.PoolClient) {
   const newPrefix = () => randomBytes(6).toString('hex');
   let prefix = newPrefix();
 
-  function renameIfOutdated(error: unknown): never {
-    if (error instanceof pg.DatabaseError && error.code === OUTDATED_STATEMENT)
+  /** `pg` also closes a statement whose values it could not send, and still takes it to be prepared. */
+  function renameIfUnusable(error: unknown): never {
+    if (!(error instanceof pg.DatabaseError) || error.code === OUTDATED_STATEMENT)
       prefix = newPrefix();
     throw error;
   }
@@ -49,7 +50,7 @@ function openSession(client: pg.PoolClient) {
       gather();
       return client
         .query<unknown[]>({ name: `${prefix}_${id}`, text: sql, values, rowMode: 'array' })
-        .catch(renameIfOutdated);
+        .catch(renameIfUnusable);
     },
   };
 }
