@@ -11,7 +11,7 @@ const server = setUpServer({ MAX_WAITING_ORDERS: '100' });
 async function countStatements(request: Test) {
   const query = jest.spyOn(pg.Client.prototype, 'query');
   await request.set('idempotency-key', randomUUID()).expect(({ ok }) => expect(ok).toBe(true));
-  const own = query.mock.calls.filter(([text]) => !/pg_notify|^listen|^set /.test(String(text)));
+  const own = query.mock.calls.filter(([text]) => !/pg_notify|^listen|^set /.test(text));
   query.mockRestore();
   return own.length;
 }

@@ -1,4 +1,4 @@
-import { type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';

@@ -36,7 +36,7 @@ export async function listNearby(
   );
   // Only what the sort needs: a city has hundreds within reach, and a page shows a few of them.
   const nearby = matches
-    .map(({ row, dishes }) => {
+    .map(({ row, listDishes }) => {
       const availability = availabilityOf(row, now);
       const kitchen = { prepMinutes: row.prepMinutes, busyMinutes: availability.busyMinutes };
       const km = distanceKm(row, query);
@@ -47,7 +47,7 @@ export async function listNearby(
         rating: ratingOf(row),
         distanceKm: km,
         etaMinutes: isPickup ? kitchenMinutes(kitchen) : etaMinutes(kitchen, km),
-        dishes,
+        listDishes,
         row,
         availability,
       };
@@ -63,10 +63,11 @@ export async function listNearby(
   );
 
   return {
-    items: items.map(({ row, availability, ...ranks }) => ({
+    items: items.map(({ row, availability, listDishes, ...ranks }) => ({
       ...row,
       ...availability,
       ...ranks,
+      dishes: listDishes(),
       deals: deals.filter(({ restaurantId }) => restaurantId === row.id),
     })),
     nextCursor,

@@ -3,46 +3,65 @@ import type { StoredItem } from '../../infra/db/tables/restaurants';
 import type { Services } from '../../infra/services';
 import { itemAt, type StoredMenu, storedMenuOf } from '../menu';
 import type { RestaurantRow } from '../restaurants';
-import { wordsOf, type WordTest, wordTests } from './word-matcher';
+import { phraseOf, wordsOf, type WordTest, wordTests } from './word-matcher';
 
 const DISHES_SHOWN = 3;
 
-interface MenuWords {
-  dishes: { item: StoredItem; words: string[] }[];
-  /** Each word once, so that most menus are ruled out without looking at their dishes. */
-  vocabulary: string[];
+interface Match {
+  row: RestaurantRow;
+  /** Worked out only for the restaurants that a page shows. */
+  listDishes: () => StoredItem[];
 }
 
-// A menu's words are worked out once, and go when the menu leaves the cache.
-const wordsByMenu = new WeakMap<StoredMenu, MenuWords>();
+/** Works something out once for a cached object, and lets it go when the object leaves its cache. */
+function oncePer<Key extends object, Value>(work: (key: Key) => Value) {
+  const values = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    const value = values.get(key) ?? work(key);
+    values.set(key, value);
+    return value;
+  };
+}
 
-function wordsOfMenu(menu: StoredMenu): MenuWords {
-  const known = wordsByMenu.get(menu);
-  if (known) return known;
-  const dishes = [...menu.items.values()].map((item) => ({ item, words: wordsOf(item.name) }));
-  const found = { dishes, vocabulary: [...new Set(dishes.flatMap(({ words }) => words))] };
-  wordsByMenu.set(menu, found);
+const ownPhraseOf = oncePer(({ name, cuisine }: RestaurantRow) =>
+  phraseOf(wordsOf(`${name} ${cuisine}`)),
+);
+
+const phrasesOf = oncePer(({ items }: StoredMenu) => {
+  const dishes = [...items.values()].map((item) => ({
+    item,
+    phrase: phraseOf(wordsOf(item.name)),
+  }));
+  return {
+    dishes,
+    vocabulary: phraseOf([...new Set(dishes.flatMap(({ phrase }) => phrase.words))]),
+  };
+});
+
+function findDishes(menu: StoredMenu, tests: WordTest[], now: Date, limit: number): StoredItem[] {
+  const { dishes, vocabulary } = phrasesOf(menu);
+  if (!tests.every((test) => test(vocabulary))) return [];
+  const found: StoredItem[] = [];
+  for (const { item, phrase } of dishes) {
+    if (tests.every((test) => test(phrase)) && isOrderable(itemAt(item, now))) found.push(item);
+    if (found.length === limit) break;
+  }
   return found;
 }
 
 /** Undefined when neither the restaurant nor any dish matches. "Kanto adobo" may name one of each. */
-function matchingDishes(
+function match(
   row: RestaurantRow,
-  menu: MenuWords,
+  menu: StoredMenu,
   tests: WordTest[],
   now: Date,
-): StoredItem[] | undefined {
-  const ownWords = wordsOf(`${row.name} ${row.cuisine}`);
-  const unmet = tests.filter((test) => !test(ownWords));
-  const wanted = unmet.length > 0 ? unmet : tests;
-
-  const dishes: StoredItem[] = [];
-  const mayMatch = wanted.every((test) => test(menu.vocabulary));
-  for (const { item, words } of mayMatch ? menu.dishes : []) {
-    if (wanted.every((test) => test(words)) && isOrderable(itemAt(item, now))) dishes.push(item);
-    if (dishes.length === DISHES_SHOWN) break;
-  }
-  return dishes.length > 0 || unmet.length === 0 ? dishes : undefined;
+): Match | undefined {
+  const unmet = tests.filter((test) => !test(ownPhraseOf(row)));
+  if (unmet.length > 0 && findDishes(menu, unmet, now, 1).length === 0) return undefined;
+  return {
+    row,
+    listDishes: () => findDishes(menu, unmet.length > 0 ? unmet : tests, now, DISHES_SHOWN),
+  };
 }
 
 /** Typos are forgiven only when nothing is spelt as typed, or "lugaw" would find "lugar" too. */
@@ -50,20 +69,16 @@ export async function searchMenus(
   { db, clock }: Services,
   rows: RestaurantRow[],
   q: string,
-): Promise<{ row: RestaurantRow; dishes: StoredItem[] }[]> {
-  if (q === '') return rows.map((row) => ({ row, dishes: [] }));
+): Promise<Match[]> {
+  if (q === '') return rows.map((row) => ({ row, listDishes: () => [] }));
   if (wordsOf(q).length === 0) return [];
   const menus = await Promise.all(
     rows.map(async (row) => ({ row, menu: await storedMenuOf(db, row) })),
   );
   const now = clock.now();
 
-  function search(tests: WordTest[]) {
-    return menus.flatMap(({ row, menu }) => {
-      const dishes = matchingDishes(row, wordsOfMenu(menu), tests, now);
-      return dishes ? { row, dishes } : [];
-    });
-  }
+  const search = (tests: WordTest[]) =>
+    menus.flatMap(({ row, menu }) => match(row, menu, tests, now) ?? []);
   const exact = search(wordTests(q, { forgivesTypos: false }));
   return exact.length > 0 ? exact : search(wordTests(q, { forgivesTypos: true }));
 }

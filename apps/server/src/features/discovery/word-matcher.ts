@@ -20,18 +20,24 @@ function isNearly(typed: string, word: string): boolean {
   return word.length > typed.length && distance(typed, word.slice(0, typed.length + 1)) <= allowed;
 }
 
-export type WordTest = (words: readonly string[]) => boolean;
+/** Words, also as one text, in which an exact match is found at a stroke. */
+export interface Phrase {
+  words: string[];
+  text: string;
+}
+
+export const phraseOf = (words: string[]): Phrase => ({ words, text: words.join(' ') });
+
+export type WordTest = (phrase: Phrase) => boolean;
 
 /** One test for each typed word. Menus repeat their words, so each verdict is remembered. */
 export function wordTests(q: string, { forgivesTypos }: { forgivesTypos: boolean }): WordTest[] {
   return [...new Set(wordsOf(q))].map((typed) => {
     const verdicts = new Map<string, boolean>();
-    function matches(word: string) {
-      const verdict =
-        verdicts.get(word) ?? (word.includes(typed) || (forgivesTypos && isNearly(typed, word)));
-      verdicts.set(word, verdict);
-      return verdict;
+    function isClose(word: string) {
+      if (!verdicts.has(word)) verdicts.set(word, isNearly(typed, word));
+      return verdicts.get(word);
     }
-    return (words) => words.some(matches);
+    return ({ text, words }) => text.includes(typed) || (forgivesTypos && words.some(isClose));
   });
 }

@@ -47,10 +47,10 @@ export async function listRestaurantsNear(
 ): Promise<RestaurantRow[]> {
   const unchanged: RestaurantRow[] = [];
   const ids: string[] = [];
-  for (const mark of await marksNear.all(db, { lat, lng, reachKm })) {
-    const known = rowsById.get(mark.id);
-    if (known && known.lastWrite === mark.lastWrite) unchanged.push(known);
-    else ids.push(mark.id);
+  for (const { id, lastWrite: mark } of await marksNear.all(db, { lat, lng, reachKm })) {
+    const known = rowsById.get(id);
+    if (known?.lastWrite === mark) unchanged.push(known);
+    else ids.push(id);
   }
   const changed = ids.length > 0 ? await rowsWithIds.all(db, { ids }) : [];
   for (const row of changed) rowsById.set(row.id, row);
