@@ -25,7 +25,7 @@ const sumOfIdDiscount = (part: keyof IdSaving) =>
 export function sumByHourAndMethod(db: Db, period: Period) {
   return delivered(db, period)
     .select(({ fn }) => [
-      sql<number>`extract(hour from placed_at at time zone ${period.timezone})`.as('hour'),
+      sql<number>`date_part('hour', placed_at at time zone ${period.timezone})`.as('hour'),
       'paymentMethod',
       'fulfilment',
       fn.countAll<number>().as('orderCount'),
