@@ -6,6 +6,7 @@ import { followClaims } from '../claims';
 import { deleteRiderLocation } from '../delivery';
 import { countPromotionUse } from '../promotions';
 import { openRefunds } from '../refunds';
+import { followSale } from '../reports';
 import { notifyOfChange, notifyOfNewOrder } from './order-notices';
 
 export function applyEffectsOfPlacing(tx: Tx, order: Order): void {
@@ -34,6 +35,7 @@ export async function applyEffects(
   if (becomesRefundable(before, after)) await openRefunds(tx, { orderId: after.id });
   await followClaims(tx, before, after, command);
   await followCash(tx, before, after, actor);
+  await followSale(tx.db, before, after);
   notifyOfChange(tx, before, after, actor);
   publishChange(tx, after);
 }

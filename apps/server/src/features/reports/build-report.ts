@@ -3,7 +3,8 @@ import { FULFILMENTS, PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
 import { sumCash } from '../cash';
 import type { resolvePeriod } from './period';
-import { listMissingReceipts, listTopItems, sumByHourAndMethod, sumVoids } from './report-store';
+import { listMissingReceipts, sumByHourAndMethod, sumIdDiscounts, sumVoids } from './report-store';
+import { listTopItems } from './sold-line-store';
 
 type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
 
@@ -27,25 +28,23 @@ export async function buildReport(
   db: Db,
   { period, previous, ...dates }: ReturnType<typeof resolvePeriod>,
 ): Promise<Report> {
-  const [sums, previousSums, topItems, missingReceipts, voids, cash] = await Promise.all([
-    sumByHourAndMethod(db, period),
-    sumByHourAndMethod(db, previous),
-    listTopItems(db, period),
-    listMissingReceipts(db, period),
-    sumVoids(db, period),
-    sumCash(db, period),
-  ]);
+  const [sums, previousSums, idDiscounts, topItems, missingReceipts, voids, cash] =
+    await Promise.all([
+      sumByHourAndMethod(db, period),
+      sumByHourAndMethod(db, previous),
+      sumIdDiscounts(db, period),
+      listTopItems(db, period),
+      listMissingReceipts(db, period),
+      sumVoids(db, period),
+      sumCash(db, period),
+    ]);
   return {
     ...dates,
     ...headlineOf(sums),
     foodSales: total(sums, 'foodSales'),
     deliveryFees: total(sums, 'deliveryFees'),
     discounts: total(sums, 'discounts'),
-    idDiscounts: {
-      orderCount: total(sums, 'idOrderCount'),
-      vatRemoved: total(sums, 'vatRemoved'),
-      amountOff: total(sums, 'amountOff'),
-    },
+    idDiscounts,
     testSales: total(sums, 'testSales'),
     previous: headlineOf(previousSums),
     topItems,

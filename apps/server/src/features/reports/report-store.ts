@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import type { Period } from './period';
 
-const TOP_ITEMS = 10;
 const MISSING_RECEIPTS_LISTED = 3;
 const VOIDS_LISTED = 50;
 
@@ -16,10 +15,6 @@ const delivered = (db: Db, { restaurantId, start, end }: Period, { isVoided = fa
     .where('voidedAt', isVoided ? 'is not' : 'is', null)
     .where('placedAt', '>=', start)
     .where('placedAt', '<', end);
-
-const isIdConfirmed = sql`id_discount ->> 'check' = 'confirmed'`;
-const sumOfIdDiscount = (part: keyof IdSaving) =>
-  sql<number>`coalesce(sum((id_discount ->> ${part})::bigint) filter (where ${isIdConfirmed}), 0)`;
 
 /** Every total comes from this one statement, so the figures of a report always add up. */
 export function sumByHourAndMethod(db: Db, period: Period) {
@@ -37,29 +32,25 @@ export function sumByHourAndMethod(db: Db, period: Period) {
       sql<number>`coalesce(sum(paid_online) filter (where payment_provider = 'test'), 0)`.as(
         'testSales',
       ),
-      sql<number>`count(*) filter (where ${isIdConfirmed})`.as('idOrderCount'),
-      sumOfIdDiscount('vatRemoved').as('vatRemoved'),
-      sumOfIdDiscount('amountOff').as('amountOff'),
+
       fn.countAll<number>().filterWhere('receiptIssued', '=', false).as('missingReceiptCount'),
     ])
     .groupBy(['hour', 'paymentMethod', 'fulfilment'])
     .execute();
 }
 
-/** Grouped by the dish's id and under its present name, so a renamed dish stays one row. */
-export async function listTopItems(db: Db, period: Period): Promise<Report['topItems']> {
-  const { rows } = await sql<Report['topItems'][number]>`
-    select sold.*, menu_items.name
-    from (
-      select line."itemId" as item_id, sum(line.qty) as qty, sum(line."lineTotal") as sales
-      from ${delivered(db, period).select('lines')} as orders,
-        jsonb_to_recordset(orders.lines) as line ("itemId" uuid, qty integer, "lineTotal" bigint)
-      group by 1
-    ) as sold
-    join menu_items on menu_items.id = sold.item_id
-    order by sold.qty desc, sold.sales desc, menu_items.name
-    limit ${TOP_ITEMS}`.execute(db);
-  return rows;
+export function sumIdDiscounts(db: Db, period: Period): Promise<Report['idDiscounts']> {
+  const sumOf = (part: keyof IdSaving) =>
+    sql<number>`coalesce(sum((id_discount ->> ${part})::bigint), 0)`;
+  return delivered(db, period)
+    .select([
+      sql<number>`count(*)`.as('orderCount'),
+      sumOf('vatRemoved').as('vatRemoved'),
+      sumOf('amountOff').as('amountOff'),
+    ])
+    .where('idDiscount', 'is not', null)
+    .where(sql<boolean>`id_discount ->> 'check' = 'confirmed'`)
+    .executeTakeFirstOrThrow();
 }
 
 export function listMissingReceipts(db: Db, period: Period): Promise<Report['missingReceipts']> {

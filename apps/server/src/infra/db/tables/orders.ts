@@ -4,9 +4,18 @@ import type { Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
 export interface OrderTables {
+  /** The lines of each order that counts as a sale, in a form that is quick to add up. */
+  soldLines: {
+    orderId: string;
+    restaurantId: string;
+    placedAt: string;
+    itemId: string;
+    qty: number;
+    sales: number;
+  };
   orderNumbers: { restaurantId: string; day: string; number: number };
   /** A row is the order as the API gives it, so that reading one needs no join. */
-  orders: Omit<Order, 'id' | 'lines'> & { id: Generated<string>; lines: JsonList<OrderLine> };
+  orders: Omit<Order, 'lines'> & { lines: JsonList<OrderLine> };
   orderEvents: Omit<OrderEvent, 'actorName'> & {
     orderId: string;
     restaurantId: string;

@@ -22,7 +22,7 @@ export const cash = /* sql */ `
     placed_at timestamptz not null,
     collected_at timestamptz not null
   );
-  create index on cash_records (restaurant_id, placed_at);
+  create index on cash_records (restaurant_id, placed_at) include (amount, outcome, is_held, shortfall);
   create index on cash_records (restaurant_id, holder_id) where is_held;
   create index on cash_records (holder_id);
   create index on cash_records (handover_id) where handover_id is not null;

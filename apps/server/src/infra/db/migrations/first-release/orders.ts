@@ -70,6 +70,12 @@ create index orders_of_customer on orders (customer_id, placed_at, id);
 create index orders_open on orders (restaurant_id, placed_at, id) where closed_at is null;
   create index orders_closed on orders (restaurant_id, closed_at) where closed_at is not null;
 create index orders_by_date on orders (restaurant_id, placed_at, id);
+  -- With the figures in the index, a year's report reads none of the wide rows.
+  create index orders_sold on orders (restaurant_id, placed_at) include (
+    payment_method, payment_provider, fulfilment, total, subtotal, delivery_fee, discount, paid_online,
+    receipt_issued
+  ) where status = 'delivered' and voided_at is null;
+  create index orders_with_id on orders (restaurant_id, placed_at, id) where id_discount is not null;
   create index orders_voided on orders (restaurant_id, placed_at) where voided_at is not null;
   create index orders_lacking_receipt on orders (restaurant_id, placed_at, id)
     where status = 'delivered' and not receipt_issued and voided_at is null;
@@ -95,7 +101,17 @@ create table order_events (
 );
 create index on order_events (actor_id);
 
-create table blocks (
+create table sold_lines (
+    order_id uuid not null references orders,
+    restaurant_id uuid not null,
+    placed_at timestamptz not null,
+    item_id uuid not null,
+    qty integer not null,
+    sales bigint not null
+  );
+  create index on sold_lines (restaurant_id, placed_at) include (item_id, qty, sales);
+
+  create table blocks (
     id uuid primary key default gen_random_uuid(),
     restaurant_id uuid not null references restaurants,
     customer_id uuid not null references users on delete cascade,
