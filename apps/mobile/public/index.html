@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="%LANG_ISO_CODE%">
+<html lang="en">
   <head>
     <meta charset="utf-8" />
     <meta
@@ -10,7 +10,7 @@
     <meta name="theme-color" content="#fbf7f1" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#15110e" media="(prefers-color-scheme: dark)" />
     <meta name="description" content="Order from the restaurants in your town." />
-    <title>%WEB_TITLE%</title>
+    <title>Food Delivery</title>
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="icon" href="/app/icons/favicon.png" />
     <link rel="apple-touch-icon" href="/app/icons/icon-192.png" />

@@ -3,6 +3,9 @@ import { appFile, appPage, dropOtherBuilds, storeThisBuild } from './shell-cache
 
 declare const self: ServiceWorkerGlobalScope;
 
+/** The app's screens and restaurants' links. The server has other pages, which are not the app. */
+const APP_PAGE = /^\/(app\/|r\/[\w-]+$)/;
+
 // There is no skipWaiting: a new worker waits for the old build's pages to close, so they can still
 // load their code. Pages come from the network first, so a reload shows a new build all the same.
 self.addEventListener('install', (event) => event.waitUntil(storeThisBuild()));
@@ -18,7 +21,7 @@ self.addEventListener('fetch', (event) => {
   const isWholeRead = request.method === 'GET' && !request.headers.has('range');
   if (origin !== self.location.origin || !isWholeRead) return;
 
-  if (request.mode === 'navigate') event.respondWith(appPage(request));
+  if (request.mode === 'navigate' && APP_PAGE.test(pathname)) event.respondWith(appPage(request));
   else if (pathname.startsWith('/app/')) event.respondWith(appFile(request));
   else if (pathname.startsWith('/photos/')) event.respondWith(cachedPhoto(event));
 });
@@ -29,8 +32,9 @@ self.addEventListener('notificationclick', (event) => {
 });
 
 async function showApp(tap: unknown) {
-  const [openWindow] = await self.clients.matchAll({ type: 'window' });
-  const appWindow = openWindow ?? (await self.clients.openWindow(self.registration.scope));
+  const windows = await self.clients.matchAll({ type: 'window' });
+  const openWindow = windows.find(({ url }) => APP_PAGE.test(new URL(url).pathname));
+  const appWindow = openWindow ?? (await self.clients.openWindow('/app/'));
   appWindow?.postMessage(tap);
   await appWindow?.focus();
 }

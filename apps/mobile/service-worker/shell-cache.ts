@@ -5,7 +5,7 @@ const CACHE_PREFIX = 'shell-';
 const CACHE = CACHE_PREFIX + BUILD.id;
 const PAGE = '/app/index.html';
 const STALL_MS = 3_000;
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /\/app\/assets\//;
 
 export async function storeThisBuild(): Promise<void> {
   const cache = await caches.open(CACHE);

@@ -3,12 +3,19 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './data/query-client';
+import { reportPosition } from './features/rider/report-position';
 import './i18n';
 import { AppNavigation } from './navigation/app-navigation';
+import { setLocationHandler } from './platform/location-sharing';
+// From the start, so that the tap on Sign in is the gesture that lets a browser ring.
+import './platform/sound';
 import { ToastHost } from './platform/toast';
 import { CrashScreen } from './shell/crash-screen';
 import { DialogHost } from './ui/dialog-host';
 import { TapShield } from './ui/tap-shield';
+
+// A phone may wake the app with no screen, only to hand it a rider's position.
+setLocationHandler(reportPosition);
 
 export function App() {
   return (

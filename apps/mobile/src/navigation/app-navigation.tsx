@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
 import { useTheme } from '../ui/theme';
+import { usePreloadedOrdering } from './lazy-parts';
 import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
 import { RootNavigator } from './root-navigator';
@@ -16,6 +17,7 @@ export function AppNavigation() {
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const userId = useSession((state) => state.user?.id);
   useBackgroundSync();
+  usePreloadedOrdering();
 
   return (
     <NavigationContainer

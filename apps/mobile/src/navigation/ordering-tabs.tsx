@@ -4,11 +4,9 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { DealsScreen } from '../features/deals/deals-screen';
 import { HomeScreen } from '../features/home/home-screen';
-import { OrdersScreen } from '../features/order-history/orders-screen';
-import { ProfileScreen } from '../features/profile/profile-screen';
 import { useIsWide } from '../ui/use-breakpoint';
+import { ordering } from './lazy-parts';
 import type { OrderingTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
 
@@ -29,9 +27,9 @@ export function OrderingTabs() {
       tabBar={(props) => <TabNavigatorBar {...props} tabs={tabs} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Orders" component={OrdersScreen} />
-      <Tabs.Screen name="Deals" component={DealsScreen} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} />
+      <Tabs.Screen name="Orders" component={ordering.screen('OrdersScreen')} />
+      <Tabs.Screen name="Deals" component={ordering.screen('DealsScreen')} />
+      <Tabs.Screen name="Profile" component={ordering.screen('ProfileScreen')} />
     </Tabs.Navigator>
   );
 }

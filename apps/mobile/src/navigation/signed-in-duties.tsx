@@ -1,11 +1,12 @@
 import { useWorkplaceIfAny } from '../data/workplace';
-import { KitchenAlerts } from '../features/board/kitchen-alerts';
 import { useCheckoutRecovery } from '../features/checkout/use-checkout-recovery';
 import { useOrderNotifications } from '../features/notifications/use-order-notifications';
-import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
 import { PasswordSheetHost } from '../features/profile/password-sheet';
-import { LocationSharer } from '../features/rider/location-sharer';
+import { AlarmBanner } from '../shell/part-stand-ins';
+import { kitchen } from './lazy-parts';
 import { navigateWhenReady } from './navigation-ref';
+
+const KitchenDuties = kitchen.component('KitchenDuties', AlarmBanner);
 
 /** What must go on whichever screen is open, for as long as someone is signed in. */
 export function SignedInDuties() {
@@ -16,13 +17,7 @@ export function SignedInDuties() {
   return (
     <>
       <PasswordSheetHost />
-      {isMember && (
-        <>
-          <KitchenAlerts />
-          <LocationSharer />
-          <OrderSheetHost />
-        </>
-      )}
+      {isMember && <KitchenDuties />}
     </>
   );
 }

@@ -7,6 +7,10 @@ export const keepShellOffline: typeof Native.keepShellOffline = () => {
   // After the load, so that filling the cache does not compete with the first screen.
   window.addEventListener('load', () => {
     // The app works without it, and the next visit tries again.
-    navigator.serviceWorker.register('/app/service-worker.js').catch(() => undefined);
+    navigator.serviceWorker
+      .register('/app/service-worker.js', { scope: '/' })
+      .catch(() => undefined);
   });
 };
+
+export const reloadApp: typeof Native.reloadApp = () => location.reload();

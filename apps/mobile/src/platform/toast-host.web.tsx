@@ -4,6 +4,8 @@ import { useTheme } from '../ui/theme';
 import { typography } from '../ui/typography';
 import type * as Native from './toast-host';
 
+export const TOAST_SECONDS = 4;
+
 export const ToastHost: typeof Native.ToastHost = () => {
   const { colors } = useTheme();
   const style = {

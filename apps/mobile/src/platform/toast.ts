@@ -1,5 +1,5 @@
 import { toast } from 'burnt';
-import { Platform, ToastAndroid } from 'react-native';
+import { TOAST_SECONDS } from './toast-host';
 
 export { ToastHost } from './toast-host';
 
@@ -14,9 +14,6 @@ const styles = {
   info: { preset: 'none', haptic: 'none' },
 } as const;
 
-// burnt multiplies by 1,000 and hands the result to Android, which knows only SHORT and LONG.
-const duration = Platform.OS === 'android' ? ToastAndroid.LONG / 1000 : 4;
-
 export function showToast({ title, kind }: Toast): void {
-  toast({ title, duration, from: 'top', ...styles[kind] });
+  toast({ title, duration: TOAST_SECONDS, from: 'top', ...styles[kind] });
 }

@@ -3,15 +3,9 @@ import { create } from 'zustand';
 import { useUser } from '../../data/session-state';
 import { i18n } from '../../i18n';
 import { onForegroundChange } from '../../platform/connectivity';
-import {
-  setLocationHandler,
-  startSharingLocation,
-  stopSharingLocation,
-} from '../../platform/location-sharing';
+import { startSharingLocation, stopSharingLocation } from '../../platform/location-sharing';
 import { useBoard } from '../board/use-board';
-import { ordersOut, reportPosition } from './report-position';
-
-setLocationHandler(reportPosition);
+import { ordersOut } from './report-position';
 
 export const useSharing = create<{ state?: 'started' | 'denied' | 'unavailable' }>(() => ({}));
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -25,7 +26,7 @@ export function registerLinkPages(app: FastifyInstance, services: Services, webR
   if (!existsSync(appPagePath)) return;
   const find = (slug: string) => findRestaurantBySlug(services.db, slug.toLowerCase());
 
-  app.get<LinkRequest>(PATH, hidden, async ({ params }, reply) => {
+  app.get<LinkRequest>(PATH, hidden, async ({ params, headers }, reply) => {
     const [appPage, restaurant] = await Promise.all([
       readFile(appPagePath, 'utf8'),
       find(params.slug),
@@ -36,7 +37,11 @@ export function registerLinkPages(app: FastifyInstance, services: Services, webR
 
     const menu = await readMenu(services, restaurant);
     const menuJson = reply.compileSerializationSchema(menuSchema)(menu);
-    return reply.send(linkPage(appPage, { menu, menuJson, info: describeServer(services) }));
+    const page = linkPage(appPage, { menu, menuJson, info: describeServer(services) });
+    // A return visit asks every time, but downloads the menu again only if anything has changed.
+    const etag = `W/"${hash('sha1', page, 'base64url')}"`;
+    reply.header('etag', etag);
+    return headers['if-none-match'] === etag ? reply.code(304).send() : reply.send(page);
   });
 
   app.get<LinkRequest>(`${PATH}/`, hidden, ({ params }, reply) =>

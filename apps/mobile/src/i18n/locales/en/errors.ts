@@ -110,6 +110,8 @@ const problem = {
 export const errors = {
   field,
   problem,
+  screenNotLoaded: 'This screen could not be loaded. Check your signal and try again.',
+  alarmNotLoaded: 'New orders will not ring here, because part of the app could not be loaded.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
   unexpected: 'Something went wrong. Please try again.',
   commandDropped: 'Order {{number}}: your change was not applied',

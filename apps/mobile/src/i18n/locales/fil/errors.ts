@@ -112,6 +112,9 @@ export const errors: Translation<typeof english> = {
     overloaded: 'Napakaabala ng server. Subukan ulit mamaya nang kaunti.',
     internal: 'Nagkaproblema sa server. Subukan ulit.',
   },
+  screenNotLoaded: 'Hindi ma-load ang screen na ito. Tingnan ang signal mo at subukan ulit.',
+  alarmNotLoaded:
+    'Hindi tutunog dito ang mga bagong order dahil may bahagi ng app na hindi ma-load.',
   unreachable: 'Hindi makakonekta sa server. I-check ang koneksyon mo at subukan ulit.',
   unexpected: 'Nagkaproblema. Subukan ulit.',
   commandDropped: 'Order {{number}}: hindi natuloy ang binago mo',

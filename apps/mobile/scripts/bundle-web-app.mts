@@ -1,0 +1,66 @@
+import path from 'node:path';
+import { build, type Plugin } from 'esbuild';
+
+const ENTRY = 'src/index.ts';
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+/** `Animated` holds on to React Native's own lists, 12 KB compressed. Every list here is a FlashList. */
+const withoutAnimatedLists: Plugin = {
+  name: 'without-animated-lists',
+  setup(bundler) {
+    bundler.onLoad({ filter: /Animated(Flat|Section)List\.js$/ }, () => ({
+      contents: 'export default undefined',
+    }));
+  },
+};
+
+/**
+ * Bundles the app for browsers, and returns the addresses of the scripts that it starts with.
+ * Metro, which builds for phones and serves development, keeps unused exports and loads up front
+ * whatever two lazy parts share.
+ */
+export async function bundleWebApp(webDir: string) {
+  const { metafile } = await build({
+    entryPoints: [ENTRY],
+    outdir: path.join(webDir, 'assets'),
+    publicPath: '/app/assets',
+    entryNames: '[name].[hash]',
+    chunkNames: '[name].[hash]',
+    assetNames: '[name].[hash]',
+    bundle: true,
+    splitting: true,
+    minify: true,
+    metafile: true,
+    format: 'esm',
+    target: ['chrome87', 'firefox90', 'safari15'],
+    charset: 'utf8',
+    jsx: 'automatic',
+    mainFields: ['browser', 'module', 'main'],
+    resolveExtensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
+    loader: { '.js': 'jsx', '.png': 'file', '.wav': 'file' },
+    alias: {
+      'react-native': 'react-native-web',
+      // Its published build is CommonJS, which would bring in the whole of react-native-web.
+      '@shopify/flash-list': '@shopify/flash-list/src/index.ts',
+    },
+    plugins: [withoutAnimatedLists],
+    define: {
+      __DEV__: 'false',
+      global: 'globalThis',
+      'process.env': '{}',
+      'process.env.NODE_ENV': '"production"',
+      'process.env.EXPO_OS': '"web"',
+    },
+  });
+
+  const entry = Object.entries(metafile.outputs).find(([, file]) => file.entryPoint === ENTRY);
+  if (!entry) throw new Error(`The bundle has no file for ${ENTRY}.`);
+  const [file, { imports }] = entry;
+  const addressOf = (output: string) => `/app/assets/${path.basename(output)}`;
+  return {
+    entry: addressOf(file),
+    imported: imports
+      .filter(({ kind }) => kind === 'import-statement')
+      .map((chunk) => addressOf(chunk.path)),
+  };
+}

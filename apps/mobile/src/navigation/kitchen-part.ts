@@ -1,0 +1,21 @@
+// The restaurant side, which a customer never runs.
+export { BlockedScreen } from '../features/blocks/blocked-screen';
+export { CashScreen } from '../features/cash/cash-screen';
+export { ChecklistScreen } from '../features/checklist/checklist-screen';
+export { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
+export { MenuImportScreen } from '../features/menu-import/menu-import-screen';
+export { OrderDetailScreen } from '../features/order-detail/order-detail-screen';
+export { PastOrdersScreen } from '../features/past-orders/past-orders-screen';
+export { PaymentAccountsScreen } from '../features/payment-accounts/payment-accounts-screen';
+export { AccountScreen } from '../features/profile/account-screen';
+export { PromotionEditScreen } from '../features/promotions/promotion-edit-screen';
+export { PromotionsScreen } from '../features/promotions/promotions-screen';
+export { RatingsScreen } from '../features/ratings/ratings-screen';
+export { ReceiptsScreen } from '../features/receipts/receipts-screen';
+export { SettingsScreen } from '../features/restaurant-setup/settings-screen';
+export { SetupScreen } from '../features/restaurant-setup/setup-screen';
+export { SettleScreen } from '../features/settle/settle-screen';
+export { ShareScreen } from '../features/share/share-screen';
+export { StaffScreen } from '../features/staff/staff-screen';
+export { KitchenDuties } from './kitchen-duties';
+export { KitchenTabs } from './kitchen-tabs';
