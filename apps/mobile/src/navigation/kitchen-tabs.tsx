@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../data/workplace';
 import { BoardScreen } from '../features/board/board-screen';
@@ -21,13 +22,23 @@ import { TabNavigatorBar } from './tab-navigator-bar';
 const Tabs = createBottomTabNavigator<KitchenTabParams>();
 
 export function KitchenTabs() {
-  const { t } = useTranslation();
-  const { isRider, isOwner } = useWorkplace();
   const board = useBoard().data;
   const newCount = board && board.new.length + board.payments.length;
   const { ownCount } = useDeliveries();
   useUnsettledWatch();
-  const unsettled = useUnsettledCount();
+  return <CountedTabs newCount={newCount} ownCount={ownCount} unsettled={useUnsettledCount()} />;
+}
+
+interface Counts {
+  newCount: number | undefined;
+  ownCount: number;
+  unsettled: number;
+}
+
+/** Memoised, since most of the board's events change none of the counts. */
+const CountedTabs = memo(function CountedTabs({ newCount, ownCount, unsettled }: Counts) {
+  const { t } = useTranslation();
+  const { isRider, isOwner } = useWorkplace();
   const tabs = {
     Board: { label: t('navigation.Board'), icon: ClipboardList, count: newCount },
     Deliveries: { label: t('navigation.Deliveries'), icon: Bike, count: ownCount },
@@ -49,4 +60,4 @@ export function KitchenTabs() {
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
-}
+});

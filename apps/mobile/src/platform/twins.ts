@@ -11,6 +11,7 @@ export type Twins = [
   Twin<typeof import('./keep-awake'), typeof import('./keep-awake.web')>,
   Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
   Twin<typeof import('./links'), typeof import('./links.web')>,
+  Twin<typeof import('./list-cell'), typeof import('./list-cell.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,
   Twin<typeof import('./location-sharing'), typeof import('./location-sharing.web')>,
   Twin<typeof import('./map'), typeof import('./map.web')>,

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useInk, type Ink } from './theme';
 import { iconSize } from './tokens';
@@ -10,11 +11,11 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the text or control around it carries the meaning. */
-export function Icon({ icon: Glyph, size = 'md', tone = 'default' }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 'md', tone = 'default' }: IconProps) {
   const color = useInk(tone);
   return (
     <View aria-hidden>
       <Glyph size={iconSize[size]} color={color} strokeWidth={size === 'xl' ? 1.6 : 2.1} />
     </View>
   );
-}
+});

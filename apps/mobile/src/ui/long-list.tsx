@@ -1,12 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '../platform/list-cell';
 import { Stack } from './stack';
 import { space } from './tokens';
 
 interface LongListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onEndReached' | 'onScroll' | 'extraData'
+  'getItemType' | 'onEndReached' | 'onScroll' | 'onCommitLayoutEffect' | 'extraData'
 > {
   items: readonly Item[];
   keyOf: (item: Item) => string;
@@ -19,6 +20,8 @@ interface LongListProps<Item> extends Pick<
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** FlashList's distance on phones. In a browser it draws twice as far, which a slow one feels. */
+const DRAW_AHEAD = 250;
 const NEVER = { disabled: true };
 
 /** A list of cards that draws only what is in view. It fills a fixed `Screen`. */
@@ -40,6 +43,8 @@ export function LongList<Item>({
       data={items}
       numColumns={columns}
       keyExtractor={keyOf}
+      drawDistance={DRAW_AHEAD}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={empty}

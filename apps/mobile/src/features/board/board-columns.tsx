@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { ShownOrder } from '../../data/pending-orders';
 import { Count } from '../../ui/count';
 import { LongList } from '../../ui/long-list';
@@ -16,8 +17,8 @@ import { type Board, COLUMNS } from './use-board';
 
 type Section = keyof Board;
 
-const isUrgent = (section: Section, board: Board) =>
-  (section === 'new' || section === 'payments') && board[section].length > 0;
+const isUrgent = (section: Section, orders: ShownOrder[]) =>
+  (section === 'new' || section === 'payments') && orders.length > 0;
 
 /** Five columns side by side where they fit, and otherwise one at a time. */
 export function BoardColumns({ board }: { board: Board }) {
@@ -30,20 +31,34 @@ export function BoardColumns({ board }: { board: Board }) {
         <Stack key={column} gap="sm" fills>
           {/* Done has no buttons, so Received never appears under a finger that meant another. */}
           {column === 'done' && board.payments.length > 0 && (
-            <Pane section="payments" board={board} />
+            <Pane section="payments" orders={board.payments} />
           )}
-          <Pane section={column} board={board} />
+          <Pane
+            section={column}
+            orders={board[column]}
+            givesWay={column === 'done' && board.payments.length > 0}
+          />
         </Stack>
       ))}
     </Row>
   );
 }
 
-function Pane({ section, board }: { section: Section; board: Board }) {
+interface PaneProps {
+  section: Section;
+  orders: ShownOrder[];
+  /** Shows only its heading, to leave the room to the pane above. */
+  givesWay?: boolean;
+}
+
+/** Every event sorts the board anew, but leaves most columns with the orders that they had. */
+const isSamePane = ({ orders: before, ...was }: PaneProps, { orders: after, ...is }: PaneProps) =>
+  shallow(before, after) && shallow(was, is);
+
+const Pane = memo(function Pane({ section, orders, givesWay = false }: PaneProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`board.column.${section}`);
-  const givesWay = section === 'done' && board.payments.length > 0;
 
   return (
     <View role="region" aria-label={label} style={[styles.pane, !givesWay && styles.fills]}>
@@ -51,15 +66,12 @@ function Pane({ section, board }: { section: Section; board: Board }) {
         <Text variant="heading" headingLevel={2}>
           {label}
         </Text>
-        <Count
-          value={board[section].length}
-          tone={isUrgent(section, board) ? 'accent' : 'neutral'}
-        />
+        <Count value={orders.length} tone={isUrgent(section, orders) ? 'accent' : 'neutral'} />
       </Row>
-      {!givesWay && <Cards section={section} orders={board[section]} columns={1} isFlush />}
+      {!givesWay && <Cards section={section} orders={orders} columns={1} isFlush />}
     </View>
   );
-}
+}, isSamePane);
 
 function Segments({ board }: { board: Board }) {
   const { t } = useTranslation();
@@ -74,7 +86,7 @@ function Segments({ board }: { board: Board }) {
     value,
     label: t(value === 'payments' ? 'board.payments' : `board.column.${value}`),
     count: board[value].length,
-    isUrgent: isUrgent(value, board),
+    isUrgent: isUrgent(value, board[value]),
   }));
 
   return (

@@ -19,7 +19,6 @@ export function BoardNotices() {
 
   const { restaurantId, isOwner } = useWorkplace();
   const hasHadOrders = useQuery(kitchenQuery(restaurantId)).data?.hasHadOrders;
-  const isBoardEmpty = useBoardOrders(restaurantId).data?.length === 0;
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
 
   return (
@@ -35,9 +34,14 @@ export function BoardNotices() {
         />
       )}
       <RushNotices />
-      {isOwner && hasHadOrders === false && isBoardEmpty && <ChecklistNotice />}
+      {isOwner && hasHadOrders === false && <FirstOrderNotice restaurantId={restaurantId} />}
       <NotificationPrompt />
       <BoardTools />
     </>
   );
+}
+
+/** Apart, so that the other notices do not follow every order. */
+function FirstOrderNotice({ restaurantId }: { restaurantId: string }) {
+  return useBoardOrders(restaurantId).data?.length === 0 ? <ChecklistNotice /> : null;
 }

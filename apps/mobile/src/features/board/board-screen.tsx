@@ -30,9 +30,14 @@ export function BoardScreen() {
       header={<Header title={t('board.title')} subtitle={restaurantName} actions={actions} />}
       banner={<BoardNotices />}
     >
-      <QueryView query={useBoard()}>{(board) => <BoardColumns board={board} />}</QueryView>
+      <LiveBoard />
     </Screen>
   );
+}
+
+/** Apart from the screen, so that an order's news does not redraw the header and the tools. */
+function LiveBoard() {
+  return <QueryView query={useBoard()}>{(board) => <BoardColumns board={board} />}</QueryView>;
 }
 
 function SampleOrderButton({ restaurantId }: { restaurantId: string }) {

@@ -14,9 +14,7 @@ const COMMON_MINUTES = [10, 15, 20, 30, 45, 60];
 
 export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinutes: number }) {
   const { t } = useTranslation();
-  const { control, submitWith } = useContractForm(acceptInput, {});
   const accept = (prepMinutes: number) => act(order, { type: 'accept', prepMinutes });
-  const submit = submitWith(({ prepMinutes }) => accept(prepMinutes));
   const usual = Math.min(usualMinutes, MAX_PREP_MINUTES);
   const choices = [...new Set([...COMMON_MINUTES, usual])].sort((a, b) => a - b);
 
@@ -39,19 +37,30 @@ export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinute
           </View>
         ))}
       </Row>
-      <Row align="flex-end">
-        <Stack fills>
-          <FormNumberField
-            control={control}
-            name="prepMinutes"
-            label={t('board.otherMinutes')}
-            inputMode="numeric"
-            onSubmitEditing={submit}
-          />
-        </Stack>
-        <Button variant="secondary" label={t('board.action.accept')} onPress={submit} />
-      </Row>
+      <OtherMinutes onAccept={accept} />
     </Sheet>
+  );
+}
+
+/** A form draws itself twice as it opens, so it is kept apart from the buttons. */
+function OtherMinutes({ onAccept }: { onAccept: (prepMinutes: number) => void }) {
+  const { t } = useTranslation();
+  const { control, submitWith } = useContractForm(acceptInput, {});
+  const submit = submitWith(({ prepMinutes }) => onAccept(prepMinutes));
+
+  return (
+    <Row align="flex-end">
+      <Stack fills>
+        <FormNumberField
+          control={control}
+          name="prepMinutes"
+          label={t('board.otherMinutes')}
+          inputMode="numeric"
+          onSubmitEditing={submit}
+        />
+      </Stack>
+      <Button variant="secondary" label={t('board.action.accept')} onPress={submit} />
+    </Row>
   );
 }
 

@@ -1,10 +1,10 @@
 import { type Place, unpackPlace } from '@food-delivery/contract';
 import { distanceKm, foldText, type Point } from '@food-delivery/domain';
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import { createWordIndex } from './word-index';
 
 const MAX_RESULTS = 6;
-/** Small enough to index between two frames on a slow phone. */
-const CHUNK_SIZE = 250;
+/** How long to index before the screen gets a turn. */
+const SLICE_MS = 12;
 
 const SPELLINGS = [
   ['street', 'st'],
@@ -39,32 +39,38 @@ const wordsOf = (text: string) =>
     .split(/[\s.,()/&#–-]+/)
     .filter(Boolean);
 
+const everySpelling = (text: string) =>
+  wordsOf(text).flatMap((word) => spellingsByWord.get(word) ?? word);
+
+/** Keeps only the nearest so far, since sorting thousands of matches would hold up the typing. */
+function nearest(places: Place[], near: Point): Place[] {
+  let best: { place: Place; km: number }[] = [];
+  for (const place of places) {
+    const km = distanceKm(place, near);
+    if (km >= (best[MAX_RESULTS - 1]?.km ?? Infinity)) continue;
+    best = [...best, { place, km }].sort((a, b) => a.km - b.km).slice(0, MAX_RESULTS);
+  }
+  return best.map(({ place }) => place);
+}
+
 export type PlaceIndex = Awaited<ReturnType<typeof buildPlaceIndex>>;
 
 /** Indexes the packed list a little at a time, so that the screen keeps answering. */
 export async function buildPlaceIndex(packed: string) {
-  const lines = packed ? packed.split('\n') : [];
   const places: Place[] = [];
-  const index = new MiniSearch({
-    fields: ['name', 'where'],
-    tokenize: wordsOf,
-    processTerm: (word) => spellingsByWord.get(word) ?? word,
-    searchOptions: {
-      combineWith: 'AND',
-      prefix: (word) => word.length > 1,
-      processTerm: (word) => word,
-    },
-  });
+  const [byName, byAnything] = [createWordIndex(), createWordIndex()];
 
-  for (const [id, line] of lines.entries()) {
-    if (id > 0 && id % CHUNK_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
+  let sliceEnd = Date.now() + SLICE_MS;
+  for (const line of packed ? packed.split('\n') : []) {
+    if (Date.now() > sliceEnd) {
+      await new Promise((resolve) => setTimeout(resolve));
+      sliceEnd = Date.now() + SLICE_MS;
+    }
     const place = unpackPlace(line);
+    const name = everySpelling(place.kind === 'barangay' ? `Barangay ${place.name}` : place.name);
+    byName.add(places.length, name);
+    byAnything.add(places.length, [...name, ...everySpelling(`${place.area} ${place.city}`)]);
     places.push(place);
-    index.add({
-      id,
-      name: place.kind === 'barangay' ? `Barangay ${place.name}` : place.name,
-      where: `${place.area} ${place.city}`,
-    });
   }
 
   /** Nearest first. A place that is named comes before one that merely lies in the area named. */
@@ -73,25 +79,19 @@ export async function buildPlaceIndex(packed: string) {
     const words = wordsOf(typed.replace(/\s[a-z]$/i, ''));
     const telling = words.filter((word) => !GENERIC.has(word));
     // A house number is in no list, but it is how people begin an address.
-    const lenient = telling.filter((word) => !/^\d/.test(word)).join(' ');
-    const tries: [string, SearchOptions][] = [
-      [words.join(' '), { fields: ['name'] }],
-      [telling.join(' '), { fields: ['name'] }],
-      [telling.join(' '), {}],
-      [lenient, {}],
-      [lenient, { fuzzy: (word) => (word.length > 3 ? 0.25 : false), maxFuzzy: 2 }],
-    ];
+    const lenient = telling.filter((word) => !/^\d/.test(word));
     if (telling.join('').length < 2) return [];
 
-    const distinct = new Map(tries.map((attempt) => [JSON.stringify(attempt), attempt]));
-    for (const [query, options] of distinct.values()) {
-      const found = index.search(query, options).flatMap(({ id }) => places[id as number] ?? []);
-      if (found.length === 0) continue;
-      return found
-        .map((place) => ({ place, km: distanceKm(place, near) }))
-        .sort((a, b) => a.km - b.km)
-        .slice(0, MAX_RESULTS)
-        .map(({ place }) => place);
+    const tries = [
+      () => byName.find(words),
+      () => byName.find(telling),
+      () => byAnything.find(telling),
+      () => byAnything.find(lenient),
+      () => byAnything.find(lenient, { forgivesTypos: true }),
+    ];
+    for (const find of tries) {
+      const found = find().flatMap((row) => places[row] ?? []);
+      if (found.length > 0) return nearest(found, near);
     }
     return [];
   };

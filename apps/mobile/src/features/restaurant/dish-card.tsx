@@ -58,12 +58,17 @@ export const DishCard = memo(function DishCard({
         </Stack>
         <Picture uri={pictureUri(photoUrl)} name={name} size="lg" isDimmed={!available} />
       </Row>
-      {available && (
-        <View style={styles.add}>
-          <Icon icon={Plus} tone="onSolid" />
-        </View>
-      )}
+      {available && <AddMark />}
     </Card>
+  );
+});
+
+/** Memoised, since it is the same on whichever dish a card is reused for. */
+const AddMark = memo(function AddMark() {
+  return (
+    <View style={useStyles().add}>
+      <Icon icon={Plus} tone="onSolid" />
+    </View>
   );
 });
 

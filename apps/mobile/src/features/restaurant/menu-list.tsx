@@ -1,9 +1,10 @@
 import type { Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 import { EmptyState } from '../../ui/empty-state';
 import { LongList } from '../../ui/long-list';
 import { Row } from '../../ui/row';
@@ -14,8 +15,7 @@ import { useIsWide } from '../../ui/use-breakpoint';
 import { CategoryTabs } from './category-tabs';
 import { DishCard } from './dish-card';
 import { Storefront } from './storefront';
-
-const JUMP_MS = 600;
+import { useJump } from './use-jump';
 
 /** A category's heading when it has no items, and otherwise one line of its dishes. */
 interface MenuRow {
@@ -31,37 +31,38 @@ const rowsOf = (categories: MenuCategory[], columns: number): MenuRow[] =>
     ),
   ]);
 
-export function MenuList({ menu, onOpen }: { menu: Menu; onOpen: (itemId: string) => void }) {
+interface MenuListProps {
+  menu: Menu;
+  onOpen: (itemId: string) => void;
+}
+
+/** Memoised, so that opening a dish does not redraw the menu behind. */
+export const MenuList = memo(function MenuList({ menu, onOpen }: MenuListProps) {
   const { t } = useTranslation();
   const columns = useIsWide() ? 2 : 1;
   const list = useRef<FlashListRef<MenuRow>>(null);
-  const jumpedAt = useRef(0);
+  const jump = useJump(list);
   const categories = useMemo(() => menu.categories.filter(({ items }) => items.length > 0), [menu]);
   const rows = useMemo(() => rowsOf(categories, columns), [categories, columns]);
-  const [currentId, setCurrentId] = useState<string>();
+  // Only the tabs read it, so passing into another category does not redraw the list.
+  const [current] = useState(() => createStore<string | undefined>(() => undefined));
 
   function jumpTo(categoryId: string) {
-    const index = rows.findIndex(({ category }) => category.id === categoryId);
-    jumpedAt.current = Date.now();
-    setCurrentId(categoryId);
-    void list.current?.scrollToIndex({ index });
+    current.setState(categoryId);
+    jump.jumpTo(rows.findIndex(({ category }) => category.id === categoryId));
   }
 
   // A short last category cannot scroll to the top, but is still the one that was picked.
   function followScroll() {
-    if (Date.now() - jumpedAt.current < JUMP_MS) return;
-    setCurrentId(rows[list.current?.getFirstVisibleIndex() ?? 0]?.category.id);
+    if (jump.isJumping()) return;
+    current.setState(rows[list.current?.getFirstVisibleIndex() ?? 0]?.category.id);
   }
 
   return (
     <>
       {categories.length > 1 && (
         <View style={styles.tabs}>
-          <CategoryTabs
-            categories={categories}
-            currentId={currentId ?? categories[0]?.id}
-            onPick={jumpTo}
-          />
+          <CategoryTabs categories={categories} current={current} onPick={jumpTo} />
         </View>
       )}
       <LongList
@@ -70,6 +71,7 @@ export function MenuList({ menu, onOpen }: { menu: Menu; onOpen: (itemId: string
         keyOf={({ category, items }) => items[0]?.id ?? category.id}
         getItemType={({ items }) => items.length}
         onScroll={followScroll}
+        onCommitLayoutEffect={jump.correct}
         header={<Storefront restaurant={menu.restaurant} />}
         empty={
           <EmptyState
@@ -96,7 +98,7 @@ export function MenuList({ menu, onOpen }: { menu: Menu; onOpen: (itemId: string
       </LongList>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: space.lg },

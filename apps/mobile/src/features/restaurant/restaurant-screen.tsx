@@ -1,6 +1,7 @@
+import type { Menu } from '@food-delivery/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dishesOf, menuQuery } from '../../data/menu';
 import { useIsSignedIn } from '../../data/session-state';
@@ -25,10 +26,7 @@ export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
   const isSignedIn = useIsSignedIn();
   const goBack = useGoBack('Ordering');
   const query = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() });
-  const [openId, setOpenId] = useState<string>();
   const restaurant = query.data?.restaurant;
-  const openDish = dishesOf(query.data).find(({ id }) => id === openId);
-  const close = () => setOpenId(undefined);
 
   return (
     <Screen
@@ -45,16 +43,29 @@ export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
       banner={<OfflineBanner />}
       footer={useCartBar(restaurantId)}
     >
-      <QueryView query={query}>{(menu) => <MenuList menu={menu} onOpen={setOpenId} />}</QueryView>
-      {restaurant && openDish && (
+      <QueryView query={query}>{(menu) => <Dishes menu={menu} />}</QueryView>
+    </Screen>
+  );
+}
+
+/** Holds the open dish apart from the screen, so that a tap draws the sheet and nothing else. */
+const Dishes = memo(function Dishes({ menu }: { menu: Menu }) {
+  const [openId, setOpenId] = useState<string>();
+  const openDish = dishesOf(menu).find(({ id }) => id === openId);
+  const close = () => setOpenId(undefined);
+
+  return (
+    <>
+      <MenuList menu={menu} onOpen={setOpenId} />
+      {openDish && (
         <DishSheet
           item={openDish}
           onClose={close}
           onDone={(entry) =>
-            void addToCart(restaurant, entry).then((isAdded) => isAdded && close())
+            void addToCart(menu.restaurant, entry).then((isAdded) => isAdded && close())
           }
         />
       )}
-    </Screen>
+    </>
   );
-}
+});

@@ -1,0 +1,31 @@
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
+import type { ListCellProps } from './list-cell';
+
+const indexOf = (cell: Element) => Number(cell.getAttribute('data-index'));
+
+/** An element that is moved loses the focus, so the others are arranged around the one that has it. */
+function putInOrder(list: Element) {
+  const cells = [...list.children].sort((a, b) => indexOf(a) - indexOf(b));
+  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const fixed = focused >= 0 ? focused : cells.length >> 1;
+
+  cells.slice(fixed).reduce((previous, cell) => {
+    if (previous.nextSibling !== cell) previous.after(cell);
+    return cell;
+  });
+  cells.slice(0, fixed + 1).reduceRight((next, cell) => {
+    if (next.previousSibling !== cell) next.before(cell);
+    return cell;
+  });
+}
+
+/** FlashList reuses a cell where it stands in the page, but Tab and screen readers follow the page. */
+export function ListCell({ index, ref, ...props }: ListCellProps) {
+  useLayoutEffect(() => {
+    const cell: unknown = ref.current;
+    if (cell instanceof Element && cell.parentElement) putInOrder(cell.parentElement);
+  }, [index, ref]);
+
+  return <View {...props} {...{ dataSet: { index } }} ref={ref} />;
+}
