@@ -1,4 +1,5 @@
 import type { ServerInfo } from '@food-delivery/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { pageData } from '../platform/page-data';
 import { serverUrl } from '../platform/server-url';
@@ -23,5 +24,6 @@ export function withReachableUrls(text: string): string {
 export async function loadServerInfo(): Promise<void> {
   const info = await api.getServerInfo();
   storage.set(KEY, JSON.stringify(info));
-  useStored.setState({ info });
+  // It is nearly always the same, and every price on screen would be drawn again for a new one.
+  useStored.setState((known) => ({ info: replaceEqualDeep(known.info, info) }));
 }

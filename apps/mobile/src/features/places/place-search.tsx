@@ -4,7 +4,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../ui/banner';
@@ -37,11 +37,14 @@ export function PlaceSearch({
   const places = useMemo(() => index?.search(query, { lat, lng }) ?? [], [index, query, lat, lng]);
   const isSearching = typed.trim().length > 1;
 
-  function pick(place: Place) {
-    Keyboard.dismiss();
-    setTyped('');
-    onPick(place);
-  }
+  const pick = useCallback(
+    (place: Place) => {
+      Keyboard.dismiss();
+      setTyped('');
+      onPick(place);
+    },
+    [onPick],
+  );
 
   const absence = index ? t('map.noResults') : t('map.searching');
   return (
@@ -50,13 +53,7 @@ export function PlaceSearch({
       {isSearching && places.length > 0 && (
         <ListCard>
           {places.map((place, rank) => (
-            <ListRow
-              key={rank}
-              icon={ICONS[place.kind]}
-              title={place.name}
-              subtitle={whereIs(place).join(', ')}
-              onPress={() => pick(place)}
-            />
+            <Result key={rank} place={place} onPick={pick} />
           ))}
         </ListCard>
       )}
@@ -76,3 +73,21 @@ export function PlaceSearch({
     </Stack>
   );
 }
+
+/** Memoised, since a letter is drawn before its results, and most letters leave them as they were. */
+const Result = memo(function Result({
+  place,
+  onPick,
+}: {
+  place: Place;
+  onPick: (place: Place) => void;
+}) {
+  return (
+    <ListRow
+      icon={ICONS[place.kind]}
+      title={place.name}
+      subtitle={whereIs(place).join(', ')}
+      onPress={() => onPick(place)}
+    />
+  );
+});

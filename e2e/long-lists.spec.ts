@@ -1,0 +1,56 @@
+import { button, choose, heading, press } from './support/actions';
+import { expect, test } from './support/test';
+
+test.use({ serverOptions: { command: 'serve', settings: { MAX_WAITING_ORDERS: '100' } } });
+
+const upTo = (count: number) => Array.from({ length: count }, (_, at) => at + 1);
+
+test("Tab goes through a column's cards in their order, as the list reuses its cells", async ({
+  town,
+  openAs,
+}) => {
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  const numbers = upTo(12);
+  for (let left = numbers.length; left > 0; left -= 1) await shop.order(customer);
+  const { page } = await openAs(shop.owner, 'tablet');
+  await press(page, 'Accept, order 1');
+  await press(page, '20 min');
+  await button(page, 'Accept, order 2').focus();
+
+  for (const number of numbers.slice(2)) {
+    await button(page, `Accept, order ${number}`).waitFor();
+    // Past Reject, More and the next card's heading.
+    for (let left = 4; left > 0; left -= 1) await page.keyboard.press('Tab');
+    await expect(button(page, `Accept, order ${number}`)).toBeFocused();
+  }
+});
+
+test('a far category of a long menu comes to the top, going down and going back', async ({
+  town,
+  openApp,
+}) => {
+  const shop = await town.openShop();
+  for (const part of upTo(5)) {
+    const body = { name: `Part ${part}` };
+    const { id: categoryId } = await shop.owner.api.createCategory({ params: shop.params, body });
+    // Long names make rows of uneven height, which the list can only guess at.
+    for (const dish of upTo(12)) {
+      await shop.addItem({
+        categoryId,
+        name: `${part}-${dish} ${'Kare-kare '.repeat(part * 2 - 1)}`.trim(),
+      });
+    }
+  }
+  const { page } = await openApp('phone');
+  await page.goto(`/r/${shop.slug}`);
+
+  for (const name of ['Part 5', 'Part 2', 'Part 4']) {
+    await choose(page, name);
+    const tab = page.getByRole('radio', { name });
+    const gap = async () =>
+      ((await heading(page, name).boundingBox())?.y ?? NaN) - ((await tab.boundingBox())?.y ?? NaN);
+    await expect.poll(gap).toBeLessThan(80);
+    await expect(heading(page, name)).toBeInViewport();
+    await expect(tab).toBeChecked();
+  }
+});
