@@ -5,13 +5,14 @@ const CACHE_PREFIX = 'shell-';
 const CACHE = CACHE_PREFIX + BUILD.id;
 const PAGE = '/app/index.html';
 const STALL_MS = 3_000;
-const HASHED_NAME = /\/app\/assets\//;
+
+const hasHashedName = (url: string) => url.includes('/app/assets/');
 
 export async function storeThisBuild(): Promise<void> {
   const cache = await caches.open(CACHE);
   await cache.addAll(
     BUILD.files.map(
-      (file) => new Request(file, { cache: HASHED_NAME.test(file) ? 'default' : 'no-cache' }),
+      (file) => new Request(file, { cache: hasHashedName(file) ? 'default' : 'no-cache' }),
     ),
   );
 }
@@ -27,7 +28,7 @@ export function appPage(request: Request): Promise<Response> {
 }
 
 export async function appFile(request: Request): Promise<Response> {
-  if (!HASHED_NAME.test(request.url)) return networkFirst(request, request.url);
+  if (!hasHashedName(request.url)) return networkFirst(request, request.url);
   // In any build's cache, since the page may be of a newer build than this worker.
   return (await caches.match(request.url, { ignoreVary: true })) ?? fetch(request);
 }

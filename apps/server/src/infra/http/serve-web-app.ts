@@ -5,7 +5,7 @@ import { problem } from '@food-delivery/contract';
 import type { FastifyInstance } from 'fastify';
 
 /** The build puts a hash of their content in the names of the files in this folder. */
-const HASHED_FILES = /^assets\//;
+const HASHED_FILES = 'assets/';
 
 /** Serves the app's web build under /app/. Every screen has a URL, and each gets the same page. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -19,7 +19,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     const name = request.params['*'];
     if (name.includes('\0')) throw problem('not-found');
     const file = path.extname(name) ? name : 'index.html';
-    const caching = HASHED_FILES.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    const caching = file.startsWith(HASHED_FILES)
+      ? 'public, max-age=31536000, immutable'
+      : 'no-cache';
     // It also serves restaurants' links, which lie outside its own folder.
     if (file === 'service-worker.js') reply.header('service-worker-allowed', '/');
     return reply.header('cache-control', caching).sendFile(file);
