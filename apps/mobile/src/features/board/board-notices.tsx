@@ -35,7 +35,7 @@ export function BoardNotices() {
       )}
       <RushNotices />
       {isOwner && hasHadOrders === false && <FirstOrderNotice restaurantId={restaurantId} />}
-      <NotificationPrompt />
+      <NotificationPrompt isAtWork />
       <BoardTools />
     </>
   );
