@@ -1,9 +1,10 @@
-import type { ComponentType, RefObject } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { ComponentType, Ref } from 'react';
+import type { ViewProps } from 'react-native';
 
 export interface ListCellProps extends ViewProps {
   index: number;
-  ref: RefObject<View | null>;
+  /** What FlashList measures the cell by. */
+  ref: Ref<unknown>;
 }
 
 /** What holds each item of a long list. A phone reads a screen by position, so FlashList's own serves. */

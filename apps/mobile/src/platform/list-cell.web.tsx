@@ -1,6 +1,8 @@
-import { useLayoutEffect } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import type { ListCellProps } from './list-cell';
+
+const GUESSED_HEIGHT = 200;
 
 const indexOf = (cell: Element) => Number(cell.getAttribute('data-index'));
 
@@ -20,12 +22,28 @@ function putInOrder(list: Element) {
   });
 }
 
-/** FlashList reuses a cell where it stands in the page, but Tab and screen readers follow the page. */
-export function ListCell({ index, ref, ...props }: ListCellProps) {
-  useLayoutEffect(() => {
-    const cell: unknown = ref.current;
-    if (cell instanceof Element && cell.parentElement) putInOrder(cell.parentElement);
-  }, [index, ref]);
+/** Under another screen nothing has a height, and FlashList would draw every item to fill itself. */
+function sizeOf(cell: Element) {
+  let height = GUESSED_HEIGHT;
+  return {
+    get clientWidth() {
+      return cell.clientWidth;
+    },
+    get clientHeight() {
+      height = cell.clientHeight || height;
+      return height;
+    },
+  };
+}
 
-  return <View {...props} {...{ dataSet: { index } }} ref={ref} />;
+export function ListCell({ index, ref, ...props }: ListCellProps) {
+  const view = useRef<View & Element>(null);
+  useImperativeHandle(ref, () => view.current && sizeOf(view.current), []);
+
+  // FlashList reuses a cell where it stands in the page, but Tab and screen readers follow the page.
+  useLayoutEffect(() => {
+    if (view.current?.parentElement) putInOrder(view.current.parentElement);
+  }, [index]);
+
+  return <View {...props} {...{ dataSet: { index } }} ref={view} />;
 }
