@@ -1,4 +1,4 @@
-import { button, choose, heading, press, text } from './support/actions';
+import { button, choose, heading, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve', settings: { MAX_WAITING_ORDERS: '100' } } });
@@ -55,21 +55,17 @@ test('a far category of a long menu comes to the top, going down and going back'
   }
 });
 
-test('a board under another screen draws no more cards than when it shows', async ({
-  town,
-  openAs,
-}) => {
-  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
-  for (let left = 20; left > 0; left -= 1) await shop.order(customer);
-  const { page } = await openAs(shop.owner, 'tablet');
-  const cards = page.locator('[role=region] [role=group]');
-  await expect(button(page, 'Accept, order 2')).toBeVisible();
+test('a menu under checkout does not draw all of its dishes', async ({ town, openApp }) => {
+  const shop = await town.openShop();
+  for (const number of upTo(30)) await shop.addItem({ name: `Dish ${number}` });
+  const { page } = await openApp('phone');
+  await page.goto(`/r/${shop.slug}`);
+  await press(page, /^Adobo/);
+  await press(page, /^Add to cart/);
 
-  await press(page, 'Past orders');
-  await shop.order(customer);
-  await expect(page.locator('[role=region][aria-label=New] [role=heading] + *')).toHaveText('21');
+  await press(page, /^View cart/);
+  await press(page, 'I already have an account');
+  await expect(button(page, 'Sign in')).toBeVisible();
 
-  expect(await cards.count()).toBeLessThan(10);
-  await press(page, 'Back');
-  await expect(text(page, '#2')).toBeInViewport();
+  expect(await page.getByText(/^Dish \d+$/).count()).toBeLessThan(15);
 });
