@@ -6,7 +6,7 @@ import { followClaims } from '../claims';
 import { deleteRiderLocation } from '../delivery';
 import { countPromotionUse } from '../promotions';
 import { openRefunds } from '../refunds';
-import { followSale } from '../reports';
+import { followSale } from '../sold-lines';
 import { notifyOfChange, notifyOfNewOrder } from './order-notices';
 
 export function applyEffectsOfPlacing(tx: Tx, order: Order): void {

@@ -1,2 +1,1 @@
 export { reportRoutes } from './routes';
-export { followSale } from './sold-line-store';

@@ -1,6 +1,5 @@
 import type { Order, Report } from '@food-delivery/contract';
 import type { Db } from '../../infra/db/database';
-import type { Period } from './period';
 
 const TOP_ITEMS = 10;
 
@@ -27,7 +26,7 @@ export async function followSale(db: Db, before: Order, after: Order): Promise<v
 /** Grouped by the dish's id and under its present name, so a renamed dish stays one row. */
 export function listTopItems(
   db: Db,
-  { restaurantId, start, end }: Period,
+  { restaurantId, start, end }: { restaurantId: string; start: string; end: string },
 ): Promise<Report['topItems']> {
   const sold = db
     .selectFrom('soldLines')

@@ -1,0 +1,1 @@
+export { followSale, listTopItems } from './sold-line-store';
