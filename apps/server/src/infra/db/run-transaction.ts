@@ -32,16 +32,21 @@ export async function runTransaction<Result>(
     return session;
   }
 
+  async function commit() {
+    const release = session.hold();
+    // A statement that could not even be sent is unknown to PostgreSQL, and must have time to say so.
+    await setImmediate();
+    const answer = failures.length === 0 ? session.send('commit') : undefined;
+    release();
+    if ((await answer)?.command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+  }
+
   let isBroken = false;
   try {
     include(session.send('begin'));
     const result = await work(Object.assign(dbOn(whileOpen), { include }));
     isOver = true;
-    // A statement that could not even be sent is unknown to PostgreSQL, and must have time to say so.
-    await setImmediate();
-    const outcome = failures.length === 0 && (await session.send('commit'));
-    if (!outcome || outcome.command !== 'COMMIT')
-      throw new Error('The transaction was rolled back.');
+    await commit();
     return result;
   } catch (error) {
     isOver = true;

@@ -25,6 +25,7 @@ function openSession(client: pg.PoolClient) {
   // The embedded database has one set of names for all of its clients, past and present.
   const newPrefix = () => randomBytes(6).toString('hex');
   let prefix = newPrefix();
+  const { stream } = client.connection;
 
   /** `pg` also closes a statement whose values it could not send, and still takes it to be prepared. */
   function renameIfUnusable(error: unknown): never {
@@ -35,7 +36,6 @@ function openSession(client: pg.PoolClient) {
 
   /** What is sent in one turn of the event loop leaves in one packet. */
   function gather() {
-    const { stream } = client.connection;
     if (stream.writableCorked) return;
     stream.cork();
     process.nextTick(() => stream.uncork());
@@ -45,6 +45,11 @@ function openSession(client: pg.PoolClient) {
     send(sql: string, values?: unknown[]) {
       gather();
       return client.query(sql, values);
+    },
+    /** Keeps back what has not left yet, until the returned function is called. */
+    hold() {
+      stream.cork();
+      return () => stream.uncork();
     },
     sendNamed({ id, sql }: NamedStatement, values: unknown[]) {
       gather();
