@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Services } from './services';
+
+/** In a rush, jobs gather between runs, and one batch costs little more than one job. */
+const PAUSE_MS = 50;
 
 /** Work that every instance repeats. It must be safe for several to run it at once. */
 export interface Routine {
@@ -13,7 +17,8 @@ export function startRoutine(routine: Routine, services: Services): () => Promis
   let isWanted = false;
 
   async function runWhileWanted() {
-    while (isWanted) {
+    for (let runs = 0; isWanted; runs += 1) {
+      if (runs > 0) await sleep(PAUSE_MS);
       isWanted = false;
       await routine.run(services).catch((error: unknown) => {
         services.log.error({ err: error, routine: routine.name }, 'A routine failed');
