@@ -23,7 +23,9 @@ const NOTE_SOUNDS = `
     return play.call(this);
   };`;
 
-interface Person {
+export type Device = keyof typeof DEVICES;
+
+export interface Person {
   page: Page;
   /** From here on, lets this one kind of error through in this person's browser. */
   expectError: (error: ExpectedError) => void;
@@ -31,7 +33,7 @@ interface Person {
 
 interface TestFixtures {
   /** Opens the app in a browser of its own. Any unexpected error in it fails the test. */
-  openApp: (device: keyof typeof DEVICES, options?: BrowserContextOptions) => Promise<Person>;
+  openApp: (device: Device, options?: BrowserContextOptions) => Promise<Person>;
   /** The same, signed in. */
   openAs: (
     account: { email: string },

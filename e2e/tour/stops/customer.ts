@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+import { choose, fill } from '../../support/actions';
+import { pressing, starting } from '../steps';
+import type { Leg } from '../stop';
+
+export const customerStops = (({ shop, addressId }, t) => {
+  const menu = `/app/restaurants/${shop.id}`;
+  const search = (words: string) => (page: Page) => page.getByRole('searchbox').fill(words);
+
+  async function fillCart(page: Page) {
+    await page.goto(menu);
+    await pressing(/^Crispy Pata/)(page);
+    await choose(page, /^Bagoong rice/);
+    await fill(page, { [t('restaurant.note')]: 'Sauce on the side' });
+    const add = starting(t('restaurant.add'));
+    await pressing(add, /^Adobo/, add)(page);
+  }
+
+  return {
+    Home: [
+      {
+        who: 'sampleCustomer',
+        path: '/app/home',
+        views: {
+          addresses: pressing(starting(t('addresses.deliverTo'))),
+          sort: pressing(t('home.sort.distance')),
+          'no-match': search('zzzz'),
+          search: search('adobo'),
+          restaurant: pressing(/Kusina sa Kanto.*Adobo/),
+          dish: pressing(/^Chicken Adobo/),
+        },
+      },
+      { who: 'customer', state: 'active', path: '/app/home' },
+      { who: 'newCustomer', state: 'empty', path: '/app/home' },
+    ],
+    Deals: [{ who: 'sampleCustomer', path: '/app/deals' }],
+    Restaurant: [
+      {
+        who: 'customer',
+        path: menu,
+        views: { hours: pressing(t('restaurant.hours')), dish: pressing(/^Crispy Pata/) },
+      },
+    ],
+    Checkout: [
+      {
+        who: 'customer',
+        before: fillCart,
+        path: '/app/checkout',
+        views: {
+          'id-discount': pressing(t('idDiscount.title')),
+          transfer: (page) => choose(page, starting(t('checkout.online'))),
+        },
+      },
+      { who: 'newCustomer', state: 'empty', path: '/app/checkout' },
+    ],
+    AddressEdit: [
+      {
+        who: 'customer',
+        path: `/app/address/${addressId}`,
+        views: { delete: pressing(t('addresses.delete')) },
+      },
+      { who: 'newCustomer', state: 'empty', path: '/app/address' },
+    ],
+    Profile: [
+      {
+        who: 'customer',
+        path: '/app/profile',
+        views: {
+          contact: pressing(/^Maria Kristina/),
+          'confirm-email': pressing(t('profile.confirmEmail')),
+          password: pressing(t('profile.changePassword')),
+          delete: pressing(t('profile.delete')),
+        },
+      },
+    ],
+    Setup: [
+      {
+        who: 'newCustomer',
+        path: '/app/setup',
+        views: { hours: pressing(starting(t('restaurant.weekday.mon'))) },
+      },
+    ],
+  };
+}) satisfies Leg;

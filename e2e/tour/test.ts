@@ -1,0 +1,110 @@
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import { i18n } from '../../apps/mobile/src/i18n';
+import { fil } from '../../apps/mobile/src/i18n/locales/fil';
+import type { Language } from '../../packages/contract/src';
+import { button, fill } from '../support/actions';
+import { type Device, expect, type Person, test as base } from '../support/test';
+import { type Scene, setScene, TOUR_SERVER } from './scene';
+import { watchActivity } from './settle';
+import type { Leg, Stop, Visitor } from './stop';
+
+i18n.addResourceBundle('fil', 'translation', fil);
+
+export interface Sight extends Person {
+  /** Such as "board", "board-accept" or "tracking-out". */
+  name: string;
+  settle: () => Promise<void>;
+}
+
+interface Walk {
+  device: Device;
+  language?: Language;
+  /** Goes only to each screen's first stop, and does nothing there. */
+  isBrief?: boolean;
+  /** Runs in each visitor's browser before they sign in. */
+  prepare?: (person: Person) => Promise<void>;
+  look: (sight: Sight) => Promise<void>;
+}
+
+const RIDER_AT: BrowserContextOptions = {
+  permissions: ['geolocation', 'notifications'],
+  geolocation: { latitude: 15.6232, longitude: 120.9545 },
+};
+
+const nameOf = (...parts: (string | undefined)[]) =>
+  parts
+    .filter(Boolean)
+    .join('-')
+    .replace(/(?<=[a-z])[A-Z]/g, '-$&')
+    .toLowerCase();
+
+async function closeSheets(page: Page) {
+  const sheets = page.locator('[aria-modal=true]');
+  await expect(async () => {
+    if ((await sheets.count()) > 0) await page.keyboard.press('Escape');
+    await expect(sheets).toHaveCount(0, { timeout: 1000 });
+  }).toPass({ timeout: 10_000 });
+}
+
+export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }, { scene: Scene }>(
+  {
+    serverOptions: [TOUR_SERVER, { scope: 'worker' }],
+
+    scene: [
+      async ({ server }, use) => use(await setScene(server)),
+      { scope: 'worker', timeout: 120_000 },
+    ],
+
+    walk: ({ scene, openApp }, use) =>
+      use(async (leg, { device, language = 'en', isBrief, prepare, look }) => {
+        const t = i18n.getFixedT(language);
+
+        async function arrive(who: Visitor) {
+          const person = await openApp(device, {
+            locale: `${language}-PH`,
+            serviceWorkers: 'block',
+            ...RIDER_AT,
+          });
+          const { page } = person;
+          await prepare?.(person);
+          if (who !== 'guest') {
+            const { email, password } = scene.people[who];
+            await fill(page, { [t('auth.email')]: email, [t('auth.password')]: password });
+            await button(page, t('auth.signIn')).click();
+            await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 30_000 });
+          }
+          return { ...person, settle: watchActivity(page) };
+        }
+
+        async function visit(visitor: Omit<Sight, 'name'>, screen: string, stop: Stop) {
+          const { page, settle } = visitor;
+          async function see(view?: string) {
+            await settle();
+            await look({ ...visitor, name: nameOf(screen, stop.state, view) });
+          }
+
+          await stop.before?.(page);
+          await page.goto(stop.path);
+          await see();
+          await expect(page, `${screen} is at its URL`).toHaveURL(stop.path);
+          for (const [view, open] of Object.entries(isBrief ? {} : (stop.views ?? {}))) {
+            await open(page);
+            await see(view);
+            await closeSheets(page);
+          }
+        }
+
+        const stops = Object.entries(leg(scene, t)).flatMap(([screen, all]) =>
+          (isBrief ? all.slice(0, 1) : all).map((stop) => ({ screen, stop })),
+        );
+        // One visitor at a time, so that only one browser is at work.
+        for (const who of new Set(stops.map(({ stop }) => stop.who))) {
+          const visitor = await arrive(who);
+          for (const { screen, stop } of stops.filter((each) => each.stop.who === who)) {
+            await base.step(nameOf(screen, stop.state), () => visit(visitor, screen, stop));
+          }
+          await visitor.page.close();
+        }
+      }),
+  },
+);
