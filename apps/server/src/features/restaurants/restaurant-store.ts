@@ -2,6 +2,7 @@ import { MAX_RADIUS_KM } from '@food-delivery/contract';
 import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { type Db, isInvalidValue, type Tables } from '../../infra/db/database';
+import { prepare } from '../../infra/db/prepare';
 
 export type RestaurantRow = Selectable<Tables['restaurants']>;
 
@@ -11,18 +12,22 @@ export type RestaurantChanges = Partial<WithSpecialHours<Updateable<Tables['rest
 const selectListed = (db: Db) =>
   db.selectFrom('restaurants').selectAll().where('isListed', '=', true);
 
+const selectById = (db: Db, { id }: { id: string }) => selectListed(db).where('id', '=', id);
+const readById = prepare(selectById);
+const holdById = prepare((db, key: { id: string }) => selectById(db, key).forKeyShare());
+
 export function findRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).executeTakeFirst();
+  return readById.first(db, { id });
 }
 
 /** Makes edits to one restaurant take turns. Checkouts do not wait for it. */
 export function lockRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+  return selectById(db, { id }).forNoKeyUpdate().executeTakeFirst();
 }
 
 /** Keeps the restaurant from closing for good until a checkout commits. Edits do not wait for it. */
 export function holdRestaurant(db: Db, id: string): Promise<RestaurantRow | undefined> {
-  return selectListed(db).where('id', '=', id).forKeyShare().executeTakeFirst();
+  return holdById.first(db, { id });
 }
 
 /** Waits for the checkouts that hold the restaurant, and keeps new ones out until commit. */
@@ -45,20 +50,26 @@ export function lockMenu(db: Db, id: string): Promise<RestaurantRow | undefined>
     .executeTakeFirst();
 }
 
-/** Those that reach the point's latitude, by their radius or by `reachKm`: a superset of those that reach the point. */
-export function listRestaurantsNear(
-  db: Db,
-  { lat }: Point,
-  reachKm?: number,
-): Promise<RestaurantRow[]> {
-  const widest = (reachKm ?? MAX_RADIUS_KM) / KM_PER_DEGREE_OF_LATITUDE;
+const rowsNear = prepare((db, { lat, lng, reachKm }: Point & { reachKm: number | undefined }) => {
+  const reach = sql`${reachKm ?? sql.ref('radiusKm')} / ${sql.lit(KM_PER_DEGREE_OF_LATITUDE)}::float`;
+  const widest = sql.lit(MAX_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE);
   return selectListed(db)
     .where('suspendedAt', 'is', null)
-    .where((row) => row.between('lat', lat - widest, lat + widest))
-    .where(
-      sql<boolean>`abs(lat - ${lat}) * ${KM_PER_DEGREE_OF_LATITUDE} <= coalesce(${reachKm ?? null}, radius_km)`,
-    )
-    .execute();
+    .where(sql<boolean>`lat between ${lat}::float - ${widest} and ${lat}::float + ${widest}`)
+    .where(sql<boolean>`abs(lat - ${lat}) <= ${reach}`)
+    .where(sql<boolean>`degrees(abs(sind(lng - ${lng})) * cosd(lat)) <= ${reach}`);
+});
+
+/**
+ * Those that reach the point's parallel and its meridian, by their radius or by `reachKm`: a
+ * superset of those that reach the point.
+ */
+export function listRestaurantsNear(
+  db: Db,
+  { lat, lng }: Point,
+  reachKm?: number,
+): Promise<RestaurantRow[]> {
+  return rowsNear.all(db, { lat, lng, reachKm });
 }
 
 export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {
@@ -73,7 +84,7 @@ export async function listSlugsLike(db: Db, stem: string): Promise<string[]> {
 export async function hasHadOrders(db: Db, id: string): Promise<boolean> {
   return (
     (await db
-      .selectFrom('orderCounters')
+      .selectFrom('orderNumbers')
       .select('day')
       .where('restaurantId', '=', id)
       .limit(1)
