@@ -102,7 +102,7 @@ test('6. an accepted order shows on the timeline within 5 s, with a notification
   await shop.order(customer);
   const { page: staff } = await openAs(await shop.hire(), 'tablet');
   const { page } = await openAs(customer, 'phone', { permissions: ['notifications'] });
-  await press(page, 'Track');
+  await press(page, /^Track/);
 
   await press(staff, 'Accept, order 1');
   await press(staff, '20 min');
@@ -128,7 +128,7 @@ test('7. an order that nobody answers is cancelled on both sides', async ({ open
     await signIn(page, customer);
 
     await shop.order(customer);
-    await press(page, 'Track');
+    await press(page, /^Track/);
     await expect(card(staff, 'New')).toBeVisible();
 
     await expect(heading(page, 'Cancelled')).toBeVisible({ timeout: 20_000 });
@@ -174,7 +174,7 @@ test("9. the rider's marker moves, and goes once the order is delivered", async 
   await press(rider, 'Start delivery, order 1');
   const { page } = await openAs(customer, 'phone');
 
-  await press(page, 'Track');
+  await press(page, /^Track/);
   await expect(riderMarker(page)).toBeVisible();
   const atFirst = await pixelsToDoor(page);
   await rider.context().setGeolocation(at(town.home));

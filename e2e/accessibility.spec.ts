@@ -15,6 +15,8 @@ for (const [name, leg] of Object.entries(LEGS)) {
       device: 'phone',
       async look({ page, name: sight }) {
         expect.soft(await findViolations(page), sight).toEqual([]);
+        const width = await page.evaluate(() => document.documentElement.scrollWidth);
+        expect.soft(width, `${sight} does not scroll sideways`).toBe(page.viewportSize()?.width);
         await setScheme(page, 'dark');
         // The markup is the same in the dark, so only the rules about colour can answer otherwise.
         const inDark = await findViolations(page, { runOnly: ['cat.color'] });

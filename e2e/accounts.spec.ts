@@ -120,7 +120,7 @@ test('an online payment that fails can be retried, and a rejected order is refun
   const [shop, customer] = [await town.openShop(), await town.newCustomer()];
   const order = await shop.order(customer, { paymentMethod: 'online' });
   const { page } = await openAs(customer, 'phone');
-  await press(page, 'Track');
+  await press(page, /^Track/);
 
   await press(page, /^Pay now/);
   await press(page, 'Make this payment fail');

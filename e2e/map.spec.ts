@@ -61,7 +61,7 @@ for (const status of [403, 429]) {
     expectError({ status: 502, path: '/map/style.json' });
     await signIn(page, customer);
 
-    await press(page, 'Track');
+    await press(page, /^Track/);
     await expect(text(page, 'Delivering to 12 Sampaguita Street')).toBeVisible();
     await expect(text(page, 'Estimated arrival')).toBeHidden();
     await press(page, 'Back');

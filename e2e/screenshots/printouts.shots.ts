@@ -15,7 +15,7 @@ async function capturePrintout(page: Page, name: string, widthMm: number) {
   await paper.emulateMedia({ media: 'print' });
   await paper.setContent((await frame.getAttribute('srcdoc')) ?? '');
   await paper.screenshot({ path: fileFor('print', name), fullPage: true });
-  await paper.close();
+  return paper;
 }
 
 test('the kitchen ticket and the poster', async ({ scene, openAs }) => {
@@ -30,5 +30,9 @@ test('the kitchen ticket and the poster', async ({ scene, openAs }) => {
 
   await page.goto('/app/kitchen/share');
   await press(page, 'Print poster');
-  await capturePrintout(page, 'poster', 210);
+  const poster = await capturePrintout(page, 'poster', 210);
+  for (const format of ['A4', 'Letter']) {
+    const pdf = (await poster.pdf({ format })).toString('latin1');
+    expect(pdf.match(/\/Type \/Page\b/g), `sheets of ${format}`).toHaveLength(1);
+  }
 });

@@ -15,7 +15,8 @@ export function watchActivity(page: Page) {
   }
   // The page before this one can leave requests that never end.
   page.on('domcontentloaded', () => pending.clear());
-  page.on('request', (request) => note(request, true));
+  // The map drops tiles that it no longer needs, and no event tells of it.
+  page.on('request', (request) => note(request, !request.url().includes('/map/')));
   page.on('requestfinished', (request) => note(request, false));
   page.on('requestfailed', (request) => note(request, false));
 

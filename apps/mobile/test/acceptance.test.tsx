@@ -134,7 +134,7 @@ test("9. the rider's marker moves, and goes once the order is delivered", async 
     );
   await openApp(customer);
 
-  await press('Track');
+  await press(/^Track/);
   await markerAt(town.centre);
   await rider.api.shareLocation({ ...command, body: town.home });
   await markerAt(town.home);

@@ -40,7 +40,7 @@ export function ChipRow({ label, children, ref }: ChipRowProps) {
 }
 
 const styles = StyleSheet.create({
-  wrapped: { rowGap: 0 },
+  wrapped: { rowGap: space.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 });

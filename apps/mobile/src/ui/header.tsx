@@ -11,6 +11,7 @@ import { useIsWide } from './use-breakpoint';
 
 interface HeaderProps {
   title: string;
+  /** A name or a date, cut to one line. */
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
@@ -37,7 +38,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

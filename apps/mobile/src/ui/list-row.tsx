@@ -16,6 +16,8 @@ interface ListRowProps {
   icon?: LucideIcon;
   /** Stands where the icon would, such as a picture. */
   leading?: ReactNode;
+  /** What a setting is set to, opposite its title. */
+  value?: string;
   trailing?: ReactNode;
   tone?: Tone;
   /** Adds a chevron. A row that can be pressed must hold no other control. */
@@ -27,6 +29,7 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  value,
   trailing,
   tone = 'neutral',
   onPress,
@@ -45,6 +48,11 @@ export function ListRow({
           {title}
         </Text>
       </Subtitled>
+      {value ? (
+        <Text tone="muted" variant="small" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {trailing}
     </>
   );
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     // The card around a row would clip a focus ring drawn outside it.
     outlineOffset: -stroke.thick,
   },
+  value: { maxWidth: '55%' },
   disc: { padding: space.sm, borderRadius: radius.full },
 });

@@ -33,6 +33,7 @@ export function LongList<Item>({
   ...props
 }: LongListProps<Item>) {
   if (items.length === 0 && !header) return empty;
+  const cell = [styles.cell, columns > 1 && styles.inRow];
   return (
     <FlashList
       {...props}
@@ -40,7 +41,7 @@ export function LongList<Item>({
       data={items}
       numColumns={columns}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.cell}>{children(item)}</View>}
+      renderItem={({ item }) => <View style={cell}>{children(item)}</View>}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
@@ -57,4 +58,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg - HALF_GAP, paddingBottom: space.lg },
   header: { paddingHorizontal: HALF_GAP, paddingVertical: space.sm },
   cell: { padding: HALF_GAP },
+  // Lets a card grow as tall as its neighbours.
+  inRow: { flexGrow: 1 },
 });

@@ -21,7 +21,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Counts stand above their labels, so that five segments fit a small phone. */
+/** Counts stand above their labels, so that six segments fit a small phone. */
 export function SegmentedControl<Value extends string>({
   label: groupLabel,
   options,
@@ -82,7 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.xs,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
     outlineOffset: stroke.thin,
   },

@@ -12,6 +12,8 @@ import { makeStyles } from './theme';
 import { contentWidth, space, stroke } from './tokens';
 import { useIsWide } from './use-breakpoint';
 
+const LONG_TITLE = 24;
+
 interface SheetProps {
   title: string;
   isOpen: boolean;
@@ -36,7 +38,11 @@ export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) 
     >
       <Row style={styles.header}>
         <Stack fills>
-          <Text variant="title" headingLevel={2} numberOfLines={3}>
+          <Text
+            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            headingLevel={2}
+            numberOfLines={4}
+          >
             {title}
           </Text>
         </Stack>

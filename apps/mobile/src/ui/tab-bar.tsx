@@ -93,11 +93,5 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   railTab: { width: 76, gap: space.xs, borderRadius: radius.md },
   pill: { paddingVertical: space.xs, paddingHorizontal: space.lg, borderRadius: radius.full },
   selectedPill: { backgroundColor: tones.accent.soft },
-  count: {
-    position: 'absolute',
-    top: -space.xs,
-    left: space.xxl,
-    width: space.xxxl,
-    alignItems: 'flex-start',
-  },
+  count: { position: 'absolute', top: -space.xs, right: 0 },
 }));

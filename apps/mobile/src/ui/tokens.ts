@@ -13,7 +13,13 @@ export const iconSize = { sm: 16, md: 20, lg: 24, xl: 40 } as const;
 
 export const pictureSize = { sm: 48, md: 64, lg: 96 } as const;
 
-export const contentWidth = { dialog: 420, sheet: 560, narrow: 680, wide: 1160 } as const;
+export const contentWidth = {
+  tile: 288,
+  dialog: 420,
+  sheet: 560,
+  narrow: 680,
+  wide: 1160,
+} as const;
 
 /** The window widths at which each layout starts. */
 export const breakpoints = { tablet: 720, desktop: 1080 } as const;

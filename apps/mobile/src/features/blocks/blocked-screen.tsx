@@ -1,5 +1,6 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../i18n/format-phone';
 import { formatDate } from '../../i18n/format-time';
 import { useGoBack } from '../../navigation/use-go-back';
 import { OfflineBanner } from '../../shell/offline-banner';
@@ -42,7 +43,7 @@ export function BlockedScreen() {
               <Card padding="none">
                 <ListRow
                   title={name}
-                  subtitle={`${phone}\n${t('blocks.since', { date: formatDate(createdAt) })}`}
+                  subtitle={`${formatPhone(phone)}\n${t('blocks.since', { date: formatDate(createdAt) })}`}
                   trailing={
                     <Button
                       variant="secondary"

@@ -25,7 +25,7 @@ export function TicketLines({ order: { lines, note } }: { order: Order }) {
           </Stack>
         );
       })}
-      {note ? <Note text={note} /> : null}
+      {note ? <Note title={t('orderRecord.wholeOrder')} text={note} /> : null}
     </Stack>
   );
 }

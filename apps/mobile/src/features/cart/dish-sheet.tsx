@@ -59,7 +59,7 @@ export function DishSheet({ item, editing, onDone, onClose }: DishSheetProps) {
           <Text variant="large" isTabular>
             {money(item.price)}
           </Text>
-          <Text tone="muted">{item.description}</Text>
+          {item.description ? <Text tone="muted">{item.description}</Text> : null}
         </Stack>
       </Row>
       {item.optionGroups.map((group) => (

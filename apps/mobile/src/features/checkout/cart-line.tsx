@@ -5,13 +5,16 @@ import {
   type QuoteProblem,
   soldOutChoices,
 } from '@food-delivery/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { pictureUri } from '../../data/connection';
 import { useMoney } from '../../shell/use-money';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field-error';
+import { IconButton } from '../../ui/icon-button';
 import { Picture } from '../../ui/picture';
 import { QuantityStepper } from '../../ui/quantity-stepper';
 import { Row } from '../../ui/row';
@@ -34,9 +37,7 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
   const { name, qty, each, note } = entry;
   const isGone = problem?.code === 'item-unavailable';
   const total = priced?.lineTotal ?? 0;
-  const details = [...(priced?.options.map((option) => option.name) ?? []), note]
-    .filter(Boolean)
-    .join(', ');
+  const options = priced?.options.map((option) => option.name).join(', ');
   function describeProblem() {
     const [choice] = soldOutChoices(item?.optionGroups ?? [], entry.choiceIds);
     if (isGone) return t('checkout.unavailable');
@@ -48,19 +49,23 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
 
   return (
     <Stack gap="sm" role="group" aria-label={name}>
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <Picture uri={pictureUri(item?.photoUrl ?? null)} name={name} size="sm" isDimmed={isGone} />
         <Stack gap="none" fills>
           <Text variant="strong" isStruck={isGone}>
             {name}
           </Text>
-          {details ? (
+          {options ? (
             <Text variant="small" tone="muted">
-              {details}
+              {options}
+            </Text>
+          ) : null}
+          {note ? (
+            <Text variant="label" tone="warning">
+              {note}
             </Text>
           ) : null}
         </Stack>
-        {!isGone && <Text isTabular>{money(total)}</Text>}
       </Row>
       {problem && <FieldError message={describeProblem()} />}
       {!problem && total !== each * qty && (
@@ -73,11 +78,13 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
           onPress={() => setQty(0)}
         />
       ) : (
-        <Row justify="space-between">
-          <Button
-            variant="quiet"
-            label={t('common.edit')}
-            aria-label={t('checkout.editNamed', { name })}
+        <Row wraps>
+          <Text variant="large" isTabular style={styles.total}>
+            {money(total)}
+          </Text>
+          <IconButton
+            icon={Pencil}
+            label={t('checkout.editNamed', { name })}
             onPress={() => setIsEditing(true)}
           />
           <QuantityStepper label={name} value={qty} min={0} max={MAX_QUANTITY} onChange={setQty} />
@@ -97,3 +104,5 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { Columns } from '../../ui/columns';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { cart } from '../cart/cart';
@@ -39,45 +40,51 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
       {changes.length > 0 && (
         <Banner tone="warning" title={t('history.changedTitle')} message={changes.join('\n')} />
       )}
-      <CartLines menu={menu} priced={quote.priced.lines} problems={quote.blocks} />
       {menu.restaurant.offersPickup && <FulfilmentChoice />}
       {isPickup ? (
         <PickupPlace place={menu.restaurant} />
       ) : (
         <DeliveryAddress isOutOfRange={quote.blocks.some(({ code }) => code === 'out-of-range')} />
       )}
-      <TextField
-        label={t('checkout.note')}
-        value={note}
-        maxLength={MAX_NOTE_LENGTH}
-        onChangeText={(text) => cart.update(() => ({ note: text }))}
-      />
+      <Stack>
+        <CartLines menu={menu} priced={quote.priced.lines} problems={quote.blocks} />
+        <TextField
+          label={t('checkout.note')}
+          value={note}
+          maxLength={MAX_NOTE_LENGTH}
+          onChangeText={(text) => cart.update(() => ({ note: text }))}
+        />
+      </Stack>
     </>
   );
   const payment = (
-    <Section title={t('checkout.payment')}>
-      <PaymentChoice
-        value={paymentMethod}
-        onChange={setPaymentMethod}
-        provider={onlinePayment}
-        isPickup={isPickup}
-        total={quote.priced.total}
-      />
-      <PromoCodeField quote={quote} />
-      <IdDiscountField quote={quote} />
-      <Card>
-        <OrderTotals
-          order={{
-            ...quote.priced,
-            fulfilment: quote.request.fulfilment,
-            idDiscount: quote.priced.idSaving,
-          }}
+    <>
+      <Section title={t('checkout.discounts')}>
+        <PromoCodeField quote={quote} />
+        <IdDiscountField quote={quote} />
+      </Section>
+      <Section title={t('checkout.payment')}>
+        <PaymentChoice
+          value={paymentMethod}
+          onChange={setPaymentMethod}
+          provider={onlinePayment}
+          isPickup={isPickup}
+          total={quote.priced.total}
         />
-      </Card>
-      <Text variant="small" tone="muted">
-        {t('orderRecord.notice')}
-      </Text>
-    </Section>
+        <Card>
+          <OrderTotals
+            order={{
+              ...quote.priced,
+              fulfilment: quote.request.fulfilment,
+              idDiscount: quote.priced.idSaving,
+            }}
+          />
+        </Card>
+        <Text variant="small" tone="muted">
+          {t('orderRecord.notice')}
+        </Text>
+      </Section>
+    </>
   );
 
   return (

@@ -199,7 +199,7 @@ test('an order accepted while the app was in the background shows on coming back
   const { shop, customer } = await scene();
   const order = await shop.order(customer);
   await openApp(customer);
-  await press('Track');
+  await press(/^Track/);
 
   device.sendToBackground();
   device.goOffline();

@@ -23,8 +23,8 @@ interface PaymentChoiceProps {
 
 export function PaymentChoice({ value, onChange, provider, isPickup, total }: PaymentChoiceProps) {
   const { t } = useTranslation();
+  // Cash comes last, next to the field that asks about its change.
   const methods = [
-    { value: 'cod', label: t(isPickup ? 'pickup.cash' : 'checkout.cod') } as const,
     ...(provider
       ? [
           {
@@ -34,6 +34,7 @@ export function PaymentChoice({ value, onChange, provider, isPickup, total }: Pa
           } as const,
         ]
       : []),
+    { value: 'cod', label: t(isPickup ? 'pickup.cash' : 'checkout.cod') } as const,
   ];
 
   return (

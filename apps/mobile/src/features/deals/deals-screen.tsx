@@ -2,6 +2,7 @@ import type { Address, Deal, NearbyRestaurant } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { pictureUri } from '../../data/connection';
 import { formatDate } from '../../i18n/format-time';
 import { OfflineBanner } from '../../shell/offline-banner';
@@ -79,14 +80,16 @@ function DealCard({ restaurant, deal }: { restaurant: NearbyRestaurant; deal: De
   }
 
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
+    <Card style={styles.grows}>
+      <Row gap="md" align="flex-start" style={styles.grows}>
         <Picture uri={pictureUri(logoUrl)} name={name} size="md" />
         <Stack gap="none" fills>
           <Text variant="title" tone="accent">
             {headline}
           </Text>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="small" tone="muted">
             {terms}
           </Text>
@@ -112,3 +115,5 @@ function DealCard({ restaurant, deal }: { restaurant: NearbyRestaurant; deal: De
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ grows: { flexGrow: 1 } });

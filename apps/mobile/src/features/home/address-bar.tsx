@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Header } from '../../ui/header';
@@ -13,14 +13,15 @@ import { space } from '../../ui/tokens';
 import { AddressSheet } from '../addresses/address-sheet';
 import { useDeliveryAddress } from '../addresses/use-addresses';
 
-export function AddressBar() {
+/** Where the food goes, with `children` at the far end. */
+export function AddressBar({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const address = useDeliveryAddress();
   const [isChoosing, setIsChoosing] = useState(false);
   if (!address) return <Header title={t('common.appName')} />;
 
   return (
-    <>
+    <Row gap="none" style={styles.row}>
       <Pressable
         aria-label={t('common.labelWithValue', {
           label: t('addresses.deliverTo'),
@@ -42,17 +43,21 @@ export function AddressBar() {
           </Text>
         </Stack>
       </Pressable>
+      {children}
       <AddressSheet isOpen={isChoosing} onClose={() => setIsChoosing(false)} />
-    </>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingRight: space.sm },
   bar: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
   },
 });

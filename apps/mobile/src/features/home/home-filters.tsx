@@ -1,38 +1,24 @@
 import type { NearbyRestaurant } from '@food-delivery/contract';
 import { foldText, RESTAURANT_SORTS, type RestaurantSort } from '@food-delivery/domain';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Heart from 'lucide-react-native/icons/heart';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerInfo } from '../../data/server-info';
 import { Chip } from '../../ui/chip';
 import { ChipRow } from '../../ui/chip-row';
 import { RadioGroup } from '../../ui/radio-group';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { cart } from '../cart/cart';
+import type { FilterProps } from './home-filter';
 
-interface HomeFilter {
-  q: string;
-  sort: RestaurantSort;
-  cuisine?: string;
-  isFavourite?: boolean;
-}
-
-export const NO_FILTER: HomeFilter = { q: '', sort: 'distance' };
-
-interface HomeFiltersProps {
+interface HomeFiltersProps extends FilterProps {
   restaurants: NearbyRestaurant[];
-  filter: HomeFilter;
-  onChange: (filter: HomeFilter) => void;
 }
 
 export function HomeFilters({ restaurants, filter, onChange }: HomeFiltersProps) {
   const { t } = useTranslation();
-  const isDemo = useServerInfo()?.isDemo;
   const isPickup = cart.use(({ fulfilment }) => fulfilment === 'pickup');
   const [isSorting, setIsSorting] = useState(false);
   const cuisines = [
@@ -66,31 +52,18 @@ export function HomeFilters({ restaurants, filter, onChange }: HomeFiltersProps)
           isSelected={isPickup}
           onPress={() => cart.update(() => ({ fulfilment: isPickup ? 'delivery' : 'pickup' }))}
         />
-        <Chip
-          role="checkbox"
-          icon={Heart}
-          label={t('home.favourites')}
-          isSelected={filter.isFavourite === true}
-          onPress={() => onChange({ ...filter, isFavourite: !filter.isFavourite })}
-        />
+        {cuisines.map((cuisine) => (
+          <Chip
+            key={cuisine}
+            role="checkbox"
+            label={cuisine}
+            isSelected={cuisine === filter.cuisine}
+            onPress={() =>
+              onChange({ ...filter, cuisine: cuisine === filter.cuisine ? undefined : cuisine })
+            }
+          />
+        ))}
       </ChipRow>
-      {cuisines.length > 1 && (
-        <ChipRow label={t('home.cuisines')}>
-          {[undefined, ...cuisines].map((cuisine) => (
-            <Chip
-              key={cuisine ?? ''}
-              label={cuisine ?? t('home.all')}
-              isSelected={cuisine === filter.cuisine}
-              onPress={() => onChange({ ...filter, cuisine })}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {isDemo && (
-        <Text variant="small" tone="muted">
-          {t('home.demo')}
-        </Text>
-      )}
       <Sheet title={t('home.sortTitle')} isOpen={isSorting} onClose={() => setIsSorting(false)}>
         <RadioGroup
           label={t('home.sortTitle')}

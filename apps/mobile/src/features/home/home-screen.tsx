@@ -5,12 +5,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerInfo } from '../../data/server-info';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { QueryView } from '../../shell/query-view';
 import { useSettled } from '../../shell/use-settled';
 import { EmptyState } from '../../ui/empty-state';
+import { HeartToggle } from '../../ui/heart-toggle';
 import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/use-breakpoint';
 import { cart } from '../cart/cart';
 import { useCartBar } from '../cart/use-cart-bar';
@@ -18,7 +21,8 @@ import { useFavouriteIds } from '../favourites/use-favourites';
 import { ActiveOrders } from './active-orders';
 import { AddressBar } from './address-bar';
 import { AddressGate, PADDED_SKELETON } from './address-gate';
-import { HomeFilters, NO_FILTER } from './home-filters';
+import { type FilterProps, NO_FILTER } from './home-filter';
+import { HomeFilters } from './home-filters';
 import { OrderAgain } from './order-again';
 import { RestaurantCard } from './restaurant-card';
 import { useNearby } from './use-nearby';
@@ -26,31 +30,44 @@ import { useNearby } from './use-nearby';
 const COLUMNS = { phone: 1, tablet: 2, desktop: 3 };
 
 export function HomeScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const favourites = (
+    <HeartToggle
+      label={t('home.favourites')}
+      isChecked={filter.isFavourite === true}
+      onChange={(isFavourite) => setFilter({ ...filter, isFavourite })}
+    />
+  );
+
   return (
     <Screen
       isFixed
       width="wide"
-      header={<AddressBar />}
+      header={<AddressBar>{favourites}</AddressBar>}
       banner={<OfflineBanner />}
       footer={useCartBar()}
     >
-      <AddressGate>{(address) => <Restaurants address={address} />}</AddressGate>
+      <AddressGate>
+        {(address) => <Restaurants address={address} filter={filter} onChange={setFilter} />}
+      </AddressGate>
     </Screen>
   );
 }
 
 /** Names and cuisines are searched on the device, at once and offline. The server's finds follow. */
-function Restaurants({ address }: { address: Address }) {
+function Restaurants({ address, filter, onChange }: FilterProps & { address: Address }) {
   const { t } = useTranslation();
   const columns = COLUMNS[useBreakpoint()];
   const fulfilment = cart.use((state) => state.fulfilment);
   const favouriteIds = useFavouriteIds();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const isDemo = useServerInfo()?.isDemo;
   const q = filter.q.trim();
   const asked = useSettled(q);
   const all = useNearby(address, { fulfilment });
   const search = useNearby(address, { fulfilment, q: asked });
 
+  const isBrowsing = !q && !filter.cuisine && !filter.isFavourite;
   const isAnswered = asked === q && !search.isPlaceholderData;
   const matches =
     q && isAnswered && search.data
@@ -79,7 +96,7 @@ function Restaurants({ address }: { address: Address }) {
         icon={filter.isFavourite ? Heart : SearchX}
         title={t('home.noMatchTitle')}
         message={filter.isFavourite ? t('home.favouritesHint') : undefined}
-        action={{ label: t('home.showAll'), onPress: () => setFilter(NO_FILTER) }}
+        action={{ label: t('home.showAll'), onPress: () => onChange(NO_FILTER) }}
       />
     );
   }
@@ -91,9 +108,14 @@ function Restaurants({ address }: { address: Address }) {
       columns={columns}
       header={
         <>
+          <HomeFilters restaurants={all.data ?? []} filter={filter} onChange={onChange} />
           <ActiveOrders />
-          <HomeFilters restaurants={all.data ?? []} filter={filter} onChange={setFilter} />
-          {!q && !filter.cuisine && !filter.isFavourite && <OrderAgain />}
+          {isBrowsing && <OrderAgain />}
+          {isBrowsing && isDemo && (
+            <Text variant="small" tone="muted">
+              {t('home.demo')}
+            </Text>
+          )}
         </>
       }
       empty={

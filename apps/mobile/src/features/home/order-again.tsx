@@ -9,10 +9,9 @@ import { ChipRow } from '../../ui/chip-row';
 import { Icon } from '../../ui/icon';
 import { Picture } from '../../ui/picture';
 import { Row } from '../../ui/row';
-import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { pictureSize } from '../../ui/tokens';
+import { contentWidth } from '../../ui/tokens';
 import { useReorder } from '../order-history/use-reorder';
 import { summariseLines } from '../order-record/order-wording';
 
@@ -29,13 +28,11 @@ export function OrderAgain() {
   if (latest.length === 0) return null;
 
   return (
-    <Section title={t('home.orderAgain')}>
-      <ChipRow label={t('home.orderAgain')}>
-        {latest.slice(0, MAX_SHOWN).map((order) => (
-          <PastMeal key={order.id} order={order} />
-        ))}
-      </ChipRow>
-    </Section>
+    <ChipRow label={t('home.orderAgain')}>
+      {latest.slice(0, MAX_SHOWN).map((order) => (
+        <PastMeal key={order.id} order={order} />
+      ))}
+    </ChipRow>
   );
 }
 
@@ -46,14 +43,17 @@ function PastMeal({ order }: { order: Order }) {
 
   return (
     <Card
-      padding="md"
+      padding="sm"
       aria-label={t('home.orderAgainNamed', { name })}
       onPress={() => isPending || mutate()}
       style={styles.card}
     >
       <Row gap="md">
-        <Picture uri={pictureUri(logoUrl)} name={name} size="sm" isDimmed={isPending} />
+        <Picture uri={pictureUri(logoUrl)} name={name} size="md" isDimmed={isPending} />
         <Stack gap="none" fills>
+          <Text variant="caption" tone="accent">
+            {t('home.orderAgain')}
+          </Text>
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
@@ -67,4 +67,4 @@ function PastMeal({ order }: { order: Order }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { width: pictureSize.lg * 3 } });
+const styles = StyleSheet.create({ card: { width: contentWidth.tile } });

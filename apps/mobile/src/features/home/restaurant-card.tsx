@@ -39,8 +39,9 @@ export const RestaurantCard = memo(function RestaurantCard({
   } = restaurant;
 
   return (
-    <View>
+    <View style={styles.grows}>
       <Card
+        style={styles.grows}
         padding="none"
         gap="none"
         onPress={() => navigation.navigate('Restaurant', { restaurantId: id })}
@@ -48,12 +49,12 @@ export const RestaurantCard = memo(function RestaurantCard({
         <Picture
           uri={pictureUri(coverUrl ?? logoUrl)}
           name={name}
-          aspectRatio={2.3}
+          aspectRatio={2.5}
           corner="none"
           isDimmed={!isOpen}
         />
         <Stack gap="sm" padding="md">
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {name}
           </Text>
           <Row wraps>
@@ -82,6 +83,7 @@ export const RestaurantCard = memo(function RestaurantCard({
 });
 
 const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
   deal: { position: 'absolute', top: space.md, left: space.md },
   heart: { position: 'absolute', top: space.sm, right: space.sm },
 });

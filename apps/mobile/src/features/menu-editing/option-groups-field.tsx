@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormMoneyField, FormNumberField } from '../../forms/form-number-field';
 import { FormTextField } from '../../forms/form-text-field';
 import { Button } from '../../ui/button';
@@ -86,11 +87,11 @@ function GroupFields({ index, children }: { index: number; children: ReactNode }
       {choices.map(({ key }, at) => {
         const label = t('menu.choice', { number: at + 1 });
         return (
-          <Row key={key} align="flex-end">
+          <Row key={key} gap="xs" align="flex-end">
             <Stack fills>
               <FormTextField name={`${path}.choices.${at}.name`} label={label} />
             </Stack>
-            <Stack fills>
+            <Stack style={styles.price}>
               {/* A phone's number pad has no minus sign. */}
               <FormMoneyField
                 name={`${path}.choices.${at}.priceDelta`}
@@ -122,3 +123,5 @@ function GroupFields({ index, children }: { index: number; children: ReactNode }
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ price: { width: '32%' } });

@@ -14,6 +14,7 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Select } from '../../ui/select';
 import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import type { MenuFile, Previewed } from './use-menu-file';
 
 const CHOICES = ['none', ...COLUMN_ROLES] as const;
@@ -59,13 +60,14 @@ export function ColumnsStep({ menuFile, previewed: { file, preview }, onBack }: 
   const header = (
     <Header
       title={t('menuImport.columns')}
-      subtitle={t('menuImport.columnsHint')}
+
       onBack={onBack}
     />
   );
   return (
     <Screen header={header} footer={footer}>
       <Stack gap="lg">
+        <Text tone="muted">{t('menuImport.columnsHint')}</Text>
         {sheets.length > 1 && (
           <Select
             label={t('menuImport.sheet')}

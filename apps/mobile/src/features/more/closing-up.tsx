@@ -10,6 +10,7 @@ import { useMoney } from '../../shell/use-money';
 import { Count } from '../../ui/count';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 import { useCashHolders } from '../cash/use-cash';
 import { useUnsettledCount } from '../settle/use-unsettled';
 
@@ -23,31 +24,33 @@ export function ClosingUp() {
   const unsettled = useUnsettledCount();
 
   return (
-    <ListCard>
-      <ListRow
-        icon={Banknote}
-        title={t('cash.title')}
-        subtitle={held > 0 ? t('cash.toHandOver', { amount: money(held) }) : undefined}
-        onPress={() => navigation.navigate('Cash')}
-      />
-      {isOwner && (
+    <Section title={t('more.closingUp')}>
+      <ListCard>
         <ListRow
-          icon={Scale}
-          title={t('settle.title')}
-          trailing={unsettled > 0 && <Count value={unsettled} />}
-          onPress={() => navigation.navigate('Settle')}
+          icon={Banknote}
+          title={t('cash.title')}
+          subtitle={held > 0 ? t('cash.toHandOver', { amount: money(held) }) : undefined}
+          onPress={() => navigation.navigate('Cash')}
         />
-      )}
-      <ListRow
-        icon={ReceiptText}
-        title={t('receipts.title')}
-        onPress={() => navigation.navigate('Receipts')}
-      />
-      <ListRow
-        icon={Search}
-        title={t('pastOrders.title')}
-        onPress={() => navigation.navigate('PastOrders')}
-      />
-    </ListCard>
+        {isOwner && (
+          <ListRow
+            icon={Scale}
+            title={t('settle.title')}
+            trailing={unsettled > 0 && <Count value={unsettled} />}
+            onPress={() => navigation.navigate('Settle')}
+          />
+        )}
+        <ListRow
+          icon={ReceiptText}
+          title={t('receipts.title')}
+          onPress={() => navigation.navigate('Receipts')}
+        />
+        <ListRow
+          icon={Search}
+          title={t('pastOrders.title')}
+          onPress={() => navigation.navigate('PastOrders')}
+        />
+      </ListCard>
+    </Section>
   );
 }

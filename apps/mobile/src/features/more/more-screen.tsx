@@ -1,14 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import Link from 'lucide-react-native/icons/link';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Star from 'lucide-react-native/icons/star';
-import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
-import UserX from 'lucide-react-native/icons/user-x';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../data/connection';
 import { menuQuery } from '../../data/menu';
@@ -16,6 +9,7 @@ import { useUser } from '../../data/session-state';
 import { chooseWorkplace, useWorkplace } from '../../data/workplace';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { Card } from '../../ui/card';
+import { Columns } from '../../ui/columns';
 import { Header } from '../../ui/header';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
@@ -29,12 +23,13 @@ import { Text } from '../../ui/text';
 import { OpenState } from '../restaurant/open-state';
 import { useKitchen } from '../rush/use-kitchen';
 import { ClosingUp } from './closing-up';
+import { RunningTheRestaurant } from './running-the-restaurant';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, memberships } = useUser();
-  const { restaurantId, restaurantName, isOwner } = useWorkplace();
+  const { restaurantId, restaurantName } = useWorkplace();
   const restaurant = useQuery({ ...menuQuery(restaurantId), enabled: useIsFocused() }).data
     ?.restaurant;
   const { kitchen, pause } = useKitchen();
@@ -43,8 +38,9 @@ export function MoreScreen() {
     label: place.restaurantName,
   }));
 
-  return (
-    <Screen header={<Header title={t('more.title')} />} banner={<OfflineBanner />}>
+  const daily = (
+    <>
+      {' '}
       <Card>
         <Row gap="md">
           <Picture uri={pictureUri(restaurant?.logoUrl ?? null)} name={restaurantName} size="md" />
@@ -71,47 +67,11 @@ export function MoreScreen() {
         />
       )}
       <ClosingUp />
-      {isOwner && (
-        <ListCard>
-          <ListRow
-            icon={Settings}
-            title={t('setup.settingsTitle')}
-            onPress={() => navigation.navigate('RestaurantSettings')}
-          />
-          <ListRow
-            icon={QrCode}
-            title={t('paymentAccounts.title')}
-            onPress={() => navigation.navigate('PaymentAccounts')}
-          />
-          <ListRow
-            icon={TicketPercent}
-            title={t('promotions.title')}
-            onPress={() => navigation.navigate('Promotions')}
-          />
-          <ListRow
-            icon={Users}
-            title={t('staff.title')}
-            onPress={() => navigation.navigate('Staff')}
-          />
-          <ListRow
-            icon={UserX}
-            title={t('blocks.listTitle')}
-            onPress={() => navigation.navigate('Blocked')}
-          />
-        </ListCard>
-      )}
-      <ListCard>
-        <ListRow
-          icon={Link}
-          title={t('share.title')}
-          onPress={() => navigation.navigate('Share')}
-        />
-        <ListRow
-          icon={Star}
-          title={t('ratings.title')}
-          onPress={() => navigation.navigate('Ratings')}
-        />
-      </ListCard>
+    </>
+  );
+  const occasional = (
+    <>
+      <RunningTheRestaurant />{' '}
       <ListCard>
         <ListRow
           icon={ShoppingBag}
@@ -128,6 +88,12 @@ export function MoreScreen() {
       <Text variant="small" tone="muted">
         {t('profile.notice')}
       </Text>
+    </>
+  );
+
+  return (
+    <Screen width="wide" header={<Header title={t('more.title')} />} banner={<OfflineBanner />}>
+      <Columns main={daily} side={occasional} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Order } from '@food-delivery/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../i18n/format-phone';
 import { CallButton } from '../../shell/call-button';
 import { Card } from '../../ui/card';
 import { Fact } from '../../ui/fact';
@@ -19,7 +20,7 @@ export function CustomerContact({ order }: { order: Order }) {
       {customerId ? (
         <Card>
           <Row>
-            <Subtitled subtitle={customerPhone}>
+            <Subtitled subtitle={formatPhone(customerPhone)}>
               <Text variant="large">{customerName}</Text>
             </Subtitled>
             <CallButton name={customerName} phone={customerPhone} />

@@ -83,7 +83,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
         {order.claim && <ClaimFacts order={order} claim={order.claim} />}
         <OrderLines order={order} />
         <IdClaim order={order} />
-        {order.note ? <Note text={order.note} /> : null}
+        {order.note ? <Note title={t('orderRecord.wholeOrder')} text={order.note} /> : null}
         <Divider />
         <OrderTotals order={order} />
         <PaymentState order={order} />

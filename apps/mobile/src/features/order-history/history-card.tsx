@@ -2,6 +2,7 @@ import type { Order } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { pictureUri } from '../../data/connection';
 import { formatDateTime } from '../../i18n/format-time';
 import { useMoney } from '../../shell/use-money';
@@ -31,7 +32,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
   const track = () => navigation.navigate('Tracking', { orderId });
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Pressable
         aria-label={t('history.open', { number, name, status: describeStage(order, t) })}
         onPress={track}
@@ -39,7 +40,9 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
         <Row gap="md" align="flex-start">
           <Picture uri={pictureUri(logoUrl)} name={name} size="md" />
           <Stack gap="none" fills>
-            <Text variant="large">{name}</Text>
+            <Text variant="large" numberOfLines={2}>
+              {name}
+            </Text>
             <Text variant="small" numberOfLines={1}>
               {summariseLines(order, t)}
             </Text>
@@ -49,10 +52,11 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
           </Stack>
         </Row>
       </Pressable>
-      {order.rating && <Stars value={order.rating.stars} />}
+
       <Row justify="space-between" wraps>
         <Row wraps fills>
           <StageBadge order={order} />
+          {order.rating && <Stars value={order.rating.stars} />}
           {order.refundStatus === 'due' && (
             <Badge tone="warning" label={t('orderRecord.payment.refundDue')} />
           )}
@@ -61,9 +65,11 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
         {order.closedAt ? (
           <ReorderButton key={orderId} order={order} />
         ) : (
-          <Button label={t('home.track')} onPress={track} />
+          <Button label={t('history.track')} onPress={track} />
         )}
       </Row>
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

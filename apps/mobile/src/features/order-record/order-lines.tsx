@@ -20,7 +20,12 @@ export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
             {t('orderRecord.quantity', { count: qty })}
           </Text>
           <Stack gap="none" fills>
-            <Text variant="strong">{name}</Text>
+            <Row align="flex-start" justify="space-between">
+              <Text variant="strong">{name}</Text>
+              <Text isTabular style={styles.amount}>
+                {money(lineTotal)}
+              </Text>
+            </Row>
             {options.length > 0 && (
               <Text variant="small" tone="muted">
                 {options.map((option) => option.name).join(', ')}
@@ -32,9 +37,6 @@ export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
               </Text>
             ) : null}
           </Stack>
-          <Text isTabular style={styles.amount}>
-            {money(lineTotal)}
-          </Text>
         </Row>
       ))}
     </Stack>

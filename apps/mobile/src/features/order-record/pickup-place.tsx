@@ -1,23 +1,31 @@
 import type { Point } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
+import { CallButton } from '../../shell/call-button';
 import { NavigateButton } from '../../shell/navigate-button';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/row';
+import { EvenRow } from '../../ui/even-row';
 import { Section } from '../../ui/section';
-import { Subtitled } from '../../ui/subtitled';
+import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 
-export function PickupPlace({ place }: { place: Point & { name: string; addressLine: string } }) {
+type Place = Point & { name: string; addressLine: string; phone: string };
+
+export function PickupPlace({ place }: { place: Place }) {
   const { t } = useTranslation();
+  const { name, addressLine, phone } = place;
   return (
     <Section title={t('pickup.from')}>
-      <Card padding="md">
-        <Row>
-          <Subtitled subtitle={place.addressLine}>
-            <Text variant="strong">{place.name}</Text>
-          </Subtitled>
+      <Card>
+        <Stack gap="none">
+          <Text variant="strong">{name}</Text>
+          <Text variant="small" tone="muted">
+            {addressLine}
+          </Text>
+        </Stack>
+        <EvenRow>
+          {phone ? <CallButton name={name} phone={phone} /> : null}
           <NavigateButton to={place} />
-        </Row>
+        </EvenRow>
       </Card>
     </Section>
   );

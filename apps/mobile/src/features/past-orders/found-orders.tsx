@@ -14,12 +14,19 @@ interface FoundOrdersProps {
   filter: OrderFilter;
   /** Takes an order off the list as soon as it has been dealt with. */
   isListed?: (order: Order) => boolean;
-
+  /** Leaves out the badges, for a list that is not about how the orders stand. */
+  isPlain?: boolean;
   empty: ReactElement;
   children?: (order: ShownOrder) => ReactNode;
 }
 
-export function FoundOrders({ filter, isListed = () => true, empty, children }: FoundOrdersProps) {
+export function FoundOrders({
+  filter,
+  isListed = () => true,
+  isPlain,
+  empty,
+  children,
+}: FoundOrdersProps) {
   const { t } = useTranslation();
   const withPending = useWithPending();
   const query = useOrderSearch(useWorkplace().restaurantId, filter, { enabled: useIsFocused() });
@@ -29,13 +36,12 @@ export function FoundOrders({ filter, isListed = () => true, empty, children }: 
     <LongList
       items={orders}
       keyOf={({ id }) => id}
-
       onEndReached={() => loadMore(query)}
       empty={<QueryView query={query}>{() => empty}</QueryView>}
     >
       {(order) => (
         <Card key={order.id} padding="md" aria-label={t('board.order', { number: order.number })}>
-          <OrderSummary order={order} />
+          <OrderSummary order={order} isPlain={isPlain} />
           {children?.(order)}
         </Card>
       )}

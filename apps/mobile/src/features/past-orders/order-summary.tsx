@@ -13,7 +13,7 @@ import { OrderBadges } from '../board/order-badges';
 import { TestPaymentBadge } from '../order-record/payment-state';
 
 /** An order of any date in a few lines, which open it. */
-export function OrderSummary({ order }: { order: ShownOrder }) {
+export function OrderSummary({ order, isPlain }: { order: ShownOrder; isPlain?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
@@ -38,8 +38,12 @@ export function OrderSummary({ order }: { order: ShownOrder }) {
             {money(total)}
           </Text>
         </Row>
-        <OrderBadges order={order} />
-        <TestPaymentBadge order={order} />
+        {!isPlain && (
+          <>
+            <OrderBadges order={order} />
+            <TestPaymentBadge order={order} />
+          </>
+        )}
       </Stack>
     </Pressable>
   );

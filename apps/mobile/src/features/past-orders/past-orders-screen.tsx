@@ -28,6 +28,7 @@ export function PastOrdersScreen() {
   const [status, setStatus] = useState<OrderStatus>();
   const [dates, setDates] = useState<DateRange>();
   const q = useSettled(typed.trim());
+  const isFiltered = q !== '' || status !== undefined || dates !== undefined;
   const today = plainDate(DateTime.fromJSDate(serverNow()));
 
   const filters = (
@@ -75,8 +76,8 @@ export function PastOrdersScreen() {
         empty={
           <EmptyState
             icon={SearchX}
-            title={t('pastOrders.noMatch')}
-            message={t('pastOrders.noMatchMessage')}
+            title={t(isFiltered ? 'pastOrders.noMatch' : 'history.emptyTitle')}
+            message={t(isFiltered ? 'pastOrders.noMatchMessage' : 'pastOrders.emptyMessage')}
           />
         }
       />

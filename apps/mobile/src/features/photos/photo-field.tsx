@@ -51,8 +51,10 @@ export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
 
   return (
     <Field label={label} error={error ? describeError(error) : (refusal ?? undefined)}>
-      <Row gap="md">
-        <Picture uri={pictureUri(value)} name={label} size="md" isWhole={shape === 'whole'} />
+      <Row wraps>
+        {value ? (
+          <Picture uri={pictureUri(value)} name={label} size="md" isWhole={shape === 'whole'} />
+        ) : null}
         <Button
           variant="secondary"
           icon={ImagePlus}

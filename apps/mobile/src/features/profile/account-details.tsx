@@ -13,6 +13,7 @@ import { usePendingCommands } from '../../data/command-queue';
 import { useServerInfo } from '../../data/server-info';
 import { signOut } from '../../data/session';
 import { useUser } from '../../data/session-state';
+import { formatPhone } from '../../i18n/format-phone';
 import { shareTextFile } from '../../platform/share';
 import { toastError } from '../../shell/toast-error';
 import { confirm } from '../../ui/confirm';
@@ -68,7 +69,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
           icon={UserRound}
           tone="accent"
           title={name}
-          subtitle={`${phone}\n${email}`}
+          subtitle={`${formatPhone(phone)}\n${email}`}
           onPress={() => setSheet('contact')}
         />
       </ListCard>

@@ -29,6 +29,7 @@ export function RatingsScreen() {
       banner={<OfflineBanner />}
     >
       <FoundOrders
+        isPlain
         filter={{ isRated: true }}
         empty={
           <EmptyState

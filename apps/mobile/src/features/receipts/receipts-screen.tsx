@@ -23,9 +23,7 @@ export function ReceiptsScreen() {
   return (
     <Screen
       isFixed
-      header={
-        <Header title={t('receipts.title')} subtitle={t('receipts.subtitle')} onBack={goBack} />
-      }
+      header={<Header title={t('receipts.title')} onBack={goBack} />}
       banner={<QueueNotices />}
     >
       <FoundOrders

@@ -29,7 +29,7 @@ export function MissingReceipts({
           <ListRow
             key={id}
             title={t('reports.orderNumber', { number })}
-            subtitle={`${formatDateTime(placedAt)} · ${money(total)}`}
+            subtitle={`${formatDateTime(placedAt)}\n${money(total)}`}
             trailing={
               <Badge tone="warning" icon={TriangleAlert} label={t('reports.missingBadge')} />
             }

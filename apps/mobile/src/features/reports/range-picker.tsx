@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { ChipRow } from '../../ui/chip-row';
 import { DateRangeField } from '../../ui/date-range-field';
 import type { DateRange } from '../../ui/range-calendar';
 import { Stack } from '../../ui/stack';
+import { contentWidth } from '../../ui/tokens';
 import { presetsFor } from './range-presets';
 
 interface RangePickerProps {
@@ -34,12 +36,16 @@ export function RangePicker({
           />
         ))}
       </ChipRow>
-      <DateRangeField
-        label={t('reports.dates')}
-        value={value}
-        maxDate={today}
-        onChange={onChange}
-      />
+      <View style={styles.dates}>
+        <DateRangeField
+          label={t('reports.dates')}
+          value={value}
+          maxDate={today}
+          onChange={onChange}
+        />
+      </View>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ dates: { maxWidth: contentWidth.dialog } });

@@ -24,7 +24,7 @@ export function HoursField() {
           <ListRow
             key={day}
             title={t(`restaurant.weekday.${day}`)}
-            subtitle={describeDay(hours[day], t)}
+            value={describeDay(hours[day], t)}
             onPress={() => {
               setIsForEveryDay(false);
               setEditing(day);

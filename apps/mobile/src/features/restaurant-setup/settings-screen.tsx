@@ -53,13 +53,16 @@ function SettingsForm({ restaurant }: { restaurant: Restaurant }) {
       footer={<FormFooter form={form} label={t('common.save')} onPress={save} />}
     >
       <FormProvider {...form}>
-        <RestaurantFields>
+        <RestaurantFields
+          limits={
+            <FormMoneyField
+              name="maxCashOrder"
+              label={t('setup.maxCashOrder')}
+              hint={t('promotions.noLimit')}
+            />
+          }
+        >
           <SpecialHoursField />
-          <FormMoneyField
-            name="maxCashOrder"
-            label={t('setup.maxCashOrder')}
-            hint={t('promotions.noLimit')}
-          />
           <FormTextField
             name="timezone"
             label={t('setup.timezone')}

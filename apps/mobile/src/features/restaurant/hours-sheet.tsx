@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { serverNow } from '../../data/server-time';
+import { formatPhone } from '../../i18n/format-phone';
 import { formatDateRange, formatTimeOfDay } from '../../i18n/format-time';
 import { Fact } from '../../ui/fact';
 import { Row } from '../../ui/row';
@@ -30,7 +31,7 @@ export function HoursSheet({
   return (
     <Sheet title={t('restaurant.hours')} isOpen onClose={onClose}>
       <Fact icon={MapPin} label={restaurant.addressLine} />
-      <Fact icon={Phone} label={restaurant.phone} />
+      <Fact icon={Phone} label={formatPhone(restaurant.phone)} />
       {WEEKDAYS.map((day) => (
         <Row key={day} accessible justify="space-between" align="flex-start">
           <Text variant="strong">{t(`restaurant.weekday.${day}`)}</Text>

@@ -1,15 +1,16 @@
 import type { Order } from '@food-delivery/contract';
 import { cashDue, changeDue } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMoney } from '../../shell/use-money';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/tokens';
+import { makeStyles } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
 
 export function CashAtDoor({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const money = useMoney();
   const change = changeDue(order);
 
@@ -20,7 +21,7 @@ export function CashAtDoor({ order }: { order: Order }) {
       </Text>
     );
   return (
-    <Row gap="xl" align="flex-end" wraps style={styles.amounts}>
+    <Stack gap="xs" padding="md" style={styles.well}>
       <Stack accessible gap="none">
         <Text variant="label" tone="muted">
           {t('rider.collect')}
@@ -30,17 +31,19 @@ export function CashAtDoor({ order }: { order: Order }) {
         </Text>
       </Stack>
       {change !== null && (
-        <Stack accessible gap="none">
+        <Row accessible justify="space-between" wraps>
           <Text variant="label" tone="muted">
             {t('orderRecord.changeFor', { amount: money(order.changeFor ?? 0) })}
           </Text>
-          <Text variant="display" tone="info" isTabular>
+          <Text variant="title" tone="info" isTabular>
             {money(change)}
           </Text>
-        </Stack>
+        </Row>
       )}
-    </Row>
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ amounts: { rowGap: space.sm } });
+const useStyles = makeStyles(({ colors }) => ({
+  well: { backgroundColor: colors.sunken, borderRadius: radius.md },
+}));

@@ -11,6 +11,7 @@ import { useAwakeWhileFocused } from '../../shell/use-awake-while-focused';
 import { useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
+import { Fact } from '../../ui/fact';
 import { Header } from '../../ui/header';
 import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
@@ -91,9 +92,10 @@ function SharingNotice() {
   if (!isRiding || !state) return null;
   if (state === 'started')
     return (
-      <Banner
+      <Fact
         icon={LocateFixed}
-        message={t(sharesInBackground ? 'rider.sharing' : 'rider.keepOpen')}
+        tone="info"
+        label={t(sharesInBackground ? 'rider.sharing' : 'rider.keepOpen')}
       />
     );
   return (

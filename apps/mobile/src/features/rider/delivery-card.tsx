@@ -1,4 +1,5 @@
 import { awaitsIdCheck } from '@food-delivery/domain';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShownOrder } from '../../data/pending-orders';
@@ -8,6 +9,8 @@ import { NavigateButton } from '../../shell/navigate-button';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { EvenRow } from '../../ui/even-row';
+import { Fact } from '../../ui/fact';
 import { Note } from '../../ui/note';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
@@ -15,6 +18,7 @@ import { Text } from '../../ui/text';
 import { OrderBadges } from '../board/order-badges';
 import { act, askAbout } from '../order-actions/order-sheet';
 import { IdClaim } from '../order-record/id-claim';
+import { summariseLines } from '../order-record/order-wording';
 import { TestPaymentBadge } from '../order-record/payment-state';
 import { CashAtDoor } from './cash-at-door';
 
@@ -25,29 +29,33 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
   if (!address) return null;
 
   return (
-    <Card status={status} aria-label={t('board.order', { number })}>
+    <Card status={status} gap="sm" aria-label={t('board.order', { number })}>
       <Row justify="space-between" wraps>
-        <Text variant="display" isTabular>
-          {t('board.number', { number })}
-        </Text>
+        <Row align="baseline">
+          <Text variant="display" isTabular>
+            {t('board.number', { number })}
+          </Text>
+          <Text tone="muted">{t('home.distance', { km: order.distanceKm.toFixed(1) })}</Text>
+        </Row>
         <OrderBadges order={order} />
       </Row>
       <Stack gap="xs">
         <Text variant="heading">{address.line}</Text>
-        <Text tone="muted">{`${customerName} · ${t('home.distance', { km: order.distanceKm.toFixed(1) })}`}</Text>
+        <Text tone="muted" numberOfLines={1}>
+          {customerName}
+        </Text>
       </Stack>
       {address.notes ? <Note text={address.notes} /> : null}
+      {status !== 'out' && (
+        <Fact icon={ShoppingBag} tone="default" label={summariseLines(order, t)} />
+      )}
       <IdClaim order={order} />
       <CashAtDoor order={order} />
       <TestPaymentBadge order={order} />
-      <Row>
-        <Stack fills>
-          <CallButton name={customerName} phone={customerPhone} />
-        </Stack>
-        <Stack fills>
-          <NavigateButton to={address} />
-        </Stack>
-      </Row>
+      <EvenRow>
+        <CallButton name={customerName} phone={customerPhone} />
+        <NavigateButton to={address} />
+      </EvenRow>
       <RiderAction order={order} />
       {status === 'out' && order.idDiscount?.check === 'missing' && (
         <Button

@@ -97,7 +97,7 @@ test("a rider who has sent nothing for a minute is dimmed on the customer's map,
   await rider.api.dispatchOrder({ params, idempotencyKey: '' });
   await rider.api.shareLocation({ params, body: town.centre });
   await openApp(customer);
-  await press('Track');
+  await press(/^Track/);
   expect(await screen.findByLabelText('Rider')).not.toHaveStyle({ opacity: disabledOpacity });
 
   // Offline, so that the server's own clock does not correct the phone's.

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
 import { RadioGroup } from '../../ui/radio-group';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
@@ -22,12 +23,14 @@ export function BusySheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title={t('rush.busyTitle')} isOpen onClose={onClose}>
       <Text tone="muted">{t('rush.busyMessage')}</Text>
-      <RadioGroup
-        label={t('rush.howLong')}
-        options={lengths}
-        value={forMinutes}
-        onChange={setForMinutes}
-      />
+      <Field label={t('rush.howLong')}>
+        <RadioGroup
+          label={t('rush.howLong')}
+          options={lengths}
+          value={forMinutes}
+          onChange={setForMinutes}
+        />
+      </Field>
       <Stack gap="sm">
         {EXTRA_MINUTES.map((extraMinutes) => (
           <Button

@@ -14,7 +14,7 @@ import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
-import { Row } from '../../ui/row';
+import { EvenRow } from '../../ui/even-row';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -59,11 +59,11 @@ export function ClaimQuestion({ claim, onRefund }: { claim: ClaimToSettle; onRef
       {status === 'not-received' && order.paidOnline > 0 && (
         <Banner message={t('settle.paidSince')} />
       )}
-      <Text tone={refundAccount ? 'default' : 'warning'}>
+      <Text variant="small" tone={refundAccount ? 'default' : 'warning'}>
         {refundAccount ? t('transfer.refundGoesTo', refundAccount) : t('settle.noRefundAccount')}
       </Text>
-      <Row wraps>
-        <Button label={t('settle.recordRefund')} onPress={onRefund} />
+      <Button label={t('settle.recordRefund')} onPress={onRefund} />
+      <EvenRow>
         <Button
           variant="secondary"
           label={t('settle.noMoney')}
@@ -72,7 +72,7 @@ export function ClaimQuestion({ claim, onRefund }: { claim: ClaimToSettle; onRef
         {!refundAccount && customerPhone ? (
           <CallButton name={customerName} phone={customerPhone} />
         ) : null}
-      </Row>
+      </EvenRow>
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@food-delivery/domain';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
+import { formatPhone } from '../../i18n/format-phone';
 import { formatDateTime, formatTime } from '../../i18n/format-time';
 import { describeStatus } from '../../i18n/language';
 import { PRINT_POLICY } from '../../ui/print-policy';
@@ -28,6 +29,7 @@ const style = (paper: Paper) => /* css */ `
   .number { font-size: 3em; font-weight: bold; line-height: 1.1; text-align: center }
   .dish { margin-top: 1mm; font-size: 1.3em; break-inside: avoid }
   .note { margin: 1mm 0; padding: 0.5mm 1mm; border: 1px solid; font-weight: bold; white-space: pre-line }
+  .notice { margin-top: 2mm }
   .amount { display: flex; justify-content: space-between; gap: 2mm }
   .amount :last-child { flex: none }
 `;
@@ -53,7 +55,7 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
   const dishes = order.lines.map(
     (dish) =>
       line(t('history.line', { count: dish.qty, name: dish.name }), 'dish') +
-      line(describeOptions(dish, t)) +
+      line(describeOptions(dish, t), 'strong') +
       line(dish.note, 'note'),
   );
 
@@ -68,10 +70,11 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
       line(isLostSale(order.status) ? describeStatus(order.status) : '', 'centre note'),
       line(order.voidedAt && t('settle.voided'), 'centre note'),
     ),
-    section(...dishes, line(order.note, 'note')),
+    section(...dishes),
+    order.note && section(line(t('orderRecord.wholeOrder')), line(order.note, 'note')),
     section(
       line(order.customerName, 'strong'),
-      line(order.customerPhone),
+      line(formatPhone(order.customerPhone)),
       line(address?.line),
       line(address?.notes),
     ),
@@ -85,7 +88,7 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
       line(isTestPayment(order) ? t('orderRecord.payment.test') : '', 'note'),
       line(awaitsIdCheck(order) ? t('board.action.checkId') : '', 'note'),
     ),
-    line(t('ticket.notice'), 'centre strong'),
+    line(t('ticket.notice'), 'centre strong notice'),
   ];
 
   return /* html */ `<!doctype html>

@@ -41,7 +41,7 @@ export function CancelButton({ order: { id: orderId, claim, paidOnline } }: { or
   return (
     <Button
       label={t('tracking.cancel')}
-      variant="secondary"
+      variant="quiet"
       isLoading={isPending}
       isDisabled={!isOnline}
       onPress={() => void cancel()}

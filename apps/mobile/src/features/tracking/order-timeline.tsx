@@ -6,6 +6,7 @@ import { describeStatus } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
+import { stepsOf } from '../order-record/order-progress';
 
 function stepState({ status, timeline }: Order, step: OrderStatus): TimelineStep['state'] {
   if (!timeline[step]) return 'upcoming';
@@ -17,10 +18,7 @@ export function OrderTimeline({ order }: { order: Order }) {
   const { t } = useTranslation();
   const path: OrderStatus[] = isLostSale(order.status)
     ? [...ACTIVE_STATUSES.filter((status) => order.timeline[status]), order.status]
-    : [
-        ...ACTIVE_STATUSES.filter((status) => status !== 'out' || order.fulfilment === 'delivery'),
-        'delivered',
-      ];
+    : stepsOf(order);
   const steps = path.map((status) => {
     const reachedAt = order.timeline[status];
     return {

@@ -1,5 +1,6 @@
 import type { Order } from '@food-delivery/contract';
 import { pictureUri } from '../../data/connection';
+import { formatPhone } from '../../i18n/format-phone';
 import { CallButton } from '../../shell/call-button';
 import { Card } from '../../ui/card';
 import { Picture } from '../../ui/picture';
@@ -15,9 +16,11 @@ export function RestaurantContact({ restaurant }: { restaurant: Order['restauran
       <Row gap="md">
         <Picture uri={pictureUri(logoUrl)} name={name} size="sm" />
         <Stack gap="none" fills>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="small" tone="muted" selectable>
-            {phone}
+            {formatPhone(phone)}
           </Text>
         </Stack>
         {phone ? <CallButton name={name} phone={phone} /> : null}

@@ -19,6 +19,7 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { OrderProgress } from '../order-record/order-progress';
 import { describeStage } from '../order-record/stage-badge';
 import { ArrivalTime } from './arrival-time';
 
@@ -51,14 +52,17 @@ interface StatusCardProps {
 export function StatusCard({ order, rider, children }: StatusCardProps) {
   const { t } = useTranslation();
   const money = useMoney();
+  const isUnderWay = order.closedAt === null && !awaitsPayment(order);
+
   return (
-    <Card status={order.status} padding="xl" gap="lg">
+    <Card status={isUnderWay ? undefined : order.status}>
       <Stack gap="xs" aria-live="polite">
-        <Text variant="display" headingLevel={2}>
+        <Text variant={awaitsPayment(order) ? 'title' : 'display'} headingLevel={2}>
           {describeStage(order, t)}
         </Text>
         <Text tone="muted">{detailOf(order, t)}</Text>
       </Stack>
+      {isUnderWay && <OrderProgress order={order} />}
       {order.closedAt === null && <ArrivalTime order={order} rider={rider} />}
       {order.delayMinutes > 0 && isCooking(order.status) && (
         <Banner
@@ -74,7 +78,7 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
           message={t('tracking.cashReady', { amount: money(cashDue(order)) })}
         />
       )}
-      {order.closedAt === null && awaitsIdCheck(order) && !awaitsPayment(order) && (
+      {isUnderWay && awaitsIdCheck(order) && (
         <Banner icon={IdCardIcon} message={t('idDiscount.haveIdReady')} />
       )}
       {children}

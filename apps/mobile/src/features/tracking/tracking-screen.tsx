@@ -64,11 +64,12 @@ function Tracking({ order }: { order: Order }) {
           <RatingCard order={order} />
           <TransferHistory order={order} />
           {destination && <DeliveryMap order={order} rider={rider} destination={destination} />}
-          {isUnderWay && order.fulfilment === 'pickup' && (
+          {isUnderWay && order.fulfilment === 'pickup' ? (
             <PickupPlace place={order.restaurantSnapshot} />
+          ) : (
+            <RestaurantContact restaurant={order.restaurantSnapshot} />
           )}
           {isUnderWay && <NotificationPrompt />}
-          <RestaurantContact restaurant={order.restaurantSnapshot} />
         </>
       }
       side={

@@ -42,4 +42,5 @@ export const checkout = {
   changeIs: 'Your change will be {{amount}}.',
   checkChange: '“Change for” must be at least the total, or empty.',
   guest: 'Sign in to place your order. Your cart stays as it is.',
+  discounts: 'Discounts',
 } as const;

@@ -4,7 +4,7 @@ export const deals = {
   fixed: '{{amount}} off',
   freeDelivery: 'Free delivery',
   minSpend: 'Spend {{amount}} or more',
-  cap: 'up to {{amount}}',
+  cap: 'save up to {{amount}}',
   anyOrder: 'On any order',
   until: 'Until {{date}}',
   use: 'Use',

@@ -13,4 +13,5 @@ export const history = {
   nothingLeft: 'None of these dishes can be ordered now',
   replaceMessage: 'Reordering replaces what is in it now.',
   choiceSoldOut: '{{name}} was left out, because one of its choices is sold out.',
+  track: 'Track',
 } as const;

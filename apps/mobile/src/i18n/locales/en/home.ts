@@ -1,8 +1,7 @@
 export const home = {
   search: 'Search restaurants and dishes',
-  cuisines: 'Cuisine',
   all: 'All',
-  demo: 'A fictional town. Its kitchens answer by themselves, except Kusina sa Kanto, which is yours to run.',
+  demo: 'A fictional town. Its kitchens answer by themselves, but you run Kusina sa Kanto.',
   noneTitle: 'No restaurants deliver here yet.',
   noneMessage: 'Try another address, or check again soon.',
   noMatchTitle: 'Nothing matches',
@@ -13,7 +12,6 @@ export const home = {
   opensAt: 'Closed · opens {{time}}',
   distance: '{{km}} km',
   freeDelivery: 'Free delivery',
-  track: 'Track',
   busy: 'Busy',
   pausedUntil: 'Paused · back {{time}}',
   filters: 'Sort and filter',
@@ -24,4 +22,5 @@ export const home = {
   favouritesHint: 'Tap the heart on a restaurant to keep it here.',
   orderAgain: 'Order again',
   orderAgainNamed: 'Order again from {{name}}',
+  trackNamed: 'Track order {{number}} from {{name}}, {{status}}',
 } as const;

@@ -29,4 +29,5 @@ export const orderRecord = {
     returned: 'Money returned',
     kept: 'Money kept',
   },
+  wholeOrder: 'For the whole order',
 } as const;

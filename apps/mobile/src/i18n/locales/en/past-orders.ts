@@ -5,4 +5,5 @@ export const pastOrders = {
   byDate: 'By date',
   noMatch: 'No order matches',
   noMatchMessage: 'Try part of the name, other dates or another status.',
+  emptyMessage: 'Every order that you take can be found here later.',
 } as const;

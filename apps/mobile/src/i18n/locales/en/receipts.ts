@@ -1,6 +1,5 @@
 export const receipts = {
   title: 'Receipts to issue',
-  subtitle: 'Delivered orders with no receipt ticked',
   issued: 'Issued',
   emptyTitle: 'Every receipt is ticked',
   emptyMessage: 'A delivered order stays here until its receipt is, whatever its date.',

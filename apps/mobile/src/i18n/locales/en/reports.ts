@@ -16,7 +16,7 @@ export const reports = {
   up: 'Up {{percent}}% from {{previous}}',
   down: 'Down {{percent}}% from {{previous}}',
   level: 'Level with {{previous}}',
-  nothingBefore: 'None the period before',
+  nothingBefore: 'No earlier sales',
   comparison_one: 'Compared with the day before.',
   comparison_other: 'Compared with the {{count}} days before.',
   food: 'Food',

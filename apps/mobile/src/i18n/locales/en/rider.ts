@@ -11,8 +11,7 @@ export const rider = {
   take: 'Take this order',
   inKitchen: 'Still in the kitchen',
   sharing: 'Your location is shared with the customer until you deliver.',
-  keepOpen:
-    'A browser can’t share your location in the background. Keep this page open while you ride.',
+  keepOpen: 'Keep this page open to share your location.',
   denied:
     'Location is turned off, so the customer can’t see you on the map. You can still deliver.',
   unavailable:

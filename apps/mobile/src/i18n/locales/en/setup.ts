@@ -8,10 +8,9 @@ export const setup = {
   phone: 'Restaurant phone',
   logo: 'Logo',
   cover: 'Cover picture',
-  where: 'Where you are',
+  where: 'Where you are and deliver',
   addressLine: 'Street address',
   timezone: 'Time zone',
-  delivery: 'Delivery',
   radius: 'Delivery radius, in km',
   radiusHint: 'Measured in a straight line from the pin',
   fee: 'Delivery fee',
@@ -38,4 +37,5 @@ export const setup = {
   maxCashOrder: 'Largest cash order',
   vat: 'VAT-registered',
   vatHint: 'Senior citizens and PWDs then have the VAT removed before their 20%.',
+  orders: 'Taking orders',
 } as const;

@@ -47,4 +47,5 @@ export const checkout: Translation<typeof english> = {
   checkChange:
     'Hindi dapat mas mababa sa total ang “Sukli para sa”. Puwede rin itong iwang blangko.',
   guest: 'Mag-sign in para makaorder. Hindi mawawala ang laman ng cart mo.',
+  discounts: 'Mga discount',
 };

@@ -7,7 +7,7 @@ export const deals: Translation<typeof english> = {
   fixed: '{{amount}} off',
   freeDelivery: 'Libreng delivery',
   minSpend: 'Sa order na {{amount}} pataas',
-  cap: 'hanggang {{amount}}',
+  cap: 'tipid hanggang {{amount}}',
   anyOrder: 'Sa kahit anong order',
   until: 'Hanggang {{date}}',
   use: 'Gamitin',

@@ -16,4 +16,5 @@ export const history: Translation<typeof english> = {
   nothingLeft: 'Walang maoorder sa mga item na ito ngayon',
   replaceMessage: 'Mapapalitan ang laman nito kapag umorder ka ulit.',
   choiceSoldOut: 'Hindi isinama ang {{name}} dahil ubos na ang isang choice nito.',
+  track: 'I-track',
 };

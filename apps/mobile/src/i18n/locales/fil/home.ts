@@ -3,9 +3,8 @@ import type { Translation } from './translation';
 
 export const home: Translation<typeof english> = {
   search: 'Maghanap ng kainan o pagkain',
-  cuisines: 'Uri ng pagkain',
   all: 'Lahat',
-  demo: 'Kathang-isip na bayan ito. Kusang sumasagot ang mga kusina, maliban sa Kusina sa Kanto na ikaw ang magpapatakbo.',
+  demo: 'Kathang-isip na bayan. Kusang sumasagot ang mga kusina, pero ikaw ang sa Kusina sa Kanto.',
   noneTitle: 'Wala pang kainang naghahatid dito.',
   noneMessage: 'Sumubok ng ibang address, o bumalik sa susunod.',
   noMatchTitle: 'Walang nahanap',
@@ -16,7 +15,6 @@ export const home: Translation<typeof english> = {
   opensAt: 'Sarado · magbubukas {{time}}',
   distance: '{{km}} km',
   freeDelivery: 'Libreng delivery',
-  track: 'I-track',
   busy: 'Busy',
   pausedUntil: 'Naka-pause · balik {{time}}',
   filters: 'I-sort at i-filter',
@@ -27,4 +25,5 @@ export const home: Translation<typeof english> = {
   favouritesHint: 'I-tap ang puso sa isang kainan para mapunta ito rito.',
   orderAgain: 'Umorder ulit',
   orderAgainNamed: 'Umorder ulit sa {{name}}',
+  trackNamed: 'I-track ang order {{number}} sa {{name}}, {{status}}',
 };

@@ -7,4 +7,7 @@ export const more: Translation<typeof english> = {
   pauseHint: 'Kita ng mga customer ang menu, pero hindi sila makakaorder',
   workplace: 'Kainan',
   orderFood: 'Umorder ng pagkain',
+  closingUp: 'Bago magsara',
+  customers: 'Mga customer',
+  restaurant: 'Ang kainan mo',
 };

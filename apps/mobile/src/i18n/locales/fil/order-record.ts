@@ -32,4 +32,5 @@ export const orderRecord: Translation<typeof english> = {
     returned: 'Ibinalik ang pera',
     kept: 'Hindi ibinalik ang pera',
   },
+  wholeOrder: 'Para sa buong order',
 };

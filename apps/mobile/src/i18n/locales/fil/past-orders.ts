@@ -8,4 +8,5 @@ export const pastOrders: Translation<typeof english> = {
   byDate: 'Petsa',
   noMatch: 'Walang nahanap na order',
   noMatchMessage: 'Subukan ang bahagi ng pangalan, ibang petsa o ibang status.',
+  emptyMessage: 'Dito mo mahahanap ang bawat order na matatanggap mo.',
 };

@@ -3,7 +3,6 @@ import type { Translation } from './translation';
 
 export const receipts: Translation<typeof english> = {
   title: 'Mga reresibuhan',
-  subtitle: 'Mga naihatid na order na wala pang tsek ang resibo',
   issued: 'Naisyu na',
   emptyTitle: 'May tsek na ang lahat ng resibo',
   emptyMessage:

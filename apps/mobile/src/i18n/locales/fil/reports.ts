@@ -19,7 +19,7 @@ export const reports: Translation<typeof english> = {
   up: 'Tumaas nang {{percent}}% mula {{previous}}',
   down: 'Bumaba nang {{percent}}% mula {{previous}}',
   level: 'Kapantay ng {{previous}}',
-  nothingBefore: 'Wala sa naunang panahon',
+  nothingBefore: 'Walang naunang benta',
   comparison_one: 'Kumpara sa naunang {{count}} araw.',
   comparison_other: 'Kumpara sa naunang {{count}} araw.',
   food: 'Pagkain',

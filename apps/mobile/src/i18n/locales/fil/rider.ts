@@ -15,8 +15,7 @@ export const rider: Translation<typeof english> = {
   take: 'Kunin ang order',
   inKitchen: 'Nasa kusina pa',
   sharing: 'Kita ng customer ang lokasyon mo hanggang maihatid mo ang order.',
-  keepOpen:
-    'Hindi maibabahagi ng browser ang lokasyon mo sa background. Iwang bukas ang page na ito habang bumibiyahe.',
+  keepOpen: 'Iwang bukas ito para makita ang lokasyon mo.',
   denied:
     'Naka-off ang lokasyon, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
   unavailable:

@@ -11,10 +11,9 @@ export const setup: Translation<typeof english> = {
   phone: 'Phone number ng kainan',
   logo: 'Logo',
   cover: 'Cover photo',
-  where: 'Lokasyon mo',
+  where: 'Lokasyon at abot ng delivery',
   addressLine: 'Address',
   timezone: 'Time zone',
-  delivery: 'Delivery',
   radius: 'Abot ng delivery, sa km',
   radiusHint: 'Sinusukat nang diretso mula sa pin',
   fee: 'Delivery fee',
@@ -41,4 +40,5 @@ export const setup: Translation<typeof english> = {
   maxCashOrder: 'Maximum na cash order',
   vat: 'VAT-registered',
   vatHint: 'Aalisin muna ang VAT bago ibawas ang 20% ng mga senior citizen at PWD.',
+  orders: 'Pagtanggap ng order',
 };
