@@ -19,7 +19,9 @@ for (const [name, leg] of Object.entries(LEGS)) {
         expect.soft(width, `${sight} does not scroll sideways`).toBe(page.viewportSize()?.width);
         await setScheme(page, 'dark');
         // The markup is the same in the dark, so only the rules about colour can answer otherwise.
-        const inDark = await findViolations(page, { runOnly: ['cat.color'] });
+        const inDark = await findViolations(page, {
+          runOnly: ['color-contrast', 'link-in-text-block'],
+        });
         expect.soft(inDark, `${sight}, dark`).toEqual([]);
         await setScheme(page, 'light');
       },

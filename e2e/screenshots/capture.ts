@@ -5,6 +5,7 @@ import { setScheme } from '../tour/colour-scheme';
 import type { Sight } from '../tour/test';
 
 const TALLEST = 3000;
+const FADE_MS = 100;
 const MAP_FADE_MS = 900;
 
 export const fileFor = (folder: string, name: string) =>
@@ -14,7 +15,7 @@ export async function captureBothSchemes({ page, name }: Sight, folder: string) 
   const hasMap = await page.locator('canvas').first().isVisible();
   for (const scheme of ['dark', 'light'] as const) {
     await setScheme(page, scheme);
-    if (hasMap) await page.waitForTimeout(MAP_FADE_MS);
+    await page.waitForTimeout(hasMap ? MAP_FADE_MS : FADE_MS);
     await page.screenshot({ path: fileFor(`${folder}-${scheme}`, name) });
   }
 }

@@ -1,7 +1,7 @@
 import { expect, type Page, type Request } from '@playwright/test';
 
-/** Longer than a sheet takes to slide in. */
-const QUIET_MS = 250;
+/** Long enough for one answer to have led to the next request. */
+const QUIET_MS = 100;
 
 /** Returns a wait for the page to be still: nothing loading, and nothing asked of the server. */
 export function watchActivity(page: Page) {
@@ -27,7 +27,7 @@ export function watchActivity(page: Page) {
   return async function settle() {
     lastActive = Date.now();
     await shown('#root button').first().waitFor();
-    await expect.poll(busyWith, { intervals: [50], timeout: 30_000 }).toEqual([]);
+    await expect.poll(busyWith, { intervals: [25], timeout: 30_000 }).toEqual([]);
     await expect(shown('[role=progressbar]')).toHaveCount(0);
   };
 }

@@ -13,7 +13,7 @@ test('7. an order that nobody answers is cancelled on both sides', async () => {
 
   await shop.order(customer);
   await until(() => expect(device.isRinging()).toBe(true));
-  await openTab('Done today, 1');
+  await openTab('Done, 1');
   expect(await see('Cancelled')).toBeVisible();
   expect(device.isRinging()).toBe(false);
   screen.unmount();

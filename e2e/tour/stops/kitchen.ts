@@ -37,7 +37,7 @@ export const kitchenStops = (({ orders }, t) => {
           preparing: column(t('board.column.preparing')),
           more: pressing(t('board.moreFor', { number: orders.preparing.number })),
           rider: column(t('board.column.ready'), actionOn(t('board.action.assign'), orders.ready)),
-          done: column(t('board.column.done')),
+          done: column(t('board.done')),
         },
       },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/orders' },

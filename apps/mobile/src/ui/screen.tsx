@@ -16,6 +16,8 @@ interface ScreenProps {
   width?: 'narrow' | 'wide' | 'full';
   /** Gives the children the whole height, unpadded, for a list or a map that scrolls itself. */
   isFixed?: boolean;
+  /** With no control in it, the scrolling area itself takes the focus, so that keys can scroll it. */
+  isTextOnly?: boolean;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -28,6 +30,7 @@ export function Screen({
   footer,
   width = 'narrow',
   isFixed = false,
+  isTextOnly,
   onRefresh,
   isRefreshing = false,
   scrollRef,
@@ -59,6 +62,7 @@ export function Screen({
       ) : (
         <ScrollView
           ref={scrollRef}
+          tabIndex={isTextOnly ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
           refreshControl={

@@ -21,9 +21,11 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view above the keyboard, and holds the primary action. */
   footer?: ReactNode;
+  /** With no control in it, the scrolling area itself takes the focus, so that keys can scroll it. */
+  isTextOnly?: boolean;
 }
 
-export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, children, footer, isTextOnly }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -48,7 +50,11 @@ export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) 
         </Stack>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        tabIndex={isTextOnly ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

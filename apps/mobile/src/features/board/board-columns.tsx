@@ -72,7 +72,7 @@ function Segments({ board }: { board: Board }) {
   const shown = sections.includes(wanted) ? wanted : 'new';
   const options = sections.map((value) => ({
     value,
-    label: t(value === 'payments' ? 'board.payments' : `board.column.${value}`),
+    label: t(value === 'payments' || value === 'done' ? `board.${value}` : `board.column.${value}`),
     count: board[value].length,
     isUrgent: isUrgent(value, board),
   }));

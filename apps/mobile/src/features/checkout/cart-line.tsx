@@ -49,7 +49,7 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
 
   return (
     <Stack gap="sm" role="group" aria-label={name}>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <Picture uri={pictureUri(item?.photoUrl ?? null)} name={name} size="sm" isDimmed={isGone} />
         <Stack gap="none" fills>
           <Text variant="strong" isStruck={isGone}>

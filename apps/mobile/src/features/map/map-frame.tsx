@@ -38,6 +38,7 @@ export function MapFrame({ mapStyle, isCompact = false, children }: MapFrameProp
         </Pressable>
       ) : null}
       <Sheet
+        isTextOnly
         title={t('map.copyright')}
         isOpen={isCreditOpen}
         onClose={() => setIsCreditOpen(false)}

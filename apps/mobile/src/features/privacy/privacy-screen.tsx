@@ -14,7 +14,7 @@ export function PrivacyScreen() {
   const operator = useServerInfo()?.operator;
 
   return (
-    <Screen header={<Header title={t('privacy.title')} onBack={goBack} />}>
+    <Screen isTextOnly header={<Header title={t('privacy.title')} onBack={goBack} />}>
       <Text selectable>
         {operator ? t('privacy.operator', { operator }) : t('privacy.noOperator')}
       </Text>

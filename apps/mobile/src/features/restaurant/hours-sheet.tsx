@@ -29,7 +29,7 @@ export function HoursSheet({
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('restaurant.hours')} isOpen onClose={onClose}>
+    <Sheet isTextOnly title={t('restaurant.hours')} isOpen onClose={onClose}>
       <Fact icon={MapPin} label={restaurant.addressLine} />
       <Fact icon={Phone} label={formatPhone(restaurant.phone)} />
       {WEEKDAYS.map((day) => (

@@ -11,7 +11,7 @@ export function PrepSummarySheet({ onClose }: { onClose: () => void }) {
   const totals = prepSummary(board ? [...board.preparing, ...board.new] : []);
 
   return (
-    <Sheet title={t('rush.toCook')} isOpen onClose={onClose}>
+    <Sheet isTextOnly title={t('rush.toCook')} isOpen onClose={onClose}>
       {totals.length === 0 && <Text tone="muted">{t('board.empty.preparing')}</Text>}
       {totals.map(({ itemId, name, toCook, incoming, ways }) => (
         <Stack key={itemId} accessible role="group" aria-label={name} gap="none">

@@ -99,4 +99,5 @@ export const board = {
   payments: 'Payments',
   claimsRinging_one: '{{count}} payment to confirm',
   claimsRinging_other: '{{count}} payments to confirm',
+  done: 'Done',
 } as const;

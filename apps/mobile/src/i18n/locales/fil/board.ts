@@ -103,4 +103,5 @@ export const board: Translation<typeof english> = {
   payments: 'Mga bayad',
   claimsRinging_one: '{{count}} bayad ang kukumpirmahin',
   claimsRinging_other: '{{count}} bayad ang kukumpirmahin',
+  done: 'Tapos',
 };
