@@ -11,12 +11,17 @@ const MAP_FADE_MS = 900;
 export const fileFor = (folder: string, name: string) =>
   path.join(ROOT, 'screenshots', folder, `${name}.png`);
 
-export async function captureBothSchemes({ page, name }: Sight, folder: string) {
+export async function capture({ page, name }: Sight, folder: string) {
   const hasMap = await page.locator('canvas').first().isVisible();
+  await page.mouse.move(-1, -1);
+  await page.waitForTimeout(hasMap ? MAP_FADE_MS : FADE_MS);
+  await page.screenshot({ path: fileFor(folder, name) });
+}
+
+export async function captureBothSchemes(sight: Sight, folder: string) {
   for (const scheme of ['dark', 'light'] as const) {
-    await setScheme(page, scheme);
-    await page.waitForTimeout(hasMap ? MAP_FADE_MS : FADE_MS);
-    await page.screenshot({ path: fileFor(`${folder}-${scheme}`, name) });
+    await setScheme(sight.page, scheme);
+    await capture(sight, `${folder}-${scheme}`);
   }
 }
 
@@ -31,13 +36,14 @@ const hiddenHeight = (page: Page) =>
   });
 
 /** Screens scroll inside the page, so the window is made tall enough to show all of one. */
-export async function captureWhole({ page, name, settle }: Sight, folder: string) {
+export async function captureWhole(sight: Sight, folder: string) {
+  const { page, settle } = sight;
   const size = page.viewportSize();
   const hidden = await hiddenHeight(page);
   if (!size || hidden === 0) return;
 
   await page.setViewportSize({ ...size, height: Math.min(size.height + hidden, TALLEST) });
   await settle();
-  await page.screenshot({ path: fileFor(`${folder}-whole`, name) });
+  await capture(sight, `${folder}-whole`);
   await page.setViewportSize(size);
 }

@@ -1,19 +1,8 @@
-import type { Person } from '../support/test';
 import { LEGS } from '../tour/legs';
 import { type Sight, test } from '../tour/test';
-import { captureBothSchemes, captureWhole, fileFor } from './capture';
+import { capture, captureBothSchemes, captureWhole } from './capture';
 
 const DEVICE_AT = { 360: 'phone', 1280: 'tablet' } as const;
-
-/** Signing in still works, and whatever a screen then asks for fails. */
-async function breakServer({ page, expectError }: Person) {
-  expectError({ status: 500, path: /./ });
-  await page.route(/\/(restaurant|orders|addresses|favourites|quotes)/, (route) =>
-    route.request().resourceType() === 'fetch'
-      ? route.fulfill({ status: 500, json: { code: 'internal', status: 500, title: 'Failed' } })
-      : route.continue(),
-  );
-}
 
 async function captureOffline(sight: Sight, folder: string) {
   sight.expectError('offline');
@@ -45,7 +34,7 @@ for (const [name, leg] of Object.entries(LEGS)) {
       walk(leg, {
         device,
         isBrief: true,
-        prepare: breakServer,
+        isServerFailing: true,
         look: (sight) => captureBothSchemes(sight, `error-${width}`),
       }));
   }
@@ -54,8 +43,6 @@ for (const [name, leg] of Object.entries(LEGS)) {
     walk(leg, {
       device: 'phone',
       language: 'fil',
-      async look(sight) {
-        await sight.page.screenshot({ path: fileFor('filipino-360', sight.name) });
-      },
+      look: (sight) => capture(sight, 'filipino-360'),
     }));
 }

@@ -4,6 +4,7 @@ import { fil } from '../../apps/mobile/src/i18n/locales/fil';
 import type { Language } from '../../packages/contract/src';
 import { button, fill } from '../support/actions';
 import { type Device, expect, type Person, test as base } from '../support/test';
+import { breakServer, mendServer } from './failing-server';
 import { type Scene, setScene, TOUR_SERVER } from './scene';
 import { watchActivity } from './settle';
 import type { Leg, Stop, Visitor } from './stop';
@@ -21,8 +22,7 @@ interface Walk {
   language?: Language;
   /** Goes only to each screen's first stop, and does nothing there. */
   isBrief?: boolean;
-  /** Runs in each visitor's browser before they sign in. */
-  prepare?: (person: Person) => Promise<void>;
+  isServerFailing?: boolean;
   look: (sight: Sight) => Promise<void>;
 }
 
@@ -56,7 +56,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
     ],
 
     walk: ({ scene, openApp }, use) =>
-      use(async (leg, { device, language = 'en', isBrief, prepare, look }) => {
+      use(async (leg, { device, language = 'en', isBrief, isServerFailing, look }) => {
         const t = i18n.getFixedT(language);
 
         async function arrive(who: Visitor) {
@@ -66,7 +66,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             ...RIDER_AT,
           });
           const { page } = person;
-          await prepare?.(person);
+          if (isServerFailing) await breakServer(person);
           if (who !== 'guest') {
             const { email, password } = scene.people[who];
             await fill(page, { [t('auth.email')]: email, [t('auth.password')]: password });
@@ -83,7 +83,11 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             await look({ ...visitor, name: nameOf(screen, stop.state, view) });
           }
 
-          await stop.before?.(page);
+          if (stop.before) {
+            await mendServer(visitor);
+            await stop.before(page);
+            if (isServerFailing) await breakServer(visitor);
+          }
           await page.goto(stop.path);
           await see();
           await expect(page, `${screen} is at its URL`).toHaveURL(stop.path);

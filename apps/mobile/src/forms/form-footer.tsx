@@ -1,5 +1,8 @@
 import { useIsMutating } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../data/connection';
+import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { FormError } from './form-error';
 
@@ -23,8 +26,12 @@ export function FormFooter({
 }: FormFooterProps) {
   const { t } = useTranslation();
   const isFilling = useIsMutating({ mutationKey: FILLING_FORM }) > 0;
+  const isOnline = useIsOnline();
   return (
     <>
+      {!isOnline && !formError && (
+        <Banner tone="warning" icon={WifiOff} message={t('errors.offlineForm')} />
+      )}
       <FormError
         message={hasFieldErrors ? (fieldNotice ?? t('errors.problem.invalid-input')) : formError}
       />

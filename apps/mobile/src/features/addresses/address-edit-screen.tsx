@@ -94,6 +94,7 @@ function AddressForm({ address, isFirst }: { address: Address | undefined; isFir
               <FormTextField
                 control={control}
                 name="notes"
+                multiline
                 label={t('addresses.notes')}
                 hint={t('addresses.notesHint')}
               />

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles, useInk } from '../../ui/theme';
-import { contentWidth, space } from '../../ui/tokens';
+import { contentWidth, radius, space } from '../../ui/tokens';
 import { useBreakpoint } from '../../ui/use-breakpoint';
 import { Weave } from '../../ui/weave';
 
@@ -26,15 +26,16 @@ export function AuthLayout({ title, onBack, children }: AuthLayoutProps) {
   const isDesktop = useBreakpoint() === 'desktop';
 
   const brand = (
-    <Row gap="md" style={styles.brand}>
-      <BrandMark size="md" />
-      <Stack gap="none" fills>
-        <Text variant="title" headingLevel={1}>
+    <Stack gap="lg" style={!isDesktop && styles.mat}>
+      {!isDesktop && <Weave color={accent} />}
+      <Row gap="md">
+        <BrandMark />
+        <Text variant={isDesktop ? 'title' : 'heading'} headingLevel={1}>
           {t('common.appName')}
         </Text>
-        {!isDesktop && <Text tone="muted">{t('auth.tagline')}</Text>}
-      </Stack>
-    </Row>
+      </Row>
+      {!isDesktop && <Text variant="title">{t('auth.tagline')}</Text>}
+    </Stack>
   );
 
   return (
@@ -65,7 +66,13 @@ const useStyles = makeStyles(({ tones }) => ({
     backgroundColor: tones.accent.soft,
   },
   tagline: { margin: space.xxxl, maxWidth: contentWidth.dialog, alignSelf: 'center' },
-  brand: { paddingTop: space.lg },
+  mat: {
+    marginTop: space.sm,
+    padding: space.lg,
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    backgroundColor: tones.accent.soft,
+  },
   column: { width: '100%', maxWidth: contentWidth.dialog, alignSelf: 'center' },
   centred: { marginVertical: 'auto' },
 }));

@@ -119,7 +119,11 @@ export function MenuEditor({ menu: { categories }, isArranging, onEditCategory }
             {dishControls(row, row.item)}
           </DishRow>
         ) : (
-          <Section title={row.category.name} trailing={isOwner && headingControls(row)} />
+          <Section
+            title={row.category.name}
+            subtitle={row.category.items.length === 0 ? t('menu.noDishes') : undefined}
+            trailing={isOwner && headingControls(row)}
+          />
         )
       }
     </LongList>

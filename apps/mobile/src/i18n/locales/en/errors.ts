@@ -118,4 +118,5 @@ export const errors = {
     'This hasn’t been loaded on this device yet. It will appear once you’re back online.',
   refused: 'Not available',
   leave: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
+  offlineForm: 'You’re offline. Saving needs a connection.',
 } as const;

@@ -41,4 +41,5 @@ export const menu = {
   priceDelta: 'Extra price',
   priceDeltaHint: 'For a choice that costs less, type a minus: -10',
   addChoice: 'Add choice',
+  noDishes: 'No dishes yet',
 } as const;

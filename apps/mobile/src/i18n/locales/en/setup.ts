@@ -8,7 +8,7 @@ export const setup = {
   phone: 'Restaurant phone',
   logo: 'Logo',
   cover: 'Cover picture',
-  where: 'Where you are and deliver',
+  where: 'Location and delivery area',
   addressLine: 'Street address',
   timezone: 'Time zone',
   radius: 'Delivery radius, in km',

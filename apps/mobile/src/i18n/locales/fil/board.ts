@@ -19,8 +19,7 @@ export const board: Translation<typeof english> = {
     out: 'Walang nasa daan',
     done: 'Wala pang natapos ngayong araw',
   },
-  receipts:
-    'Hindi ito accredited na POS. Laging mag-isyu ng official receipt o rehistradong invoice.',
+  receipts: 'Hindi accredited na POS. Mag-isyu ng official receipt o rehistradong invoice.',
   reconnecting: 'Kumokonekta ulit…',
   reconnectingMessage:
     'Hindi makapasok ang mga bagong order sa device na ito. Naka-save dito ang mga binago mo at ipapadala nang sunod-sunod.',
@@ -28,7 +27,7 @@ export const board: Translation<typeof english> = {
   soundOff: 'Naka-off ang tunog, kaya hindi tutunog ang mga bagong order.',
   soundOn: 'I-on ang tunog',
   dismiss: 'Isara',
-  sample: 'Magpadala ng sample order',
+  sample: 'Sample order',
 
   order: 'Order {{number}}',
   number: '#{{number}}',
@@ -100,7 +99,7 @@ export const board: Translation<typeof english> = {
   testSound: 'I-test ang tunog',
   soundTested: 'Kung wala kang narinig, lakasan ang volume ng device na ito',
   changeRider: 'Palitan ang rider',
-  payments: 'Mga bayad',
+  payments: 'Bayad',
   claimsRinging_one: '{{count}} bayad ang kukumpirmahin',
   claimsRinging_other: '{{count}} bayad ang kukumpirmahin',
   done: 'Tapos',

@@ -119,4 +119,5 @@ export const errors: Translation<typeof english> = {
   offlineAndEmpty: 'Hindi pa ito nalo-load sa device na ito. Lalabas ito kapag online ka na ulit.',
   refused: 'Hindi available',
   leave: { title: 'Itapon ang mga binago mo?', confirm: 'Itapon', cancel: 'Ituloy ang pag-edit' },
+  offlineForm: 'Offline ka. Kailangan ng koneksyon para mag-save.',
 };

@@ -45,4 +45,5 @@ export const menu: Translation<typeof english> = {
   priceDelta: 'Dagdag-presyo',
   priceDeltaHint: 'Kung mas mura ang choice, lagyan ng minus: -10',
   addChoice: 'Dagdag choice',
+  noDishes: 'Wala pang item',
 };

@@ -54,7 +54,7 @@ export const tracking: Translation<typeof english> = {
   keep: 'Ituloy ang order',
   tooLateToCancel: 'Huli na para magkansela rito. Pakitawagan ang kainan.',
   pay: 'Magbayad na',
-  payAgain: 'Subukang magbayad ulit',
+  payAgain: 'Subukan ulit',
   payCash: 'Cash na lang',
   paymentFailed: 'Hindi pumasok ang bayad. Subukan ulit, o mag-cash on delivery.',
 };
