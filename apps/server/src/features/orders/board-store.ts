@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { type Db, lastWrite } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
-import { type PageQuery, rowsToRead } from '../../infra/http/paging';
-import { isBefore } from './order-list-store';
+import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
 interface BoardQuery {
   restaurantId: string;
@@ -15,11 +14,10 @@ interface BoardQuery {
 const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) => {
   const shown = db
     .selectFrom('orders')
-
     .select(['id', 'placedAt', lastWrite])
     .where('restaurantId', '=', restaurantId)
     .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
-    .$if(cursor !== undefined, (query) => query.where(isBefore(cursor)));
+    .where(pastCursor({ cursor }, 'orders', 'placedAt'));
   const startOfDay = db
     .selectFrom('restaurants')
     .select(sql<string>`date_trunc('day', ${now}::timestamptz, timezone)`.as('start'))
@@ -28,27 +26,26 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
     .where('closedAt', 'is', null)
     .orderBy('placedAt', 'desc')
     .orderBy('id', 'desc');
+  // With no upper bound, PostgreSQL expects a third of all orders and may read the whole table.
+  const closed = shown.where(sql<boolean>`closed_at between ${startOfDay} and 'infinity'`);
 
-  return (
-    db
-      .with('open', () => open.limit(rows))
-      // Or PostgreSQL may walk the whole history, newest first, to save itself the sorting.
-      .with(
-        (name) => name('closed').materialized(),
-        () => shown.where('closedAt', '>=', startOfDay),
-      )
-      .selectFrom(
-        sql<{
-          id: string;
-          placedAt: string;
-          lastWrite: string;
-        }>`(table open union all table closed)`.as('board'),
-      )
-      .select(['id', 'lastWrite'])
-      .orderBy('placedAt', 'desc')
-      .orderBy('id', 'desc')
-      .limit(rows)
-  );
+  return db
+    .with('open', () => open.limit(rows))
+    .with(
+      (name) => name('closed').materialized(),
+      () => closed,
+    )
+    .selectFrom((query) =>
+      query
+        .selectFrom('open')
+        .selectAll()
+        .unionAll(query.selectFrom('closed').selectAll())
+        .as('board'),
+    )
+    .select(['id', 'lastWrite'])
+    .orderBy('placedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(rows);
 });
 
 /** Which orders are on a page of the board, each with a mark that changes whenever it does. */
