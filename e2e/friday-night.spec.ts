@@ -273,7 +273,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(board, 'More for order 1');
     await press(board, 'Change rider');
     await press(board, 'Second Rider');
-    await expect(heading(first, 'No deliveries for you yet')).toBeVisible();
+    await expect(heading(first, 'No deliveries right now')).toBeVisible();
     await expect(riderMarker(page)).toBeHidden();
     await press(second, 'Delivered, order 1');
     await expect(text(second, '₱274.00 to hand over')).toBeVisible();

@@ -5,7 +5,8 @@ import { radius, space, target } from '../ui/tokens';
 import { typography } from '../ui/typography';
 import type * as Native from './toast-host';
 
-const UNDER_HEADER = { top: target.large + space.lg };
+/** Clear of a tab bar and a footer's button, and far from the header and the news under it. */
+const ABOVE_BARS = { bottom: target.large * 2 + space.xxl };
 
 export const ToastHost: typeof Native.ToastHost = () => {
   const { colors } = useTheme();
@@ -18,14 +19,14 @@ export const ToastHost: typeof Native.ToastHost = () => {
     borderRadius: radius.md,
     pointerEvents: 'none',
   } as const;
-  // Under the header, because the bottom of a screen belongs to its primary button.
+
   return (
     <Toaster
-      position="top-center"
+      position="bottom-center"
       theme="system"
       visibleToasts={1}
-      offset={UNDER_HEADER}
-      mobileOffset={UNDER_HEADER}
+      offset={ABOVE_BARS}
+      mobileOffset={ABOVE_BARS}
       toastOptions={{ style }}
     />
   );

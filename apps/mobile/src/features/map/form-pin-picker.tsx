@@ -26,7 +26,8 @@ export function FormPinPicker({ lineField, radiusKm }: FormPinPickerProps) {
         lng.field.onChange(point.lng);
       }}
       onPlacePicked={(place) => {
-        if (!getValues(lineField))
+        // A town's name would pass for an address, and leave the rider with no street.
+        if (!getValues(lineField) && place.kind !== 'city')
           setValue(lineField, addressLineOf(place), { shouldValidate: true });
       }}
     />

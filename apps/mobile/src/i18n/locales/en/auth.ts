@@ -9,7 +9,7 @@ export const auth = {
   passwordHint: 'At least 8 characters',
   name: 'Name',
   phone: 'Phone',
-  phoneHint: 'So that a rider can reach you',
+  phoneHint: 'For calls about an order',
   role: 'What brings you here?',
   roles: { customer: 'I want to order', owner: 'I run a restaurant' },
   unreachable: 'Can’t sign in right now',

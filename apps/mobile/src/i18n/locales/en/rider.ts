@@ -1,6 +1,6 @@
 export const rider = {
   title: 'Deliveries',
-  emptyTitle: 'No deliveries for you yet',
+  emptyTitle: 'No deliveries right now',
   emptyMessage: 'Orders that are given to you, and ready ones with no rider, show up here.',
   collect: 'Collect in cash',
   collectNothing: 'Paid. Collect nothing.',

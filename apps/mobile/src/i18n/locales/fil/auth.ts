@@ -12,7 +12,7 @@ export const auth: Translation<typeof english> = {
   passwordHint: 'Hindi bababa sa 8 character',
   name: 'Pangalan',
   phone: 'Phone number',
-  phoneHint: 'Para matawagan ka ng rider',
+  phoneHint: 'Para sa mga tawag tungkol sa order',
   role: 'Ano ang gagawin mo rito?',
   roles: { customer: 'Oorder ako', owner: 'May kainan ako' },
   unreachable: 'Hindi makapag-sign in ngayon',

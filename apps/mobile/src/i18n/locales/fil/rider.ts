@@ -3,7 +3,7 @@ import type { Translation } from './translation';
 
 export const rider: Translation<typeof english> = {
   title: 'Mga delivery',
-  emptyTitle: 'Wala ka pang delivery',
+  emptyTitle: 'Wala kang delivery ngayon',
   emptyMessage:
     'Dito lalabas ang mga order na ibinigay sa iyo, at ang mga handa na pero wala pang rider.',
   collect: 'Sisingiling cash',
