@@ -1,7 +1,7 @@
 import type { Town } from '../../packages/contract/test/town';
 
 /** In the sample town, so that its streets are on the map and its restaurants are neighbours. */
-export const SHOP_PIN = { lat: 15.6248, lng: 120.9568 };
+const SHOP_PIN = { lat: 15.6248, lng: 120.9568 };
 
 const group = (name: string, maxPick: number, prices: Record<string, number>) => ({
   name,

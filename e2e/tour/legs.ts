@@ -17,4 +17,4 @@ type LegName = keyof typeof legs;
 type Toured = { [Name in LegName]: keyof ReturnType<(typeof legs)[Name]> }[LegName];
 
 /** The whole tour. With a route that has no stop this does not compile, and the error names it. */
-export const LEGS: Record<LegName | Exclude<ScreenName, Toured>, Leg> = legs;
+export const LEGS: Record<LegName, Leg> & Record<Exclude<ScreenName, Toured>, Leg> = legs;

@@ -28,7 +28,7 @@ export interface Stop {
   views?: Record<string, Step>;
 }
 
-export type Stops = Record<ScreenName, [Stop, ...Stop[]]>;
+type Stops = Record<ScreenName, [Stop, ...Stop[]]>;
 
 /** Part of the tour. It finds controls through `t`, so that it can be walked in any language. */
 export type Leg = (scene: Scene, t: TFunction) => Partial<Stops>;
