@@ -181,7 +181,7 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
       .toBe(printable);
   }
   await expect(ticket).toHaveText(
-    /^\s*Order record.*2× TapsilogEach: Salted egg<b>No<\/b> onions.*Collect in cash₱279.00Change to bring₱221.00This is not an official receipt or invoice\.\s*$/,
+    /^\s*Order record.*2× TapsilogEach: Salted eggFor the whole order<b>No<\/b> onions.*Collect in cash₱279.00Change to bring₱221.00This is not an official receipt or invoice\.\s*$/,
   );
 
   await expect(text(page, 'in about 21 min')).toBeVisible();

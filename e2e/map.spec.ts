@@ -65,7 +65,7 @@ for (const status of [403, 429]) {
     await expect(text(page, 'Delivering to 12 Sampaguita Street')).toBeVisible();
     await expect(text(page, 'Estimated arrival')).toBeHidden();
     await press(page, 'Back');
-    await expect(button(page, /Sample Kitchen/)).not.toContainText('min');
+    await expect(button(page, /(?<!from )Sample Kitchen/)).not.toContainText('min');
     await openTab(page, 'Profile');
     await press(page, 'Add an address');
     await expect(text(page, /Type the address below/)).toBeVisible();

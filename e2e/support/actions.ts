@@ -27,7 +27,7 @@ export async function signIn(page: Page, { email }: { email: string }, password 
 }
 
 export async function addToCart(page: Page, restaurant: string, dish: string) {
-  await press(page, new RegExp(`(?<!Order again from )${restaurant}`));
+  await press(page, new RegExp(`(?<!from )${restaurant}`));
   await press(page, new RegExp(`^${dish}`));
   await press(page, /^Add to cart/);
 }
