@@ -33,6 +33,7 @@ test('the README’s picture', async ({ openApp }) => {
     await press(page, `Try as ${role}`);
     async function picture() {
       await page.mouse.move(-1, -1);
+      await expect(page.getByText(/^Order update/)).toHaveCount(0);
       await settle();
       return page.screenshot();
     }
