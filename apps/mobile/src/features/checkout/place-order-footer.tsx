@@ -91,7 +91,7 @@ export function PlaceOrderFooter({
       const [fieldError] = error.document.errors ?? [];
       return fieldError ? describeFieldError(fieldError) : describeError(error);
     }
-    return quote.error && isOnline ? describeError(quote.error) : undefined;
+    return undefined;
   }
 
   return (
@@ -102,6 +102,13 @@ export function PlaceOrderFooter({
       {!isInDoubt && !isOnline && <Banner tone="neutral" message={t('checkout.offline')} />}
       <CheckoutBlock quote={quote} />
       <FormError message={failure()} />
+      {quote.error && isOnline && !failure() && (
+        <Banner
+          tone="danger"
+          message={describeError(quote.error)}
+          action={{ label: t('common.retry'), onPress: () => void quote.refetch() }}
+        />
+      )}
       <Button
         size="large"
         label={t('checkout.place')}
