@@ -5,6 +5,8 @@ import { radius, space, target } from '../ui/tokens';
 import { typography } from '../ui/typography';
 import type * as Native from './toast-host';
 
+export const TOAST_SECONDS = 4;
+
 /** Clear of a tab bar and a footer's button, and far from the header and the news under it. */
 const ABOVE_BARS = { bottom: target.large * 2 + space.xxl };
 
