@@ -181,7 +181,7 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
       .toBe(printable);
   }
   await expect(ticket).toHaveText(
-    /^\s*Order record.*2× TapsilogEach: Salted egg<b>No<\/b> onions.*Collect in cash₱279.00Change to bring₱221.00This is not an official receipt or invoice\.\s*$/,
+    /^\s*Order record.*2× TapsilogEach: Salted eggFor the whole order<b>No<\/b> onions.*Collect in cash₱279.00Change to bring₱221.00This is not an official receipt or invoice\.\s*$/,
   );
 
   await expect(text(page, 'in about 21 min')).toBeVisible();
@@ -273,7 +273,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(board, 'More for order 1');
     await press(board, 'Change rider');
     await press(board, 'Second Rider');
-    await expect(heading(first, 'No deliveries for you yet')).toBeVisible();
+    await expect(heading(first, 'No deliveries right now')).toBeVisible();
     await expect(riderMarker(page)).toBeHidden();
     await press(second, 'Delivered, order 1');
     await expect(text(second, '₱274.00 to hand over')).toBeVisible();

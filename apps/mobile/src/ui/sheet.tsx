@@ -12,6 +12,8 @@ import { makeStyles } from './theme';
 import { contentWidth, space, stroke } from './tokens';
 import { useIsWide } from './use-breakpoint';
 
+const LONG_TITLE = 24;
+
 interface SheetProps {
   title: string;
   isOpen: boolean;
@@ -19,9 +21,11 @@ interface SheetProps {
   children: ReactNode;
   /** Stays in view above the keyboard, and holds the primary action. */
   footer?: ReactNode;
+  /** With no control in it, the scrolling area itself takes the focus, so that keys can scroll it. */
+  isTextOnly?: boolean;
 }
 
-export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, children, footer, isTextOnly }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -36,13 +40,21 @@ export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps) 
     >
       <Row style={styles.header}>
         <Stack fills>
-          <Text variant="title" headingLevel={2} numberOfLines={3}>
+          <Text
+            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+            headingLevel={2}
+            numberOfLines={4}
+          >
             {title}
           </Text>
         </Stack>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        tabIndex={isTextOnly ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -3,7 +3,7 @@ import type { Translation } from './translation';
 
 export const rider: Translation<typeof english> = {
   title: 'Mga delivery',
-  emptyTitle: 'Wala ka pang delivery',
+  emptyTitle: 'Wala kang delivery ngayon',
   emptyMessage:
     'Dito lalabas ang mga order na ibinigay sa iyo, at ang mga handa na pero wala pang rider.',
   collect: 'Sisingiling cash',
@@ -15,8 +15,7 @@ export const rider: Translation<typeof english> = {
   take: 'Kunin ang order',
   inKitchen: 'Nasa kusina pa',
   sharing: 'Kita ng customer ang lokasyon mo hanggang maihatid mo ang order.',
-  keepOpen:
-    'Hindi maibabahagi ng browser ang lokasyon mo sa background. Iwang bukas ang page na ito habang bumibiyahe.',
+  keepOpen: 'Iwang bukas ito para makita ang lokasyon mo.',
   denied:
     'Naka-off ang lokasyon, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
   unavailable:
