@@ -65,6 +65,16 @@ const rules = [
     },
   },
   {
+    name: 'features-meet-in-public',
+    // Not an index.ts, which would pull a whole feature into the first screen's script.
+    comment: 'An app feature uses only what another keeps in its public/ folder.',
+    from: { path: `${MOBILE}/features/([^/]+)/`, pathNot: TESTS },
+    to: {
+      path: `${MOBILE}/features/[^/]+/`,
+      pathNot: [`${MOBILE}/features/$1/`, `${MOBILE}/features/[^/]+/public/`],
+    },
+  },
+  {
     name: 'sql-stays-in-stores',
     from: { pathNot: ['-store\\.ts$', `${SERVER}/infra/`, '/migrations/', '/test/', TESTS] },
     to: { path: installed('kysely', 'pg') },

@@ -1,6 +1,6 @@
 // What a customer reaches only after sign-in, Home or a menu.
 export { AddressEditScreen } from '../features/addresses/address-edit-screen';
-export { CompleteProfileScreen } from '../features/auth/complete-profile-screen';
+export { CompleteProfileScreen } from '../features/auth/public/complete-profile-screen';
 export { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
 export { ResetLinkScreen } from '../features/auth/reset-link-screen';
 export { CheckoutScreen } from '../features/checkout/checkout-screen';

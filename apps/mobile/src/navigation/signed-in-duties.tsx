@@ -1,7 +1,7 @@
 import { useWorkplaceIfAny } from '../data/workplace';
 import { useCheckoutRecovery } from '../features/checkout/use-checkout-recovery';
 import { useOrderNotifications } from '../features/notifications/use-order-notifications';
-import { PasswordSheetHost } from '../features/profile/password-sheet';
+import { PasswordSheetHost } from '../features/profile/public/password-sheet';
 import { AlarmBanner } from '../shell/part-stand-ins';
 import { kitchen } from './lazy-parts';
 import { navigateWhenReady } from './navigation-ref';

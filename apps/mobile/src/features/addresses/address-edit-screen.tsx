@@ -17,8 +17,8 @@ import { confirm } from '../../ui/confirm';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
-import { FormPinPicker } from '../map/form-pin-picker';
-import { chooseAddress, updateAddresses, useAddresses } from './use-addresses';
+import { FormPinPicker } from '../map/public/form-pin-picker';
+import { chooseAddress, updateAddresses, useAddresses } from './public/use-addresses';
 
 export function AddressEditScreen({ route }: ScreenProps<'AddressEdit'>) {
   const { t } = useTranslation();

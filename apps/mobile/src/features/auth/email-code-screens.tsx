@@ -7,10 +7,10 @@ import { ShortForm } from '../../forms/short-form';
 import { useContractForm } from '../../forms/use-contract-form';
 import { useGoBack } from '../../navigation/use-go-back';
 import { Banner } from '../../ui/banner';
-import { askForPassword } from '../profile/password-sheet';
-import { EmailField, NewPasswordField, signInFailures } from './auth-fields';
-import { AuthLayout } from './auth-layout';
-import { CodeField, mailCode } from './code-field';
+import { askForPassword } from '../profile/public/password-sheet';
+import { EmailField, NewPasswordField, signInFailures } from './public/auth-fields';
+import { AuthLayout } from './public/auth-layout';
+import { CodeField, mailCode } from './public/code-field';
 
 export function EmailCodeScreen() {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
 import { showToast } from '../../platform/toast';
 import { Text } from '../../ui/text';
-import { NewPasswordField, signInFailures } from './auth-fields';
-import { AuthLayout } from './auth-layout';
+import { NewPasswordField, signInFailures } from './public/auth-fields';
+import { AuthLayout } from './public/auth-layout';
 
 /** Opened by the one-time link that the server's operator gives to someone who is locked out. */
 export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {

@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { signInFailures } from './auth-fields';
+import { signInFailures } from './public/auth-fields';
 
 const ICONS = { customer: ShoppingBag, owner: Store, staff: ChefHat, rider: Bike };
 

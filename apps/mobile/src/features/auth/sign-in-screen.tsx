@@ -11,9 +11,9 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
-import { LanguageSelect } from '../profile/language-select';
-import { EmailField, PasswordField, signInFailures } from './auth-fields';
-import { AuthLayout } from './auth-layout';
+import { LanguageSelect } from '../profile/public/language-select';
+import { EmailField, PasswordField, signInFailures } from './public/auth-fields';
+import { AuthLayout } from './public/auth-layout';
 import { SampleRoles } from './sample-roles';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

@@ -13,8 +13,8 @@ import {
   NewPasswordField,
   RoleField,
   signInFailures,
-} from './auth-fields';
-import { AuthLayout } from './auth-layout';
+} from './public/auth-fields';
+import { AuthLayout } from './public/auth-layout';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();

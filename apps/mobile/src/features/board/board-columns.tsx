@@ -13,7 +13,7 @@ import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useBreakpoint } from '../../ui/use-breakpoint';
 import { OrderCard } from './order-card';
-import { type Board, COLUMNS } from './use-board';
+import { type Board, COLUMNS } from './public/use-board';
 
 type Section = keyof Board;
 

@@ -8,11 +8,11 @@ import { useBoardOrders } from '../../data/orders';
 import { useWorkplace } from '../../data/workplace';
 import { isSoundBlocked, onSoundBlockedChange, unblockSound } from '../../platform/sound';
 import { Banner } from '../../ui/banner';
-import { ChecklistNotice } from '../checklist/checklist-screen';
-import { NotificationPrompt } from '../notifications/notification-prompt';
-import { RushNotices } from '../rush/rush-notices';
+import { ChecklistNotice } from '../checklist/public/checklist-screen';
+import { NotificationPrompt } from '../notifications/public/notification-prompt';
+import { RushNotices } from '../rush/public/rush-notices';
 import { BoardTools } from './board-tools';
-import { QueueNotices } from './queue-notices';
+import { QueueNotices } from './public/queue-notices';
 
 export function BoardNotices() {
   const { t } = useTranslation();

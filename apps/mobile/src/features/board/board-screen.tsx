@@ -12,7 +12,7 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { BoardColumns } from './board-columns';
 import { BoardNotices } from './board-notices';
-import { useBoard } from './use-board';
+import { useBoard } from './public/use-board';
 import { useOfflineChime } from './use-offline-chime';
 
 export function BoardScreen() {

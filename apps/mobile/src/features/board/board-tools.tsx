@@ -12,10 +12,10 @@ import { playOnce } from '../../platform/sound';
 import { showToast } from '../../platform/toast';
 import { Chip } from '../../ui/chip';
 import { ChipRow } from '../../ui/chip-row';
-import { BusySheet } from '../rush/busy-sheet';
-import { PauseSheet } from '../rush/pause-sheet';
-import { PrepSummarySheet } from '../rush/prep-summary-sheet';
-import { SoldOutSheet } from '../rush/sold-out-sheet';
+import { BusySheet } from '../rush/public/busy-sheet';
+import { PauseSheet } from '../rush/public/pause-sheet';
+import { PrepSummarySheet } from '../rush/public/prep-summary-sheet';
+import { SoldOutSheet } from '../rush/public/sold-out-sheet';
 
 export function BoardTools() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useNow } from '../../shell/use-now';
 import { Banner } from '../../ui/banner';
 import { Stack } from '../../ui/stack';
 import { space } from '../../ui/tokens';
-import { useBoard } from './use-board';
+import { useBoard } from './public/use-board';
 import { useBoardNews } from './use-board-news';
 
 const onRouteChange = (listener: () => void) => navigationRef.addListener('state', listener);

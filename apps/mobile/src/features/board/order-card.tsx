@@ -11,12 +11,12 @@ import { Pressable } from '../../ui/pressable';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { NextActions, useNextActions } from '../order-actions/next-actions';
-import { IdClaim } from '../order-record/id-claim';
-import { PaymentState } from '../order-record/payment-state';
-import { ClaimFacts } from './claim-facts';
-import { OrderBadges } from './order-badges';
-import { LateFrame, OrderClock } from './order-clock';
+import { NextActions, useNextActions } from '../order-actions/public/next-actions';
+import { IdClaim } from '../order-record/public/id-claim';
+import { PaymentState } from '../order-record/public/payment-state';
+import { ClaimFacts } from './public/claim-facts';
+import { OrderBadges } from './public/order-badges';
+import { LateFrame, OrderClock } from './public/order-clock';
 import { TicketLines } from './ticket-lines';
 
 export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Note } from '../../ui/note';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { describeOptions } from '../order-record/order-wording';
+import { describeOptions } from '../order-record/public/order-wording';
 
 /** What to cook: quantities first, and no prices to read past. */
 export function TicketLines({ order: { lines, note } }: { order: Order }) {

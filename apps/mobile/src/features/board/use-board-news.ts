@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { ShownOrder } from '../../data/pending-orders';
 import { useUser } from '../../data/session-state';
 import { playOnce } from '../../platform/sound';
-import type { Board } from './use-board';
+import type { Board } from './public/use-board';
 
 interface News {
   kind: 'cancelled' | 'assigned';

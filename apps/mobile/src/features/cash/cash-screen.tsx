@@ -19,7 +19,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { HandoverSheet } from './handover-sheet';
 import { HolderCard } from './holder-card';
-import { useCashHolders, useHandovers } from './use-cash';
+import { useCashHolders, useHandovers } from './public/use-cash';
 
 export function CashScreen() {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { useMoney } from '../../shell/use-money';
 import { AmountRow } from '../../ui/amount-row';
 import { Banner } from '../../ui/banner';
 import { Sheet } from '../../ui/sheet';
-import { reloadCash } from './use-cash';
+import { reloadCash } from './public/use-cash';
 
 const countInput = handoverInput.pick(['received', 'note']);
 

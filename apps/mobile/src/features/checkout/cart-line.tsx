@@ -20,8 +20,8 @@ import { QuantityStepper } from '../../ui/quantity-stepper';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { type CartEntry, replaceLine } from '../cart/cart';
-import { DishSheet } from '../cart/dish-sheet';
+import { type CartEntry, replaceLine } from '../cart/public/cart';
+import { DishSheet } from '../cart/public/dish-sheet';
 
 interface CartLineProps {
   entry: CartEntry;

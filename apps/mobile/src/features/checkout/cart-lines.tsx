@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';
 import { Section } from '../../ui/section';
-import { cart, lineKey } from '../cart/cart';
+import { cart, lineKey } from '../cart/public/cart';
 import { CartLine } from './cart-line';
 
 export function CartLines({

@@ -4,7 +4,7 @@ import { serverNow } from '../../data/server-time';
 import { formatUpcoming } from '../../i18n/format-time';
 import { useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 import type { CartQuote } from './use-cart-quote';
 
 /** Why the order cannot be placed. The first cause shows here, and each line flags its own. */

@@ -8,8 +8,8 @@ import { LoadingScreen } from '../../shell/loading-screen';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { CompleteProfileScreen } from '../auth/complete-profile-screen';
-import { cart } from '../cart/cart';
+import { CompleteProfileScreen } from '../auth/public/complete-profile-screen';
+import { cart } from '../cart/public/cart';
 import { CheckoutForm } from './checkout-form';
 import { GuestCheckout } from './guest-checkout';
 

@@ -6,8 +6,8 @@ import { FieldError } from '../../ui/field-error';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { AddressSheet } from '../addresses/address-sheet';
-import { useDeliveryAddress } from '../addresses/use-addresses';
+import { AddressSheet } from '../addresses/public/address-sheet';
+import { useDeliveryAddress } from '../addresses/public/use-addresses';
 
 export function DeliveryAddress({ isOutOfRange }: { isOutOfRange: boolean }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 import { CartLines } from './cart-lines';
 
 /** A guest can still change the cart here. The fee and any discount come with an account. */

@@ -6,7 +6,7 @@ import { useServerInfo } from '../../data/server-info';
 import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 import { IdDiscountSheet } from './id-discount-sheet';
 import type { CartQuote } from './use-cart-quote';
 

@@ -16,7 +16,7 @@ import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
-import { cart, type CartEntry, idPortionsOf, lineKey } from '../cart/cart';
+import { cart, type CartEntry, idPortionsOf, lineKey } from '../cart/public/cart';
 
 const UNMARKED = { qty: 0, sharedBy: 1 };
 

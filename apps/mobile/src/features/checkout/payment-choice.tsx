@@ -11,7 +11,7 @@ import { useCurrency } from '../../shell/use-money';
 import { Card } from '../../ui/card';
 import { RadioGroup } from '../../ui/radio-group';
 import { TextField } from '../../ui/text-field';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 
 interface PaymentChoiceProps {
   value: PaymentMethod;

@@ -13,7 +13,7 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { setPromoCode } from '../cart/cart';
+import { setPromoCode } from '../cart/public/cart';
 import { type CartQuote, isAboutPromotion } from './use-cart-quote';
 
 export function PromoCodeField({ quote: { request, promoProblem, priced } }: { quote: CartQuote }) {

@@ -2,7 +2,7 @@ import { isRefusal, type OrderRequest } from '@food-delivery/contract';
 import { api } from '../../data/api';
 import { storeOrder } from '../../data/order-cache';
 import { randomId } from '../../platform/random-id';
-import { cart, FOR_NEXT_ORDER, lineKey, mergeLines } from '../cart/cart';
+import { cart, FOR_NEXT_ORDER, lineKey, mergeLines } from '../cart/public/cart';
 
 export const CHECKOUT_KEY = ['checkout'];
 

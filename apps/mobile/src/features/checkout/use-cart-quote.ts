@@ -9,8 +9,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { dishesOf } from '../../data/menu';
 import { serverNow } from '../../data/server-time';
-import { useDeliveryAddress } from '../addresses/use-addresses';
-import { cart, idPortionsOf, usePromoCode } from '../cart/cart';
+import { useDeliveryAddress } from '../addresses/public/use-addresses';
+import { cart, idPortionsOf, usePromoCode } from '../cart/public/cart';
 
 const REFRESH_MS = 30_000;
 

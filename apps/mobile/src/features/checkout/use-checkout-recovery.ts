@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../data/connection';
 import { showToast } from '../../platform/toast';
 import { toastError } from '../../shell/toast-error';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 import { CHECKOUT_KEY, sendCheckout } from './send-checkout';
 
 const FIRST_RESEND_MS = 500;

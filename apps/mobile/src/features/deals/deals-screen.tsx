@@ -20,11 +20,11 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/use-breakpoint';
-import { setPromoCode } from '../cart/cart';
-import { AddressGate, PADDED_SKELETON } from '../home/address-gate';
-import { useNearby } from '../home/use-nearby';
-import { OpenState } from '../restaurant/open-state';
-import { useDealWording } from './use-deal-wording';
+import { setPromoCode } from '../cart/public/cart';
+import { AddressGate, PADDED_SKELETON } from '../home/public/address-gate';
+import { useNearby } from '../home/public/use-nearby';
+import { OpenState } from '../restaurant/public/open-state';
+import { useDealWording } from './public/use-deal-wording';
 
 export function DealsScreen() {
   const { t } = useTranslation();

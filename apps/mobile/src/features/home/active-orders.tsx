@@ -11,8 +11,8 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { contentWidth } from '../../ui/tokens';
-import { OrderProgress } from '../order-record/order-progress';
-import { describeStage } from '../order-record/stage-badge';
+import { OrderProgress } from '../order-record/public/order-progress';
+import { describeStage } from '../order-record/public/stage-badge';
 
 /** Several lie side by side, so that they never push the restaurants off the screen. */
 export function ActiveOrders() {

@@ -10,8 +10,8 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { AddressSheet } from '../addresses/address-sheet';
-import { useDeliveryAddress } from '../addresses/use-addresses';
+import { AddressSheet } from '../addresses/public/address-sheet';
+import { useDeliveryAddress } from '../addresses/public/use-addresses';
 
 /** Where the food goes, with `children` at the far end. */
 export function AddressBar({ children }: { children: ReactNode }) {

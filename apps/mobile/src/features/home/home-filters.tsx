@@ -10,7 +10,7 @@ import { RadioGroup } from '../../ui/radio-group';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 import type { FilterProps } from './home-filter';
 
 interface HomeFiltersProps extends FilterProps {

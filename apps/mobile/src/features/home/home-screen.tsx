@@ -15,17 +15,17 @@ import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/use-breakpoint';
-import { cart } from '../cart/cart';
-import { useCartBar } from '../cart/use-cart-bar';
-import { useFavouriteIds } from '../favourites/use-favourites';
+import { cart } from '../cart/public/cart';
+import { useCartBar } from '../cart/public/use-cart-bar';
+import { useFavouriteIds } from '../favourites/public/use-favourites';
 import { ActiveOrders } from './active-orders';
 import { AddressBar } from './address-bar';
-import { AddressGate, PADDED_SKELETON } from './address-gate';
+import { AddressGate, PADDED_SKELETON } from './public/address-gate';
 import { type FilterProps, NO_FILTER } from './home-filter';
 import { HomeFilters } from './home-filters';
 import { OrderAgain } from './order-again';
 import { RestaurantCard } from './restaurant-card';
-import { useNearby } from './use-nearby';
+import { useNearby } from './public/use-nearby';
 
 const COLUMNS = { phone: 1, tablet: 2, desktop: 3 };
 

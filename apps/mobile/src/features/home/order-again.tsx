@@ -12,8 +12,8 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { contentWidth } from '../../ui/tokens';
-import { useReorder } from '../order-history/use-reorder';
-import { summariseLines } from '../order-record/order-wording';
+import { useReorder } from '../order-history/public/use-reorder';
+import { summariseLines } from '../order-record/public/order-wording';
 
 const MAX_SHOWN = 3;
 

@@ -13,11 +13,11 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { useDealWording } from '../deals/use-deal-wording';
-import { FavouriteButton } from '../favourites/favourite-button';
-import { AverageRating } from '../ratings/rating-views';
-import { DeliveryFacts } from '../restaurant/delivery-facts';
-import { OpenState } from '../restaurant/open-state';
+import { useDealWording } from '../deals/public/use-deal-wording';
+import { FavouriteButton } from '../favourites/public/favourite-button';
+import { AverageRating } from '../ratings/public/rating-views';
+import { DeliveryFacts } from '../restaurant/public/delivery-facts';
+import { OpenState } from '../restaurant/public/open-state';
 
 export const RestaurantCard = memo(function RestaurantCard({
   restaurant,

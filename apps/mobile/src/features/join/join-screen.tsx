@@ -12,8 +12,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { AuthLayout } from '../auth/auth-layout';
-import { CompleteProfileScreen } from '../auth/complete-profile-screen';
+import { AuthLayout } from '../auth/public/auth-layout';
+import { CompleteProfileScreen } from '../auth/public/complete-profile-screen';
 
 /** It exists signed in and signed out, so the invite is still here once the person has signed in. */
 export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {

@@ -12,7 +12,7 @@ import { makeStyles, useInk } from '../../ui/theme';
 import { space, stroke } from '../../ui/tokens';
 import { withDeliveryCircle } from './delivery-circle';
 import { MapMarker } from './map-marker';
-import { reportMapFailure } from './use-map-status';
+import { reportMapFailure } from './public/use-map-status';
 
 const STREET_ZOOM = 16;
 const ZOOM_RANGE = [3, 19] as const;

@@ -13,10 +13,10 @@ import { Fact } from '../../ui/fact';
 import { FieldError } from '../../ui/field-error';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { PlaceSearch } from '../places/place-search';
+import { PlaceSearch } from '../places/public/place-search';
 import { MapFrame } from './map-frame';
 import { PinMap } from './pin-map';
-import { useMapStyle } from './use-map-status';
+import { useMapStyle } from './public/use-map-status';
 
 interface PinPickerProps {
   value: Point | null;

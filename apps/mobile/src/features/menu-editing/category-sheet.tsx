@@ -12,7 +12,7 @@ import { Field } from '../../ui/field';
 import { RadioGroup } from '../../ui/radio-group';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { reloadMenu } from './use-menu-edits';
+import { reloadMenu } from './public/use-menu-edits';
 
 interface CategorySheetProps {
   restaurantId: string;

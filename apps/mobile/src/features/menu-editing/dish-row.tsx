@@ -11,7 +11,7 @@ import { Pressable } from '../../ui/pressable';
 import { Row } from '../../ui/row';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
-import { describeStock } from './describe-stock';
+import { describeStock } from './public/describe-stock';
 
 export function DishRow({
   item,

@@ -23,9 +23,9 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Select } from '../../ui/select';
 import { Stack } from '../../ui/stack';
-import { PhotoField } from '../photos/photo-field';
+import { PhotoField } from '../photos/public/photo-field';
 import { OptionGroupsField } from './option-groups-field';
-import { reloadMenu } from './use-menu-edits';
+import { reloadMenu } from './public/use-menu-edits';
 
 const BLANK = { name: '', description: '', photoUrl: null, available: true, optionGroups: [] };
 

@@ -16,7 +16,7 @@ import { Section } from '../../ui/section';
 import { Switch } from '../../ui/switch';
 import { DishRow } from './dish-row';
 import { MoveButtons } from './move-buttons';
-import { moved, useMenuEdits } from './use-menu-edits';
+import { moved, useMenuEdits } from './public/use-menu-edits';
 
 /** A category's heading, or one of its dishes. `index` is its place among its own kind. */
 interface MenuRow {

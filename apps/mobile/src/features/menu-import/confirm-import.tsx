@@ -7,7 +7,7 @@ import { useGoBack } from '../../navigation/use-go-back';
 import { showToast } from '../../platform/toast';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { reloadMenu } from '../menu-editing/use-menu-edits';
+import { reloadMenu } from '../menu-editing/public/use-menu-edits';
 import { type Previewed, sendMenuFile } from './use-menu-file';
 
 interface ConfirmImportProps {

@@ -11,8 +11,8 @@ import { Count } from '../../ui/count';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { useCashHolders } from '../cash/use-cash';
-import { useUnsettledCount } from '../settle/use-unsettled';
+import { useCashHolders } from '../cash/public/use-cash';
+import { useUnsettledCount } from '../settle/public/use-unsettled';
 
 /** What is gone through at the end of a day. */
 export function ClosingUp() {

@@ -20,8 +20,8 @@ import { Select } from '../../ui/select';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch';
 import { Text } from '../../ui/text';
-import { OpenState } from '../restaurant/open-state';
-import { useKitchen } from '../rush/use-kitchen';
+import { OpenState } from '../restaurant/public/open-state';
+import { useKitchen } from '../rush/public/use-kitchen';
 import { ClosingUp } from './closing-up';
 import { RunningTheRestaurant } from './running-the-restaurant';
 

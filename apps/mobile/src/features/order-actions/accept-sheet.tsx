@@ -8,7 +8,7 @@ import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { act, closeOrderSheet } from './order-sheet';
+import { act, closeOrderSheet } from './public/order-sheet';
 
 const COMMON_MINUTES = [10, 15, 20, 30, 45, 60];
 

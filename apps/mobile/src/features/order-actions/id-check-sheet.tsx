@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { act, closeOrderSheet } from './order-sheet';
+import { act, closeOrderSheet } from './public/order-sheet';
 
 export function IdCheckSheet({ order }: { order: Order }) {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
 import { IdCheckSheet } from './id-check-sheet';
-import { act, closeOrderSheet, useOrderSheet } from './order-sheet';
-import { OtherActions } from './other-actions';
+import { act, closeOrderSheet, useOrderSheet } from './public/order-sheet';
+import { OtherActions } from './public/other-actions';
 import { ReasonSheet } from './reason-sheet';
 import { VoidSheet } from './void-sheet';
 

@@ -7,7 +7,7 @@ import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { act, closeOrderSheet } from './order-sheet';
+import { act, closeOrderSheet } from './public/order-sheet';
 
 const COMMON_REASONS = {
   reject: ['soldOut', 'busy', 'noRider', 'closing'],

@@ -10,7 +10,7 @@ import { Field } from '../../ui/field';
 import { RadioGroup } from '../../ui/radio-group';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { act, closeOrderSheet } from './order-sheet';
+import { act, closeOrderSheet } from './public/order-sheet';
 
 export function VoidSheet({ order }: { order: Order }) {
   const { t } = useTranslation();

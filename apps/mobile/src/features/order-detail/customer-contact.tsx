@@ -10,7 +10,7 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Subtitled } from '../../ui/subtitled';
 import { Text } from '../../ui/text';
-import { BlockButton } from '../blocks/block-button';
+import { BlockButton } from '../blocks/public/block-button';
 
 export function CustomerContact({ order }: { order: Order }) {
   const { t } = useTranslation();

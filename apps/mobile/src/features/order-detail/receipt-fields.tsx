@@ -7,7 +7,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox } from '../../ui/checkbox';
 import { Section } from '../../ui/section';
-import { recordReceipt } from '../receipts/record-receipt';
+import { recordReceipt } from '../receipts/public/record-receipt';
 
 /** Keyed by the saved number, so that it starts afresh when that changes. */
 export function ReceiptFields({ order }: { order: Order }) {

@@ -15,10 +15,10 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Stars } from '../../ui/stars';
 import { Text } from '../../ui/text';
-import { summariseLines } from '../order-record/order-wording';
-import { TestPaymentBadge } from '../order-record/payment-state';
-import { describeStage, StageBadge } from '../order-record/stage-badge';
-import { ReorderButton } from './reorder-button';
+import { summariseLines } from '../order-record/public/order-wording';
+import { TestPaymentBadge } from '../order-record/public/payment-state';
+import { describeStage, StageBadge } from '../order-record/public/stage-badge';
+import { ReorderButton } from './public/reorder-button';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }) {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { Header } from '../../ui/header';
 import type { DateRange } from '../../ui/range-calendar';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { FoundOrders } from './found-orders';
+import { FoundOrders } from './public/found-orders';
 
 const STATUSES = [undefined, 'delivered', 'cancelled', 'rejected', ...ACTIVE_STATUSES] as const;
 

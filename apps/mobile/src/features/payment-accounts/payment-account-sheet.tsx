@@ -16,9 +16,9 @@ import { Divider } from '../../ui/divider';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { blankProof, ProofField } from '../auth/proof-field';
-import { AccountFields } from '../payment/account-rows';
-import { PhotoField } from '../photos/photo-field';
+import { blankProof, ProofField } from '../auth/public/proof-field';
+import { AccountFields } from '../payment/public/account-rows';
+import { PhotoField } from '../photos/public/photo-field';
 import { paymentAccountsQuery } from './use-payment-accounts';
 
 export interface AccountEdit {

@@ -23,7 +23,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { mailCode } from '../auth/code-field';
+import { mailCode } from '../auth/public/code-field';
 import { type AccountEdit, PaymentAccountSheet } from './payment-account-sheet';
 import { paymentAccountsQuery } from './use-payment-accounts';
 

@@ -16,7 +16,7 @@ import { Divider } from '../../ui/divider';
 import { Picture } from '../../ui/picture';
 import { Text } from '../../ui/text';
 import { pictureSize } from '../../ui/tokens';
-import { AccountRows } from './account-rows';
+import { AccountRows } from './public/account-rows';
 
 export function PayeeCard({
   order,

@@ -7,9 +7,9 @@ import { toastError } from '../../shell/toast-error';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { AuthLayout } from '../auth/auth-layout';
-import { mailCode } from '../auth/code-field';
-import { DeleteAccountSheet } from '../profile/delete-account-sheet';
+import { AuthLayout } from '../auth/public/auth-layout';
+import { mailCode } from '../auth/public/code-field';
+import { DeleteAccountSheet } from '../profile/public/delete-account-sheet';
 
 /** An address to give an app store: it works in any browser, and outlasts the sign-in that it needs. */
 export function DeleteAccountScreen() {

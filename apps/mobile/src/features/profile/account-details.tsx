@@ -21,12 +21,12 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { mailCode } from '../auth/code-field';
-import { cart } from '../cart/cart';
-import { DeleteAccountSheet } from './delete-account-sheet';
+import { mailCode } from '../auth/public/code-field';
+import { cart } from '../cart/public/cart';
+import { DeleteAccountSheet } from './public/delete-account-sheet';
 import { ConfirmEmailSheet, ContactSheet } from './detail-sheets';
-import { LanguageSelect } from './language-select';
-import { askForPassword } from './password-sheet';
+import { LanguageSelect } from './public/language-select';
+import { askForPassword } from './public/password-sheet';
 
 type OpenSheet = 'contact' | 'email' | 'delete';
 

@@ -7,8 +7,8 @@ import { ShortForm } from '../../forms/short-form';
 import { useContractForm } from '../../forms/use-contract-form';
 import { showToast } from '../../platform/toast';
 import { Sheet } from '../../ui/sheet';
-import { ContactFields } from '../auth/auth-fields';
-import { CodeField } from '../auth/code-field';
+import { ContactFields } from '../auth/public/auth-fields';
+import { CodeField } from '../auth/public/code-field';
 
 const contactInput = profileInput.pick(['name', 'phone']);
 

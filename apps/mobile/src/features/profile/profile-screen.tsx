@@ -8,7 +8,7 @@ import { Header } from '../../ui/header';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { SavedAddresses } from '../addresses/saved-addresses';
+import { SavedAddresses } from '../addresses/public/saved-addresses';
 import { AccountDetails } from './account-details';
 
 export function ProfileScreen() {

@@ -17,7 +17,7 @@ import { LongList } from '../../ui/long-list';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useDealWording } from '../deals/use-deal-wording';
+import { useDealWording } from '../deals/public/use-deal-wording';
 import { usePromotions } from './use-promotions';
 
 const TONES = {

@@ -8,8 +8,8 @@ import { OfflineBanner } from '../../shell/offline-banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { FoundOrders } from '../past-orders/found-orders';
-import { AverageRating, GivenRating } from './rating-views';
+import { FoundOrders } from '../past-orders/public/found-orders';
+import { AverageRating, GivenRating } from './public/rating-views';
 
 export function RatingsScreen() {
   const { t } = useTranslation();

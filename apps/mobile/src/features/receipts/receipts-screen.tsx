@@ -12,9 +12,9 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { ignoreDoubleTap } from '../../ui/tap-shield';
-import { QueueNotices } from '../board/queue-notices';
-import { FoundOrders } from '../past-orders/found-orders';
-import { recordReceipt } from './record-receipt';
+import { QueueNotices } from '../board/public/queue-notices';
+import { FoundOrders } from '../past-orders/public/found-orders';
+import { recordReceipt } from './public/record-receipt';
 
 export function ReceiptsScreen() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Checkbox } from '../../ui/checkbox';
 import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { describeDay } from '../restaurant/hours-sheet';
+import { describeDay } from '../restaurant/public/hours-sheet';
 import { DayHoursSheet } from './day-hours-sheet';
 
 export function HoursField() {

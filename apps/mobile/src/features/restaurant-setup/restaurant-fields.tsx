@@ -13,8 +13,8 @@ import { Divider } from '../../ui/divider';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
-import { FormPinPicker } from '../map/form-pin-picker';
-import { PhotoField } from '../photos/photo-field';
+import { FormPinPicker } from '../map/public/form-pin-picker';
+import { PhotoField } from '../photos/public/photo-field';
 import { HoursField } from './hours-field';
 
 interface RestaurantFieldsProps {

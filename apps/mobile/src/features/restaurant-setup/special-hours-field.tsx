@@ -16,7 +16,7 @@ import { ListCard } from '../../ui/list-card';
 import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { describeDay } from '../restaurant/hours-sheet';
+import { describeDay } from '../restaurant/public/hours-sheet';
 import { DayHoursSheet } from './day-hours-sheet';
 
 /** Holidays and other dates on which the weekly hours do not hold. */

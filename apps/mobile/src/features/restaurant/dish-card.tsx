@@ -15,7 +15,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
-import { cart } from '../cart/cart';
+import { cart } from '../cart/public/cart';
 
 export const DishCard = memo(function DishCard({
   item,

@@ -11,10 +11,10 @@ import { OfflineBanner } from '../../shell/offline-banner';
 import { QueryView } from '../../shell/query-view';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { addToCart } from '../cart/cart';
-import { DishSheet } from '../cart/dish-sheet';
-import { useCartBar } from '../cart/use-cart-bar';
-import { FavouriteButton } from '../favourites/favourite-button';
+import { addToCart } from '../cart/public/cart';
+import { DishSheet } from '../cart/public/dish-sheet';
+import { useCartBar } from '../cart/public/use-cart-bar';
+import { FavouriteButton } from '../favourites/public/favourite-button';
 import { MenuList } from './menu-list';
 
 export function RestaurantScreen({ route }: ScreenProps<'Restaurant'>) {

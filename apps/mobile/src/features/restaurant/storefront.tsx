@@ -14,14 +14,14 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/use-breakpoint';
-import { useDeliveryAddress } from '../addresses/use-addresses';
-import { cart, setPromoCode, usePromoCode } from '../cart/cart';
-import { FulfilmentChoice } from '../cart/fulfilment-choice';
-import { useDealWording } from '../deals/use-deal-wording';
-import { AverageRating } from '../ratings/rating-views';
-import { DeliveryFacts } from './delivery-facts';
-import { HoursSheet } from './hours-sheet';
-import { OpenState } from './open-state';
+import { useDeliveryAddress } from '../addresses/public/use-addresses';
+import { cart, setPromoCode, usePromoCode } from '../cart/public/cart';
+import { FulfilmentChoice } from '../cart/public/fulfilment-choice';
+import { useDealWording } from '../deals/public/use-deal-wording';
+import { AverageRating } from '../ratings/public/rating-views';
+import { DeliveryFacts } from './public/delivery-facts';
+import { HoursSheet } from './public/hours-sheet';
+import { OpenState } from './public/open-state';
 
 /** The top of a menu: who this is, whether they can deliver, and their deals. */
 export function Storefront({ restaurant }: { restaurant: Restaurant }) {

@@ -15,11 +15,11 @@ import { Note } from '../../ui/note';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { OrderBadges } from '../board/order-badges';
-import { act, askAbout } from '../order-actions/order-sheet';
-import { IdClaim } from '../order-record/id-claim';
-import { summariseLines } from '../order-record/order-wording';
-import { TestPaymentBadge } from '../order-record/payment-state';
+import { OrderBadges } from '../board/public/order-badges';
+import { act, askAbout } from '../order-actions/public/order-sheet';
+import { IdClaim } from '../order-record/public/id-claim';
+import { summariseLines } from '../order-record/public/order-wording';
+import { TestPaymentBadge } from '../order-record/public/payment-state';
 import { CashAtDoor } from './cash-at-door';
 
 export const DeliveryCard = memo(function DeliveryCard({ order }: { order: ShownOrder }) {

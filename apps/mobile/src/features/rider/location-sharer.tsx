@@ -4,7 +4,7 @@ import { useUser } from '../../data/session-state';
 import { i18n } from '../../i18n';
 import { onForegroundChange } from '../../platform/connectivity';
 import { startSharingLocation, stopSharingLocation } from '../../platform/location-sharing';
-import { useBoard } from '../board/use-board';
+import { useBoard } from '../board/public/use-board';
 import { ordersOut } from './report-position';
 
 export const useSharing = create<{ state?: 'started' | 'denied' | 'unavailable' }>(() => ({}));

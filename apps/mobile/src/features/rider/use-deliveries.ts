@@ -1,5 +1,5 @@
 import { useUser } from '../../data/session-state';
-import { useBoard } from '../board/use-board';
+import { useBoard } from '../board/public/use-board';
 
 /** The rider's own orders, the most pressing first, and then the ready ones that nobody has taken. */
 export function useDeliveries() {

@@ -18,8 +18,8 @@ import { EvenRow } from '../../ui/even-row';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { AccountRows } from '../payment/account-rows';
-import { reloadClaims } from './use-unsettled';
+import { AccountRows } from '../payment/public/account-rows';
+import { reloadClaims } from './public/use-unsettled';
 
 export function ClaimQuestion({ claim, onRefund }: { claim: ClaimToSettle; onRefund: () => void }) {
   const { t } = useTranslation();

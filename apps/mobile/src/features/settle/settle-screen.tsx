@@ -10,11 +10,11 @@ import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
-import { QueueNotices } from '../board/queue-notices';
-import { OrderSummary } from '../past-orders/order-summary';
+import { QueueNotices } from '../board/public/queue-notices';
+import { OrderSummary } from '../past-orders/public/order-summary';
 import { ClaimQuestion, RefundSheet } from './claim-question';
-import { OwnerDecisions } from './owner-decisions';
-import { useUnsettled } from './use-unsettled';
+import { OwnerDecisions } from './public/owner-decisions';
+import { useUnsettled } from './public/use-unsettled';
 
 export function SettleScreen() {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { formatPhone } from '../../i18n/format-phone';
 import { formatDateTime, formatTime } from '../../i18n/format-time';
 import { describeStatus } from '../../i18n/language';
 import { PRINT_POLICY } from '../../ui/print-policy';
-import { describeOptions, totalsOf } from '../order-record/order-wording';
+import { describeOptions, totalsOf } from '../order-record/public/order-wording';
 
 /** Each roll's width, and how much of it a thermal head can print on. */
 const PRINTABLE_MM = { 58: 48, 80: 72 };

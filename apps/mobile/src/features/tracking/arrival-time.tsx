@@ -6,7 +6,7 @@ import { useNow } from '../../shell/use-now';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { useIsMapDown } from '../map/use-map-status';
+import { useIsMapDown } from '../map/public/use-map-status';
 
 /** Past this, "any moment now" would be a promise that nobody has made. */
 const GRACE_MINUTES = 5;

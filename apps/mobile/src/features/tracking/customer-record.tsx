@@ -8,10 +8,10 @@ import { Divider } from '../../ui/divider';
 import { Fact } from '../../ui/fact';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { IdClaim } from '../order-record/id-claim';
-import { OrderLines } from '../order-record/order-lines';
-import { OrderTotals } from '../order-record/order-totals';
-import { PaymentState } from '../order-record/payment-state';
+import { IdClaim } from '../order-record/public/id-claim';
+import { OrderLines } from '../order-record/public/order-lines';
+import { OrderTotals } from '../order-record/public/order-totals';
+import { PaymentState } from '../order-record/public/payment-state';
 
 export function CustomerRecord({ order }: { order: Order }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../shell/use-now';
 import { Fact } from '../../ui/fact';
 import { Stack } from '../../ui/stack';
-import { MapView } from '../map/map-view';
+import { MapView } from '../map/public/map-view';
 
 export function DeliveryMap({
   order,

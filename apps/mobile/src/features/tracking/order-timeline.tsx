@@ -6,7 +6,7 @@ import { describeStatus } from '../../i18n/language';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { Timeline, type TimelineStep } from '../../ui/timeline';
-import { stepsOf } from '../order-record/order-progress';
+import { stepsOf } from '../order-record/public/order-progress';
 
 function stepState({ status, timeline }: Order, step: OrderStatus): TimelineStep['state'] {
   if (!timeline[step]) return 'upcoming';

@@ -19,8 +19,8 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { OrderProgress } from '../order-record/order-progress';
-import { describeStage } from '../order-record/stage-badge';
+import { OrderProgress } from '../order-record/public/order-progress';
+import { describeStage } from '../order-record/public/stage-badge';
 import { ArrivalTime } from './arrival-time';
 
 function detailOf(order: Order, t: TFunction): string {

@@ -1,0 +1,39 @@
+import type { Order } from '@food-delivery/contract';
+import type { WaitingClaim } from '@food-delivery/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useMoney } from '../../../shell/use-money';
+import { Badge } from '../../../ui/badge';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+
+/** What to look for in the restaurant's wallet. */
+export function ClaimFacts({
+  order,
+  claim: { reference, account, isRepeated },
+}: {
+  order: Order;
+  claim: WaitingClaim;
+}) {
+  const { t } = useTranslation();
+  const money = useMoney();
+
+  return (
+    <Stack gap="xs">
+      <Text variant="title" isTabular>
+        {money(order.total)}
+      </Text>
+      <Text variant="strong" isTabular selectable>
+        {t('transfer.referenceIs', { reference })}
+      </Text>
+      {account ? (
+        <Text variant="small" tone="muted">
+          {t('transfer.sentTo', { account })}
+        </Text>
+      ) : null}
+      {isRepeated && (
+        <Badge tone="danger" isSolid icon={TriangleAlert} label={t('transfer.repeated')} />
+      )}
+    </Stack>
+  );
+}

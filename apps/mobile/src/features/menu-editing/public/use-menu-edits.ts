@@ -1,0 +1,87 @@
+import type { AvailabilityInput, Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
+import { useMutation } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+import { menuQuery } from '../../../data/menu';
+import { queryClient } from '../../../data/query-client';
+import { toastError } from '../../../shell/toast-error';
+
+export const reloadMenu = (restaurantId: string) =>
+  queryClient.invalidateQueries(menuQuery(restaurantId));
+
+interface QuickEdit {
+  show: (categories: MenuCategory[]) => MenuCategory[];
+  send: () => Promise<unknown>;
+}
+
+export function moved<Item>(items: Item[], from: number, step: number): Item[] {
+  const rest = items.filter((_, index) => index !== from);
+  return [
+    ...rest.slice(0, from + step),
+    ...items.slice(from, from + 1),
+    ...rest.slice(from + step),
+  ];
+}
+
+function withAvailability(item: MenuItem, { available, choiceId }: AvailabilityInput): MenuItem {
+  if (!choiceId) return { ...item, available };
+  const optionGroups = item.optionGroups.map((group) => ({
+    ...group,
+    choices: group.choices.map((choice) =>
+      choice.id === choiceId ? { ...choice, available } : choice,
+    ),
+  }));
+  return { ...item, optionGroups };
+}
+
+const idsOf = (things: { id: string }[]) => ({ ids: things.map(({ id }) => id) });
+
+/** Edits that show at once, go to the server in order, and are taken back if it refuses. */
+export function useMenuEdits(restaurantId: string) {
+  const { queryKey } = menuQuery(restaurantId);
+  const { mutate } = useMutation({
+    mutationKey: queryKey,
+    scope: { id: restaurantId },
+    mutationFn: ({ send }: QuickEdit) => send(),
+    async onMutate({ show }): Promise<Menu | undefined> {
+      await queryClient.cancelQueries({ queryKey });
+      const before = queryClient.getQueryData(queryKey);
+      queryClient.setQueryData(
+        queryKey,
+        before && { ...before, categories: show(before.categories) },
+      );
+      return before;
+    },
+    onError(error, _edit, before) {
+      queryClient.setQueryData(queryKey, before);
+      toastError(error);
+    },
+    onSettled() {
+      if (queryClient.isMutating({ mutationKey: queryKey }) === 1) void reloadMenu(restaurantId);
+    },
+  });
+
+  return {
+    setAvailability: ({ id: itemId }: MenuItem, body: AvailabilityInput) =>
+      mutate({
+        show: (all) =>
+          all.map((category) => ({
+            ...category,
+            items: category.items.map((item) =>
+              item.id === itemId ? withAvailability(item, body) : item,
+            ),
+          })),
+        send: () => api.setItemAvailability({ params: { restaurantId, itemId }, body }),
+      }),
+    sortCategories: (categories: MenuCategory[]) =>
+      mutate({
+        show: () => categories,
+        send: () => api.sortCategories({ params: { restaurantId }, body: idsOf(categories) }),
+      }),
+    sortItems: (categoryId: string, items: MenuItem[]) =>
+      mutate({
+        show: (all) =>
+          all.map((category) => (category.id === categoryId ? { ...category, items } : category)),
+        send: () => api.sortItems({ params: { restaurantId, categoryId }, body: idsOf(items) }),
+      }),
+  };
+}

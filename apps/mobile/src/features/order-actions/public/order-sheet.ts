@@ -1,0 +1,33 @@
+import type { Order } from '@food-delivery/contract';
+import { minutesAfter, type StaffCommand } from '@food-delivery/domain';
+import { create } from 'zustand';
+import { giveCommand } from '../../../data/command-queue';
+import { serverNow } from '../../../data/server-time';
+import { onAccountChange } from '../../../data/session-state';
+import { ignoreDoubleTap } from '../../../ui/tap-shield';
+
+export type SheetKind =
+  'accept' | 'reject' | 'assign' | 'callOff' | 'failDelivery' | 'void' | 'checkId' | 'more';
+
+/** Held apart from the cards, which move and are recycled while a question about one is open. */
+export const useOrderSheet = create<{ open?: { kind: SheetKind; order: Order } }>(() => ({}));
+
+export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined });
+onAccountChange(closeOrderSheet);
+
+export const askAbout = (order: Order, kind: SheetKind) =>
+  useOrderSheet.setState({ open: { kind, order } });
+
+export function act(order: Order, command: StaffCommand): void {
+  closeOrderSheet();
+  ignoreDoubleTap();
+  giveCommand(order, command);
+}
+
+/** Only for the moment before the server gives the real deadline. */
+const USUAL_TIMEOUT_MINUTES = 10;
+
+export function answerClaim(order: Order, type: 'confirmClaim' | 'refuseClaim'): void {
+  const expiresAt = minutesAfter(serverNow(), USUAL_TIMEOUT_MINUTES).toISOString();
+  if (order.claim) act(order, { type, claimId: order.claim.id, expiresAt });
+}

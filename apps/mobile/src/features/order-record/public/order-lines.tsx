@@ -1,0 +1,49 @@
+import type { Order } from '@food-delivery/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMoney } from '../../../shell/use-money';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
+
+/** What was ordered, with the names and prices that it had then. */
+export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+
+  return (
+    <Stack role="list">
+      {order.lines.map(({ qty, name, options, note, lineTotal }, index) => (
+        <Row key={index} accessible role="listitem" align="flex-start">
+          <Text variant="strong" tone="accent" isTabular style={styles.quantity}>
+            {t('orderRecord.quantity', { count: qty })}
+          </Text>
+          <Stack gap="none" fills>
+            <Row align="flex-start" justify="space-between">
+              <Text variant="strong">{name}</Text>
+              <Text isTabular style={styles.amount}>
+                {money(lineTotal)}
+              </Text>
+            </Row>
+            {options.length > 0 && (
+              <Text variant="small" tone="muted">
+                {options.map((option) => option.name).join(', ')}
+              </Text>
+            )}
+            {note ? (
+              <Text variant="label" tone="warning">
+                {note}
+              </Text>
+            ) : null}
+          </Stack>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { minWidth: space.xl, flexShrink: 0 },
+  amount: { flexShrink: 0 },
+});

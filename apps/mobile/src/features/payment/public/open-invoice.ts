@@ -1,0 +1,10 @@
+import type { Invoice } from '@food-delivery/contract';
+import { catchUpOn } from '../../../data/order-cache';
+import { withReachableUrls } from '../../../data/server-info';
+import { openPaymentPage } from '../../../platform/links';
+
+/** Shows the provider's page. Only the server knows how it ended, so the order is fetched after. */
+export async function openInvoice(orderId: string, invoice: Invoice): Promise<void> {
+  await openPaymentPage(withReachableUrls(invoice.invoice_url));
+  catchUpOn(orderId);
+}
