@@ -33,41 +33,47 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
   const isPickup = cart.use(({ fulfilment }) => fulfilment === 'pickup') && restaurant.offersPickup;
   const [isShowingHours, setIsShowingHours] = useState(false);
   const { id, name, coverUrl, logoUrl, minOrder, deals } = restaurant;
+  const isWide = useIsWide();
+  const Halves = isWide ? Row : Stack;
 
   return (
     <>
       <Card padding="none" gap="none">
-        <Picture
-          uri={pictureUri(coverUrl)}
-          name={name}
-          aspectRatio={useIsWide() ? 4.2 : 2.3}
-          corner="none"
-        />
-        <Stack padding="md">
-          <Row gap="md">
-            <Picture uri={pictureUri(logoUrl)} name={name} size="sm" />
-            <Stack gap="xs" fills>
-              <OpenState restaurant={restaurant} />
-              <AverageRating restaurant={restaurant} />
-              {minOrder > 0 && (
-                <Text variant="small" tone="muted">
-                  {t('restaurant.minOrder', { amount: money(minOrder) })}
-                </Text>
-              )}
-            </Stack>
-            <IconButton
-              icon={Info}
-              label={t('restaurant.hours')}
-              onPress={() => setIsShowingHours(true)}
+        <Halves gap="none">
+          <Stack fills={isWide}>
+            <Picture
+              uri={pictureUri(coverUrl)}
+              name={name}
+              aspectRatio={isWide ? 2.8 : 2.3}
+              corner="none"
             />
-          </Row>
-          <DeliveryFacts
-            restaurant={restaurant}
-            distanceKm={address && distanceKm(restaurant, address)}
-          />
-        </Stack>
+          </Stack>
+          <Stack padding="md" fills={isWide}>
+            <Row gap="md">
+              <Picture uri={pictureUri(logoUrl)} name={name} size="sm" />
+              <Stack gap="xs" fills>
+                <OpenState restaurant={restaurant} />
+                <AverageRating restaurant={restaurant} />
+                {minOrder > 0 && (
+                  <Text variant="small" tone="muted">
+                    {t('restaurant.minOrder', { amount: money(minOrder) })}
+                  </Text>
+                )}
+              </Stack>
+              <IconButton
+                icon={Info}
+                label={t('restaurant.hours')}
+                onPress={() => setIsShowingHours(true)}
+              />
+            </Row>
+            <DeliveryFacts
+              restaurant={restaurant}
+              distanceKm={address && distanceKm(restaurant, address)}
+            />
+            {restaurant.offersPickup && <FulfilmentChoice />}
+          </Stack>
+        </Halves>
       </Card>
-      {restaurant.offersPickup && <FulfilmentChoice />}
       {address && !isPickup && !deliversTo(restaurant, address) && (
         <Banner tone="warning" message={t('errors.problem.out-of-range')} />
       )}
