@@ -15,13 +15,7 @@ export type AccessTokens = ReturnType<typeof createAccessTokens>;
 export function createAccessTokens(key: string, clock: Clock) {
   const signToken = createSigner({ key, algorithm: 'HS256' });
   // The library reads only the system clock, so expiry is checked here.
-  const verifyToken = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-    cache: true,
-    cacheKeyBuilder: (token) => token,
-  });
+  const verifyToken = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   const nowInSeconds = () => Math.floor(clock.now().getTime() / 1000);
 
   return {
