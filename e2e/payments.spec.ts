@@ -39,6 +39,8 @@ async function orderByTransfer(page: Page, restaurant = 'Sample Kitchen', dish =
 async function claim(page: Page, reference: string) {
   await fill(page, { 'Reference number': reference });
   await press(page, 'I’ve sent it');
+  // The app steps back through the browser's history, which would undo a `goto` made meanwhile.
+  await expect(page).toHaveURL(/\/orders\/[^/]+$/);
 }
 
 async function download(page: Page, name: string) {
