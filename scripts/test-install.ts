@@ -11,7 +11,9 @@ import { ROOT } from './lib/root';
 import { npm } from './lib/run';
 import { runScript } from './lib/run-script';
 
-const BUILD_TOOLS = /(^|node_modules\/)(@?expo|react|metro|esbuild|typescript|tsx)[^/]*$/;
+// expo-server-sdk is not one: it is the server's HTTP client for push, and depends on none of them.
+const BUILD_TOOLS =
+  /(^|node_modules\/)(@?expo(?!-server-sdk$)|react|metro|esbuild|typescript|tsx)[^/]*$/;
 
 function runNpm(cwd: string, ...args: string[]) {
   const [program, ...rest] = npm(...args);
