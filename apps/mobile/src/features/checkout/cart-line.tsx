@@ -22,6 +22,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { type CartEntry, replaceLine } from '../cart/public/cart';
 import { DishSheet } from '../cart/public/dish-sheet';
+import { LineDetails } from '../order-record/public/line-details';
 
 interface CartLineProps {
   entry: CartEntry;
@@ -55,16 +56,7 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
           <Text variant="strong" isStruck={isGone}>
             {name}
           </Text>
-          {options ? (
-            <Text variant="small" tone="muted">
-              {options}
-            </Text>
-          ) : null}
-          {note ? (
-            <Text variant="label" tone="warning">
-              {note}
-            </Text>
-          ) : null}
+          <LineDetails options={options} note={note} />
         </Stack>
       </Row>
       {problem && <FieldError message={describeProblem()} />}

@@ -6,6 +6,7 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
+import { LineDetails } from './line-details';
 
 /** What was ordered, with the names and prices that it had then. */
 export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
@@ -26,16 +27,7 @@ export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
                 {money(lineTotal)}
               </Text>
             </Row>
-            {options.length > 0 && (
-              <Text variant="small" tone="muted">
-                {options.map((option) => option.name).join(', ')}
-              </Text>
-            )}
-            {note ? (
-              <Text variant="label" tone="warning">
-                {note}
-              </Text>
-            ) : null}
+            <LineDetails options={options.map((option) => option.name).join(', ')} note={note} />
           </Stack>
         </Row>
       ))}
