@@ -1,7 +1,21 @@
-import { button, choose, heading, press } from './support/actions';
+import { button, card, choose, heading, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve', settings: { MAX_WAITING_ORDERS: '100' } } });
+
+/** react-native-web reports a new size in a task of its own, which this holds back. */
+const HOLD_SIZE_REPORTS = `
+  window.held = [];
+  window.ResizeObserver = class extends ResizeObserver {
+    constructor(report) {
+      super((entries) => {
+        const { setTimeout } = window;
+        window.setTimeout = (task) => held.push(task);
+        report(entries);
+        window.setTimeout = setTimeout;
+      });
+    }
+  };`;
 
 const upTo = (count: number) => Array.from({ length: count }, (_, at) => at + 1);
 
@@ -68,4 +82,22 @@ test('a menu under checkout does not draw all of its dishes', async ({ town, ope
   await expect(button(page, 'Sign in')).toBeVisible();
 
   expect(await page.getByText(/^Dish \d+$/).count()).toBeLessThan(15);
+});
+
+test('a list may shrink while a busy browser is still measuring its cards', async ({
+  town,
+  openAs,
+}) => {
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  const [first] = [await shop.order(customer), await shop.order(await town.newCustomer())];
+  const { page } = await openAs(shop.owner, 'tablet');
+  await page.addInitScript(HOLD_SIZE_REPORTS);
+  await page.reload();
+  await expect(card(page, 'New', '2')).toBeVisible();
+
+  await customer.api.cancelOrder({ params: { orderId: first.id }, idempotencyKey: '', body: {} });
+  await expect(card(page, 'Done today', '1')).toBeVisible();
+
+  // A report that throws fails this call.
+  expect(await page.evaluate('held.map((report) => report()).length')).toBeGreaterThan(1);
 });

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { ListCellProps } from './list-cell';
 
 const GUESSED_HEIGHT = 200;
@@ -36,7 +36,7 @@ function sizeOf(cell: Element) {
   };
 }
 
-export function ListCell({ index, ref, ...props }: ListCellProps) {
+export function ListCell({ index, ref, onLayout, ...props }: ListCellProps) {
   const view = useRef<View & Element>(null);
   useImperativeHandle(ref, () => view.current && sizeOf(view.current), []);
 
@@ -45,5 +45,11 @@ export function ListCell({ index, ref, ...props }: ListCellProps) {
     if (view.current?.parentElement) putInOrder(view.current.parentElement);
   }, [index]);
 
-  return <View {...props} {...{ dataSet: { index } }} ref={view} />;
+  // A browser reports a size in a later task. By then the list may have shrunk and renumbered the
+  // cell, and FlashList throws on an index that it no longer has.
+  function reportSize(event: LayoutChangeEvent) {
+    if (view.current && indexOf(view.current) === index) onLayout?.(event);
+  }
+
+  return <View {...props} {...{ dataSet: { index } }} onLayout={reportSize} ref={view} />;
 }
