@@ -1,5 +1,4 @@
 import type { Compilable } from 'kysely';
-import type { FieldDef } from 'pg';
 import type { Db } from './database';
 
 /** Stands for one of a statement's values while its query is being built. */
@@ -35,33 +34,13 @@ export function prepare<Given extends object, Row>(
     const shape = keys.join();
     const statement = statements.get(shape) ?? compile(db, keys);
     statements.set(shape, statement);
-    const { rows, fields } = await db.sendNamed(
+    const rows = await db.sendNamed(
       statement,
       statement.parameters.map((value) => (value instanceof Slot ? values[value.key] : value)),
     );
-    return toObjects(rows, fields) as Row[];
+    return rows as Row[];
   }
 
   const first = async (db: Db, given: Given): Promise<Row | undefined> => (await all(db, given))[0];
   return { all, first };
-}
-
-const camelNames = new Map<string, string>();
-
-function camelNameOf({ name }: FieldDef): string {
-  const camel =
-    camelNames.get(name) ?? name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
-  camelNames.set(name, camel);
-  return camel;
-}
-
-function toObjects(rows: unknown[][], fields: FieldDef[]): Values[] {
-  const names = fields.map(camelNameOf);
-  // Copies of one object share its layout, which makes them quicker to fill and read.
-  const blank: Values = Object.fromEntries(names.map((name) => [name, null]));
-  return rows.map((row) => {
-    const object = { ...blank };
-    names.forEach((name, column) => (object[name] = row[column]));
-    return object;
-  });
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { type RowReader, rowReaderFor, runNamed } from './named-query';
 
 /** A statement that PostgreSQL parses and plans once for each connection. */
 export interface NamedStatement {
@@ -26,11 +27,15 @@ function openSession(client: pg.PoolClient) {
   const newPrefix = () => randomBytes(6).toString('hex');
   let prefix = newPrefix();
   const { stream } = client.connection;
+  const rowReaders = new Map<string, RowReader>();
 
   /** `pg` also closes a statement whose values it could not send, and still takes it to be prepared. */
   function renameIfUnusable(error: unknown): never {
-    if (!(error instanceof pg.DatabaseError) || error.code === OUTDATED_STATEMENT)
+    if (!(error instanceof pg.DatabaseError) || error.code === OUTDATED_STATEMENT) {
       prefix = newPrefix();
+    }
+    // Its own stack leads only to the socket.
+    if (error instanceof Error) Error.captureStackTrace(error);
     throw error;
   }
 
@@ -51,11 +56,13 @@ function openSession(client: pg.PoolClient) {
       stream.cork();
       return () => stream.uncork();
     },
-    sendNamed({ id, sql }: NamedStatement, values: unknown[]) {
+    async sendNamed({ id, sql }: NamedStatement, values: unknown[]) {
       gather();
-      return client
-        .query<unknown[]>({ name: `${prefix}_${id}`, text: sql, values, rowMode: 'array' })
-        .catch(renameIfUnusable);
+      const name = `${prefix}_${id}`;
+      const { columns, cells } = await runNamed(client, name, sql, values).catch(renameIfUnusable);
+      const readRow = rowReaders.get(name) ?? rowReaderFor(client, columns);
+      rowReaders.set(name, readRow);
+      return cells.map(readRow);
     },
   };
 }
