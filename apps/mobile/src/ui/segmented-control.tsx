@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { makeStyles } from './theme';
-import { radius, space, stroke } from './tokens';
+import { radius, space } from './tokens';
 
 interface Segment<Value> {
   value: Value;
@@ -52,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={hasCount ? t('common.labelWithValue', { label, value: count }) : label}
             aria-selected={isSelected}
             onPress={() => onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, hasCount && styles.counted, isSelected && styles.selected]}
           >
             {hasCount && (
               <Text variant="heading" tone={isSelected ? ink : countInk} isTabular>
@@ -73,18 +73,20 @@ const useStyles = makeStyles(({ colors }) => ({
   track: {
     flexGrow: 0,
     flexShrink: 0,
-    borderRadius: radius.md + space.xs,
+    borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },
-  segments: { flexGrow: 1, padding: space.xs },
+  segments: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.xs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.md,
     borderRadius: radius.md,
-    outlineOffset: stroke.thin,
+    // The track would clip a focus ring drawn outside it.
+    outlineOffset: -space.xs,
   },
-  selected: { backgroundColor: colors.text },
+  counted: { paddingHorizontal: space.xs },
+  selected: { backgroundColor: colors.text, outlineColor: colors.ground },
 }));

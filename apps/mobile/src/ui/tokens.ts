@@ -11,7 +11,7 @@ export const target = { normal: 48, large: 60 } as const;
 
 export const iconSize = { sm: 16, md: 20, lg: 24, xl: 40 } as const;
 
-export const pictureSize = { sm: 48, md: 64, lg: 96 } as const;
+export const pictureSize = { sm: 48, md: 64, dish: 88, lg: 96 } as const;
 
 export const contentWidth = {
   tile: 288,

@@ -35,9 +35,9 @@ export const DishCard = memo(function DishCard({
   const ink = available ? 'default' : 'muted';
 
   return (
-    <Card padding="md" onPress={available ? () => onOpen(id) : undefined} style={styles.card}>
+    <Card padding="sm" onPress={available ? () => onOpen(id) : undefined} style={styles.card}>
       <Row gap="md" align="stretch">
-        <Stack gap="xs" fills justify="space-between">
+        <Stack gap="xs" fills justify="space-between" style={styles.words}>
           <Stack gap="none">
             <Text variant="strong" tone={ink}>
               {name}
@@ -56,7 +56,7 @@ export const DishCard = memo(function DishCard({
             {count > 0 && <Badge tone="accent" label={t('restaurant.inCart', { count })} />}
           </Row>
         </Stack>
-        <Picture uri={pictureUri(photoUrl)} name={name} size="lg" isDimmed={!available} />
+        <Picture uri={pictureUri(photoUrl)} name={name} size="dish" isDimmed={!available} />
       </Row>
       {available && <AddMark />}
     </Card>
@@ -74,10 +74,11 @@ const AddMark = memo(function AddMark() {
 
 const useStyles = makeStyles(({ tones }) => ({
   card: { flex: 1 },
+  words: { paddingLeft: space.xs },
   add: {
     position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
+    right: space.xs,
+    bottom: space.xs,
     padding: space.xs,
     borderRadius: radius.full,
     backgroundColor: tones.accent.solid,

@@ -8,8 +8,9 @@ export const deals = {
   anyOrder: 'On any order',
   until: 'Until {{date}}',
   use: 'Use',
+  ticket: '{{headline}} · Use',
+  ticketUsed: '{{headline}} at checkout',
   useNamed: 'Use {{code}} at {{name}}',
-  applied: '{{code}} will be applied at checkout',
   emptyTitle: 'No deals near you right now',
   emptyMessage: 'When a restaurant that delivers to you runs one, it shows up here.',
 } as const;

@@ -2,6 +2,7 @@ export const restaurant = {
   title: 'Restaurant',
   categories: 'Menu categories',
   minOrder: '{{amount}} minimum',
+  offers: 'Pickup and deals',
   hours: 'Hours and address',
   allDay: 'Open all day',
   weekday: {

@@ -11,8 +11,9 @@ export const deals: Translation<typeof english> = {
   anyOrder: 'Sa kahit anong order',
   until: 'Hanggang {{date}}',
   use: 'Gamitin',
+  ticket: '{{headline}} · Gamitin',
+  ticketUsed: '{{headline}} sa checkout',
   useNamed: 'Gamitin ang {{code}} sa {{name}}',
-  applied: 'Ia-apply ang {{code}} sa checkout',
   emptyTitle: 'Walang promo malapit sa iyo ngayon',
   emptyMessage: 'Kapag may promo ang kainang naghahatid sa iyo, lalabas ito rito.',
 };

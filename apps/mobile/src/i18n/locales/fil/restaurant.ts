@@ -5,6 +5,7 @@ export const restaurant: Translation<typeof english> = {
   title: 'Kainan',
   categories: 'Mga kategorya ng menu',
   minOrder: '{{amount}} minimum',
+  offers: 'Pickup at mga deal',
   hours: 'Oras at address',
   allDay: 'Bukas 24 oras',
   weekday: {
