@@ -8,6 +8,8 @@ const TALLEST = 3000;
 const FADE_MS = 100;
 const MAP_FADE_MS = 900;
 
+export const DEVICE_AT = { 360: 'phone', 1280: 'tablet' } as const;
+
 export const fileFor = (folder: string, name: string) =>
   path.join(ROOT, 'screenshots', folder, `${name}.png`);
 

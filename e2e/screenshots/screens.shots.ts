@@ -1,8 +1,6 @@
 import { LEGS } from '../tour/legs';
 import { type Sight, test } from '../tour/test';
-import { capture, captureBothSchemes, captureWhole } from './capture';
-
-const DEVICE_AT = { 360: 'phone', 1280: 'tablet' } as const;
+import { capture, captureBothSchemes, captureWhole, DEVICE_AT } from './capture';
 
 async function captureOffline(sight: Sight, folder: string) {
   sight.expectError('offline');

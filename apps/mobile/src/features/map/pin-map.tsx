@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MapCanvas } from '../../platform/map';
 import type { MapStyle } from '../../platform/map-props';
 import { IconButton } from '../../ui/icon-button';
 import { Stack } from '../../ui/stack';
@@ -12,10 +11,12 @@ import { makeStyles, useInk } from '../../ui/theme';
 import { space, stroke } from '../../ui/tokens';
 import { withDeliveryCircle } from './delivery-circle';
 import { MapMarker } from './map-marker';
-import { reportMapFailure } from './public/use-map-status';
+import { TownMap } from './town-map';
 
 const STREET_ZOOM = 16;
 const ZOOM_RANGE = [3, 19] as const;
+/** A phone's map is half a tile tall, and one tile spans the world at zoom 0. */
+const DEGREES_AT_ZOOM_0 = 180;
 
 interface PinMapProps {
   mapStyle: MapStyle;
@@ -59,15 +60,16 @@ export function PinMap({ mapStyle, value, onChange, radiusKm }: PinMapProps) {
 
   return (
     <>
-      <MapCanvas
+      <TownMap
         label={t('map.pin')}
         mapStyle={drawnStyle}
         camera={camera}
+        middle={middle}
+        degrees={DEGREES_AT_ZOOM_0 / 2 ** camera.zoom}
         onCenterPicked={(point) => {
           setPinned(point);
           onChange(point);
         }}
-        onFailure={reportMapFailure}
       />
       <View style={styles.upperHalf}>
         <MapMarker

@@ -14,6 +14,7 @@ import { FieldError } from '../../ui/field-error';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { PlaceSearch } from '../places/public/place-search';
+import { hasNoStreets } from './distance-grid';
 import { MapFrame } from './map-frame';
 import { PinMap } from './pin-map';
 import { useMapStyle } from './public/use-map-status';
@@ -64,7 +65,7 @@ export function PinPicker({ value, onChange, onPlacePicked, radiusKm, isMissing 
             )}
           </MapFrame>
           <Text variant="small" tone="muted">
-            {t('map.pinHint')}
+            {t(mapStyle && hasNoStreets(mapStyle) ? 'map.pinHintWithoutStreets' : 'map.pinHint')}
           </Text>
         </Stack>
       )}

@@ -2,13 +2,13 @@ import type { Point } from '@food-delivery/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapCanvas } from '../../../platform/map';
 import type { MapCamera } from '../../../platform/map-props';
 import { Banner } from '../../../ui/banner';
 import { MapFrame } from '../map-frame';
 import { MapMarker, type MarkerLook } from '../map-marker';
+import { TownMap } from '../town-map';
 import { useGlide } from '../use-glide';
-import { reportMapFailure, useMapStyle } from './use-map-status';
+import { useMapStyle } from './use-map-status';
 
 /** About 50 m, which keeps two markers on one spot from zooming in without end. */
 const MARGIN_DEGREES = 0.0005;
@@ -21,21 +21,28 @@ interface MapViewProps {
   isCompact?: boolean;
 }
 
-function useCameraAround(points: Point[]): MapCamera {
+function useViewAround(points: Point[]) {
   const lats = points.map(({ lat }) => lat);
   const lngs = points.map(({ lng }) => lng);
   const west = Math.min(...lngs) - MARGIN_DEGREES;
   const south = Math.min(...lats) - MARGIN_DEGREES;
   const east = Math.max(...lngs) + MARGIN_DEGREES;
   const north = Math.max(...lats) + MARGIN_DEGREES;
-  return useMemo(() => ({ bounds: [west, south, east, north] }), [west, south, east, north]);
+  return useMemo(
+    () => ({
+      camera: { bounds: [west, south, east, north] } satisfies MapCamera,
+      middle: { lat: (south + north) / 2, lng: (west + east) / 2 },
+      degrees: Math.max(north - south, east - west),
+    }),
+    [west, south, east, north],
+  );
 }
 
 /** A map to look at: it frames its markers, and leaves scrolling to the screen. */
 export function MapView({ label, markers, fallback, isCompact }: MapViewProps) {
   const { t } = useTranslation();
   const { mapStyle, isUnavailable } = useMapStyle();
-  const camera = useCameraAround(markers);
+  const view = useViewAround(markers);
   const rider = useGlide(markers.find(({ kind }) => kind === 'rider'));
 
   if (isUnavailable)
@@ -49,15 +56,7 @@ export function MapView({ label, markers, fallback, isCompact }: MapViewProps) {
   });
   return (
     <MapFrame mapStyle={mapStyle} isCompact={isCompact}>
-      {mapStyle && (
-        <MapCanvas
-          label={label}
-          mapStyle={mapStyle}
-          camera={camera}
-          markers={drawn}
-          onFailure={reportMapFailure}
-        />
-      )}
+      {mapStyle && <TownMap {...view} label={label} mapStyle={mapStyle} markers={drawn} />}
     </MapFrame>
   );
 }

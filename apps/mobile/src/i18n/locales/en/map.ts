@@ -1,8 +1,11 @@
 export const map = {
   unavailable: 'The map isn’t available right now.',
+  noStreets: 'No street map yet. A square is {{side}}.',
   copyright: 'Map credits',
   pin: 'Pin on the map',
   pinHint: 'Drag the map, or tap it, to put the pin on the exact spot.',
+  pinHintWithoutStreets:
+    'If you are at the address, use your location. Otherwise search for the town and drag the map.',
   pinMissing: 'Search for a place, use your location or tap the map',
   pinMissingWithoutMap: 'Search for a place or use your location',
   withoutMap:

@@ -3,9 +3,12 @@ import type { Translation } from './translation';
 
 export const map: Translation<typeof english> = {
   unavailable: 'Hindi available ang mapa ngayon.',
+  noStreets: 'Wala pang mga kalye. {{side}} bawat kahon.',
   copyright: 'Credits ng mapa',
   pin: 'Pin sa mapa',
   pinHint: 'I-drag o i-tap ang mapa para mailagay ang pin sa eksaktong lugar.',
+  pinHintWithoutStreets:
+    'Kung nasa address ka, gamitin ang lokasyon mo. Kung hindi, hanapin ang bayan at i-drag ang mapa.',
   pinMissing: 'Maghanap ng lugar, gamitin ang lokasyon mo o i-tap ang mapa',
   pinMissingWithoutMap: 'Maghanap ng lugar o gamitin ang lokasyon mo',
   withoutMap:
