@@ -69,6 +69,7 @@ test('two boards ring until the last order is answered, and a cancellation sound
   await accept(stove, '2');
   await expect.poll(bothRing).toEqual([false, false]);
 
+  await press(stove, 'Tools');
   await press(stove, 'Test sound');
   expect([await chimes(stove), await stove.evaluate('locks')]).toEqual([
     ['cancelled', 'new_order'],
@@ -108,6 +109,7 @@ test('staff pause, go busy and sell out from the board, and the customer sees ea
   const { page } = await openAs(await town.newCustomer(), 'phone');
   await expect(text(page, '21 min')).toBeVisible();
 
+  await press(board, 'Tools');
   await press(board, 'Pause');
   await expect(button(board, /^Until next opening, \w+ 12:00 AM$/)).toBeVisible();
   await press(board, 'For 30 minutes');
@@ -117,10 +119,12 @@ test('staff pause, go busy and sell out from the board, and the customer sees ea
   await press(other, 'Resume');
   await expect(text(board, /^Orders are paused/)).toBeHidden();
 
+  await press(board, 'Tools');
   await press(board, 'Busy');
   await press(board, 'Add 20 min');
   await expect(text(other, /^Busy: 20 min added to every estimate until /)).toBeVisible();
 
+  await press(board, 'Tools');
   await press(board, 'Sold out');
   await toggle(board, 'Adobo');
   await choose(board, 'Until switched back');
@@ -358,6 +362,7 @@ test('the owner enters receipts, voids a wrong delivery and blocks its customer'
     await press(page, `Issued, order ${number}`);
   };
 
+  await press(page, 'Tools');
   await press(page, 'Receipts to issue');
   await enter('1', '0041');
   await expect(button(page, 'Issued, order 1')).toBeHidden();

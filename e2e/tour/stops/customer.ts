@@ -57,7 +57,7 @@ export const customerStops = (({ shop, addressId }, t) => {
       {
         who: 'customer',
         path: `/app/address/${addressId}`,
-        views: { delete: pressing(t('addresses.delete')) },
+        views: { credits: pressing(/is fictional$/), delete: pressing(t('addresses.delete')) },
       },
       { who: 'newCustomer', state: 'empty', path: '/app/address' },
     ],

@@ -34,7 +34,9 @@ export const entranceStops = (({ shop, emptyShop, inviteToken, mail }, t) => {
         },
       },
     ],
-    SignUp: [{ who: 'guest', path: '/app/sign-up' }],
+    SignUp: [
+      { who: 'guest', path: '/app/sign-up', views: { invalid: pressing(t('auth.signUp')) } },
+    ],
     EmailCode: [
       {
         who: 'guest',

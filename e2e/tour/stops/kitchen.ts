@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Order } from '../../../packages/contract/src';
+import { button } from '../../support/actions';
 import { pressing, starting } from '../steps';
 import type { Leg, Stop } from '../stop';
 
@@ -21,6 +22,15 @@ export const kitchenStops = (({ orders }, t) => {
       await pressing(...buttons)(page);
     };
 
+  /** A wide board shows its tools, and has no button that opens them. */
+  const tool =
+    (...labels: string[]) =>
+    async (page: Page) => {
+      const opener = button(page, t('board.openTools'));
+      if (await opener.isVisible()) await opener.click();
+      await pressing(...labels)(page);
+    };
+
   return {
     Board: [
       {
@@ -29,15 +39,16 @@ export const kitchenStops = (({ orders }, t) => {
         views: {
           accept: pressing(actionOn(t('board.action.accept'), orders.placed)),
           reject: pressing(actionOn(t('board.action.reject'), orders.placed)),
-          pause: pressing(t('rush.pause')),
-          busy: pressing(t('rush.busy')),
-          'sold-out': pressing(t('rush.soldOut')),
-          'to-cook': pressing(t('rush.toCook')),
-          payments: column(t('board.payments')),
-          preparing: column(t('board.column.preparing')),
+          tools: tool(),
+          pause: tool(t('rush.pause')),
+          busy: tool(t('rush.busy')),
+          'sold-out': tool(t('rush.soldOut')),
+          'to-cook': tool(t('rush.toCook')),
+          payments: column(t('board.segment.payments')),
+          preparing: column(t('board.segment.preparing')),
           more: pressing(t('board.moreFor', { number: orders.preparing.number })),
-          rider: column(t('board.column.ready'), actionOn(t('board.action.assign'), orders.ready)),
-          done: column(t('board.done')),
+          rider: column(t('board.segment.ready'), actionOn(t('board.action.assign'), orders.ready)),
+          done: column(t('board.segment.done')),
         },
       },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/orders' },
@@ -81,7 +92,10 @@ export const kitchenStops = (({ orders }, t) => {
       {
         who: 'owner',
         path: '/app/kitchen/settle',
-        views: { refund: pressing(t('settle.recordRefund')) },
+        views: {
+          refund: pressing(t('settle.recordRefund')),
+          'no-money': pressing(t('settle.noMoney')),
+        },
       },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/settle' },
     ],

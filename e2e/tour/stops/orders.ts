@@ -21,7 +21,7 @@ export const orderStops = (({ orders }, t) => {
       tracking('preparing'),
       tracking('pickup'),
       tracking('delivered'),
-      tracking('claimed'),
+      tracking('claimed', { cash: pressing(t('tracking.payCash')) }),
       tracking('notReceived'),
       tracking('refundDue', { account: pressing(t('transfer.askRefundAccount')) }),
     ],

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { choose, press } from '../../support/actions';
+import { choose, fill, press } from '../../support/actions';
 import { pressing, starting } from '../steps';
 import type { Leg, Stop } from '../stop';
 
@@ -24,6 +24,11 @@ export const ownerStops = (({ shop }, t) => {
     const chooser = page.waitForEvent('filechooser');
     await press(page, t('menuImport.chooseFile'));
     await (await chooser).setFiles(MENU_FILE);
+  }
+
+  async function leaveUnsaved(page: Page) {
+    await fill(page, { [t('promotions.code')]: 'MERIENDA' });
+    await press(page, t('common.back'));
   }
 
   return {
@@ -57,10 +62,26 @@ export const ownerStops = (({ shop }, t) => {
         views: { holiday: pressing(t('setup.addSpecialHours')) },
       },
     ],
-    Promotions: fullAndEmpty('sampleOwner', 'promotions'),
-    PromotionEdit: [{ who: 'sampleOwner', path: '/app/kitchen/promotion' }],
+    Promotions: fullAndEmpty('sampleOwner', 'promotions', {
+      edit: pressing(/% off/),
+      end: pressing(t('promotions.end')),
+    }),
+    PromotionEdit: [
+      {
+        who: 'sampleOwner',
+        path: '/app/kitchen/promotion',
+        views: { invalid: pressing(t('common.save')), unsaved: leaveUnsaved },
+      },
+    ],
     Staff: [
-      { who: 'owner', path: '/app/kitchen/staff', views: { invite: pressing(t('staff.invite')) } },
+      {
+        who: 'owner',
+        path: '/app/kitchen/staff',
+        views: {
+          invite: pressing(t('staff.invite')),
+          remove: pressing(t('common.removeNamed', { label: 'Sample Rider' })),
+        },
+      },
     ],
     PaymentAccounts: fullAndEmpty('owner', 'payments', { add: pressing(t('paymentAccounts.add')) }),
     Blocked: fullAndEmpty('owner', 'blocked'),

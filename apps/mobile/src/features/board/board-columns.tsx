@@ -12,8 +12,10 @@ import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useBreakpoint } from '../../ui/use-breakpoint';
+import { NewOrders } from './new-orders';
 import { OrderCard } from './order-card';
 import { type Board, COLUMNS } from './public/use-board';
+import { SampleOrderButton } from './sample-order-button';
 
 type Section = keyof Board;
 
@@ -82,9 +84,10 @@ function Segments({ board }: { board: Board }) {
   // With no new order to look at, the payment that is ringing takes its place.
   const wanted = chosen === 'new' && board.new.length === 0 ? 'payments' : chosen;
   const shown = sections.includes(wanted) ? wanted : 'new';
+  const [firstNew] = board.new;
   const options = sections.map((value) => ({
     value,
-    label: t(value === 'payments' || value === 'done' ? `board.${value}` : `board.column.${value}`),
+    label: t(`board.segment.${value}`),
     count: board[value].length,
     isUrgent: isUrgent(value, board[value]),
   }));
@@ -104,7 +107,11 @@ function Segments({ board }: { board: Board }) {
           </Text>
         )}
       </Stack>
-      <Cards key={shown} section={shown} orders={board[shown]} columns={columns} />
+      {shown === 'new' && columns === 1 && firstNew ? (
+        <NewOrders orders={board.new} first={firstNew} />
+      ) : (
+        <Cards key={shown} section={shown} orders={board[shown]} columns={columns} />
+      )}
     </>
   );
 }
@@ -119,11 +126,15 @@ interface CardsProps {
 function Cards({ section, orders, ...layout }: CardsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPhone = useBreakpoint() === 'phone';
   const empty =
     section === 'payments' ? undefined : (
-      <Text tone="muted" align="center" style={styles.empty}>
-        {t(`board.empty.${section}`)}
-      </Text>
+      <Stack align="center" style={styles.empty}>
+        <Text tone="muted" align="center">
+          {t(`board.empty.${section}`)}
+        </Text>
+        {section === 'new' && isPhone && <SampleOrderButton />}
+      </Stack>
     );
 
   return (
@@ -135,7 +146,7 @@ function Cards({ section, orders, ...layout }: CardsProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  segments: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  segments: { paddingHorizontal: space.lg, paddingTop: space.xs },
   columns: { padding: space.lg, paddingTop: space.sm },
   pane: { overflow: 'hidden', borderRadius: radius.lg, backgroundColor: colors.sunken },
   fills: { flex: 1 },

@@ -8,22 +8,23 @@ import { useBoardOrders } from '../../data/orders';
 import { useWorkplace } from '../../data/workplace';
 import { isSoundBlocked, onSoundBlockedChange, unblockSound } from '../../platform/sound';
 import { Banner } from '../../ui/banner';
+import { useIsWide } from '../../ui/use-breakpoint';
 import { ChecklistNotice } from '../checklist/public/checklist-screen';
 import { NotificationPrompt } from '../notifications/public/notification-prompt';
 import { RushNotices } from '../rush/public/rush-notices';
-import { BoardTools } from './board-tools';
+import { ToolChips } from './board-tools';
 import { QueueNotices } from './public/queue-notices';
 
 export function BoardNotices() {
   const { t } = useTranslation();
-
+  const isWide = useIsWide();
   const { restaurantId, isOwner } = useWorkplace();
   const hasHadOrders = useQuery(kitchenQuery(restaurantId)).data?.hasHadOrders;
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
 
   return (
     <>
-      <Banner tone="neutral" icon={ReceiptText} message={t('board.receipts')} />
+      {isWide && <Banner tone="neutral" icon={ReceiptText} message={t('board.receipts')} />}
       <QueueNotices />
       {isMuted && (
         <Banner
@@ -36,7 +37,7 @@ export function BoardNotices() {
       <RushNotices />
       {isOwner && hasHadOrders === false && <FirstOrderNotice restaurantId={restaurantId} />}
       <NotificationPrompt isAtWork />
-      <BoardTools />
+      {isWide && <ToolChips />}
     </>
   );
 }

@@ -1,37 +1,50 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../data/api';
-import { storeOrder } from '../../data/order-cache';
-import { useServerInfo } from '../../data/server-info';
 import { useWorkplace } from '../../data/workplace';
 import { QueryView } from '../../shell/query-view';
-import { toastError } from '../../shell/toast-error';
 import { useAwakeWhileFocused } from '../../shell/use-awake-while-focused';
-import { Button } from '../../ui/button';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { useIsWide } from '../../ui/use-breakpoint';
 import { BoardColumns } from './board-columns';
 import { BoardNotices } from './board-notices';
+import { ToolsButton } from './board-tools';
 import { useBoard } from './public/use-board';
+import { SampleOrderButton } from './sample-order-button';
 import { useOfflineChime } from './use-offline-chime';
 
 export function BoardScreen() {
-  const { t } = useTranslation();
-  const { restaurantId, restaurantName } = useWorkplace();
   useAwakeWhileFocused();
   useOfflineChime();
-  const isDemo = useServerInfo()?.isDemo;
-  const actions = isDemo && <SampleOrderButton restaurantId={restaurantId} />;
 
   return (
-    <Screen
-      isFixed
-      width="full"
-      header={<Header title={t('board.title')} subtitle={restaurantName} actions={actions} />}
-      banner={<BoardNotices />}
-    >
+    <Screen isFixed width="full" header={<BoardHeader />} banner={<BoardNotices />}>
       <LiveBoard />
     </Screen>
+  );
+}
+
+function BoardHeader() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { restaurantName } = useWorkplace();
+
+  return (
+    <>
+      {!isWide && (
+        <Text role="status" variant="caption" tone="neutral" align="center" style={styles.strip}>
+          {t('board.receiptsInShort')}
+        </Text>
+      )}
+      <Header
+        title={t('board.title')}
+        subtitle={restaurantName}
+        actions={isWide ? <SampleOrderButton /> : <ToolsButton />}
+      />
+    </>
   );
 }
 
@@ -40,19 +53,6 @@ function LiveBoard() {
   return <QueryView query={useBoard()}>{(board) => <BoardColumns board={board} />}</QueryView>;
 }
 
-function SampleOrderButton({ restaurantId }: { restaurantId: string }) {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => api.sendSampleOrder({ params: { restaurantId } }),
-    onSuccess: (order) => storeOrder(order),
-    onError: toastError,
-  });
-  return (
-    <Button
-      variant="secondary"
-      label={t('board.sample')}
-      isLoading={isPending}
-      onPress={() => mutate()}
-    />
-  );
-}
+const useStyles = makeStyles(({ tones }) => ({
+  strip: { padding: space.xs, backgroundColor: tones.neutral.soft },
+}));

@@ -9,6 +9,14 @@ export const board = {
     out: 'Out',
     done: 'Done today',
   },
+  segment: {
+    payments: 'Payments',
+    new: 'New',
+    preparing: 'Preparing',
+    ready: 'Ready',
+    out: 'Out',
+    done: 'Done',
+  },
   empty: {
     new: 'New orders ring here',
     preparing: 'Nothing is cooking',
@@ -17,6 +25,7 @@ export const board = {
     done: 'Nothing has finished today',
   },
   receipts: 'Not an accredited POS. Always issue an official receipt or registered invoice.',
+  receiptsInShort: 'Always issue an official receipt or registered invoice.',
   reconnecting: 'Reconnecting…',
   reconnectingMessage:
     'New orders can’t reach this device. Your changes are saved here and sent in order.',
@@ -51,6 +60,7 @@ export const board = {
     void: 'Void order',
   },
   actionOn: '{{action}}, order {{number}}',
+  acceptNumber: 'Accept #{{number}}',
   acceptTitle: 'Accept order {{number}}',
   prepQuestion: 'How long until it is ready?',
   otherMinutes: 'Another time, in minutes',
@@ -93,11 +103,10 @@ export const board = {
   cancelledNews_other: 'Orders {{numbers}} were cancelled.',
   gotIt: 'Got it',
   tools: 'Kitchen tools',
+  openTools: 'Tools',
   testSound: 'Test sound',
   soundTested: 'If you heard no ring, turn up this device’s volume',
   changeRider: 'Change rider',
-  payments: 'Payments',
   claimsRinging_one: '{{count}} payment to confirm',
   claimsRinging_other: '{{count}} payments to confirm',
-  done: 'Done',
 } as const;

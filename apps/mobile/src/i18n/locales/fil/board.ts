@@ -12,6 +12,14 @@ export const board: Translation<typeof english> = {
     out: 'Papunta na',
     done: 'Tapos na',
   },
+  segment: {
+    payments: 'Bayad',
+    new: 'Bago',
+    preparing: 'Niluluto',
+    ready: 'Handa',
+    out: 'Papunta',
+    done: 'Tapos',
+  },
   empty: {
     new: 'Dito tutunog ang mga bagong order',
     preparing: 'Walang niluluto',
@@ -20,6 +28,7 @@ export const board: Translation<typeof english> = {
     done: 'Wala pang natapos ngayong araw',
   },
   receipts: 'Hindi accredited na POS. Mag-isyu ng official receipt o rehistradong invoice.',
+  receiptsInShort: 'Mag-isyu ng official receipt o rehistradong invoice.',
   reconnecting: 'Kumokonekta ulit…',
   reconnectingMessage:
     'Hindi makapasok ang mga bagong order sa device na ito. Naka-save dito ang mga binago mo at ipapadala nang sunod-sunod.',
@@ -54,6 +63,7 @@ export const board: Translation<typeof english> = {
     void: 'I-void',
   },
   actionOn: '{{action}}, order {{number}}',
+  acceptNumber: 'Tanggapin ang #{{number}}',
   acceptTitle: 'Tanggapin ang order {{number}}',
   prepQuestion: 'Gaano katagal bago maging handa?',
   otherMinutes: 'Ibang tagal, sa minuto',
@@ -96,11 +106,10 @@ export const board: Translation<typeof english> = {
   cancelledNews_other: 'Kinansela ang order {{numbers}}.',
   gotIt: 'Sige',
   tools: 'Mga tool sa kusina',
+  openTools: 'Mga tool',
   testSound: 'I-test ang tunog',
   soundTested: 'Kung wala kang narinig, lakasan ang volume ng device na ito',
   changeRider: 'Palitan ang rider',
-  payments: 'Bayad',
   claimsRinging_one: '{{count}} bayad ang kukumpirmahin',
   claimsRinging_other: '{{count}} bayad ang kukumpirmahin',
-  done: 'Tapos',
 };

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, View } from 'react-native';
+import type { ShownOrder } from '../../data/pending-orders';
+import { Button } from '../../ui/button';
+import { LongList } from '../../ui/long-list';
+import { makeStyles } from '../../ui/theme';
+import { space, stroke, target } from '../../ui/tokens';
+import { askAbout } from '../order-actions/public/order-sheet';
+import { OrderCard } from './order-card';
+
+/** Reject and the card's padding lie under Accept. */
+const UNDER_ACCEPT = target.normal + space.md;
+
+/** A phone's New column. While the first order is too long to show its Accept, one is pinned below. */
+export function NewOrders({ orders, first }: { orders: ShownOrder[]; first: ShownOrder }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [room, setRoom] = useState(Infinity);
+  const [heights, setHeights] = useState<Record<string, number>>({});
+  const [isScrolledTo, setIsScrolledTo] = useState(false);
+  const overflow = (heights[first.id] ?? 0) - UNDER_ACCEPT - room;
+  const followScroll = ({ contentOffset }: NativeScrollEvent) =>
+    setIsScrolledTo(contentOffset.y > 0 && contentOffset.y >= overflow);
+  const noteHeight = (id: string, height: number) =>
+    setHeights((known) => (known[id] === height ? known : { ...known, [id]: height }));
+
+  return (
+    <View style={styles.fills} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+      <LongList
+        items={orders}
+        keyOf={({ id }) => id}
+        onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
+      >
+        {(order) => (
+          // The key keeps a press that began on one order from ending on a recycled card.
+          <View
+            key={order.id}
+            onLayout={({ nativeEvent: { layout } }) => noteHeight(order.id, layout.height)}
+          >
+            <OrderCard order={order} />
+          </View>
+        )}
+      </LongList>
+      {overflow > 0 && !isScrolledTo && (
+        <View style={styles.pinned}>
+          <Button
+            size="large"
+            label={t('board.acceptNumber', { number: first.number })}
+            onPress={() => askAbout(first, 'accept')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fills: { flex: 1 },
+  pinned: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderTopWidth: stroke.thin,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));
