@@ -50,6 +50,7 @@ export async function bundleWebApp(webDir: string) {
     loader: { '.js': 'jsx', '.png': 'file', '.wav': 'file' },
     alias: {
       'react-native': 'react-native-web',
+      'react-native-svg': './src/platform/browser-svg.ts',
       // Its published build is CommonJS, which would bring in the whole of react-native-web.
       '@shopify/flash-list': '@shopify/flash-list/src/index.ts',
     },

@@ -11,6 +11,7 @@ import { setLocationHandler } from './platform/location-sharing';
 import './platform/sound';
 import { ToastHost } from './platform/toast';
 import { CrashScreen } from './shell/crash-screen';
+import { SchemeProvider } from './ui/color-scheme';
 import { DialogHost } from './ui/dialog-host';
 import { TapShield } from './ui/tap-shield';
 
@@ -19,16 +20,18 @@ setLocationHandler(reportPosition);
 
 export function App() {
   return (
-    <SafeAreaProvider>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <AppNavigation />
-        </ErrorBoundary>
-      </PersistQueryClientProvider>
-      <TapShield />
-      <DialogHost />
-      <ToastHost />
-      <StatusBar style="auto" />
-    </SafeAreaProvider>
+    <SchemeProvider>
+      <SafeAreaProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <AppNavigation />
+          </ErrorBoundary>
+        </PersistQueryClientProvider>
+        <TapShield />
+        <DialogHost />
+        <ToastHost />
+        <StatusBar style="auto" />
+      </SafeAreaProvider>
+    </SchemeProvider>
   );
 }

@@ -1,9 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
+import { useScheme } from '../ui/color-scheme';
 import { useTheme } from '../ui/theme';
 import { usePreloadedOrdering } from './lazy-parts';
 import { linking } from './linking';
@@ -14,7 +15,7 @@ import { SignedInDuties } from './signed-in-duties';
 export function AppNavigation() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const userId = useSession((state) => state.user?.id);
   useBackgroundSync();
   usePreloadedOrdering();

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { Tone } from './palette';
+import { filledWith, inkedWith } from './style-by';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radius, space } from './tokens';
@@ -20,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, isSolid = false }: BadgeP
   const ink = isSolid ? 'onSolid' : tone;
   return (
     <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: isSolid ? solid : soft }]}>
+      <View style={[styles.badge, filledWith(isSolid ? solid : soft)]}>
         {icon && <Icon icon={icon} size="sm" tone={ink} />}
         <Text variant="caption" tone={ink}>
           {label}
@@ -34,9 +35,9 @@ export function StatusBadge({ status, label }: { status: OrderStatus; label: str
   const { solid, soft } = useTheme().status[status];
   return (
     <View style={styles.hug}>
-      <View style={[styles.badge, { backgroundColor: soft }]}>
-        <View style={[styles.dot, { backgroundColor: solid }]} />
-        <Text variant="caption" style={{ color: solid }}>
+      <View style={[styles.badge, filledWith(soft)]}>
+        <View style={[styles.dot, filledWith(solid)]} />
+        <Text variant="caption" style={inkedWith(solid)}>
           {label}
         </Text>
       </View>

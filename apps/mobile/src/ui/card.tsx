@@ -2,8 +2,10 @@ import type { OrderStatus } from '@food-delivery/domain';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable';
+import { padded, spaced } from './stack';
+import { filledWith } from './style-by';
 import { makeStyles, useTheme } from './theme';
-import { radius, space, stroke, type Space } from './tokens';
+import { radius, stroke, type Space } from './tokens';
 
 interface CardProps {
   children: ReactNode;
@@ -28,11 +30,11 @@ export function Card({
 }: CardProps) {
   const styles = useStyles();
   const theme = useTheme();
-  const cardStyle = [styles.card, { padding: space[padding], gap: space[gap] }, style];
+  const cardStyle = [styles.card, padded(padding), spaced(gap), style];
   const content = (
     <>
       {children}
-      {status && <View style={[styles.band, { backgroundColor: theme.status[status].solid }]} />}
+      {status && <View style={[styles.band, filledWith(theme.status[status].solid)]} />}
     </>
   );
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import type { Tone } from './palette';
 import { Pressable } from './pressable';
+import { filledWith } from './style-by';
 import { Subtitled } from './subtitled';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -39,7 +40,7 @@ export function ListRow({
     <>
       {leading}
       {icon && (
-        <View style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
+        <View style={[styles.disc, filledWith(tones[tone].soft)]}>
           <Icon icon={icon} tone={tone} />
         </View>
       )}

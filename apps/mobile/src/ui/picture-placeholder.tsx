@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Text } from 'react-native-svg';
+import { filledWith } from './style-by';
 import { useTheme } from './theme';
 import { fontFamily, fontWeight } from './typography';
 import { Weave } from './weave';
@@ -12,7 +13,7 @@ export function PicturePlaceholder({ name }: { name: string }) {
   const { solid, soft } = tints[seed % tints.length] ?? tones.accent;
 
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: soft }]}>
+    <View style={[StyleSheet.absoluteFill, filledWith(soft)]}>
       <Weave color={solid} />
       <Svg width="100%" height="100%" viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
         <Circle r={33} cy={2} fill={solid} fillOpacity={0.16} />

@@ -1,4 +1,5 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { styleBy } from './style-by';
 import { space, type Space } from './tokens';
 
 export interface StackProps extends ViewProps {
@@ -10,14 +11,14 @@ export interface StackProps extends ViewProps {
   fills?: boolean;
 }
 
-const filling = { flex: 1, minWidth: 0 };
+export const spaced = styleBy((gap: Space) => ({ gap: space[gap] }));
+export const padded = styleBy((padding: Space) => ({ padding: space[padding] }));
+const aligned = styleBy((alignItems: StackProps['align']) => ({ alignItems }));
+const justified = styleBy((justifyContent: StackProps['justify']) => ({ justifyContent }));
 
 export function Stack({ gap = 'md', padding, align, justify, fills, style, ...props }: StackProps) {
-  const layout = {
-    gap: space[gap],
-    padding: padding && space[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...props} style={[layout, fills && filling, style]} />;
+  const layout = [spaced(gap), padded(padding), aligned(align), justified(justify)];
+  return <View {...props} style={[layout, fills && styles.fills, style]} />;
 }
+
+const styles = StyleSheet.create({ fills: { flex: 1, minWidth: 0 } });

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { inkedWith, styleBy } from './style-by';
 import { useInk, type Ink } from './theme';
 import { typography, type TextVariant } from './typography';
 
@@ -35,7 +36,8 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
-        { color, textAlign: align },
+        inkedWith(color),
+        aligned(align),
         isTabular && styles.tabular,
         isStruck && styles.struck,
         style,
@@ -44,6 +46,7 @@ export function Text({
   );
 }
 
+const aligned = styleBy((textAlign: TextProps['align']) => ({ textAlign }));
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({

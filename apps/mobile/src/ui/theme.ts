@@ -1,11 +1,8 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { type Scheme, useScheme } from './color-scheme';
 import { themes, type Theme, type Tone } from './palette';
 
 export type Ink = 'default' | 'muted' | 'onSolid' | Tone;
-
-function useScheme() {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
 
 export function useTheme(): Theme {
   return themes[useScheme()];
@@ -23,8 +20,8 @@ export function useInk(ink: Ink): string {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ) {
-  const built: Partial<Record<keyof typeof themes, Styles>> = {};
-  const stylesFor = (scheme: keyof typeof themes) =>
+  const built: Partial<Record<Scheme, Styles>> = {};
+  const stylesFor = (scheme: Scheme) =>
     (built[scheme] ??= StyleSheet.create(build(themes[scheme])));
 
   return function useStyles(): Styles {

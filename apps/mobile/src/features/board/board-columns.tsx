@@ -139,8 +139,7 @@ function Cards({ section, orders, ...layout }: CardsProps) {
 
   return (
     <LongList {...layout} items={orders} keyOf={({ id }) => id} empty={empty}>
-      {/* The key keeps a press that began on one order from ending on a recycled card. */}
-      {(order) => <OrderCard key={order.id} order={order} />}
+      {(order) => <OrderCard order={order} />}
     </LongList>
   );
 }

@@ -19,6 +19,7 @@ import { OrderBadges } from './public/order-badges';
 import { LateFrame, OrderClock } from './public/order-clock';
 import { TicketLines } from './ticket-lines';
 
+/** A list reuses it for other orders. The keys keep a press that began on one from ending on another. */
 export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +30,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
   return (
     <Card status={status} padding="md" aria-label={t('board.order', { number })}>
       <Pressable
+        key={`open ${orderId}`}
         aria-label={t('board.openOrder', { number })}
         onPress={() => navigation.navigate('OrderDetail', { orderId })}
       >
@@ -63,7 +65,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
         {!claim && <PaymentState order={order} />}
         {riderName && !closedAt ? <Fact icon={Bike} label={riderName} /> : null}
       </Stack>
-      {!closedAt && <NextActions order={order} actions={actions} hasMore={!claim} />}
+      {!closedAt && <NextActions key={orderId} order={order} actions={actions} hasMore={!claim} />}
       {readyBy && isCooking(status) && <LateFrame readyBy={readyBy} />}
     </Card>
   );

@@ -1,11 +1,11 @@
 import { isProblem } from '@food-delivery/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { api } from '../../../data/api';
 import { onBackOnline } from '../../../data/connection';
 import { withReachableUrls } from '../../../data/server-info';
 import type { MapStyle } from '../../../platform/map-props';
+import { useScheme } from '../../../ui/color-scheme';
 
 /** A refused key can stay refused for days, so the map is tried again slowly and never in a loop. */
 const RETRY_MS = 2 * 60_000;
@@ -31,7 +31,7 @@ async function fetchStyle(scheme: 'light' | 'dark'): Promise<MapStyle | null> {
 }
 
 export function useMapStyle() {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useScheme();
   const hasFailed = useDrawing((state) => state.hasFailed);
   const { data, isError, isPaused } = useQuery({
     queryKey: ['map-style', scheme],
