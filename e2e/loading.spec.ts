@@ -42,6 +42,24 @@ test("a customer's first screens need at most 350 KB of script, as it is sent", 
   expect(bytes).toBeLessThanOrEqual(MAX_FIRST_SCRIPT_BYTES);
 });
 
+test('a dish that is tapped while the app is still on its way opens once it has started', async ({
+  town,
+  openApp,
+}) => {
+  const shop = await town.openShop();
+  await shop.addItem({ name: 'Sinigang', price: 18_000 });
+  const { page } = await openApp('phone', { serviceWorkers: 'block' });
+  const tapped = page.getByRole('article').getByText('Sinigang').tap();
+  await page.route('**/assets/index.*.js', (route) => tapped.then(() => route.continue()));
+
+  await page.goto(`/r/${shop.slug}`);
+
+  await press(page, /^Add to cart\s*₱180\.00/);
+  await page.reload();
+  await expect(button(page, /^View cart/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a screen whose code fails to load offers Retry, and the cart is kept', async ({
   town,
   openApp,

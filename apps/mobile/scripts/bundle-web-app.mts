@@ -6,13 +6,19 @@ import { build, type Plugin } from 'esbuild';
 const ENTRY = 'src/index.ts';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
-/** `Animated` holds on to React Native's own lists, 12 KB compressed. Every list here is a FlashList. */
-const withoutAnimatedLists: Plugin = {
-  name: 'without-animated-lists',
+const UNUSED_IN_BROWSERS = [
+  // `Animated` holds on to React Native's own lists, 12 KB compressed. Every list here is a FlashList.
+  /Animated(Flat|Section)List\.js$/,
+  // The tabs ask whether native screens are on, and do without when there is no answer.
+  /react-native-screens[/\\]/,
+];
+
+const withoutUnusedModules: Plugin = {
+  name: 'without-unused-modules',
   setup(bundler) {
-    bundler.onLoad({ filter: /Animated(Flat|Section)List\.js$/ }, () => ({
-      contents: 'export default undefined',
-    }));
+    for (const filter of UNUSED_IN_BROWSERS) {
+      bundler.onLoad({ filter }, () => ({ contents: 'export default undefined' }));
+    }
   },
 };
 
@@ -54,7 +60,7 @@ export async function bundleWebApp(webDir: string) {
       // Its published build is CommonJS, which would bring in the whole of react-native-web.
       '@shopify/flash-list': '@shopify/flash-list/src/index.ts',
     },
-    plugins: [withoutAnimatedLists],
+    plugins: [withoutUnusedModules],
     define: {
       __DEV__: 'false',
       global: 'globalThis',

@@ -7,6 +7,7 @@ import { dishesOf, menuQuery } from '../../data/menu';
 import { useIsSignedIn } from '../../data/session-state';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
+import { takeEarlyTap } from '../../platform/page-data';
 import { OfflineBanner } from '../../shell/offline-banner';
 import { QueryView } from '../../shell/query-view';
 import { Header } from '../../ui/header';
@@ -50,7 +51,7 @@ export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
 
 /** Holds the open dish apart from the screen, so that a tap draws the sheet and nothing else. */
 const Dishes = memo(function Dishes({ menu }: { menu: Menu }) {
-  const [openId, setOpenId] = useState<string>();
+  const [openId, setOpenId] = useState(takeEarlyTap);
   const openDish = dishesOf(menu).find(({ id }) => id === openId);
   const close = () => setOpenId(undefined);
 

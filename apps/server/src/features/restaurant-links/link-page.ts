@@ -11,7 +11,8 @@ const STYLE = /* css */ `
   #first-look { flex: 1; overflow: auto; padding: 16px max(16px, 50% - 340px); font: 16px/22px Inter, system-ui, sans-serif }
   #first-look h1, #first-look h2 { margin: 16px 0 4px; font-size: 24px; line-height: 30px }
   #first-look p { margin: 0; opacity: 0.7; font-size: 14px }
-  #first-look article { margin-top: 12px; padding: 12px; border: 1px solid #8883; border-radius: 20px; overflow-wrap: anywhere }
+  #first-look label { display: block; margin-top: 12px; padding: 12px; border: 1px solid #8883; border-radius: 20px; overflow-wrap: anywhere }
+  #first-look label:has(:checked) { border-color: currentColor; background: #8882 }
   #first-look b { display: flex; justify-content: space-between; gap: 12px; font-weight: 600 }
   #first-look b span { flex: none }
 `;
@@ -55,6 +56,7 @@ function previewTags({ menu: { restaurant }, info: { publicUrl, currency } }: Li
   ].join('');
 }
 
+/** Each dish is a hidden radio button, which holds a tap until the app can open that dish. */
 function firstLook({ menu: { restaurant, categories }, info: { currency } }: LinkPage): string {
   let room = DISHES_SHOWN;
   const sections = categories.map(({ name, items }) => {
@@ -62,7 +64,7 @@ function firstLook({ menu: { restaurant, categories }, info: { currency } }: Lin
     room -= shown.length;
     const dishes = shown.map(
       (item) =>
-        `<article><b>${escapeHtml(item.name)}<span>${escapeHtml(formatMoney(item.price, currency))}</span></b><p>${escapeHtml(item.description)}</p></article>`,
+        `<article><label><input type="radio" name="dish" value="${item.id}" autocomplete="off" hidden><b>${escapeHtml(item.name)}<span>${escapeHtml(formatMoney(item.price, currency))}</span></b><p>${escapeHtml(item.description)}</p></label></article>`,
     );
     return shown.length > 0 ? `<h2>${escapeHtml(name)}</h2>${dishes.join('')}` : '';
   });
