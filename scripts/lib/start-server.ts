@@ -24,8 +24,8 @@ interface StartOptions {
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
 const BUILT_CLI = path.join(ROOT, 'dist/cli.mjs');
-const POLL_MS = 100;
-const MAX_POLLS = 1200;
+const POLL_MS = 20;
+const MAX_POLLS = 6_000;
 
 // Nothing else is inherited, so a developer's own DATABASE_URL or SMTP_URL never reaches a test.
 const SYSTEM_VARIABLES = ['PATH', 'HOME', 'TMPDIR', 'TEMP', 'SystemRoot'];

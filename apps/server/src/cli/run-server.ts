@@ -18,6 +18,9 @@ import { routines } from '../routines';
 
 const LAST_REQUESTS_MS = 20_000;
 
+/** Past Node's 511, a crowd that connects at once would each wait a second or more to try again. */
+const WAITING_CONNECTIONS = 4_096;
+
 interface ServerOptions {
   webRoot: string;
   extraRoutes?: Route[];
@@ -36,7 +39,11 @@ export async function runServer(
   await serveApiReference(app, path.join(webRoot, '../api-reference'));
   await serveMetrics(app, services);
   await app
-    .listen({ host: services.config.HOST, port: services.config.PORT })
+    .listen({
+      host: services.config.HOST,
+      port: services.config.PORT,
+      backlog: WAITING_CONNECTIONS,
+    })
     .catch(async (error: unknown) => {
       await app.close();
       throw new StartupError(`Cannot listen on PORT: ${describeFailure(error)}.`);
