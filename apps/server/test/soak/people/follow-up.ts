@@ -29,12 +29,15 @@ export async function followUp(
   }
   const soon = (act: () => Promise<unknown>) => sleep(dice.upTo(200)).then(act);
   const cancel = () => tap((api, input) => api.cancelOrder({ ...input, body: {} }));
+  // By then the kitchen has usually accepted, so the server must refuse.
+  const cancelLate = () => sleep(500 + dice.upTo(1_500)).then(cancel);
   const switchToCash = () => tap((api, input) => api.switchToCash(input));
   const pay = () => (scene.payments === 'test' ? payProvider(scene, person, orderId) : claim());
 
   const plans = {
     wait: [],
     cancel: [cancel],
+    cancelLate: [cancelLate],
     pay: [pay],
     switchToCash: [switchToCash],
     payTwice: [pay, pay],
@@ -43,7 +46,7 @@ export async function followUp(
   };
   const plan =
     method === 'cod'
-      ? dice.weigh({ wait: 94, cancel: 6 })
+      ? dice.weigh({ wait: 79, cancel: 6, cancelLate: 15 })
       : dice.weigh({
           pay: 64,
           switchToCash: 7,
