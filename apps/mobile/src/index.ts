@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './app';
 import { applyLanguage } from './i18n/language';
-import { onForegroundChange } from './platform/connectivity';
+import { onForegroundChange } from './platform/foreground';
 import { keepShellOffline } from './platform/offline-shell';
 
 registerRootComponent(App);

@@ -3,7 +3,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
-import { photoForm, pickPhoto } from '../src/platform/photos';
+import { pickPhoto } from '../src/platform/photos';
+import { photoForm } from '../src/platform/picked-photo';
 import { device } from './device';
 
 let requestCount = 0;

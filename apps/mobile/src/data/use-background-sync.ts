@@ -1,7 +1,8 @@
 import { type ServerMessage, topics } from '@food-delivery/contract';
 import { focusManager, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { onConnectivityChange, onForegroundChange } from '../platform/connectivity';
+import { onConnectivityChange } from '../platform/connectivity';
+import { onForegroundChange } from '../platform/foreground';
 import { sendQueuedCommands } from './command-queue';
 import { checkConnection, onBackOnline, useConnection } from './connection';
 import { reloadKitchen } from './kitchen';

@@ -1,7 +1,7 @@
 // The restaurant side, which a customer never runs.
 export { BlockedScreen } from '../features/blocks/blocked-screen';
 export { CashScreen } from '../features/cash/cash-screen';
-export { ChecklistScreen } from '../features/checklist/public/checklist-screen';
+export { ChecklistScreen } from '../features/checklist/checklist-screen';
 export { ItemEditScreen } from '../features/menu-editing/item-edit-screen';
 export { MenuImportScreen } from '../features/menu-import/menu-import-screen';
 export { OrderDetailScreen } from '../features/order-detail/order-detail-screen';

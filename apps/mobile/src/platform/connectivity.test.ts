@@ -1,5 +1,6 @@
 import { device } from '../../test/device';
-import { onConnectivityChange, onForegroundChange } from './connectivity';
+import { onConnectivityChange } from './connectivity';
+import { onForegroundChange } from './foreground';
 
 test('reports the network as it is, then each change until unsubscribed', () => {
   const listener = jest.fn();

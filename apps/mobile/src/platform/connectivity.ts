@@ -1,7 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export { onForegroundChange } from './foreground';
-
 // NetInfo would otherwise poll Google. The app's own requests show whether its server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -1,7 +1,5 @@
 import type * as Native from './connectivity';
 
-export { onForegroundChange } from './foreground';
-
 export const onConnectivityChange: typeof Native.onConnectivityChange = (listener) => {
   const report = () => listener(navigator.onLine);
   window.addEventListener('online', report);

@@ -2,8 +2,6 @@ import { File } from 'expo-file-system';
 import ImagePicker from 'react-native-image-crop-picker';
 import type { PhotoSize, PickedPhoto } from './picked-photo';
 
-export { photoForm } from './picked-photo';
-
 type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
 
 /** Lets the person choose a photo, cropped and resized to the given size in pixels. */

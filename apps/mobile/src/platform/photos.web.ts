@@ -1,8 +1,6 @@
 import { chooseInBrowser } from './browser-file-chooser';
 import type * as Native from './photos';
 
-export { photoForm } from './picked-photo';
-
 export const pickPhoto: typeof Native.pickPhoto = async ({ width, height, isWhole }) => {
   const chosen = await chooseInBrowser('image/*');
   if (!chosen) return 'cancelled';

@@ -10,7 +10,7 @@ export type Twins = [
   Twin<typeof import('./files'), typeof import('./files.web')>,
   Twin<typeof import('./keep-awake'), typeof import('./keep-awake.web')>,
   Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
-  Twin<typeof import('./links'), typeof import('./links.web')>,
+  Twin<typeof import('./payment-page'), typeof import('./payment-page.web')>,
   Twin<typeof import('./list-cell'), typeof import('./list-cell.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,
   Twin<typeof import('./location-sharing'), typeof import('./location-sharing.web')>,

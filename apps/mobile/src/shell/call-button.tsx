@@ -1,6 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { callPhone } from '../platform/links';
+import { callPhone } from '../platform/call-phone';
 import { showToast } from '../platform/toast';
 import { Button } from '../ui/button';
 

@@ -9,7 +9,7 @@ import { useWorkplace } from '../../data/workplace';
 import { isSoundBlocked, onSoundBlockedChange, unblockSound } from '../../platform/sound';
 import { Banner } from '../../ui/banner';
 import { useIsWide } from '../../ui/use-breakpoint';
-import { ChecklistNotice } from '../checklist/public/checklist-screen';
+import { ChecklistNotice } from '../checklist/public/checklist-notice';
 import { NotificationPrompt } from '../notifications/public/notification-prompt';
 import { RushNotices } from '../rush/public/rush-notices';
 import { ToolChips } from './board-tools';

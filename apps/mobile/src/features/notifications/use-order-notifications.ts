@@ -7,7 +7,7 @@ import { useServerInfo } from '../../data/server-info';
 import { useUser } from '../../data/session-state';
 import { currentLanguage } from '../../i18n/language';
 import { navigateWhenReady } from '../../navigation/navigation-ref';
-import { onForegroundChange } from '../../platform/connectivity';
+import { onForegroundChange } from '../../platform/foreground';
 import type { NotificationTap } from '../../platform/notification-tap';
 import { onNotificationTap, showNotification } from '../../platform/notifications';
 import { showToast } from '../../platform/toast';

@@ -1,5 +1,5 @@
 import type { PromotionInput } from '@food-delivery/contract';
-import { PROMOTION_TYPES } from '@food-delivery/domain';
+import { plainDate, PROMOTION_TYPES } from '@food-delivery/domain';
 import { DateTime } from 'luxon';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function PromotionFields({ timezone }: { timezone: string }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<PromotionInput>();
   const [type, startsAt, endsAt] = useWatch({ control, name: ['type', 'startsAt', 'endsAt'] });
-  const dayOf = (time: string) => inZone(time, timezone).toFormat('yyyy-MM-dd');
+  const dayOf = (time: string) => plainDate(inZone(time, timezone));
 
   // A percentage must never be read as centavos, or the other way round.
   function setType(next: PromotionInput['type']) {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useUser } from '../../data/session-state';
 import { i18n } from '../../i18n';
-import { onForegroundChange } from '../../platform/connectivity';
+import { onForegroundChange } from '../../platform/foreground';
 import { startSharingLocation, stopSharingLocation } from '../../platform/location-sharing';
 import { useBoard } from '../board/public/use-board';
 import { ordersOut } from './report-position';

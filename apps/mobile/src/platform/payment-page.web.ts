@@ -1,6 +1,4 @@
-import type * as Native from './links';
-
-export { callPhone } from './call-phone';
+import type * as Native from './payment-page';
 
 // In the same tab: a new one, opened after waiting for the server, is blocked as a pop-up.
 export const openPaymentPage: typeof Native.openPaymentPage = (url) => {

@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share-2';
 import Users from 'lucide-react-native/icons/users';
 import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { navigateWhenReady } from '../../../navigation/navigation-ref';
-import { useGoBack } from '../../../navigation/use-go-back';
-import { OfflineBanner } from '../../../shell/offline-banner';
-import { Banner } from '../../../ui/banner';
-import { Button } from '../../../ui/button';
-import { Header } from '../../../ui/header';
-import { ListCard } from '../../../ui/list-card';
-import { ListRow } from '../../../ui/list-row';
-import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
-import { type Step, useChecklist } from '../use-checklist';
+import { navigateWhenReady } from '../../navigation/navigation-ref';
+import { useGoBack } from '../../navigation/use-go-back';
+import { OfflineBanner } from '../../shell/offline-banner';
+import { Button } from '../../ui/button';
+import { Header } from '../../ui/header';
+import { ListCard } from '../../ui/list-card';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { type Step, useChecklist } from './use-checklist';
 
 const TARGETS = {
   menu: { icon: UtensilsCrossed, screen: 'MenuImport' },
@@ -62,23 +60,5 @@ export function ChecklistScreen() {
       />
       <Text tone="muted">{t('checklist.then')}</Text>
     </Screen>
-  );
-}
-
-/** On an owner's board until the first order. */
-export function ChecklistNotice() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { steps } = useChecklist();
-  const done = steps.filter(({ isDone }) => isDone).length;
-  if (done === steps.length) return null;
-
-  return (
-    <Banner
-      icon={ListChecks}
-      title={t('checklist.title')}
-      message={t('checklist.progress', { done, total: steps.length })}
-      action={{ label: t('common.continue'), onPress: () => navigation.navigate('Checklist') }}
-    />
   );
 }

@@ -1,7 +1,5 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-export { callPhone } from './call-phone';
-
 /** Resolves when the page is closed or links back to the app. Only the server knows the outcome. */
 export async function openPaymentPage(url: string): Promise<void> {
   const page = new URL(url);
