@@ -47,7 +47,7 @@ test('a reset password signs the other device out', async ({ openApp, openAs, se
     Code: await codeFor(server, customer.email),
     'New password': 'another password',
   });
-  await press(page, 'Sign in');
+  await press(page, 'Save and sign in');
 
   await expect(heading(page, 'Add a delivery address')).toBeVisible();
   await expect(text(other.page, /^You were signed out/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { codeInput, emailInput, resetInput, type Session } from '@food-delivery/contract';
+import Mail from 'lucide-react-native/icons/mail';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
@@ -15,14 +16,16 @@ import { CodeField, mailCode } from './public/code-field';
 export function EmailCodeScreen() {
   const { t } = useTranslation();
   return (
-    <AskForEmail title={t('auth.codeTitle')}>{(email) => <CodeSignIn email={email} />}</AskForEmail>
+    <AskForEmail title={t('auth.codeTitle')} message={t('auth.codeIntro')}>
+      {(email) => <CodeSignIn email={email} />}
+    </AskForEmail>
   );
 }
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation();
   return (
-    <AskForEmail title={t('auth.resetTitle')}>
+    <AskForEmail title={t('auth.resetTitle')} message={t('auth.resetIntro')}>
       {(email) => <PasswordReset email={email} />}
     </AskForEmail>
   );
@@ -30,9 +33,11 @@ export function ResetPasswordScreen() {
 
 function AskForEmail({
   title,
+  message,
   children,
 }: {
   title: string;
+  message: string;
   children: (email: string) => ReactNode;
 }) {
   const { t } = useTranslation();
@@ -42,7 +47,11 @@ function AskForEmail({
   const submit = form.submitWith(({ email }) => mailCode(email).then(() => setSentTo(email)));
 
   return (
-    <AuthLayout title={title} onBack={sentTo ? () => setSentTo(undefined) : goBack}>
+    <AuthLayout
+      title={title}
+      intro={sentTo ? undefined : { icon: Mail, message }}
+      onBack={sentTo ? () => setSentTo(undefined) : goBack}
+    >
       {sentTo ? (
         children(sentTo)
       ) : (
@@ -82,7 +91,7 @@ function PasswordReset({ email }: { email: string }) {
   );
 
   return (
-    <ShortForm form={form} label={t('auth.signIn')} onSubmit={submit}>
+    <ShortForm form={form} label={t('auth.resetAction')} onSubmit={submit}>
       <CodeField email={email} />
       <NewPasswordField label={t('auth.newPassword')} onSubmitEditing={submit} />
     </ShortForm>

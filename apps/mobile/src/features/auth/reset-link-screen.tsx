@@ -1,4 +1,5 @@
 import { newPasswordInput } from '@food-delivery/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../data/api';
 import { signInWith } from '../../data/session';
@@ -8,7 +9,6 @@ import { useContractForm } from '../../forms/use-contract-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
 import { showToast } from '../../platform/toast';
-import { Text } from '../../ui/text';
 import { NewPasswordField, signInFailures } from './public/auth-fields';
 import { AuthLayout } from './public/auth-layout';
 
@@ -27,9 +27,12 @@ export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
   });
 
   return (
-    <AuthLayout title={t('auth.resetTitle')} onBack={goBack}>
-      <Text>{t('auth.resetLinkMessage')}</Text>
-      <ShortForm form={form} label={t('auth.resetLinkAction')} onSubmit={submit}>
+    <AuthLayout
+      title={t('auth.resetTitle')}
+      intro={{ icon: KeyRound, message: t('auth.resetLinkMessage') }}
+      onBack={goBack}
+    >
+      <ShortForm form={form} label={t('auth.resetAction')} onSubmit={submit}>
         <NewPasswordField label={t('auth.newPassword')} onSubmitEditing={submit} />
       </ShortForm>
     </AuthLayout>

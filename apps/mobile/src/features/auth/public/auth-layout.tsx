@@ -1,8 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandMark } from '../../../ui/brand-mark';
 import { Header } from '../../../ui/header';
+import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
@@ -16,10 +18,12 @@ interface AuthLayoutProps {
   /** Left out on the first screen, which opens with the brand. */
   title?: string;
   onBack?: () => void;
+  /** What this step is for, said on a mat above its form. */
+  intro?: { icon: LucideIcon; message: string };
   children: ReactNode;
 }
 
-export function AuthLayout({ title, onBack, children }: AuthLayoutProps) {
+export function AuthLayout({ title, onBack, intro, children }: AuthLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const accent = useInk('accent');
@@ -49,8 +53,16 @@ export function AuthLayout({ title, onBack, children }: AuthLayoutProps) {
         </View>
       )}
       <Screen header={title ? <Header title={title} onBack={onBack} /> : undefined}>
-        <Stack gap="xl" style={[styles.column, isDesktop && !title && styles.centred]}>
+        <Stack gap="xl" style={[styles.column, isDesktop && styles.centred]}>
           {!title && brand}
+          {intro && (
+            <Row gap="lg" style={styles.mat}>
+              <View style={styles.plate}>
+                <Icon icon={intro.icon} size="lg" tone="accent" />
+              </View>
+              <Text>{intro.message}</Text>
+            </Row>
+          )}
           {children}
         </Stack>
       </Screen>
@@ -58,7 +70,7 @@ export function AuthLayout({ title, onBack, children }: AuthLayoutProps) {
   );
 }
 
-const useStyles = makeStyles(({ tones }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
   poster: {
     flex: 1,
     justifyContent: 'center',
@@ -73,6 +85,7 @@ const useStyles = makeStyles(({ tones }) => ({
     borderRadius: radius.xl,
     backgroundColor: tones.accent.soft,
   },
+  plate: { padding: space.md, borderRadius: radius.full, backgroundColor: colors.surface },
   column: { width: '100%', maxWidth: contentWidth.dialog, alignSelf: 'center' },
   centred: { marginVertical: 'auto' },
 }));

@@ -1,4 +1,5 @@
 import { profileInput } from '@food-delivery/contract';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { signOut } from '../../../data/session';
@@ -15,7 +16,11 @@ export function CompleteProfileScreen({ isRoleKnown = false }: { isRoleKnown?: b
   const submit = form.submitWith(async (body) => setUser(await api.updateMe({ body })));
 
   return (
-    <AuthLayout title={t('auth.completeTitle')} onBack={signOut}>
+    <AuthLayout
+      title={t('auth.completeTitle')}
+      intro={{ icon: UserRound, message: t('auth.completeIntro') }}
+      onBack={signOut}
+    >
       <ShortForm form={form} label={t('common.continue')} onSubmit={submit}>
         {!isRoleKnown && <RoleField />}
         <ContactFields />

@@ -20,9 +20,11 @@ export const auth: Translation<typeof english> = {
   useCode: 'Gumamit ng email code',
   forgot: 'Nalimutan ang password?',
   codeTitle: 'Mag-sign in gamit ang code',
+  codeIntro: 'Mag-e-email kami ng 6-digit code. Hindi kailangan ng password o account.',
+  resetIntro: 'Ilagay ang email ng account mo. Magpapadala kami ng code para sa bagong password.',
   resetTitle: 'I-reset ang password mo',
   resetLinkMessage: 'Pumili ng bagong password. Masa-sign out ang iba mong device.',
-  resetLinkAction: 'I-save at mag-sign in',
+  resetAction: 'I-save at mag-sign in',
   codeWarning:
     'Kung hindi mo pa nakukumpirma ang email na ito, maaalis ang password nito at masa-sign out ang ibang device kapag nag-sign in ka gamit ang code. Puwede kang gumawa ng bagong password pagkatapos.',
   sendCode: 'Ipadala ang code',
@@ -31,6 +33,8 @@ export const auth: Translation<typeof english> = {
   codeInTerminal: 'Lalabas ito sa terminal ng demo.',
   code: 'Code',
   completeTitle: 'Ilang detalye na lang',
+  completeIntro:
+    'Naka-sign in ka na. Ilagay ang pangalan at phone number mo para makumpleto ang account.',
   demoTitle: 'Subukan ang sample na bayan',
   demoMessage: 'Kathang-isip lang ito, at walang totoong pera. Mag-tap ng role para makapag-ikot.',
   sample: { customer: 'Customer', owner: 'May-ari', staff: 'Staff', rider: 'Rider' },
