@@ -12,6 +12,8 @@ import { toastError } from '../../shell/toast-error';
 import { useCurrency, useMoney } from '../../shell/use-money';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/use-breakpoint';
 import { cart } from '../cart/public/cart';
 import { openInvoice } from '../payment/public/open-invoice';
 import { CheckoutBlock } from './checkout-block';
@@ -30,12 +32,14 @@ export function PlaceOrderFooter({
   const navigation = useNavigation();
   const money = useMoney();
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
   const isInDoubt = cart.use((state) => state.inDoubt !== null);
   const { request, priced, blocks, promoProblem, validUntil } = quote;
+  const isPickup = request.fulfilment === 'pickup';
 
   const typedChange = cart.use((state) => state.changeFor);
   const change = readChangeFor(
-    paymentMethod === 'cod' && request.fulfilment !== 'pickup' ? typedChange : '',
+    paymentMethod === 'cod' && !isPickup ? typedChange : '',
     priced.total,
     useCurrency(),
   );
@@ -108,6 +112,12 @@ export function PlaceOrderFooter({
           message={describeError(quote.error)}
           action={{ label: t('common.retry'), onPress: () => void quote.refetch() }}
         />
+      )}
+      {/* On a phone the choice itself is a long scroll away. */}
+      {!isWide && (
+        <Text variant="small" tone="muted" align="center">
+          {t(`checkout.paying.${paymentMethod === 'cod' && isPickup ? 'pickup' : paymentMethod}`)}
+        </Text>
       )}
       <Button
         size="large"

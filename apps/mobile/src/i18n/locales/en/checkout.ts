@@ -29,6 +29,11 @@ export const checkout = {
   itemOptions: 'The options for {{name}} have changed.',
   totalChanged: 'The total changed from {{from}} to {{to}}. Check it, then place your order again.',
   offline: 'You can place your order once you’re back online.',
+  paying: {
+    cod: 'You pay the rider in cash',
+    pickup: 'You pay in cash at the counter',
+    online: 'You pay online, in the next step',
+  },
   place: 'Place order',
   unsureTitle: 'Checking on your order',
   unsure:

@@ -33,6 +33,11 @@ export const checkout: Translation<typeof english> = {
   itemOptions: 'Nagbago ang mga option ng {{name}}.',
   totalChanged: 'Naging {{to}} ang total mula {{from}}. I-check ito, saka umorder ulit.',
   offline: 'Makakaorder ka kapag online ka na ulit.',
+  paying: {
+    cod: 'Cash ang ibabayad mo sa rider',
+    pickup: 'Cash ang ibabayad mo sa counter',
+    online: 'Online ka magbabayad, sa susunod na hakbang',
+  },
   place: 'Umorder',
   unsureTitle: 'Tinitingnan ang order mo',
   unsure:
