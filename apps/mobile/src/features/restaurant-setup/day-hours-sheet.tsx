@@ -110,9 +110,8 @@ function SpanFields({
     if (!span[end]) return { [typed[end] ? 'error' : 'hint']: t('errors.field.invalid-time') };
     if (end === 'close' && span.close === span.open) return { error: t('errors.field.empty-span') };
     const time = formatTimeOfDay(span[end]);
-    return {
-      hint: end === 'close' && span.close < span.open ? t('setup.nextDay', { time }) : time,
-    };
+    if (end === 'close' && span.close < span.open) return { hint: t('setup.nextDay', { time }) };
+    return time === typed[end] ? {} : { hint: time };
   }
 
   return (

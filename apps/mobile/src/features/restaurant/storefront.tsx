@@ -39,19 +39,19 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
 
   return (
     <Stack gap="sm">
-      <Card padding="none" gap="none">
-        <View>
+      <Card padding="none" gap="none" style={isWide && styles.halves}>
+        <View style={isWide && styles.half}>
           <Picture
             uri={pictureUri(coverUrl)}
             name={name}
-            aspectRatio={isWide ? 6 : 3.6}
+            aspectRatio={isWide ? 4 : 3.6}
             corner="none"
           />
           <View style={styles.logo}>
             <Picture uri={pictureUri(logoUrl)} name={name} size={isWide ? 'md' : 'sm'} />
           </View>
         </View>
-        <Row gap="none" style={styles.facts}>
+        <Row gap="none" style={[styles.facts, isWide && [styles.half, styles.roomy]]}>
           <Stack gap="xs" fills>
             <Row wraps style={styles.standing}>
               <OpenState restaurant={restaurant} />
@@ -93,6 +93,9 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  halves: { flexDirection: 'row' },
+  half: { flex: 1 },
+  roomy: { paddingLeft: space.xl, paddingRight: space.md },
   logo: {
     position: 'absolute',
     left: space.md,
