@@ -13,6 +13,7 @@ import { changedFields, useContractForm } from '../../forms/use-contract-form';
 import { useLeaveGuard } from '../../forms/use-leave-guard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/use-go-back';
+import { showToast } from '../../platform/toast';
 import { OwnerScreen } from '../../shell/owner-screen';
 import { pickFrom } from '../../shell/query-view';
 import { toastError } from '../../shell/toast-error';
@@ -78,6 +79,8 @@ function ItemForm({
         body: changedFields(body, form.formState.defaultValues),
       });
     else await api.createItem({ params: { restaurantId }, body });
+    // The dish may be far down the menu that comes next.
+    showToast({ kind: 'done', title: t('menu.dishSaved', { name: body.name }) });
     leave();
   });
 

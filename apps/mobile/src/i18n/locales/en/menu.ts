@@ -26,6 +26,7 @@ export const menu = {
   photo: 'Photo',
   category: 'Category',
   available: 'Available',
+  dishSaved: 'Saved {{name}}',
   deleteDish: 'Delete dish',
   deleteDishTitle: 'Delete {{name}}?',
   deleteDishMessage: 'Past orders keep it, with the name and price it had.',

@@ -30,6 +30,7 @@ export const menu: Translation<typeof english> = {
   photo: 'Litrato',
   category: 'Kategorya',
   available: 'Available',
+  dishSaved: 'Na-save ang {{name}}',
   deleteDish: 'Burahin ang item',
   deleteDishTitle: 'Burahin ang {{name}}?',
   deleteDishMessage: 'Mananatili ito sa mga nakaraang order, sa dati nitong pangalan at presyo.',
