@@ -1,22 +1,6 @@
-import { startTomTomStandIn } from '../apps/server/test/tomtom-stand-in';
 import { button, fill, openTab, press, signIn, text } from './support/actions';
-import { expect, test as base } from './support/test';
-
-const test = base.extend<object, { tomtom: Awaited<ReturnType<typeof startTomTomStandIn>> }>({
-  tomtom: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const standIn = await startTomTomStandIn();
-      await use(standIn);
-      standIn.stop();
-    },
-    { scope: 'worker' },
-  ],
-  serverOptions: [
-    ({ tomtom }, use) => use({ command: 'serve', settings: tomtom.settings }),
-    { scope: 'worker' },
-  ],
-});
+import { expect } from './support/test';
+import { test } from './support/tomtom-test';
 
 test("with a key, the map is TomTom's tiles with their credit, and a pin can be placed by hand", async ({
   town,

@@ -1,28 +1,11 @@
 import type { Page } from '@playwright/test';
-import { startTomTomStandIn } from '../../apps/server/test/tomtom-stand-in';
 import { button, fill, press } from '../support/actions';
-import { type Person, test as base } from '../support/test';
+import { type Person, test } from '../support/test';
+import { test as withTomTom } from '../support/tomtom-test';
 import { watchActivity } from '../tour/settle';
 import { captureBothSchemes, DEVICE_AT } from './capture';
 
-const test = base.extend<object, { tomtom: Awaited<ReturnType<typeof startTomTomStandIn>> }>({
-  tomtom: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const standIn = await startTomTomStandIn();
-      await use(standIn);
-      standIn.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
 const withoutStreets = test.extend({ serverOptions: [{ command: 'serve' }, { scope: 'worker' }] });
-const withTomTom = test.extend({
-  serverOptions: [
-    ({ tomtom }, use) => use({ command: 'serve', settings: tomtom.settings }),
-    { scope: 'worker' },
-  ],
-});
 
 function photographer(person: Person, width: string) {
   const settle = watchActivity(person.page);

@@ -33,7 +33,7 @@ export function NewOrders({ orders, first }: { orders: ShownOrder[]; first: Show
         onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
       >
         {(order) => (
-          // The key keeps a press that began on one order from ending on a recycled card.
+          // Without the key, a recycled card of the same height would report none for its new order.
           <View
             key={order.id}
             onLayout={({ nativeEvent: { layout } }) => noteHeight(order.id, layout.height)}
@@ -45,6 +45,7 @@ export function NewOrders({ orders, first }: { orders: ShownOrder[]; first: Show
       {overflow > 0 && !isScrolledTo && (
         <View style={styles.pinned}>
           <Button
+            key={first.id}
             size="large"
             label={t('board.acceptNumber', { number: first.number })}
             onPress={() => askAbout(first, 'accept')}
