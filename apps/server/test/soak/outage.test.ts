@@ -12,6 +12,7 @@ import { type Cluster, type Engine, startCluster } from './cluster';
 import { until } from './patience';
 
 const LOG_FILE_BYTES = 16 * 1024 * 1024;
+const LOG_PAGE_BYTES = 8 * 1024;
 const ROOM_BYTES = 2 * 1024 * 1024;
 const MAX_CHECKOUTS = 2_000;
 
@@ -92,14 +93,14 @@ async function restartDatabase(maxFileBytes?: number) {
   await (postgres ? postgres.start(maxFileBytes) : cluster.change({}, maxFileBytes));
 }
 
-/** A size of file that the write-ahead log will soon reach. */
+/** A size that the write-ahead log will soon reach. Half a page could still hold the failed commit. */
 async function nearlyFull() {
   const { rows } = await cluster.inspect((db) =>
     sql<{
       used: number;
     }>`select (pg_current_wal_lsn() - '0/0') % ${LOG_FILE_BYTES} as used`.execute(db),
   );
-  return (rows[0]?.used ?? 0) + ROOM_BYTES;
+  return Math.ceil((rows[0]?.used ?? 0) / LOG_PAGE_BYTES) * LOG_PAGE_BYTES + ROOM_BYTES;
 }
 
 test.each(['postgres', 'embedded'] as const)(
