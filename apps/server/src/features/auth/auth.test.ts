@@ -1,8 +1,5 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import argon2 from 'argon2';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../../../test/mail-server';
 import { PASSWORD, signUp, uniqueEmail } from '../../../test/people';
 import { setUpServer } from '../../../test/test-server';
 import { readConfig } from '../../infra/config';
@@ -216,25 +213,15 @@ test('changing a password needs the present one', async () => {
 });
 
 test('mail goes out over SMTP, and a subject cannot add a header', async () => {
-  const received: string[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _session, done) =>
-      void text(stream)
-        .then((mail) => received.push(mail))
-        .then(() => done()),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const { port } = smtp.server.address() as AddressInfo;
+  const smtp = await startMailServer();
 
-  await smtpSender(readConfig({ SMTP_URL: `smtp://127.0.0.1:${port}` }))?.(
+  await smtpSender(readConfig({ SMTP_URL: smtp.url }))?.(
     'cook@example.test',
     'Join\r\nBcc: x@example.test',
     'Hello',
   );
-  smtp.close();
+  await smtp.stop();
 
-  expect(received).toEqual([expect.stringMatching(/^To: cook@example.test\r$/m)]);
-  expect(received[0]).not.toMatch(/^Bcc/m);
+  expect(smtp.inbox.accepted).toEqual([expect.stringMatching(/^To: cook@example.test\r$/m)]);
+  expect(smtp.inbox.accepted[0]).not.toMatch(/^Bcc/m);
 });
