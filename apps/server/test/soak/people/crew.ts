@@ -39,7 +39,10 @@ export const asKitchen =
     }
     switch (stageOf(order)) {
       case 'placed':
-        return rarely(0.05) ? { type: 'reject', reason } : { type: 'accept', prepMinutes: 15 };
+        // Paid orders are few, and even a short run must owe some refunds.
+        return rarely(order.paidOnline > 0 ? 0.25 : 0.05)
+          ? { type: 'reject', reason }
+          : { type: 'accept', prepMinutes: 15 };
       case 'accepted':
         if (rarely(0.15)) return { type: 'delay', minutes: 5 };
         return { type: rarely(0.25) ? 'prepare' : 'ready' };
