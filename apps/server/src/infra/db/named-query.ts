@@ -34,6 +34,7 @@ export type RowReader = ReturnType<typeof rowReaderFor>;
 export function rowReaderFor(client: pg.PoolClient, fields: pg.FieldDef[]) {
   const columns = fields.map(({ name, dataTypeID }) => ({
     name: name.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase()),
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- it takes any type's id, and its enum lists only some
     parse: client.getTypeParser(dataTypeID) as (text: string) => unknown,
   }));
   // Copies of one object share its layout, which makes them quicker to fill and read.
