@@ -2,6 +2,8 @@ import { expect, type Page, type Request } from '@playwright/test';
 
 /** Long enough for one answer to have led to the next request. */
 const QUIET_MS = 100;
+/** The map drops tiles and workers that it no longer needs, and no event tells of it. */
+const MAP_REQUEST = /\/map\/|maplibre-gl-worker/;
 
 /** Returns a wait for the page to be still: nothing loading, and nothing asked of the server. */
 export function watchActivity(page: Page) {
@@ -15,8 +17,7 @@ export function watchActivity(page: Page) {
   }
   // The page before this one can leave requests that never end.
   page.on('domcontentloaded', () => pending.clear());
-  // The map drops tiles that it no longer needs, and no event tells of it.
-  page.on('request', (request) => note(request, !request.url().includes('/map/')));
+  page.on('request', (request) => note(request, !MAP_REQUEST.test(request.url())));
   page.on('requestfinished', (request) => note(request, false));
   page.on('requestfailed', (request) => note(request, false));
 
