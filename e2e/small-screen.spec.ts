@@ -1,30 +1,49 @@
-import { button, openTab, press, text } from './support/actions';
-import { expect, test } from './support/test';
+import type { BrowserContextOptions } from '@playwright/test';
+import { button, press, text } from './support/actions';
+import { type Device, expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
 
-test('an order too long for a phone is accepted without scrolling', async ({ town, openAs }) => {
-  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
-  const lines = ['No onions', 'No garlic', 'Extra sauce', 'Well done', 'Pack apart', 'Mild'].map(
-    (note) => ({ itemId: shop.item.id, qty: 1, choiceIds: [], note }),
-  );
-  await shop.order(customer, { lines });
-  await shop.order(customer);
-  const { page } = await openAs(shop.owner, 'phone');
-  const pinned = button(page, 'Accept #1');
-  await expect(pinned).toBeInViewport({ ratio: 1 });
+const BOARDS: [string, Device, BrowserContextOptions?][] = [
+  ['a phone', 'phone'],
+  ['a tablet', 'tablet'],
+  ['an upright tablet', 'tablet', { viewport: { width: 768, height: 1024 } }],
+];
 
-  await button(page, 'Reject, order 1').scrollIntoViewIfNeeded();
-  await expect(pinned).toBeHidden();
-  await button(page, 'Open order 1').scrollIntoViewIfNeeded();
-  await pinned.click();
-  await press(page, '20 min');
+for (const [screen, device, options] of BOARDS) {
+  test(`an order too long for ${screen} is accepted without scrolling`, async ({
+    town,
+    openAs,
+  }) => {
+    const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+    const lines = Array.from({ length: 12 }, (_, box) => ({
+      itemId: shop.item.id,
+      qty: 1,
+      choiceIds: [],
+      note: `Label it box ${box + 1}`,
+    }));
+    const { id: orderId } = await shop.order(customer, { lines });
+    await shop.order(customer, { lines });
+    await shop.order(customer);
+    const { page } = await openAs(shop.owner, device, options);
+    const pinned = button(page, 'Accept #1');
+    await expect(pinned).toBeInViewport({ ratio: 1 });
 
-  await expect(button(page, 'Accept, order 2')).toBeInViewport({ ratio: 1 });
-  await expect(button(page, /^Accept #/)).toBeHidden();
-  await openTab(page, /^Preparing/);
-  await expect(text(page, '#1')).toBeVisible();
-});
+    await button(page, 'Reject, order 1').scrollIntoViewIfNeeded();
+    await expect(pinned).toBeHidden();
+    await button(page, 'Open order 1').scrollIntoViewIfNeeded();
+    await pinned.click();
+    await press(page, '20 min');
+    await press(page, 'Accept #2');
+    await press(page, '20 min');
+
+    await expect(button(page, 'Accept, order 3')).toBeInViewport({ ratio: 1 });
+    await expect(button(page, /^Accept #/)).toBeHidden();
+    await expect
+      .poll(() => shop.owner.api.getOrder({ params: { orderId } }))
+      .toMatchObject({ status: 'accepted' });
+  });
+}
 
 test('a deal on a menu is taken to checkout with one tap', async ({ town, openAs }) => {
   const [shop, customer] = [await town.openShop(), await town.newCustomer()];

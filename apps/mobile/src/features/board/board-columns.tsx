@@ -84,7 +84,6 @@ function Segments({ board }: { board: Board }) {
   // With no new order to look at, the payment that is ringing takes its place.
   const wanted = chosen === 'new' && board.new.length === 0 ? 'payments' : chosen;
   const shown = sections.includes(wanted) ? wanted : 'new';
-  const [firstNew] = board.new;
   const options = sections.map((value) => ({
     value,
     label: t(`board.segment.${value}`),
@@ -107,11 +106,7 @@ function Segments({ board }: { board: Board }) {
           </Text>
         )}
       </Stack>
-      {shown === 'new' && columns === 1 && firstNew ? (
-        <NewOrders orders={board.new} first={firstNew} />
-      ) : (
-        <Cards key={shown} section={shown} orders={board[shown]} columns={columns} />
-      )}
+      <Cards key={shown} section={shown} orders={board[shown]} columns={columns} />
     </>
   );
 }
@@ -127,6 +122,11 @@ function Cards({ section, orders, ...layout }: CardsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPhone = useBreakpoint() === 'phone';
+  const [first] = orders;
+  // Turning the device starts the list at its top again, which no scroll event reports.
+  if (section === 'new' && first)
+    return <NewOrders key={layout.columns} {...layout} orders={orders} first={first} />;
+
   const empty =
     section === 'payments' ? undefined : (
       <Stack align="center" style={styles.empty}>

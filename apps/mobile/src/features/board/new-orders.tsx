@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, View } from 'react-native';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import type { ShownOrder } from '../../data/pending-orders';
 import { Button } from '../../ui/button';
 import { LongList } from '../../ui/long-list';
@@ -12,32 +12,45 @@ import { OrderCard } from './order-card';
 /** Reject and the card's padding lie under Accept. */
 const UNDER_ACCEPT = target.normal + space.md;
 
-/** A phone's New column. While the first order is too long to show its Accept, one is pinned below. */
-export function NewOrders({ orders, first }: { orders: ShownOrder[]; first: ShownOrder }) {
+interface NewOrdersProps {
+  orders: ShownOrder[];
+  first: ShownOrder;
+  columns: number;
+  isFlush?: boolean;
+}
+
+/** While the first order is too long to show its Accept, one is pinned below. */
+export function NewOrders({ orders, first, ...layout }: NewOrdersProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [room, setRoom] = useState(Infinity);
-  const [heights, setHeights] = useState<Record<string, number>>({});
+  const [measured, setMeasured] = useState({ id: first.id, height: 0 });
   const [isScrolledTo, setIsScrolledTo] = useState(false);
-  const overflow = (heights[first.id] ?? 0) - UNDER_ACCEPT - room;
+  const overflow = (measured.id === first.id ? measured.height : 0) - UNDER_ACCEPT - room;
   const followScroll = ({ contentOffset }: NativeScrollEvent) =>
     setIsScrolledTo(contentOffset.y > 0 && contentOffset.y >= overflow);
-  const noteHeight = (id: string, height: number) =>
-    setHeights((known) => (known[id] === height ? known : { ...known, [id]: height }));
+  // Without the key, a recycled card of the same height would report none for its new order.
+  const ruler = (
+    <View
+      key={first.id}
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) =>
+        setMeasured({ id: first.id, height: nativeEvent.layout.height })
+      }
+    />
+  );
 
   return (
     <View style={styles.fills} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <LongList
+        {...layout}
         items={orders}
         keyOf={({ id }) => id}
         onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
       >
         {(order) => (
-          // Without the key, a recycled card of the same height would report none for its new order.
-          <View
-            key={order.id}
-            onLayout={({ nativeEvent: { layout } }) => noteHeight(order.id, layout.height)}
-          >
+          <View>
+            {order.id === first.id && ruler}
             <OrderCard order={order} />
           </View>
         )}
