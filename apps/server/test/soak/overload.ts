@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Client, createClient, endpoints, isProblem, send } from '@food-delivery/contract';
 import { createTown, PASSWORD } from '../../../../packages/contract/test/town';
+import { percentiles } from '../../../../scripts/lib/figures';
 import { type Cluster, type Engine, startCluster } from './cluster';
 import { times } from './open-town';
 
@@ -96,10 +97,7 @@ async function openForLoad({ first: { url: serverUrl } }: Cluster) {
 const having = (outcome: Result['outcome'], results: Result[]) =>
   results.filter((result) => result.outcome === outcome);
 
-function percentile(share: number, results: Result[]) {
-  const sorted = results.map(({ ms }) => ms).sort((a, b) => a - b);
-  return Math.round(sorted[Math.floor((sorted.length - 1) * share)] ?? 0);
-}
+const latency = (results: Result[]) => percentiles(results.map(({ ms }) => ms));
 
 async function measure(cluster: Cluster) {
   const { checkOut, accept } = await openForLoad(cluster);
@@ -119,11 +117,11 @@ async function measure(cluster: Cluster) {
     'capacity, checkouts a second': capacity,
     'flood: checkouts served': served.length,
     'flood: checkouts turned away': having('shed', flood).length,
-    'flood: served, median ms': percentile(0.5, served),
-    'flood: served, p99 ms': percentile(0.99, served),
-    'flood: turned away, median ms': percentile(0.5, having('shed', flood)),
-    'flood: kitchen, median ms': percentile(0.5, commands),
-    'flood: kitchen, p99 ms': percentile(0.99, commands),
+    'flood: served, median ms': latency(served).p50Ms,
+    'flood: served, p99 ms': latency(served).p99Ms,
+    'flood: turned away, median ms': latency(having('shed', flood)).p50Ms,
+    'flood: kitchen, median ms': latency(commands).p50Ms,
+    'flood: kitchen, p99 ms': latency(commands).p99Ms,
     'afterwards, checkouts a second': Math.round(after.length / STEADY_SECONDS),
   };
   const faults = {
