@@ -243,8 +243,10 @@ test('a senior gets the discount over a smaller code, and the rider checks the I
     await press(page, 'Use this ID');
     await expect(text(page, /the difference is due in cash\.$/)).toBeVisible();
   }
+  const claimed = 'Senior citizen discount claimedLola Sample007-1231 of 1× Kare-kare';
   async function sendOut(number: number) {
     await press(board, `Accept, order ${number}`);
+    await expect(board.getByRole('dialog')).toContainText(claimed);
     await press(board, '20 min');
     await press(board, `Mark ready, order ${number}`);
     await press(rider, `Take this order, order ${number}`);
@@ -257,9 +259,7 @@ test('a senior gets the discount over a smaller code, and the rider checks the I
   await press(page, 'Apply');
   await expect(text(page, /^SAVE10 is kept for another time/)).toBeVisible();
   await press(page, /^Place order\s*₱249\.00/);
-  await expect(card(board, 'New')).toContainText(
-    'Senior citizen discount claimedLola Sample · 007-1231 of 1× Kare-kare',
-  );
+  await expect(card(board, 'New')).toContainText(claimed);
   await sendOut(1);
   await press(rider, 'The ID matches');
   await press(rider, 'Delivered, order 1');

@@ -8,6 +8,7 @@ import { Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { IdClaim } from '../order-record/public/id-claim';
 import { act, closeOrderSheet } from './public/order-sheet';
 
 const COMMON_MINUTES = [10, 15, 20, 30, 45, 60];
@@ -24,6 +25,8 @@ export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinute
       isOpen
       onClose={closeOrderSheet}
     >
+      {/* On a long order, the card's own copy may be out of view. */}
+      <IdClaim order={order} />
       <Text variant="large">{t('board.prepQuestion')}</Text>
       <Row wraps>
         {choices.map((minutes) => (

@@ -1,5 +1,6 @@
 import type { Order } from '@food-delivery/contract';
 import { useTranslation } from 'react-i18next';
+import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
@@ -25,7 +26,12 @@ export function IdClaim({ order: { idDiscount, lines } }: { order: Order }) {
       <Text variant="label" tone={tone}>
         {t(`idDiscount.check.${check}`, { type: t(`idDiscount.type.${type}`) })}
       </Text>
-      {name ? <Text variant="strong">{`${name} · ${number}`}</Text> : null}
+      {name ? (
+        <Row gap="xs" justify="space-between" wraps>
+          <Text variant="strong">{name}</Text>
+          <Text variant="strong">{number}</Text>
+        </Row>
+      ) : null}
       {portions.map(({ lineIndex, qty, sharedBy }) => (
         <Text key={lineIndex} variant="small">
           {t(sharedBy > 1 ? 'idDiscount.sharedPortion' : 'idDiscount.portion', {
