@@ -66,7 +66,9 @@ test('two boards ring until the last order is answered, and a cancellation sound
   expect(await bothRing()).toEqual([true, true]);
   await press(stove, 'View');
   await press(stove, 'Got it');
+  await press(counter, 'Accept, order 2');
   await accept(stove, '2');
+  await expect(counter.getByRole('dialog')).toContainText('changed while you had it open.Accepted');
   await expect.poll(bothRing).toEqual([false, false]);
 
   await press(stove, 'Tools');

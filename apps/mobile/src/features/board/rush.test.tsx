@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { fill, newTown, openApp, openTab, press, see, until } from '../../../test/app';
 import { device } from '../../../test/device';
 
@@ -21,6 +22,22 @@ test('the board keeps the screen on, tests its sound, and sounds a cancellation'
   await until(() => expect([device.chimes(), device.isRinging()]).toEqual([2, false]));
   await openTab('Menu');
   await until(() => expect(device.isKeptAwake()).toBe(false));
+});
+
+test.each([
+  ['Accept', '20 min'],
+  ['Reject', 'Reject order'],
+])('%s stops asking once another device has answered', async (action, answer) => {
+  const { shop, customer } = await scene();
+  const order = await shop.order(customer);
+  await openApp(await shop.hire());
+  await press(`${action}, order 1`);
+  await see(answer);
+
+  await shop.advance(order, 'accept');
+
+  expect(await see('This order changed while you had it open.')).toBeVisible();
+  expect(screen.queryByText(answer)).toBeNull();
 });
 
 test('a ticket goes to the print dialog at the width of its paper, and a delay waits out a lost signal', async () => {

@@ -13,9 +13,11 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
 import { IdCheckSheet } from './id-check-sheet';
-import { act, closeOrderSheet, useOrderSheet } from './public/order-sheet';
+import { OvertakenSheet } from './overtaken-sheet';
+import { act, closeOrderSheet } from './public/order-sheet';
 import { OtherActions } from './public/other-actions';
 import { ReasonSheet } from './reason-sheet';
+import { useOpenQuestion } from './use-open-question';
 import { VoidSheet } from './void-sheet';
 
 const FALLBACK_PREP_MINUTES = 20;
@@ -24,7 +26,7 @@ const FALLBACK_PREP_MINUTES = 20;
 export function OrderSheetHost() {
   const { t } = useTranslation();
   const { restaurantId } = useWorkplace();
-  const open = useOrderSheet((state) => state.open);
+  const open = useOpenQuestion(restaurantId);
   const { data: menu } = useQuery(menuQuery(restaurantId));
   const riders = useQuery({
     queryKey: ['riders', restaurantId],
@@ -38,7 +40,8 @@ export function OrderSheetHost() {
   }, [isPickingRider, refetch]);
 
   if (!open) return null;
-  const { kind, order } = open;
+  const { kind, order, isOvertaken } = open;
+  if (isOvertaken) return <OvertakenSheet order={order} />;
   switch (kind) {
     case 'accept':
       return (

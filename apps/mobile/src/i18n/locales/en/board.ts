@@ -60,6 +60,7 @@ export const board = {
     void: 'Void order',
   },
   actionOn: '{{action}}, order {{number}}',
+  overtaken: 'This order changed while you had it open.',
   acceptNumber: 'Accept #{{number}}',
   acceptTitle: 'Accept order {{number}}',
   prepQuestion: 'How long until it is ready?',
