@@ -1,5 +1,5 @@
 import type { BrowserContextOptions } from '@playwright/test';
-import { button, press, text } from './support/actions';
+import { button, openTab, press, text } from './support/actions';
 import { type Device, expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -42,6 +42,9 @@ for (const [screen, device, options] of BOARDS) {
     await expect
       .poll(() => shop.owner.api.getOrder({ params: { orderId } }))
       .toMatchObject({ status: 'accepted' });
+    // A wide board shows every column at once.
+    if (screen !== 'a tablet') await openTab(page, /^Preparing/);
+    await expect(text(page, '#1')).toBeVisible();
   });
 }
 
