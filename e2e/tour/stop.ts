@@ -4,7 +4,7 @@ import type {
   KitchenTabParams,
   OrderingTabParams,
   RootParams,
-} from '../../apps/mobile/src/navigation/routes';
+} from '../../apps/mobile/src/shell/routes';
 import type { Scene } from './scene';
 
 /** Every route that draws a screen. The other two only hold tabs. */

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { persistOptions, queryClient } from './data/query-client';
-import { reportPosition } from './features/rider/report-position';
+import { reportPosition } from './features/rider/deliveries/report-position';
 import './i18n';
 import { AppNavigation } from './navigation/app-navigation';
 import { setLocationHandler } from './platform/location-sharing';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
+import { navigationRef } from '../shell/navigation-ref';
 import { useScheme } from '../ui/color-scheme';
 import { useTheme } from '../ui/theme';
 import { usePreloadedOrdering } from './lazy-parts';
 import { linking } from './linking';
-import { navigationRef } from './navigation-ref';
 import { RootNavigator } from './root-navigator';
 import { SignedInDuties } from './signed-in-duties';
 

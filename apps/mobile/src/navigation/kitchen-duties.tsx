@@ -1,6 +1,6 @@
-import { KitchenAlerts } from '../features/board/kitchen-alerts';
-import { OrderSheetHost } from '../features/order-actions/order-sheet-host';
-import { LocationSharer } from '../features/rider/location-sharer';
+import { OrderSheetHost } from '../features/common/order-actions/order-sheet-host';
+import { KitchenAlerts } from '../features/kitchen/board/kitchen-alerts';
+import { LocationSharer } from '../features/rider/deliveries/location-sharer';
 
 /** What must go on whichever screen is open, for someone who works at a restaurant. */
 export function KitchenDuties() {

@@ -7,16 +7,19 @@ import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../data/workplace';
-import { BoardScreen } from '../features/board/board-screen';
-import { useBoard } from '../features/board/public/use-board';
-import { MenuScreen } from '../features/menu-editing/menu-screen';
-import { MoreScreen } from '../features/more/more-screen';
-import { ReportsScreen } from '../features/reports/reports-screen';
-import { DeliveriesScreen } from '../features/rider/deliveries-screen';
-import { useDeliveries } from '../features/rider/use-deliveries';
-import { useUnsettledCount, useUnsettledWatch } from '../features/settle/public/use-unsettled';
+import { useBoard } from '../features/common/order-actions/use-board';
+import {
+  useUnsettledCount,
+  useUnsettledWatch,
+} from '../features/common/order-actions/use-unsettled';
+import { BoardScreen } from '../features/kitchen/board/board-screen';
+import { MoreScreen } from '../features/kitchen/more/more-screen';
+import { MenuScreen } from '../features/owner/menu/menu-screen';
+import { ReportsScreen } from '../features/owner/reports/reports-screen';
+import { DeliveriesScreen } from '../features/rider/deliveries/deliveries-screen';
+import { useDeliveries } from '../features/rider/deliveries/use-deliveries';
+import type { KitchenTabParams } from '../shell/routes';
 import { useIsWide } from '../ui/use-breakpoint';
-import type { KitchenTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
 
 const Tabs = createBottomTabNavigator<KitchenTabParams>();

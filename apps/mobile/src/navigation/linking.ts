@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { serverUrl } from '../platform/server-url';
-import type { RootParams } from './routes';
+import type { RootParams } from '../shell/routes';
 
 /** Every screen's URL. On a phone, `fooddelivery://app/…` opens the same screens. */
 export const linking: LinkingOptions<RootParams> = {

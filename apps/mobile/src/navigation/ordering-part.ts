@@ -1,14 +1,17 @@
 // What a customer reaches only after sign-in, Home or a menu.
-export { AddressEditScreen } from '../features/addresses/address-edit-screen';
-export { CompleteProfileScreen } from '../features/auth/public/complete-profile-screen';
-export { EmailCodeScreen, ResetPasswordScreen } from '../features/auth/email-code-screens';
-export { ResetLinkScreen } from '../features/auth/reset-link-screen';
-export { CheckoutScreen } from '../features/checkout/checkout-screen';
-export { DealsScreen } from '../features/deals/deals-screen';
-export { JoinScreen } from '../features/join/join-screen';
-export { OrdersScreen } from '../features/order-history/orders-screen';
-export { PayScreen } from '../features/payment/pay-screen';
-export { DeleteAccountScreen } from '../features/privacy/delete-account-screen';
-export { PrivacyScreen } from '../features/privacy/privacy-screen';
-export { ProfileScreen } from '../features/profile/profile-screen';
-export { TrackingScreen } from '../features/tracking/tracking-screen';
+export { DeleteAccountScreen } from '../features/account/privacy/delete-account-screen';
+export { PrivacyScreen } from '../features/account/privacy/privacy-screen';
+export { ProfileScreen } from '../features/account/profile/profile-screen';
+export {
+  EmailCodeScreen,
+  ResetPasswordScreen,
+} from '../features/account/sign-in/email-code-screens';
+export { JoinScreen } from '../features/account/sign-in/join-screen';
+export { ResetLinkScreen } from '../features/account/sign-in/reset-link-screen';
+export { CompleteProfileScreen } from '../features/common/identity/complete-profile-screen';
+export { AddressEditScreen } from '../features/customer/addresses/address-edit-screen';
+export { CheckoutScreen } from '../features/customer/checkout/checkout-screen';
+export { DealsScreen } from '../features/customer/home/deals-screen';
+export { OrdersScreen } from '../features/customer/my-orders/orders-screen';
+export { PayScreen } from '../features/customer/payment/pay-screen';
+export { TrackingScreen } from '../features/customer/tracking/tracking-screen';

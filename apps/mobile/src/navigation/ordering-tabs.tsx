@@ -4,10 +4,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { HomeScreen } from '../features/home/home-screen';
+import { HomeScreen } from '../features/customer/home/home-screen';
+import type { OrderingTabParams } from '../shell/routes';
 import { useIsWide } from '../ui/use-breakpoint';
 import { ordering } from './lazy-parts';
-import type { OrderingTabParams } from './routes';
 import { TabNavigatorBar } from './tab-navigator-bar';
 
 const Tabs = createBottomTabNavigator<OrderingTabParams>();

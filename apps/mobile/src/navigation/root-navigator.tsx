@@ -1,13 +1,13 @@
 import type { User } from '@food-delivery/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../data/session-state';
-import { SignInScreen } from '../features/auth/sign-in-screen';
-import { SignUpScreen } from '../features/auth/sign-up-screen';
-import { LinkScreen } from '../features/restaurant/link-screen';
-import { RestaurantScreen } from '../features/restaurant/restaurant-screen';
+import { SignInScreen } from '../features/account/sign-in/sign-in-screen';
+import { SignUpScreen } from '../features/account/sign-in/sign-up-screen';
+import { LinkScreen } from '../features/customer/restaurant/link-screen';
+import { RestaurantScreen } from '../features/customer/restaurant/restaurant-screen';
+import type { RootParams } from '../shell/routes';
 import { kitchen, ordering } from './lazy-parts';
 import { OrderingTabs } from './ordering-tabs';
-import type { RootParams } from './routes';
 
 const Stack = createNativeStackNavigator<RootParams>();
 

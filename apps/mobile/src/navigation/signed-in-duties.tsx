@@ -1,10 +1,10 @@
 import { useWorkplaceIfAny } from '../data/workplace';
-import { useCheckoutRecovery } from '../features/checkout/use-checkout-recovery';
-import { useOrderNotifications } from '../features/notifications/use-order-notifications';
-import { PasswordSheetHost } from '../features/profile/public/password-sheet';
+import { PasswordSheetHost } from '../features/account/profile/password-sheet';
+import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
+import { useCheckoutRecovery } from '../features/customer/checkout/use-checkout-recovery';
+import { navigateWhenReady } from '../shell/navigation-ref';
 import { AlarmBanner } from '../shell/part-stand-ins';
 import { kitchen } from './lazy-parts';
-import { navigateWhenReady } from './navigation-ref';
 
 const KitchenDuties = kitchen.component('KitchenDuties', AlarmBanner);
 

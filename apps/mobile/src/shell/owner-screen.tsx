@@ -1,9 +1,9 @@
 import { problem } from '@food-delivery/contract';
 import type { ReactNode } from 'react';
 import { useWorkplace } from '../data/workplace';
-import { useGoBack } from '../navigation/use-go-back';
 import { LoadingScreen } from './loading-screen';
 import type { QueryState } from './query-view';
+import { useGoBack } from './use-go-back';
 
 interface OwnerScreenProps<Data> {
   title: string;

@@ -11,9 +11,9 @@ import { signInWith } from '../../src/data/session';
 import { useSession } from '../../src/data/session-state';
 import { useBackgroundSync } from '../../src/data/use-background-sync';
 import { useWorkplaceIfAny } from '../../src/data/workplace';
-import { cart } from '../../src/features/cart/public/cart';
-import { CHECKOUT_KEY, sendCheckout } from '../../src/features/checkout/send-checkout';
-import { useCheckoutRecovery } from '../../src/features/checkout/use-checkout-recovery';
+import { cart } from '../../src/features/common/cart/cart';
+import { CHECKOUT_KEY, sendCheckout } from '../../src/features/customer/checkout/send-checkout';
+import { useCheckoutRecovery } from '../../src/features/customer/checkout/use-checkout-recovery';
 import type { HeadlessApp } from './handset';
 import { onShow } from './platform';
 

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { useWorkplaceIfAny } from '../../../data/workplace';
+import { openKitchen } from '../../../shell/navigation-ref';
+import { OfflineBanner } from '../../../shell/offline-banner';
+import { Header } from '../../../ui/header';
+import { ListCard } from '../../../ui/list-card';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { SavedAddresses } from '../../customer/addresses/saved-addresses';
+import { AccountDetails } from './account-details';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const workplace = useWorkplaceIfAny();
+
+  return (
+    <Screen header={<Header title={t('profile.title')} />} banner={<OfflineBanner />}>
+      <AccountDetails>
+        <SavedAddresses />
+        <ListCard>
+          {workplace ? (
+            <ListRow
+              icon={Store}
+              title={t('profile.toKitchen', { name: workplace.restaurantName })}
+              onPress={openKitchen}
+            />
+          ) : (
+            <ListRow
+              icon={Store}
+              title={t('profile.openRestaurant')}
+              onPress={() => navigation.navigate('Setup')}
+            />
+          )}
+        </ListCard>
+      </AccountDetails>
+    </Screen>
+  );
+}

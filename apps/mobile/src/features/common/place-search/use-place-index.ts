@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+import { largeStorage } from '../../../platform/large-storage';
+import { buildPlaceIndex, type PlaceIndex } from './place-index';
+
+const KEY = 'places';
+
+type PlaceList = Awaited<ReturnType<typeof api.getPlaces>>;
+
+let loaded: { version: string; credit: string; search: PlaceIndex } | undefined;
+
+/** Downloads the list only when the server has a newer one. With no network, the kept one serves. */
+async function loadIndex() {
+  const version = await api.getPlacesVersion().then(
+    (edition) => edition.version,
+    () => undefined,
+  );
+  if (loaded && (version === undefined || version === loaded.version)) return loaded;
+
+  // A device that cannot keep the list, such as a private window, downloads it each time.
+  const kept = await largeStorage.get(KEY).catch(() => undefined);
+  let list = kept ? (JSON.parse(kept) as PlaceList) : undefined;
+  if (!list || (version !== undefined && version !== list.version)) {
+    list = await api.getPlaces();
+    await largeStorage.set(KEY, JSON.stringify(list)).catch(() => undefined);
+  }
+  loaded = {
+    version: list.version,
+    credit: list.credit,
+    search: await buildPlaceIndex(list.lines),
+  };
+  return loaded;
+}
+
+export function usePlaceIndex() {
+  return useQuery({
+    queryKey: [KEY],
+    queryFn: loadIndex,
+    networkMode: 'always',
+    meta: { isTransient: true },
+  });
+}

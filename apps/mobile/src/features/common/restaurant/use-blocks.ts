@@ -1,0 +1,29 @@
+import { everyPage } from '@food-delivery/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+import { refetchAfresh } from '../../../data/query-client';
+import { useWorkplace } from '../../../data/workplace';
+import { toastError } from '../../../shell/toast-error';
+
+export function useBlocks(customerId?: string) {
+  const { restaurantId, isOwner } = useWorkplace();
+  const params = { restaurantId };
+  const query = useQuery({
+    queryKey: ['blocks', restaurantId, customerId],
+    queryFn: () => everyPage((cursor) => api.listBlocks({ params, query: { customerId, cursor } })),
+    enabled: isOwner,
+    meta: { isTransient: true },
+  });
+  const { mutate } = useMutation({
+    mutationFn: (send: () => Promise<unknown>) => send(),
+    onError: toastError,
+    onSettled: () => refetchAfresh(['blocks']),
+  });
+
+  return {
+    query,
+    block: (orderId: string) => mutate(() => api.blockCustomer({ params, body: { orderId } })),
+    unblock: (id: string) =>
+      mutate(() => api.unblockCustomer({ params: { ...params, customerId: id } })),
+  };
+}

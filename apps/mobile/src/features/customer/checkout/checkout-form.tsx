@@ -1,0 +1,100 @@
+import { MAX_NOTE_LENGTH, type Menu } from '@food-delivery/contract';
+import type { PaymentMethod } from '@food-delivery/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../../shell/offline-banner';
+import { Banner } from '../../../ui/banner';
+import { Card } from '../../../ui/card';
+import { Columns } from '../../../ui/columns';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { cart } from '../../common/cart/cart';
+import { FulfilmentChoice } from '../../common/cart/fulfilment-choice';
+import { OrderTotals } from '../../common/order-display/order-totals';
+import { PickupPlace } from '../../common/order-display/pickup-place';
+import { CartLines } from './cart-lines';
+import { DeliveryAddress } from './delivery-address';
+import { IdDiscountField } from './id-discount-field';
+import { PaymentChoice } from './payment-choice';
+import { PlaceOrderFooter } from './place-order-footer';
+import { PromoCodeField } from './promo-code-field';
+import { useCartQuote } from './use-cart-quote';
+
+export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }) {
+  const { t } = useTranslation();
+
+  const { note, changes } = cart.use();
+
+  const { onlinePayment } = menu.restaurant;
+  const [chosenMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
+  const paymentMethod = onlinePayment ? chosenMethod : 'cod';
+  const quote = useCartQuote(menu, paymentMethod);
+
+  const isPickup = quote.request.fulfilment === 'pickup';
+
+  const order = (
+    <>
+      {changes.length > 0 && (
+        <Banner tone="warning" title={t('history.changedTitle')} message={changes.join('\n')} />
+      )}
+      {menu.restaurant.offersPickup && <FulfilmentChoice />}
+      {isPickup ? (
+        <PickupPlace place={menu.restaurant} />
+      ) : (
+        <DeliveryAddress isOutOfRange={quote.blocks.some(({ code }) => code === 'out-of-range')} />
+      )}
+      <Stack>
+        <CartLines menu={menu} priced={quote.priced.lines} problems={quote.blocks} />
+        <TextField
+          label={t('checkout.note')}
+          value={note}
+          maxLength={MAX_NOTE_LENGTH}
+          onChangeText={(text) => cart.update(() => ({ note: text }))}
+        />
+      </Stack>
+    </>
+  );
+  const payment = (
+    <>
+      <Section title={t('checkout.discounts')}>
+        <PromoCodeField quote={quote} />
+        <IdDiscountField quote={quote} />
+      </Section>
+      <Section title={t('checkout.payment')}>
+        <PaymentChoice
+          value={paymentMethod}
+          onChange={setPaymentMethod}
+          provider={onlinePayment}
+          isPickup={isPickup}
+          total={quote.priced.total}
+        />
+        <Card>
+          <OrderTotals
+            order={{
+              ...quote.priced,
+              fulfilment: quote.request.fulfilment,
+              idDiscount: quote.priced.idSaving,
+            }}
+          />
+        </Card>
+        <Text variant="small" tone="muted">
+          {t('orderRecord.notice')}
+        </Text>
+      </Section>
+    </>
+  );
+
+  return (
+    <Screen
+      width="wide"
+      header={header}
+      banner={<OfflineBanner />}
+      footer={<PlaceOrderFooter quote={quote} paymentMethod={paymentMethod} />}
+    >
+      <Columns main={order} side={payment} />
+    </Screen>
+  );
+}

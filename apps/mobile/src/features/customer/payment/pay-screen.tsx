@@ -1,0 +1,139 @@
+import { claimInput, type Order } from '@food-delivery/contract';
+import { stageOf } from '@food-delivery/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../data/api';
+import { storeOrder } from '../../../data/order-cache';
+import { useOrder } from '../../../data/orders';
+import { useServerInfo } from '../../../data/server-info';
+import { FormFooter } from '../../../forms/form-footer';
+import { FormTextField } from '../../../forms/form-text-field';
+import { useContractForm } from '../../../forms/use-contract-form';
+import { formatTime } from '../../../i18n/format-time';
+import { randomId } from '../../../platform/random-id';
+import { LoadingScreen } from '../../../shell/loading-screen';
+import { OfflineBanner } from '../../../shell/offline-banner';
+import { QueryView } from '../../../shell/query-view';
+import type { ScreenProps } from '../../../shell/routes';
+import { Banner } from '../../../ui/banner';
+import { Chip } from '../../../ui/chip';
+import { ChipRow } from '../../../ui/chip-row';
+import { Header } from '../../../ui/header';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { PayeeCard } from './payee-card';
+import { useTransfer } from './use-transfer';
+
+export function PayScreen({ route }: ScreenProps<'Pay'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { orderId } = route.params;
+  const query = useOrder(orderId);
+  const toOrder = () => navigation.dispatch(StackActions.popTo('Tracking', { orderId }));
+
+  if (!query.data)
+    return <LoadingScreen title={t('transfer.title')} onBack={toOrder} query={query} />;
+  return <PayForm order={query.data} onDone={toOrder} />;
+}
+
+function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
+  const { t } = useTranslation();
+  const query = useTransfer(order);
+  const [chosenId, setChosenId] = useState<string>();
+  const accounts = query.data?.accounts ?? [];
+  const account = accounts.find(({ id }) => id === chosenId) ?? accounts[0];
+  const isAwaited = stageOf(order) === 'unpaid';
+  const form = useContractForm(claimInput, { reference: '' });
+
+  const submit = form.submitWith(async ({ reference }) => {
+    const body = { reference, accountId: account?.id ?? chosenId };
+    storeOrder(
+      await api.claimPayment({ params: { orderId: order.id }, idempotencyKey: randomId(), body }),
+    );
+    onDone();
+  });
+
+  const claim = (
+    <Section title={t(isAwaited ? 'transfer.stepClaim' : 'transfer.alreadySent')}>
+      <FormTextField
+        control={form.control}
+        name="reference"
+        label={t('transfer.reference')}
+        hint={t('transfer.referenceHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+    </Section>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('transfer.title')}
+          subtitle={order.restaurantSnapshot.name}
+          onBack={onDone}
+        />
+      }
+      banner={
+        <>
+          <OfflineBanner />
+          <PayNotice order={order} />
+        </>
+      }
+      footer={<FormFooter form={form} label={t('transfer.submit')} onPress={submit} />}
+    >
+      {isAwaited && (
+        <QueryView query={query}>
+          {({ amount }) =>
+            account ? (
+              <Section title={t('transfer.stepSend')}>
+                {accounts.length > 1 && (
+                  <ChipRow label={t('transfer.provider')}>
+                    {accounts.map(({ id, provider }) => (
+                      <Chip
+                        key={id}
+                        label={provider}
+                        isSelected={id === account.id}
+                        onPress={() => setChosenId(id)}
+                      />
+                    ))}
+                  </ChipRow>
+                )}
+                <PayeeCard order={order} amount={amount} account={account} />
+              </Section>
+            ) : (
+              <Banner tone="warning" message={t('transfer.noAccounts')} />
+            )
+          }
+        </QueryView>
+      )}
+      {claim}
+    </Screen>
+  );
+}
+
+function PayNotice({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const isDemo = useServerInfo()?.isDemo;
+  if (stageOf(order) !== 'unpaid' || !order.expiresAt)
+    return (
+      <Banner
+        tone="warning"
+        title={t('transfer.sendNothing')}
+        message={t(order.claim ? 'tracking.detail.claimed' : 'transfer.notAwaited')}
+      />
+    );
+  if (order.lastPaymentFailed) return <Banner tone="warning" message={t('transfer.notFound')} />;
+  return (
+    <Banner
+      icon={Clock}
+      message={
+        isDemo ? t('transfer.demo') : t('transfer.payBy', { time: formatTime(order.expiresAt) })
+      }
+    />
+  );
+}

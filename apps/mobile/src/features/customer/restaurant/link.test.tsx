@@ -1,0 +1,39 @@
+import { PASSWORD } from '../../../../../../packages/contract/test/town';
+import { fill, newTown, openApp, openTab, press, see, until } from '../../../../test/app';
+import { device } from '../../../../test/device';
+import { applyLanguage, chooseLanguage } from '../../../i18n/language';
+import { serverUrl } from '../../../platform/server-url';
+
+afterEach(() => chooseLanguage('en'));
+
+test('a link opens the menu for a guest, who signs in at checkout and keeps the cart', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop({ offersPickup: true }), await town.newCustomer()];
+  await openApp();
+  await see('New here? Create an account');
+
+  device.openLink(`${serverUrl}/r/${shop.slug}?fbclid=1`);
+  await press(/^Adobo/);
+  await press(/^Add to cart/);
+  await press(/^View cart/);
+  await press('I already have an account');
+  await fill('Email', customer.email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+  await openTab('Pickup');
+  await press(/^Place order ₱250\.00/);
+
+  await until(async () =>
+    expect((await customer.api.listMyOrders({ query: {} })).items).toMatchObject([
+      { fulfilment: 'pickup' },
+    ]),
+  );
+});
+
+test('a phone set to Tagalog gets Filipino', async () => {
+  device.setLanguages('ceb', 'tl', 'en');
+  await applyLanguage();
+  await openApp(await newTown().newCustomer());
+
+  expect(await see('Mga order')).toBeVisible();
+});

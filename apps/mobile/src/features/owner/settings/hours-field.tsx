@@ -1,0 +1,54 @@
+import { everyDay, type Weekday, WEEKDAYS, type WeeklyHours } from '@food-delivery/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Checkbox } from '../../../ui/checkbox';
+import { ListCard } from '../../../ui/list-card';
+import { ListRow } from '../../../ui/list-row';
+import { Section } from '../../../ui/section';
+import { describeDay } from '../../common/restaurant/hours-sheet';
+import { DayHoursSheet } from './day-hours-sheet';
+
+export function HoursField() {
+  const { t } = useTranslation();
+  const {
+    field: { value: hours, onChange },
+  } = useController<{ hours: WeeklyHours }, 'hours'>({ name: 'hours' });
+  const [editing, setEditing] = useState<Weekday>();
+  const [isForEveryDay, setIsForEveryDay] = useState(false);
+
+  return (
+    <Section title={t('setup.hours')}>
+      <ListCard>
+        {WEEKDAYS.map((day) => (
+          <ListRow
+            key={day}
+            title={t(`restaurant.weekday.${day}`)}
+            value={describeDay(hours[day], t)}
+            onPress={() => {
+              setIsForEveryDay(false);
+              setEditing(day);
+            }}
+          />
+        ))}
+      </ListCard>
+      {editing && (
+        <DayHoursSheet
+          title={t(`restaurant.weekday.${editing}`)}
+          spans={hours[editing]}
+          onClose={() => setEditing(undefined)}
+          onDone={(spans) => {
+            onChange(isForEveryDay ? everyDay(spans) : { ...hours, [editing]: spans });
+            setEditing(undefined);
+          }}
+        >
+          <Checkbox
+            label={t('setup.everyDay')}
+            isChecked={isForEveryDay}
+            onChange={setIsForEveryDay}
+          />
+        </DayHoursSheet>
+      )}
+    </Section>
+  );
+}

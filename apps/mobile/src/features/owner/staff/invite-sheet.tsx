@@ -1,0 +1,80 @@
+import { inviteInput } from '@food-delivery/contract';
+import Share from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../data/api';
+import { useServerInfo } from '../../../data/server-info';
+import { useWorkplace } from '../../../data/workplace';
+import { FormSwitch } from '../../../forms/form-switch';
+import { FormTextField } from '../../../forms/form-text-field';
+import { ShortForm } from '../../../forms/short-form';
+import { useContractForm } from '../../../forms/use-contract-form';
+import { shareLink } from '../../../platform/share';
+import { showToast } from '../../../platform/toast';
+import { toastError } from '../../../shell/toast-error';
+import { Button } from '../../../ui/button';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { reloadStaff } from './use-staff';
+
+export function InviteSheet({
+  defaults,
+  onClose,
+}: {
+  defaults: { email: string; isRider: boolean };
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { restaurantId, restaurantName } = useWorkplace();
+  const canSendMail = useServerInfo()?.canSendMail;
+  const [invite, setInvite] = useState<{ invitedEmail: string; inviteUrl: string }>();
+  const form = useContractForm(inviteInput, defaults);
+  const send = form.submitWith(async (body) => {
+    setInvite(await api.inviteStaff({ params: { restaurantId }, body }));
+    await reloadStaff();
+  });
+
+  async function share(url: string) {
+    const outcome = await shareLink({
+      message: t('staff.shareMessage', { name: restaurantName }),
+      url,
+    });
+    if (outcome === 'copied') showToast({ kind: 'done', title: t('staff.copied') });
+  }
+
+  return (
+    <Sheet title={t(invite ? 'staff.linkTitle' : 'staff.invite')} isOpen onClose={onClose}>
+      {invite ? (
+        <>
+          <Text>{t('staff.linkMessage', { email: invite.invitedEmail })}</Text>
+          <TextField
+            label={t('staff.link')}
+            hint={canSendMail ? t('staff.mailed') : undefined}
+            value={invite.inviteUrl}
+            readOnly
+            selectTextOnFocus
+          />
+          <Button
+            size="large"
+            icon={Share}
+            label={t('staff.share')}
+            onPress={() => void share(invite.inviteUrl).catch(toastError)}
+          />
+        </>
+      ) : (
+        <ShortForm form={form} label={t('staff.send')} onSubmit={send}>
+          <FormTextField
+            name="email"
+            label={t('auth.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={send}
+          />
+          <FormSwitch name="isRider" label={t('staff.isRider')} hint={t('staff.isRiderHint')} />
+        </ShortForm>
+      )}
+    </Sheet>
+  );
+}

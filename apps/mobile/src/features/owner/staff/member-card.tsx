@@ -1,0 +1,75 @@
+import type { StaffMember } from '@food-delivery/contract';
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../../data/api';
+import { serverNow } from '../../../data/server-time';
+import { toastError } from '../../../shell/toast-error';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { confirm } from '../../../ui/confirm';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/row';
+import { Subtitled } from '../../../ui/subtitled';
+import { SwitchRow } from '../../../ui/switch';
+import { Text } from '../../../ui/text';
+import { reloadStaff } from './use-staff';
+
+export function MemberCard({
+  member,
+  onInviteAgain,
+}: {
+  member: StaffMember;
+  onInviteAgain: () => void;
+}) {
+  const { t } = useTranslation();
+  const { restaurantId, id: staffId, invitedEmail, isOwner, inviteExpiresAt } = member;
+  const name = member.name || invitedEmail;
+  const params = { restaurantId, staffId };
+  const afterwards = { onError: toastError, onSettled: reloadStaff };
+  const flag = useMutation({
+    ...afterwards,
+    mutationFn: (isRider: boolean) => api.updateStaff({ params, body: { isRider } }),
+  });
+  const removal = useMutation({ ...afterwards, mutationFn: () => api.removeStaff({ params }) });
+
+  async function remove() {
+    const question = { title: t('staff.removeTitle', { name }), message: t('staff.removeMessage') };
+    if (await confirm({ ...question, confirmLabel: t('common.remove'), isDestructive: true }))
+      removal.mutate();
+  }
+
+  return (
+    <Card gap="xs" aria-label={name}>
+      <Row>
+        <Subtitled subtitle={member.name && invitedEmail}>
+          <Text variant="large">{name}</Text>
+        </Subtitled>
+        {isOwner ? (
+          <Badge tone="accent" label={t('staff.owner')} />
+        ) : (
+          <IconButton
+            icon={Trash}
+            label={t('common.removeNamed', { label: name })}
+            onPress={() => void remove()}
+          />
+        )}
+      </Row>
+      <SwitchRow
+        label={t('staff.isRider')}
+        isChecked={flag.isPending ? flag.variables : member.isRider}
+        onChange={flag.mutate}
+      />
+      {inviteExpiresAt && (
+        <Row justify="space-between" wraps>
+          <Badge
+            tone="warning"
+            label={t(new Date(inviteExpiresAt) > serverNow() ? 'staff.invited' : 'staff.expired')}
+          />
+          <Button variant="quiet" label={t('staff.inviteAgain')} onPress={onInviteAgain} />
+        </Row>
+      )}
+    </Card>
+  );
+}

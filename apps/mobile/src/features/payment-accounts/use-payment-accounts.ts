@@ -1,8 +1,0 @@
-import { queryOptions } from '@tanstack/react-query';
-import { api } from '../../data/api';
-
-export const paymentAccountsQuery = (restaurantId: string) =>
-  queryOptions({
-    queryKey: ['payment-accounts', restaurantId],
-    queryFn: () => api.getPaymentAccounts({ params: { restaurantId } }),
-  });

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Bike from 'lucide-react-native/icons/bike';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../data/session-state';
+import { useWorkplace } from '../../../data/workplace';
+import { sharesInBackground } from '../../../platform/location-sharing';
+import { QueryView } from '../../../shell/query-view';
+import { useAwakeWhileFocused } from '../../../shell/use-awake-while-focused';
+import { useMoney } from '../../../shell/use-money';
+import { Banner } from '../../../ui/banner';
+import { EmptyState } from '../../../ui/empty-state';
+import { Fact } from '../../../ui/fact';
+import { Header } from '../../../ui/header';
+import { LongList } from '../../../ui/long-list';
+import { Screen } from '../../../ui/screen';
+import { useIsWide } from '../../../ui/use-breakpoint';
+import { useCashHolders } from '../../common/cash/use-cash';
+import { NotificationPrompt } from '../../common/notifications/notification-prompt';
+import { QueueNotices } from '../../common/order-actions/queue-notices';
+import { DeliveryCard } from './delivery-card';
+import { beginSharing, useSharing } from './location-sharer';
+import { ordersOut } from './report-position';
+import { useDeliveries } from './use-deliveries';
+
+export function DeliveriesScreen() {
+  const { t } = useTranslation();
+  const { restaurantName } = useWorkplace();
+  const isWide = useIsWide();
+  const query = useDeliveries();
+  useAwakeWhileFocused(ordersOut.use(({ orderIds }) => orderIds.length > 0) && !sharesInBackground);
+  const notices = (
+    <>
+      <QueueNotices />
+      <SharingNotice />
+      {query.data?.length === 0 && <CashHeld />}
+      <NotificationPrompt isAtWork />
+    </>
+  );
+
+  return (
+    <Screen
+      isFixed
+      width="wide"
+      header={<Header title={t('rider.title')} subtitle={restaurantName} />}
+      banner={notices}
+    >
+      <QueryView query={query}>
+        {(orders) => (
+          <LongList
+            items={orders}
+            keyOf={({ id }) => id}
+            columns={isWide ? 2 : 1}
+            empty={
+              <EmptyState
+                icon={Bike}
+                title={t('rider.emptyTitle')}
+                message={t('rider.emptyMessage')}
+              />
+            }
+          >
+            {(order) => <DeliveryCard key={order.id} order={order} />}
+          </LongList>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function CashHeld() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { id } = useUser();
+  const own = useCashHolders().data?.find(({ userId }) => userId === id);
+  if (!own) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon={Banknote}
+      message={t('cash.toHandOver', { amount: money(own.amount) })}
+      action={{ label: t('board.view'), onPress: () => navigation.navigate('Cash') }}
+    />
+  );
+}
+
+function SharingNotice() {
+  const { t } = useTranslation();
+  const isRiding = ordersOut.use(({ orderIds }) => orderIds.length > 0);
+  const state = useSharing((sharing) => sharing.state);
+  if (!isRiding || !state) return null;
+  if (state === 'started')
+    return (
+      <Fact
+        icon={LocateFixed}
+        tone="info"
+        label={t(sharesInBackground ? 'rider.sharing' : 'rider.keepOpen')}
+      />
+    );
+  return (
+    <Banner
+      tone="warning"
+      message={t(`rider.${state}`)}
+      action={{ label: t('common.retry'), onPress: () => void beginSharing() }}
+    />
+  );
+}
