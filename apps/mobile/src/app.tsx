@@ -9,11 +9,11 @@ import { AppNavigation } from './navigation/app-navigation';
 import { setLocationHandler } from './platform/location-sharing';
 // From the start, so that the tap on Sign in is the gesture that lets a browser ring.
 import './platform/sound';
-import { ToastHost } from './platform/toast';
 import { CrashScreen } from './shell/crash-screen';
 import { SchemeProvider } from './ui/color-scheme';
 import { DialogHost } from './ui/dialog-host';
 import { TapShield } from './ui/tap-shield';
+import { Toasts } from './ui/toasts';
 
 // A phone may wake the app with no screen, only to hand it a rider's position.
 setLocationHandler(reportPosition);
@@ -29,7 +29,7 @@ export function App() {
         </PersistQueryClientProvider>
         <TapShield />
         <DialogHost />
-        <ToastHost />
+        <Toasts />
         <StatusBar style="auto" />
       </SafeAreaProvider>
     </SchemeProvider>

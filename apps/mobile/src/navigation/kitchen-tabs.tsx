@@ -14,6 +14,7 @@ import {
 } from '../features/common/order-actions/use-unsettled';
 import { BoardScreen } from '../features/kitchen/board/board-screen';
 import { MoreScreen } from '../features/kitchen/more/more-screen';
+import { ChecklistNotice } from '../features/owner/getting-started/checklist-notice';
 import { MenuScreen } from '../features/owner/menu/menu-screen';
 import { ReportsScreen } from '../features/owner/reports/reports-screen';
 import { DeliveriesScreen } from '../features/rider/deliveries/deliveries-screen';
@@ -23,6 +24,10 @@ import { useIsWide } from '../ui/use-breakpoint';
 import { TabNavigatorBar } from './tab-navigator-bar';
 
 const Tabs = createBottomTabNavigator<KitchenTabParams>();
+
+function BoardTab() {
+  return <BoardScreen gettingStarted={<ChecklistNotice />} />;
+}
 
 export function KitchenTabs() {
   const board = useBoard().data;
@@ -56,7 +61,7 @@ const CountedTabs = memo(function CountedTabs({ newCount, ownCount, unsettled }:
       screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
       tabBar={(props) => <TabNavigatorBar {...props} tabs={tabs} />}
     >
-      <Tabs.Screen name="Board" component={BoardScreen} />
+      <Tabs.Screen name="Board" component={BoardTab} />
       {(isRider || ownCount > 0) && <Tabs.Screen name="Deliveries" component={DeliveriesScreen} />}
       <Tabs.Screen name="Menu" component={MenuScreen} />
       <Tabs.Screen name="Reports" component={ReportsScreen} />

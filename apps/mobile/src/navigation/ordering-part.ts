@@ -1,7 +1,6 @@
 // What a customer reaches only after sign-in, Home or a menu.
 export { DeleteAccountScreen } from '../features/account/privacy/delete-account-screen';
 export { PrivacyScreen } from '../features/account/privacy/privacy-screen';
-export { ProfileScreen } from '../features/account/profile/profile-screen';
 export {
   EmailCodeScreen,
   ResetPasswordScreen,
@@ -15,3 +14,4 @@ export { DealsScreen } from '../features/customer/home/deals-screen';
 export { OrdersScreen } from '../features/customer/my-orders/orders-screen';
 export { PayScreen } from '../features/customer/payment/pay-screen';
 export { TrackingScreen } from '../features/customer/tracking/tracking-screen';
+export { ProfileTab } from './profile-tab';

@@ -29,7 +29,7 @@ export function OrderingTabs() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Orders" component={ordering.screen('OrdersScreen')} />
       <Tabs.Screen name="Deals" component={ordering.screen('DealsScreen')} />
-      <Tabs.Screen name="Profile" component={ordering.screen('ProfileScreen')} />
+      <Tabs.Screen name="Profile" component={ordering.screen('ProfileTab')} />
     </Tabs.Navigator>
   );
 }

@@ -1,8 +1,6 @@
 import { toast } from 'burnt';
 import { TOAST_SECONDS } from './toast-host';
 
-export { ToastHost } from './toast-host';
-
 interface Toast {
   title: string;
   kind: 'done' | 'error' | 'info';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkplaceIfAny } from '../../../data/workplace';
 import { openKitchen } from '../../../shell/navigation-ref';
@@ -8,10 +9,9 @@ import { Header } from '../../../ui/header';
 import { ListCard } from '../../../ui/list-card';
 import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
-import { SavedAddresses } from '../../customer/addresses/saved-addresses';
 import { AccountDetails } from './account-details';
 
-export function ProfileScreen() {
+export function ProfileScreen({ addresses }: { addresses: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workplace = useWorkplaceIfAny();
@@ -19,7 +19,7 @@ export function ProfileScreen() {
   return (
     <Screen header={<Header title={t('profile.title')} />} banner={<OfflineBanner />}>
       <AccountDetails>
-        <SavedAddresses />
+        {addresses}
         <ListCard>
           {workplace ? (
             <ListRow

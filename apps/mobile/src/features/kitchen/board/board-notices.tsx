@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import { useSyncExternalStore } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { kitchenQuery } from '../../../data/kitchen';
 import { useBoardOrders } from '../../../data/orders';
@@ -11,11 +11,15 @@ import { Banner } from '../../../ui/banner';
 import { useIsWide } from '../../../ui/use-breakpoint';
 import { NotificationPrompt } from '../../common/notifications/notification-prompt';
 import { QueueNotices } from '../../common/order-actions/queue-notices';
-import { ChecklistNotice } from '../../owner/getting-started/checklist-notice';
 import { RushNotices } from '../rush/rush-notices';
 import { ToolChips } from './board-tools';
 
-export function BoardNotices() {
+export interface BoardSlots {
+  /** Shown to the owner until the restaurant has had an order. */
+  gettingStarted: ReactNode;
+}
+
+export function BoardNotices({ gettingStarted }: BoardSlots) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { restaurantId, isOwner } = useWorkplace();
@@ -35,7 +39,7 @@ export function BoardNotices() {
         />
       )}
       <RushNotices />
-      {isOwner && hasHadOrders === false && <FirstOrderNotice restaurantId={restaurantId} />}
+      {isOwner && hasHadOrders === false && <WhileBoardIsEmpty>{gettingStarted}</WhileBoardIsEmpty>}
       <NotificationPrompt isAtWork />
       {isWide && <ToolChips />}
     </>
@@ -43,6 +47,7 @@ export function BoardNotices() {
 }
 
 /** Apart, so that the other notices do not follow every order. */
-function FirstOrderNotice({ restaurantId }: { restaurantId: string }) {
-  return useBoardOrders(restaurantId).data?.length === 0 ? <ChecklistNotice /> : null;
+function WhileBoardIsEmpty({ children }: { children: ReactNode }) {
+  const { restaurantId } = useWorkplace();
+  return useBoardOrders(restaurantId).data?.length === 0 ? children : null;
 }

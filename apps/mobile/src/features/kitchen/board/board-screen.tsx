@@ -10,17 +10,17 @@ import { space } from '../../../ui/tokens';
 import { useIsWide } from '../../../ui/use-breakpoint';
 import { useBoard } from '../../common/order-actions/use-board';
 import { BoardColumns } from './board-columns';
-import { BoardNotices } from './board-notices';
+import { BoardNotices, type BoardSlots } from './board-notices';
 import { ToolsButton } from './board-tools';
 import { SampleOrderButton } from './sample-order-button';
 import { useOfflineChime } from './use-offline-chime';
 
-export function BoardScreen() {
+export function BoardScreen(slots: BoardSlots) {
   useAwakeWhileFocused();
   useOfflineChime();
 
   return (
-    <Screen isFixed width="full" header={<BoardHeader />} banner={<BoardNotices />}>
+    <Screen isFixed width="full" header={<BoardHeader />} banner={<BoardNotices {...slots} />}>
       <LiveBoard />
     </Screen>
   );
