@@ -18,7 +18,7 @@ export async function buildServer() {
     entryPoints: {
       cli: 'apps/server/src/cli/main.ts',
       'database-worker': 'apps/server/src/infra/db/embedded/worker.ts',
-      'menu-reader': 'apps/server/src/features/menu-import/reader/main.ts',
+      'menu-reader': 'apps/server/src/features/menu/import/reader/main.ts',
     },
     outdir,
     outExtension: { '.js': '.mjs' },

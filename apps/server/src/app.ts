@@ -1,30 +1,31 @@
 import type { FastifyInstance } from 'fastify';
-import { deletionRoutes } from './features/account-deletion';
-import { accountRoutes } from './features/accounts';
-import { authRoutes, credentialRoutes, identifyRequest } from './features/auth';
-import { blockRoutes } from './features/blocks';
-import { cashRoutes } from './features/cash';
 import { checkoutRoutes } from './features/checkout';
 import { deliveryRoutes } from './features/delivery';
-import { discoveryRoutes } from './features/discovery';
+import { discoveryRoutes, registerAppLinks } from './features/discovery';
 import { registerLiveChannel } from './features/live';
-import { mapRoutes } from './features/map';
 import { mediaRoutes } from './features/media';
-import { menuRoutes } from './features/menu';
-import { menuImportRoutes } from './features/menu-import';
-import { myDataRoutes } from './features/my-data';
-import { notificationRoutes } from './features/notifications';
-import { orderRoutes, orderSearchRoutes } from './features/orders';
-import { paymentRoutes, registerTestPayPage } from './features/payments';
-import { placeRoutes } from './features/places';
+import { menuImportRoutes, menuRoutes } from './features/menu';
+import { cashRoutes, paymentRoutes, registerTestPayPage, transferRoutes } from './features/money';
+import { orderRoutes, orderSearchRoutes, ratingRoutes } from './features/orders';
+import {
+  accountRoutes,
+  authRoutes,
+  credentialRoutes,
+  identifyRequest,
+  notificationRoutes,
+} from './features/people';
+import { mapRoutes, placeRoutes } from './features/places';
+import { deletionRoutes, myDataRoutes } from './features/privacy';
 import { promotionRoutes } from './features/promotions';
-import { ratingRoutes } from './features/ratings';
 import { reportRoutes } from './features/reports';
-import { registerAppLinks } from './features/restaurant-links';
-import { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './features/restaurants';
-import { staffRoutes } from './features/staff';
+import {
+  blockRoutes,
+  kitchenRoutes,
+  paymentAccountRoutes,
+  restaurantRoutes,
+  staffRoutes,
+} from './features/restaurants';
 import { systemRoutes } from './features/system';
-import { transferRoutes } from './features/transfers';
 import { createHttpServer } from './infra/http/create-http-server';
 import { registerRoutes } from './infra/http/register-routes';
 import type { Route } from './infra/http/routes';

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
+import { createTestProvider, createTransferProvider } from './features/money';
 import { createLocalNotifier, withExpoPush } from './features/notifications';
-import { createTestProvider, createTransferProvider } from './features/payments';
 import { createAccessTokens } from './infra/access-tokens';
 import { type Clock, systemClock } from './infra/clock';
 import type { Config } from './infra/config';

@@ -1,12 +1,12 @@
+import { photoCleanUp } from './features/media';
+import { refundRunner } from './features/money';
+import { mailRunner, noticeRunner, pushReceiptRunner, pushRunner } from './features/notifications';
+import { expiryRoutine } from './features/orders';
 import {
   deleteExpiredCodes,
   deleteExpiredResetLinks,
   forgetExpiredSessions,
-} from './features/auth';
-import { photoCleanUp } from './features/media';
-import { mailRunner, noticeRunner, pushReceiptRunner, pushRunner } from './features/notifications';
-import { refundRunner } from './features/payments';
-import { expiryRoutine } from './features/timeouts';
+} from './features/people';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
 import { forgetFailedJobs } from './infra/outbox/outbox-store';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import supertest, { type Response } from 'supertest';
-import { expiryRoutine } from '../src/features/timeouts';
+import { expiryRoutine } from '../src/features/orders';
 import { createTestDatabase } from './database';
 import { startTestServer, type TestServer } from './test-server';
 

@@ -7,9 +7,9 @@ import {
   replaceSource,
 } from '../features/places';
 import { readConfig } from '../infra/config';
+import { runTransaction } from '../infra/db/run-transaction';
 import { loadInstallation } from '../infra/installation';
 import { readDemoConfig } from './demo-config';
-import { runTransaction } from '../infra/db/run-transaction';
 import { withDatabase } from './with-database';
 
 const OSM_CREDIT = '© OpenStreetMap contributors';

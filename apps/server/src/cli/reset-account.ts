@@ -1,5 +1,5 @@
 import { check, emailInput } from '@food-delivery/contract';
-import { issueResetToken, RESET_LINK_HOURS } from '../features/auth';
+import { issueResetToken, RESET_LINK_HOURS } from '../features/people';
 import { readConfig } from '../infra/config';
 import { StartupError } from '../infra/startup-error';
 import { assertDatabaseExists, withDatabase } from './with-database';

@@ -5,7 +5,7 @@ import { uploadPhoto } from '../../test/photo';
 import type { Shop } from '../../test/shop';
 import { setUpServer } from '../../test/test-server';
 import { newReference, openPayableShop, WALLET } from '../../test/transfer-order';
-import { issueResetToken } from '../features/auth';
+import { issueResetToken } from '../features/people';
 
 const server = setUpServer();
 const proof = { password: PASSWORD };

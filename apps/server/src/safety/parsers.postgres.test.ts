@@ -6,11 +6,11 @@ import { formatAmount, formatMoney, parseMoney, parseTimeOfDay } from '@food-del
 import fc from 'fast-check';
 import { workbook } from '../../test/menu-file';
 import { osmFile } from '../../test/osm-file';
-import { readRefreshToken, writeRefreshToken } from '../features/auth/refresh-token';
-import { formatOptions, parseGroup } from '../features/menu-import/options-text';
-import { planImport } from '../features/menu-import/plan/plan-import';
-import { readMenuFile } from '../features/menu-import/reader/read-menu-file';
-import { readPrice } from '../features/menu-import/reader/read-price';
+import { readRefreshToken, writeRefreshToken } from '../features/people/sign-in/refresh-token';
+import { formatOptions, parseGroup } from '../features/menu/import/options-text';
+import { planImport } from '../features/menu/import/plan/plan-import';
+import { readMenuFile } from '../features/menu/import/reader/read-menu-file';
+import { readPrice } from '../features/menu/import/reader/read-price';
 import { ImportError } from '../features/places/import-limits';
 import { readExtract } from '../features/places/read-extract';
 import { readPlaceList } from '../features/places/read-place-list';

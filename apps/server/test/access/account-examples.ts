@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { issueResetToken } from '../../src/features/auth';
+import { issueResetToken } from '../../src/features/people';
 import { HOME, PASSWORD, signUp, uniqueEmail } from '../people';
 import type { Cast } from './cast';
 import { ADDRESS } from './cast';

@@ -3,7 +3,7 @@ import { type Endpoint, endpoints, pathOf } from '@food-delivery/contract';
 import { sql } from 'kysely';
 import { buildApp } from '../../src/app';
 import { demoRoutes } from '../../src/demo/routes';
-import { registerLinkPages } from '../../src/features/restaurant-links';
+import { registerLinkPages } from '../../src/features/discovery';
 import { serveWebApp } from '../../src/infra/http/serve-web-app';
 import { ROOT } from '../../../../scripts/lib/root';
 import { setUpServer } from '../test-server';

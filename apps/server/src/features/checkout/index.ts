@@ -1,2 +1,2 @@
-export { checkoutRoutes } from './routes';
 export { placeOrder } from './place-order';
+export { checkoutRoutes } from './routes';

@@ -8,8 +8,8 @@ import {
 } from '@food-delivery/contract';
 import { distanceKm, type IdDiscount, type IdSaving } from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
-import { lockUser } from '../accounts';
 import { countWaitingOrders, createOrder } from '../orders';
+import { lockUser } from '../people';
 import { onlinePaymentOf } from '../restaurants';
 import { priceCart } from './price-cart';
 

@@ -1,11 +1,10 @@
 import { invalidField, type QuoteRequest } from '@food-delivery/contract';
 import { type CartLine, hasIdDiscount, type IdPortion, quote } from '@food-delivery/domain';
 import type { Services } from '../../infra/services';
-import { findAddress } from '../accounts';
-import { isBlocked } from '../blocks';
 import { itemAt, storedMenuOf } from '../menu';
+import { findAddress } from '../people';
 import { findOffer } from '../promotions';
-import { availabilityOf, findRestaurant, holdRestaurant } from '../restaurants';
+import { availabilityOf, findRestaurant, holdRestaurant, isBlocked } from '../restaurants';
 
 /** Prices a cart from what the database holds now. Nothing that the client says is a price. */
 export async function priceCart(

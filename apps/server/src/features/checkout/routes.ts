@@ -2,7 +2,7 @@ import { checkoutEndpoints, problemTitle } from '@food-delivery/contract';
 import { MINUTE, secondsAfter } from '../../infra/clock';
 import { implement } from '../../infra/http/routes';
 import { transactOnce } from '../../infra/idempotency';
-import { invoiceOfCheckout } from '../payments';
+import { invoiceOfCheckout } from '../money';
 import { placeOrder } from './place-order';
 import { priceCart } from './price-cart';
 

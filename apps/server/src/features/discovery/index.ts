@@ -1,1 +1,3 @@
+export { registerAppLinks } from './links/app-links';
+export { registerLinkPages } from './links/routes';
 export { discoveryRoutes } from './routes';

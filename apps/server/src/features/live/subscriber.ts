@@ -1,7 +1,7 @@
 import { isProblem, problem, type ServerMessage } from '@food-delivery/contract';
 import { RESYNC_TOPIC, rightsTopic } from '../../infra/live/hub';
 import type { Services } from '../../infra/services';
-import { findCaller } from '../accounts';
+import { findCaller } from '../people';
 import { assertMayListen } from './topic-access';
 
 const MAX_TOPICS = 100;

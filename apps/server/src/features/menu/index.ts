@@ -1,8 +1,7 @@
-export { type StoredMenu, storedMenuOf } from './menu-cache';
-export { menuRoutes } from './routes';
 export { createCategory } from './edit-categories';
 export { createItem } from './edit-items';
+export { menuImportRoutes } from './import/routes';
+export { type StoredMenu, storedMenuOf } from './menu-cache';
 export { readMenu } from './read-menu';
+export { menuRoutes } from './routes';
 export { itemAt } from './sold-out';
-export { resolveOptionGroups } from './option-groups';
-export { loadWholeMenu, saveToMenu, type StoredDish, type WholeMenu } from './whole-menu-store';

@@ -2,5 +2,5 @@ export { forgetPushesTo, pushReceiptRunner, pushRunner, withExpoPush } from './e
 export { createLocalNotifier } from './local-notifier';
 export { type Mail, mailJob, mailRunner } from './mail';
 export { noticeRunner, sendNotice } from './notices';
-export { notificationRoutes } from './routes';
 export { smtpSender } from './smtp';
+export { saveDeviceToken } from './recipient-store';

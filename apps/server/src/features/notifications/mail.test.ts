@@ -4,7 +4,8 @@ import { DAY, HOUR } from '../../infra/clock';
 import { readConfig } from '../../infra/config';
 import { countJobs, listJobs, retryFailedJobs } from '../../infra/outbox/outbox-store';
 import { transact } from '../../infra/transaction';
-import { mailJob, mailRunner, smtpSender } from '.';
+import { mailJob, mailRunner } from './mail';
+import { smtpSender } from './smtp';
 
 const server = setUpServer();
 

@@ -1,12 +1,10 @@
 import { type Order, topics } from '@food-delivery/contract';
 import { type Actor, becomesRefundable, type OrderCommand } from '@food-delivery/domain';
 import { publish, type Tx } from '../../infra/transaction';
-import { followCash } from '../cash';
-import { followClaims } from '../claims';
 import { deleteRiderLocation } from '../delivery';
+import { followCash, followClaims, openRefunds } from '../money';
 import { countPromotionUse } from '../promotions';
-import { openRefunds } from '../refunds';
-import { followSale } from '../sold-lines';
+import { followSale } from '../reports';
 import { notifyOfChange, notifyOfNewOrder } from './order-notices';
 
 export function applyEffectsOfPlacing(tx: Tx, order: Order): void {

@@ -1,5 +1,5 @@
-export { currentEdition } from './edition';
 export { ImportError } from './import-limits';
+export { mapRoutes } from './map/routes';
 export { listSources, type MapShape, replaceSource } from './place-store';
 export { readExtract } from './read-extract';
 export { readPlaceList } from './read-place-list';

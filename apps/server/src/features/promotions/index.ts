@@ -1,3 +1,3 @@
+export { createPromotion } from './edit-promotions';
 export { countPromotionUse, findOffer, listDeals } from './offer-store';
 export { promotionRoutes } from './routes';
-export { createPromotion } from './edit-promotions';

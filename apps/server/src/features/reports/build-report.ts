@@ -1,10 +1,10 @@
 import type { Report } from '@food-delivery/contract';
 import { FULFILMENTS, PAYMENT_METHODS, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
-import { sumCash } from '../cash';
-import { listTopItems } from '../sold-lines';
+import { sumCash } from '../money';
 import type { resolvePeriod } from './period';
 import { listMissingReceipts, sumByHourAndMethod, sumIdDiscounts, sumVoids } from './report-store';
+import { listTopItems } from './sold-line-store';
 
 type Sums = Awaited<ReturnType<typeof sumByHourAndMethod>>;
 

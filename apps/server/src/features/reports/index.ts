@@ -1,1 +1,2 @@
 export { reportRoutes } from './routes';
+export { followSale } from './sold-line-store';

@@ -1,18 +1,23 @@
-export { closeRestaurant, registerRestaurant } from './edit-restaurant';
-export { announceKitchenChange, changeKitchen } from './kitchen';
-export { listRestaurantsNear } from './nearby-store';
-export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './payment-accounts';
+export { isBlocked } from './blocks/block-store';
+export { blockRoutes } from './blocks/routes';
+export { acceptInvite, invite } from './members/invites';
+export { staffRoutes } from './members/routes';
+export { deleteMembershipsOf } from './members/staff-store';
+export { closeRestaurant, registerRestaurant } from './profile/edit-restaurant';
+export { announceKitchenChange, changeKitchen } from './profile/kitchen';
+export { listRestaurantsNear } from './profile/nearby-store';
+export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './profile/payment-accounts';
 export {
   addStars,
   findRestaurant,
   findRestaurantBySlug,
-  lockMenu,
   holdRestaurant,
   listRestaurantsWithOwners,
+  lockMenu,
   lockRestaurant,
   type RestaurantRow,
   stopCheckouts,
   updateRestaurant,
-} from './restaurant-store';
-export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './routes';
-export { availabilityOf, ratingOf, viewRestaurant } from './view-restaurant';
+} from './profile/restaurant-store';
+export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './profile/routes';
+export { availabilityOf, ratingOf, viewRestaurant } from './profile/view-restaurant';

@@ -1,2 +1,3 @@
-export { systemRoutes } from './routes';
 export { describeServer } from './describe-server';
+export { systemRoutes } from './routes';
+export { serveMetrics } from './serve-metrics';

@@ -1,1 +1,0 @@
-export { deletionRoutes } from './routes';

@@ -1,2 +1,0 @@
-export { isBlocked } from './block-store';
-export { blockRoutes } from './routes';

@@ -1,1 +1,0 @@
-export { menuImportRoutes } from './routes';

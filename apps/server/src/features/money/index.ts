@@ -1,0 +1,16 @@
+export { forgetHandoverNotes, holdsCash, listHolders, sumCash } from './cash/cash-store';
+export { followCash } from './cash/follow-cash';
+export { confirmHandover } from './cash/hand-over';
+export { cashRoutes } from './cash/routes';
+export { invoiceOfCheckout, openAttempt } from './payments/open-invoice';
+export { openRefunds } from './payments/open-refunds';
+export { refundRunner } from './payments/return-money';
+export { paymentRoutes } from './payments/routes';
+export { settlePayment } from './payments/settle-payment';
+export { registerTestPayPage } from './payments/test-pay-routes';
+export { createTestProvider } from './payments/test-provider';
+export { createTransferProvider } from './payments/transfer-provider';
+export { claimPayment } from './transfers/claim-payment';
+export { forgetClaimDetails, hasUnsettledClaims } from './transfers/claim-store';
+export { followClaims } from './transfers/follow-claims';
+export { transferRoutes } from './transfers/routes';

@@ -1,0 +1,25 @@
+import { paymentEndpoints, problem } from '@food-delivery/contract';
+import { found } from '../../../infra/http/found';
+import { partyTo } from '../../../infra/http/order-party';
+import { implement } from '../../../infra/http/routes';
+import { transact } from '../../../infra/transaction';
+import { findOrder } from '../../orders';
+import { openInvoice } from './open-invoice';
+import { findPayment } from './payment-store';
+import { settlePayment } from './settle-payment';
+
+export const paymentRoutes = implement(paymentEndpoints, {
+  async payOrder({ caller, params: { orderId } }, services) {
+    const { roles } = partyTo(found(await findOrder(services.db, orderId)), caller);
+    if (!roles.includes('customer')) throw problem('forbidden');
+    return openInvoice(services, orderId);
+  },
+
+  async reportPayment({ body }, services) {
+    const payment = found(await findPayment(services.db, body.external_id));
+    // Only someone who has looked in the restaurant's wallet can say that a transfer arrived.
+    if (payment.provider === 'transfer') throw problem('forbidden');
+    await transact(services, (tx) => settlePayment(tx, payment, body.status));
+    return { received: true };
+  },
+});

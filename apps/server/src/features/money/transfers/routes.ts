@@ -1,0 +1,84 @@
+import { type PaymentEvent, problem, topics, transferEndpoints } from '@food-delivery/contract';
+import { HOUR } from '../../../infra/clock';
+import { found } from '../../../infra/http/found';
+import { toPage } from '../../../infra/http/paging';
+import { type Call, implement } from '../../../infra/http/routes';
+import { spendTry } from '../../../infra/rate-limit';
+import type { Services } from '../../../infra/services';
+import { publish, transact } from '../../../infra/transaction';
+import { openPhoto } from '../../media';
+import { findOrders, lockOrder, withOrder } from '../../orders';
+import { findPaymentById } from '../payments/payment-store';
+import { settlePayment } from '../payments/settle-payment';
+import { claimPayment } from './claim-payment';
+import { listUnsettledClaims, saveRefundAccount } from './claim-store';
+import { settleClaim } from './settle-claim';
+import { viewTransfer } from './view-transfer';
+
+/** Each one is encoded afresh. */
+const QR_DOWNLOADS = { name: 'transfer-qr', max: 100, windowSeconds: HOUR };
+
+type Answer = Call<typeof transferEndpoints.confirmClaim>;
+
+function answerClaim(call: Answer, services: Services, status: PaymentEvent['status']) {
+  return withOrder(call, services, async (tx, order, actor) => {
+    if (!actor.roles.includes('staff')) throw problem('forbidden');
+    if (order.claim?.id !== call.body.claimId) throw problem('order-conflict');
+    return settlePayment(tx, await findPaymentById(tx.db, order.claim.id), status, actor);
+  });
+}
+
+export const transferRoutes = implement(transferEndpoints, {
+  getTransfer: ({ params, caller }, services) => viewTransfer(services, params.orderId, caller),
+
+  async getTransferQr({ params, caller }, services) {
+    const { accounts } = await viewTransfer(services, params.orderId, caller);
+    const qrUrl = found(accounts.find(({ id }) => id === params.accountId)?.qrUrl ?? undefined);
+    await spendTry(services, QR_DOWNLOADS, caller.id);
+    const png = await (
+      await openPhoto(services, qrUrl)
+    )
+      .png({ palette: true, effort: 1 })
+      .toBuffer();
+    return { base64: png.toString('base64') };
+  },
+
+  claimPayment: (call, services) =>
+    withOrder(call, services, (tx, order, actor) => claimPayment(tx, order, actor, call.body)),
+  confirmClaim: (call, services) => answerClaim(call, services, 'PAID'),
+  refuseClaim: (call, services) => answerClaim(call, services, 'EXPIRED'),
+
+  setRefundAccount: ({ params: { orderId }, caller, body }, services) =>
+    transact(services, async (tx) => {
+      // Locked, so that the details cannot be written just after their owner's account is deleted.
+      const { restaurantId } = found(await lockOrder(tx.db, orderId));
+      await viewTransfer(tx, orderId, caller);
+      await saveRefundAccount(tx.db, orderId, body);
+      publish(tx, topics.board(restaurantId), { type: 'money' });
+      return viewTransfer(tx, orderId, caller);
+    }),
+
+  async listClaimsToSettle({ params, query }, { db }) {
+    const { items, nextCursor } = toPage(
+      await listUnsettledClaims(db, params.restaurantId, query),
+      query,
+    );
+    const orders = await findOrders(
+      db,
+      items.map(({ orderId }) => orderId),
+    );
+    return {
+      items: items.map((claim) => ({
+        ...claim,
+        order: found(orders.find(({ id }) => id === claim.orderId)),
+      })),
+      nextCursor,
+    };
+  },
+
+  recordRefund: ({ params: { restaurantId, claimId: id }, caller, body }, services) =>
+    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, body.refundReference)),
+
+  recordNoMoney: ({ params: { restaurantId, claimId: id }, caller }, services) =>
+    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, null)),
+});

@@ -1,0 +1,2 @@
+export { deletionRoutes } from './deletion-routes';
+export { myDataRoutes } from './my-data-routes';

@@ -1,1 +1,0 @@
-export { rateOrder, ratingRoutes } from './routes';

@@ -1,2 +1,0 @@
-export { registerAppLinks } from './app-links';
-export { registerLinkPages } from './routes';

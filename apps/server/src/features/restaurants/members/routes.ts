@@ -1,0 +1,36 @@
+import { staffEndpoints } from '@food-delivery/contract';
+import { canRide } from '@food-delivery/domain';
+import { DAY } from '../../../infra/clock';
+import { onlyPage } from '../../../infra/http/paging';
+import { implement } from '../../../infra/http/routes';
+import { spendTry } from '../../../infra/rate-limit';
+import { transact } from '../../../infra/transaction';
+import { acceptInvite, invite } from './invites';
+import { removeMember, setRiderFlag } from './members';
+import { listMembers } from './staff-store';
+
+/** An invite mails an address of the owner's choosing, which must not become a way to send spam. */
+const INVITES = { name: 'invite', max: 200, windowSeconds: DAY };
+
+export const staffRoutes = implement(staffEndpoints, {
+  listStaff: async ({ params }, { db }) => onlyPage(await listMembers(db, params.restaurantId)),
+
+  async listRiders({ params }, { db }) {
+    const riders = (await listMembers(db, params.restaurantId)).filter(canRide);
+    return onlyPage(riders.flatMap(({ userId, ...rest }) => (userId ? { ...rest, userId } : [])));
+  },
+
+  async inviteStaff({ caller, params, body }, services) {
+    await spendTry(services, INVITES, caller.id);
+    return transact(services, (tx) => invite(tx, caller, { ...params, ...body }));
+  },
+
+  updateStaff: ({ params: { restaurantId, staffId }, body }, services) =>
+    transact(services, (tx) => setRiderFlag(tx, { restaurantId, id: staffId }, body.isRider)),
+
+  removeStaff: ({ params: { restaurantId, staffId } }, services) =>
+    transact(services, (tx) => removeMember(tx, { restaurantId, id: staffId })),
+
+  joinStaff: ({ caller, body }, services) =>
+    transact(services, (tx) => acceptInvite(tx, caller, body.inviteToken)),
+});

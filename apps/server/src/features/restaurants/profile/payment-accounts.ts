@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { MoneyAccount, PaymentAccountsInput, User } from '@food-delivery/contract';
+import type { PaymentProviderName } from '@food-delivery/domain';
+import { found } from '../../../infra/http/found';
+import type { PaymentProvider } from '../../../infra/payment-provider';
+import type { Tx } from '../../../infra/transaction';
+import { mailJob } from '../../notifications';
+import { changeKitchen } from './kitchen';
+import { lockRestaurant, type RestaurantRow } from './restaurant-store';
+
+/** A transfer cannot be taken back, so nobody is asked for one until the operator has approved. */
+export function onlinePaymentOf(
+  { approvedAt, paymentAccounts }: RestaurantRow,
+  { name }: PaymentProvider,
+): PaymentProviderName | null {
+  return name !== 'transfer' || (approvedAt !== null && paymentAccounts.length > 0) ? name : null;
+}
+
+export const viewPaymentAccounts = ({ paymentAccounts, approvedAt }: RestaurantRow) => ({
+  accounts: paymentAccounts,
+  isApproved: approvedAt !== null,
+});
+
+export async function setPaymentAccounts(
+  tx: Tx,
+  restaurantId: string,
+  owner: User,
+  inputs: PaymentAccountsInput['accounts'],
+): Promise<RestaurantRow> {
+  const { name, paymentAccounts: stored } = found(await lockRestaurant(tx.db, restaurantId));
+  // An unchanged account keeps its id, since a customer may be paying to it right now.
+  const unclaimed = new Map(stored.map((account) => [describeAccount(account), account.id]));
+  const accounts = inputs.map((input) => {
+    const id = unclaimed.get(describeAccount(input)) ?? randomUUID();
+    unclaimed.delete(describeAccount(input));
+    return { ...input, id };
+  });
+
+  mailJob.enqueue(tx, {
+    to: owner.email,
+    subject: `The ways to pay ${name} were changed`,
+    body: [
+      accounts.length > 0
+        ? `Customers are now asked to pay to:\n${accounts.map(describeAccount).join('\n')}`
+        : 'Customers can now pay only in cash.',
+      `If this was not you, change your password and check the accounts and their QR codes at once:\n${tx.config.PUBLIC_URL}/app/kitchen/payments`,
+    ].join('\n\n'),
+  });
+  return changeKitchen(tx, restaurantId, { paymentAccounts: JSON.stringify(accounts) });
+}
+
+export const describeAccount = ({ provider, accountName, accountNumber }: MoneyAccount) =>
+  `${provider}, ${accountName}, ${accountNumber}`;

@@ -1,1 +1,0 @@
-export { followSale, listTopItems } from './sold-line-store';

@@ -1,1 +1,0 @@
-export { expiryRoutine } from './expire-orders';

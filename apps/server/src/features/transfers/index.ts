@@ -1,2 +1,0 @@
-export { claimPayment } from './claim-payment';
-export { transferRoutes } from './routes';
