@@ -2,6 +2,9 @@ const TESTS = '\\.test\\.tsx?$';
 const SERVER = '^apps/server/src';
 const MOBILE = '^apps/mobile/src';
 
+/** The app's folders, from the top. Each imports only from those after it. */
+const APP_LAYERS = ['navigation', 'features', 'forms', 'shell', 'data', 'ui', 'i18n', 'platform'];
+
 /** @param {string[]} names */
 const installed = (...names) => `(^|/)node_modules/(${names.join('|')})/`;
 
@@ -52,7 +55,7 @@ const rules = [
   },
   {
     name: 'foundations-know-no-feature',
-    from: { path: [`${SERVER}/infra/`, `${MOBILE}/(data|ui|platform)/`], pathNot: TESTS },
+    from: { path: `${SERVER}/infra/`, pathNot: TESTS },
     to: { path: '^apps/[^/]+/src/features/' },
   },
   {
@@ -65,15 +68,21 @@ const rules = [
     },
   },
   {
-    name: 'features-meet-in-public',
-    // Not an index.ts, which would pull a whole feature into the first screen's script.
-    comment: 'An app feature uses only what another keeps in its public/ folder.',
-    from: { path: `${MOBILE}/features/([^/]+)/`, pathNot: TESTS },
-    to: {
-      path: `${MOBILE}/features/[^/]+/`,
-      pathNot: [`${MOBILE}/features/$1/`, `${MOBILE}/features/[^/]+/public/`],
-    },
+    name: 'areas-stay-apart',
+    comment: 'An area of the app imports only from common/. navigation/ puts areas together.',
+    from: { path: `${MOBILE}/features/(?!common/)([^/]+)/` },
+    to: { path: `${MOBILE}/features/`, pathNot: `${MOBILE}/features/($1|common)/` },
   },
+  {
+    name: 'common-knows-no-area',
+    from: { path: `${MOBILE}/features/common/` },
+    to: { path: `${MOBILE}/features/(?!common/)` },
+  },
+  ...APP_LAYERS.map((layer, index) => ({
+    name: `${layer}-imports-only-downwards`,
+    from: { path: `${MOBILE}/${layer}/`, pathNot: TESTS },
+    to: { path: `${MOBILE}/`, pathNot: `${MOBILE}/(${APP_LAYERS.slice(index).join('|')})/` },
+  })),
   {
     name: 'sql-stays-in-stores',
     from: { pathNot: ['-store\\.ts$', `${SERVER}/infra/`, '/migrations/', '/test/', TESTS] },
@@ -84,11 +93,6 @@ const rules = [
     comment: 'Each has a web twin in platform/; imported elsewhere, it can crash the web build.',
     from: { path: `${MOBILE}/`, pathNot: [`${MOBILE}/platform/`, TESTS] },
     to: { path: DEVICE_LIBRARIES },
-  },
-  {
-    name: 'ui-never-fetches',
-    from: { path: `${MOBILE}/ui/`, pathNot: TESTS },
-    to: { path: `${MOBILE}/data/` },
   },
   {
     name: 'imports-resolve',

@@ -30,6 +30,7 @@ const TYPE_CHECKS = [
   'e2e',
 ];
 const SOURCE_FOLDERS = ['apps/server/src', 'apps/mobile/src', 'packages'];
+const LAYER_RULES = ['.dependency-cruiser.cjs', '.dependency-cruiser.folders.cjs'];
 
 // Hermes's compiler is published for Linux on x64 only.
 const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -41,7 +42,15 @@ export const STEPS: Step[] = [
     name: 'types',
     run: () => runAll(TYPE_CHECKS.map((project) => tool('typescript', ['-p', project], 'tsc'))),
   },
-  { name: 'layers', run: () => runAll([tool('dependency-cruiser', SOURCE_FOLDERS, 'depcruise')]) },
+  {
+    name: 'layers',
+    run: () =>
+      runAll(
+        LAYER_RULES.map((rules) =>
+          tool('dependency-cruiser', ['-c', rules, ...SOURCE_FOLDERS], 'depcruise'),
+        ),
+      ),
+  },
   { name: 'knip', run: () => runAll([tool('knip', ['--no-progress'])]) },
   { name: 'packages', run: () => runJest('packages') },
   { name: 'server-postgres', prepare: providePostgres, run: () => runJest('server-postgres') },
