@@ -1,15 +1,11 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { contentsOf } from '../../../test/backup';
 import { createTestDatabase } from '../../../test/database';
 import { PASSWORD } from '../../../test/people';
+import { releaseFile, releasesWith } from '../../../test/releases';
 import { startTestServer } from '../../../test/test-server';
 import { connect } from '../db/connect';
 import { readBackupFile } from './read-file';
 import { restore } from './restore';
-
-// Each release adds a backup of the same small town here, and none is ever made again or edited.
-const FOLDER = path.join(__dirname, '../../../test/releases');
 
 async function rowCountsIn(file: string) {
   const counts: Record<string, number> = {};
@@ -18,10 +14,10 @@ async function rowCountsIn(file: string) {
   return counts;
 }
 
-test.each(readdirSync(FOLDER))(
-  '%s opens whole, and its town goes on working',
-  async (name) => {
-    const [file, database] = [path.join(FOLDER, name), await createTestDatabase()];
+test.each(releasesWith('backup'))(
+  'a backup by %s opens whole, and its town goes on working',
+  async (release) => {
+    const [file, database] = [releaseFile(release, 'backup'), await createTestDatabase()];
 
     const { leftOut } = await restore(file, () => connect(database));
 

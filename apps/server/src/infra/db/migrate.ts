@@ -4,13 +4,20 @@ import type { Db } from './database';
 import { describeFailure } from './describe-failure';
 import { firstRelease } from './migrations/first-release';
 
+/** The SQL of each migration. One that has been released is never edited: add the next instead. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-first-release': firstRelease,
+};
+
 const fromSql = (statements: string): Migration => ({
   async up(db) {
     await sql.raw(statements).execute(db);
   },
 });
 
-const migrations = { '0001-first-release': fromSql(firstRelease) };
+const migrations = Object.fromEntries(
+  Object.entries(MIGRATIONS).map(([name, statements]) => [name, fromSql(statements)]),
+);
 
 export const MIGRATION_TABLES = ['kysely_migration', 'kysely_migration_lock'];
 

@@ -3,7 +3,13 @@ import type { Generated } from 'kysely';
 import type { Timestamp } from './columns';
 
 export interface InfraTables {
-  installation: { country: string; currency: string; tokenSecret: string; webhookToken: string };
+  installation: {
+    isOnlyRow: Generated<true>;
+    country: string;
+    currency: string;
+    tokenSecret: string;
+    webhookToken: string;
+  };
   outbox: {
     id: Generated<number>;
     kind: string;

@@ -58,8 +58,9 @@ export interface RestaurantTables {
   };
   menuCategories: { id: Generated<string>; restaurantId: string; name: string; sortOrder: number };
   /** `categoryId` is null only on a deleted dish whose category has gone too; none is ever read. */
-  menuItems: Omit<StoredItem, 'id' | 'optionGroups' | 'soldOut'> & {
+  menuItems: Omit<StoredItem, 'id' | 'priceNeeded' | 'optionGroups' | 'soldOut'> & {
     id: Generated<string>;
+    priceNeeded: Generated<boolean>;
     optionGroups: JsonList<StoredGroup>;
     soldOut: Generated<StoredItem['soldOut']>;
     sortOrder: number;

@@ -1,0 +1,19 @@
+// What each release left behind. None of these files is ever edited or made again.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { MIGRATIONS } from '../../src/infra/db/migrate';
+import { sha256 } from '../../src/infra/digest';
+
+/** A backup of one small town, a dump of a new database, and the checksums of the migrations. */
+type Kind = 'backup' | 'schema.sql' | 'migrations.json';
+
+export const releaseFile = (release: string, kind: Kind) =>
+  path.join(__dirname, `${release}.${kind}`);
+
+export const releasesWith = (kind: Kind) =>
+  readdirSync(__dirname)
+    .filter((name) => name.endsWith(`.${kind}`))
+    .map((name) => path.basename(name, `.${kind}`));
+
+export const migrationChecksums = () =>
+  Object.fromEntries(Object.entries(MIGRATIONS).map(([name, sql]) => [name, sha256(sql)]));
