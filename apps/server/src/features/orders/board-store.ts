@@ -1,5 +1,6 @@
+import type { Order } from '@food-delivery/contract';
 import { sql } from 'kysely';
-import { type Db, lastWrite } from '../../infra/db/database';
+import type { Db } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
@@ -14,7 +15,7 @@ interface BoardQuery {
 const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) => {
   const shown = db
     .selectFrom('orders')
-    .select(['id', 'placedAt', lastWrite])
+    .select(['id', 'placedAt'])
     .where('restaurantId', '=', restaurantId)
     .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
     .where(pastCursor({ cursor }, 'orders', 'placedAt'));
@@ -29,7 +30,7 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
   // With no upper bound, PostgreSQL expects a third of all orders and may read the whole table.
   const closed = shown.where(sql<boolean>`closed_at between ${startOfDay} and 'infinity'`);
 
-  return db
+  const onPage = db
     .with('open', () => open.limit(rows))
     .with(
       (name) => name('closed').materialized(),
@@ -42,13 +43,25 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
         .unionAll(query.selectFrom('closed').selectAll())
         .as('board'),
     )
-    .select(['id', 'lastWrite'])
+    .select('id')
     .orderBy('placedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(rows);
+
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', sql<string>`any(array${onPage})`)
+    .orderBy('placedAt', 'desc')
+    .orderBy('id', 'desc');
 });
 
-/** Which orders are on a page of the board, each with a mark that changes whenever it does. */
-export function listBoardRows(db: Db, restaurantId: string, now: Date, page: PageQuery) {
+/** A page of the board, newest first. */
+export function listBoardOrders(
+  db: Db,
+  restaurantId: string,
+  now: Date,
+  page: PageQuery,
+): Promise<Order[]> {
   return boardRows.all(db, { restaurantId, now, cursor: page.cursor, rows: rowsToRead(page) });
 }

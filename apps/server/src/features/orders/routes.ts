@@ -2,22 +2,18 @@ import { orderEndpoints, orderSearchEndpoints, problem } from '@food-delivery/co
 import { found } from '../../infra/http/found';
 import { partyTo } from '../../infra/http/order-party';
 import { onlyPage, toPage } from '../../infra/http/paging';
-import { Reusable } from '../../infra/http/reusable-replies';
 import { implement } from '../../infra/http/routes';
-import { listBoardRows } from './board-store';
+import { listBoardOrders } from './board-store';
 import { assign, cancel, deliver, give, switchToCash } from './give-command';
-import { findOrder, findOrders, listCustomerOrders, listEvents } from './order-list-store';
+import { findOrder, listCustomerOrders, listEvents } from './order-list-store';
 import { searchOrders } from './order-search-store';
 
 export const orderRoutes = implement(orderEndpoints, {
   listMyOrders: async ({ caller, query }, { db }) =>
     toPage(await listCustomerOrders(db, caller.id, query), query),
 
-  async listBoardOrders({ params, query }, { db, clock }) {
-    const rows = await listBoardRows(db, params.restaurantId, clock.now(), query);
-    const ids = rows.map(({ id }) => id);
-    return new Reusable(JSON.stringify(rows), async () => toPage(await findOrders(db, ids), query));
-  },
+  listBoardOrders: async ({ params, query }, { db, clock }) =>
+    toPage(await listBoardOrders(db, params.restaurantId, clock.now(), query), query),
 
   async getOrder({ caller, params }, { db }) {
     const order = found(await findOrder(db, params.orderId));
