@@ -38,9 +38,9 @@ const rules = [
   },
   {
     name: 'domain-is-pure',
-    comment: 'The rules do no I/O: they import only each other and luxon.',
+    comment: 'The rules do no I/O: they import only each other, luxon and yup.',
     from: { path: '^packages/domain/', pathNot: TESTS },
-    to: { pathNot: ['^packages/domain/', installed('luxon')] },
+    to: { pathNot: ['^packages/domain/', installed('luxon', 'yup')] },
   },
   {
     name: 'contract-needs-only-domain-and-yup',

@@ -1,7 +1,7 @@
 export * from './core/client';
 export * from './core/endpoint';
 export * from './core/field-errors';
-export { DIRECTION_OVERRIDES, isId } from './core/fields';
+export { DIRECTION_OVERRIDES, isId } from '@food-delivery/domain/fields';
 export type { Page } from './core/outputs';
 export * from './core/problems';
 export * from './endpoints/accounts';

@@ -1,6 +1,6 @@
 import type { Fulfilment, OrderStatus } from '@food-delivery/domain';
+import { label, oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
-import { label, oneOf, shape } from './core/fields';
 import type { ProblemCode } from './core/problems';
 import type { RiderLocation } from './endpoints/delivery';
 

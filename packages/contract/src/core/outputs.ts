@@ -1,5 +1,5 @@
+import { oneOf, shape } from '@food-delivery/domain/fields';
 import { array, boolean, type ISchema, number, string } from 'yup';
-import { oneOf, shape } from './fields';
 
 /** The parts of a reply. They declare and document it; the server sends no other field. */
 export const out = {

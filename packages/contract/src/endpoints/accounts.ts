@@ -1,6 +1,6 @@
+import { label, oneOf, point, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { label, oneOf, point, shape, text } from '../core/fields';
 import { out, page } from '../core/outputs';
 
 const membership = shape({

@@ -1,6 +1,6 @@
+import { email, rawText, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { email, rawText, shape } from '../core/fields';
 import { out } from '../core/outputs';
 import { profileFields, user } from './accounts';
 

@@ -1,5 +1,5 @@
+import { id, pageQuery, shape } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { id, pageQuery, shape } from '../core/fields';
 import { out, page } from '../core/outputs';
 
 /** The name and phone are those on the order for which the customer was blocked. */

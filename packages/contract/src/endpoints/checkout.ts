@@ -7,8 +7,6 @@ import {
   PAYMENT_METHODS,
   QUOTE_PROBLEMS,
 } from '@food-delivery/domain';
-import type { InferType } from 'yup';
-import { defineEndpoints } from '../core/endpoint';
 import {
   flag,
   id,
@@ -21,7 +19,9 @@ import {
   shape,
   text,
   tidied,
-} from '../core/fields';
+} from '@food-delivery/domain/fields';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
 import { out } from '../core/outputs';
 import { idSavingFields, orderFields, pricing } from './order';
 import { invoice } from './payments';

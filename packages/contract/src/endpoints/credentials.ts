@@ -1,6 +1,6 @@
+import { email, flag, label, shape, tidied } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { email, flag, label, shape, tidied } from '../core/fields';
 import { out } from '../core/outputs';
 import { profileFields } from './accounts';
 import { newPassword, password, session } from './auth';

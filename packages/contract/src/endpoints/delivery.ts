@@ -1,6 +1,6 @@
+import { point, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { point, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 const riderLocation = shape({ orderId: out.text, lat: out.number, lng: out.number, at: out.time });

@@ -1,7 +1,7 @@
 import { FULFILMENTS, RESTAURANT_SORTS } from '@food-delivery/domain';
+import { oneOf, pageQuery, point, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { oneOf, pageQuery, point, shape, text } from '../core/fields';
 import { out, page } from '../core/outputs';
 import { storefront } from './restaurants';
 

@@ -1,4 +1,4 @@
-import { label, list, localDate, shape, tidied } from '../core/fields';
+import { label, list, localDate, shape, tidied } from '@food-delivery/domain/fields';
 
 export const MAX_SPANS_A_DAY = 6;
 

@@ -1,6 +1,6 @@
+import { flag, integer, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, integer, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 const DAY_MINUTES = 24 * 60;

@@ -1,5 +1,5 @@
+import { oneOf, shape, text } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { oneOf, shape, text } from '../core/fields';
 
 export const mapEndpoints = defineEndpoints({
   getMapStyle: {

@@ -1,5 +1,5 @@
+import { shape } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 export const mediaEndpoints = defineEndpoints({

@@ -1,5 +1,5 @@
+import { oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
-import { oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 // The wording is for API callers; the app words each cause itself.

@@ -1,6 +1,6 @@
+import { flag, integer, oneOf, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, integer, oneOf, shape, text } from '../core/fields';
 import { out } from '../core/outputs';
 import { rowMessage } from './menu-import-causes';
 

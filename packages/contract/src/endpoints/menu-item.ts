@@ -1,4 +1,3 @@
-import type { InferType } from 'yup';
 import {
   flag,
   id,
@@ -10,7 +9,8 @@ import {
   shape,
   signedMoney,
   text,
-} from '../core/fields';
+} from '@food-delivery/domain/fields';
+import type { InferType } from 'yup';
 import { out } from '../core/outputs';
 
 export const MAX_GROUPS = 12;

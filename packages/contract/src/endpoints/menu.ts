@@ -1,6 +1,6 @@
+import { id, label, list, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, label, list, shape } from '../core/fields';
 import { out } from '../core/outputs';
 import { availabilityInput, itemChanges, itemInput, menuItem } from './menu-item';
 import { restaurant } from './restaurants';

@@ -1,5 +1,5 @@
+import { label, oneOf, shape } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { label, oneOf, shape } from '../core/fields';
 import { LANGUAGES } from '../notice-wording';
 
 export const notificationEndpoints = defineEndpoints({

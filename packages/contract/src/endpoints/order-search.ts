@@ -1,7 +1,7 @@
 import { ORDER_STATUSES } from '@food-delivery/domain';
+import { flag, localDate, oneOf, pageQuery, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, localDate, oneOf, pageQuery, shape, text } from '../core/fields';
 import { page } from '../core/outputs';
 import { order } from './order';
 

@@ -11,8 +11,8 @@ import {
   REFUND_DECISIONS,
   REFUND_STATUSES,
 } from '@food-delivery/domain';
+import { oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
-import { oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 export const pricing = {

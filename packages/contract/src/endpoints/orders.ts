@@ -4,9 +4,18 @@ import {
   ORDER_STATUSES,
   type OrderCommandType,
 } from '@food-delivery/domain';
+import {
+  flag,
+  id,
+  integer,
+  label,
+  oneOf,
+  pageQuery,
+  shape,
+  text,
+} from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { flag, id, integer, label, oneOf, pageQuery, shape, text } from '../core/fields';
 import { out, page } from '../core/outputs';
 import { order } from './order';
 import { command } from './order-command';

@@ -1,6 +1,6 @@
+import { label, list, oneOf, photoUrl, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { label, list, oneOf, photoUrl, shape } from '../core/fields';
 import { out } from '../core/outputs';
 import { proofInput } from './credentials';
 

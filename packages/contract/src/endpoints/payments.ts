@@ -1,6 +1,6 @@
+import { label, oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { label, oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 export const WEBHOOK_TOKEN_HEADER = 'x-callback-token';

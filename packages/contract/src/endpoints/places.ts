@@ -1,6 +1,6 @@
 import type { Point } from '@food-delivery/domain';
+import { shape } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 export const PLACE_KINDS = ['street', 'landmark', 'barangay', 'city'] as const;

@@ -1,6 +1,4 @@
 import { normalisePromoCode, PROMOTION_TYPES } from '@food-delivery/domain';
-import type { InferType } from 'yup';
-import { defineEndpoints } from '../core/endpoint';
 import {
   decimal,
   flag,
@@ -12,7 +10,9 @@ import {
   pageQuery,
   shape,
   tidied,
-} from '../core/fields';
+} from '@food-delivery/domain/fields';
+import type { InferType } from 'yup';
+import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
 
 export const promotionTerms = {

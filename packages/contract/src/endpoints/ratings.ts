@@ -1,5 +1,5 @@
+import { integer, shape, text } from '@food-delivery/domain/fields';
 import { defineEndpoints } from '../core/endpoint';
-import { integer, shape, text } from '../core/fields';
 import { command } from './order-command';
 
 export const MAX_STARS = 5;

@@ -1,7 +1,7 @@
 import { FULFILMENTS, MONEY_OUTCOMES, PAYMENT_METHODS } from '@food-delivery/domain';
+import { localDate, oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { localDate, oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 /** Days in the restaurant's time zone, both included. `to` defaults to today, and `from` to `to`. */

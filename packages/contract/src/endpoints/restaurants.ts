@@ -1,7 +1,16 @@
 import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
+import {
+  decimal,
+  flag,
+  integer,
+  label,
+  money,
+  photoUrl,
+  point,
+  shape,
+} from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { decimal, flag, integer, label, money, photoUrl, point, shape } from '../core/fields';
 import { out } from '../core/outputs';
 import { hours, specialHours } from './hours';
 import { deal } from './promotions';

@@ -1,6 +1,6 @@
+import { email, flag, label, oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { email, flag, label, oneOf, shape } from '../core/fields';
 import { out, page } from '../core/outputs';
 
 const memberFields = {

@@ -1,7 +1,7 @@
 import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
+import { oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { oneOf, shape } from '../core/fields';
 import { out } from '../core/outputs';
 
 const serverInfo = shape({

@@ -1,7 +1,7 @@
 import { CLAIM_STATUSES, normaliseReference } from '@food-delivery/domain';
+import { id, label, oneOf, pageQuery, shape, tidied } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, label, oneOf, pageQuery, shape, tidied } from '../core/fields';
 import { out, page } from '../core/outputs';
 import { order } from './order';
 import { command } from './order-command';
