@@ -5,6 +5,17 @@ const MOBILE = '^apps/mobile/src';
 /** The app's folders, from the top. Each imports only from those after it. */
 const APP_LAYERS = ['navigation', 'features', 'forms', 'shell', 'data', 'ui', 'i18n', 'platform'];
 
+/** The server's features, from the top. Each imports only from the rows after its own. */
+const SERVER_ROWS = [
+  'checkout discovery live privacy reports',
+  'delivery money',
+  'orders',
+  'menu promotions',
+  'places restaurants',
+  'people',
+  'media notifications system',
+].map((row) => row.replaceAll(' ', '|'));
+
 /** @param {string[]} names */
 const installed = (...names) => `(^|/)node_modules/(${names.join('|')})/`;
 
@@ -66,6 +77,20 @@ const rules = [
       path: `${SERVER}/features/[^/]+/`,
       pathNot: [`${SERVER}/features/$1/`, `${SERVER}/features/[^/]+/index\\.ts$`],
     },
+  },
+  ...SERVER_ROWS.map((row, index) => ({
+    name: 'features-import-only-downwards',
+    comment: 'A change reaches a feature above through followers.ts.',
+    from: { path: `${SERVER}/features/(${row})/`, pathNot: TESTS },
+    to: {
+      path: `${SERVER}/features/`,
+      pathNot: `${SERVER}/features/(${['$1', ...SERVER_ROWS.slice(index + 1)].join('|')})/`,
+    },
+  })),
+  {
+    name: 'every-feature-has-a-row',
+    from: { path: `${SERVER}/` },
+    to: { path: `${SERVER}/features/(?!(${SERVER_ROWS.join('|')})/)` },
   },
   {
     name: 'areas-stay-apart',

@@ -11,7 +11,7 @@ module.exports = {
       name: 'no-folder-cycles',
       severity: 'error',
       scope: 'folder',
-      from: { path: '^apps/mobile/src' },
+      from: { path: '^(apps/[^/]+|packages/[^/]+)/src' },
       to: { circular: true },
     },
   ],

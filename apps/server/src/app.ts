@@ -6,7 +6,7 @@ import { registerLiveChannel } from './features/live';
 import { mediaRoutes } from './features/media';
 import { menuImportRoutes, menuRoutes } from './features/menu';
 import { cashRoutes, paymentRoutes, registerTestPayPage, transferRoutes } from './features/money';
-import { orderRoutes, orderSearchRoutes, ratingRoutes } from './features/orders';
+import { commandRoutes, orderRoutes, orderSearchRoutes } from './features/orders';
 import {
   accountRoutes,
   authRoutes,
@@ -38,6 +38,7 @@ const routes = [
   blockRoutes,
   cashRoutes,
   checkoutRoutes,
+  commandRoutes,
   credentialRoutes,
   deletionRoutes,
   deliveryRoutes,
@@ -55,7 +56,6 @@ const routes = [
   paymentRoutes,
   placeRoutes,
   promotionRoutes,
-  ratingRoutes,
   reportRoutes,
   restaurantRoutes,
   staffRoutes,

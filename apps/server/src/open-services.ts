@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { createTestProvider, createTransferProvider } from './features/money';
 import { createLocalNotifier, withExpoPush } from './features/notifications';
+import { followers } from './followers';
 import { createAccessTokens } from './infra/access-tokens';
 import { type Clock, systemClock } from './infra/clock';
 import type { Config } from './infra/config';
@@ -53,6 +54,7 @@ export async function openServices({
           ? createTestProvider(config.PUBLIC_URL)
           : createTransferProvider(config.PUBLIC_URL),
       accessTokens: createAccessTokens(installation.tokenSecret, clock),
+      followers,
       newJobs: new EventEmitter(),
     };
     if (config.PUSH === 'expo') services.notifier = withExpoPush(services, services.notifier);

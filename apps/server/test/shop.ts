@@ -39,10 +39,10 @@ export async function openShop(server: TestServer, fields: object = {}) {
     return (await owner.post(`${path}/promotions`, input).expect(201)).body as Promotion;
   }
 
-  async function hire({ isRider = false } = {}) {
+  async function hire({ isRider, isKitchen }: { isRider?: boolean; isKitchen?: boolean } = {}) {
     const person = await signUp(server, { name: isRider ? 'Sample Rider' : 'Sample Cook' });
     const { body } = await owner
-      .post(`${path}/staff`, { email: person.email, isRider })
+      .post(`${path}/staff`, { email: person.email, isKitchen, isRider })
       .expect(201);
     await person.post('/staff/join', { inviteToken: body.inviteToken }).expect(200);
     return { ...person, staffId: body.id as string };

@@ -7,11 +7,13 @@ import type { RiderLocation } from './endpoints/delivery';
 export const LIVE_PATH = '/live';
 
 export const topics = {
-  /** Every order of a restaurant, for its staff. */
+  /** Every order of a restaurant, for its kitchen. */
   board: (restaurantId: string) => `order:${restaurantId}`,
-  /** The rider's position, for the order's customer and the restaurant. */
+  /** The orders that come on offer at a restaurant or go off it, for its riders. */
+  offers: (restaurantId: string) => `offers:${restaurantId}`,
+  /** The rider's position, for the order's customer and the kitchen. */
   rider: (orderId: string) => `rider:${orderId}`,
-  /** A person's own orders and notifications. */
+  /** The orders that a person placed or carries, the cash they hand over, and their notifications. */
   user: (userId: string) => `user:${userId}`,
 };
 

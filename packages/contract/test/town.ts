@@ -102,11 +102,11 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       });
     }
 
-    async function hire({ isRider = false } = {}) {
+    async function hire({ isRider = false, isKitchen = true } = {}) {
       const person = await signUp('customer', isRider ? 'Sample Rider' : 'Sample Cook');
       const invite = await owner.api.inviteStaff({
         params,
-        body: { email: person.email, isRider },
+        body: { email: person.email, isKitchen, isRider },
       });
       await person.api.joinStaff({ body: invite });
       return { ...person, staffId: invite.id };

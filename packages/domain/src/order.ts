@@ -5,6 +5,9 @@ export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out
 export const ORDER_STATUSES = [...ACTIVE_STATUSES, 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** How long an order waits for payment, and then for an answer, unless a server sets otherwise. */
+export const USUAL_WAIT_SECONDS = 600;
+
 export const FULFILMENTS = ['delivery', 'pickup'] as const;
 export type Fulfilment = (typeof FULFILMENTS)[number];
 
@@ -92,6 +95,13 @@ export interface OrderState {
 /** A status, with `placed` told apart by whether the order still waits for its payment. */
 export type OrderStage = OrderStatus | 'unpaid' | 'claimed';
 
+export const AWAITING_PAYMENT = ['unpaid', 'claimed'] as const;
+export const EVERY_STAGE = [...AWAITING_PAYMENT, ...ORDER_STATUSES];
+export const COOKING = ['accepted', 'preparing'] as const;
+export const HANDOVER = ['ready', 'out'] as const;
+/** Accepted, and not yet ended. */
+export const IN_HAND = [...COOKING, ...HANDOVER];
+
 export function stageOf({
   status,
   submittedAt,
@@ -104,8 +114,27 @@ export function stageOf({
 export const awaitsPayment = ({ status, submittedAt }: OrderState) =>
   status === 'placed' && submittedAt === null;
 
+/** An online order does not exist for its restaurant until it is paid, or a transfer is claimed. */
+export function isKnownToRestaurant(order: Pick<OrderState, 'submittedAt' | 'claimedAt'>): boolean {
+  return (order.submittedAt ?? order.claimedAt) !== null;
+}
+
+/** Narrower than known: an order whose transfer was not found waits off the board for another try. */
 export const isOnBoard = ({ submittedAt, claim }: OrderState) =>
   submittedAt !== null || claim !== null;
+
+/** Any of the restaurant's riders may take it. */
+export function isOnOffer({ status, fulfilment, riderId }: OrderState): boolean {
+  return status === 'ready' && fulfilment === 'delivery' && riderId === null;
+}
+
+export const isCarriedBy = (userId: string, { riderId, closedAt }: OrderState) =>
+  riderId === userId && closedAt === null;
+
+export const isOverdue = ({ expiresAt }: OrderState, at: string) =>
+  expiresAt !== null && Date.parse(at) >= Date.parse(expiresAt);
+
+export const awaitsIdCheck = ({ idDiscount }: OrderState) => idDiscount?.check === 'pending';
 
 /** The food is with whoever gives it to the customer: a rider on the road, or the counter. */
 export function isAtHandover({ status, fulfilment }: OrderState): boolean {
@@ -117,7 +146,12 @@ export function isActive(status: OrderStatus): boolean {
 }
 
 export function isCooking(status: OrderStatus): boolean {
-  return status === 'accepted' || status === 'preparing';
+  return COOKING.some((cooking) => cooking === status);
+}
+
+/** What reports count. */
+export function isSale({ status, voidedAt }: Pick<OrderState, 'status' | 'voidedAt'>): boolean {
+  return status === 'delivered' && voidedAt === null;
 }
 
 export function isLostSale(status: OrderStatus): boolean {
@@ -155,52 +189,5 @@ export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: Or
 export function lacksReceipt(
   order: Pick<OrderState, 'status' | 'receiptIssued' | 'voidedAt'>,
 ): boolean {
-  return order.status === 'delivered' && !order.receiptIssued && order.voidedAt === null;
-}
-
-export type NewOrderTerms = Pick<
-  OrderState,
-  'fulfilment' | 'paymentMethod' | 'discount' | 'total' | 'idDiscount'
->;
-
-export function newOrderState(
-  { fulfilment, paymentMethod, discount, total, idDiscount }: NewOrderTerms,
-  { now, expiresAt }: { now: string; expiresAt: string },
-): OrderState {
-  const isOnline = paymentMethod === 'online';
-  const needsPayment = isOnline && total > 0;
-  return {
-    status: 'placed',
-    fulfilment,
-    timeline: { placed: now },
-    submittedAt: needsPayment ? null : now,
-    expiresAt,
-    closedAt: null,
-    discount,
-    total,
-    idDiscount,
-    paymentMethod,
-    paymentStatus: isOnline && !needsPayment ? 'paid' : 'pending',
-    paidOnline: 0,
-    lastPaymentFailed: false,
-    claim: null,
-    claimedAt: null,
-    refundStatus: null,
-    refundDecision: null,
-    prepMinutes: null,
-    readyBy: null,
-    delayMinutes: 0,
-    rejectReason: '',
-    cancelReason: null,
-    cancelNote: '',
-    hasStrayCash: false,
-    voidedAt: null,
-    voidReason: '',
-    moneyOutcome: null,
-    riderId: null,
-    riderName: '',
-    receiptIssued: false,
-    receiptNumber: '',
-    rating: null,
-  };
+  return isSale(order) && !order.receiptIssued;
 }

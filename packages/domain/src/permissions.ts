@@ -1,10 +1,13 @@
-/** A person's present standing in one restaurant. */
+import { isKnownToRestaurant, type OrderState } from './order';
+
+/** A person's present standing in one restaurant. An owner always has `isKitchen`. */
 interface MemberRights {
   isOwner: boolean;
+  isKitchen: boolean;
   isRider: boolean;
 }
 
-export type ActorRole = 'customer' | 'staff' | 'rider' | 'owner' | 'system';
+export type ActorRole = 'customer' | 'kitchen' | 'rider' | 'owner' | 'system';
 
 /** Whoever gives an order a command. One person may hold several roles in the same order. */
 export interface Actor {
@@ -22,15 +25,19 @@ export function canRide({ isOwner, isRider }: MemberRights): boolean {
 
 /** A person with no roles has no business with the order, and may not even see it. */
 export function actorIn(
-  order: { customerId: string | null; submittedAt: string | null; claimedAt: string | null },
+  order: Pick<OrderState, 'submittedAt' | 'claimedAt'> & { customerId: string | null },
   person: { id: string; name: string },
   rights: MemberRights | null,
 ): Actor {
   const roles: ActorRole[] = order.customerId === person.id ? ['customer'] : [];
-  if (rights && (order.submittedAt ?? order.claimedAt) !== null) {
-    roles.push('staff');
+  if (rights && isKnownToRestaurant(order)) {
+    if (rights.isKitchen) roles.push('kitchen');
     if (rights.isRider) roles.push('rider');
     if (rights.isOwner) roles.push('owner');
   }
   return { id: person.id, name: person.name, roles };
 }
+
+/** A rider's position leads to the customer's door, so other riders do not see it. */
+export const mayFollowRider = ({ roles }: Actor) =>
+  roles.includes('customer') || roles.includes('kitchen');

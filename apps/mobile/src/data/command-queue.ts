@@ -1,5 +1,5 @@
 import type { Order, ProblemCode } from '@food-delivery/contract';
-import type { StaffCommand } from '@food-delivery/domain';
+import type { RoutedCommand } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
@@ -25,7 +25,7 @@ export const usePendingCommands = () => queue.use((state) => state.pending);
 export const useDroppedCommands = () => queue.use((state) => state.dropped);
 
 /** Online or not, a command is stored first and sent second, so the offline path runs every day. */
-export function giveCommand({ id, number }: Order, command: StaffCommand): void {
+export function giveCommand({ id, number }: Order, command: RoutedCommand): void {
   const queuedAt = serverNow().toISOString();
   const queued = { key: randomId(), orderId: id, orderNumber: number, command, queuedAt };
   queue.update(({ pending }) => ({ pending: [...pending, queued] }));

@@ -1,4 +1,5 @@
 import type { Order, Page } from '@food-delivery/contract';
+import { isKnownToRestaurant } from '@food-delivery/domain';
 import type { InfiniteData } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient, refetchAfresh } from './query-client';
@@ -62,7 +63,7 @@ export async function withLaterNews<List extends { items: Order[] }>(
 }
 
 export const isOnBoardOf = (restaurantId: string) => (order: Order) =>
-  order.restaurantId === restaurantId && (order.submittedAt ?? order.claimedAt) !== null;
+  order.restaurantId === restaurantId && isKnownToRestaurant(order);
 
 export const isMine = (order: Order) => order.customerId === currentUserId();
 
@@ -70,7 +71,7 @@ export const isMine = (order: Order) => order.customerId === currentUserId();
 export function storeOrder(order: Order): void {
   for (const news of listsInFlight) news.push(order);
   queryClient.setQueryData<Order>(orderKeys.one(order.id), (known) => newer(known, order));
-  if (order.submittedAt ?? order.claimedAt) {
+  if (isKnownToRestaurant(order)) {
     const board = orderKeys.board(order.restaurantId);
     const shown = queryClient.setQueryData<Order[]>(
       board,

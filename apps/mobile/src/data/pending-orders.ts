@@ -1,5 +1,12 @@
 import { membershipOf, type Order, type User } from '@food-delivery/contract';
-import { type Actor, actorIn, canCommand, changesOf } from '@food-delivery/domain';
+import {
+  type Actor,
+  actorIn,
+  canCommand,
+  changesOf,
+  minutesAfter,
+  USUAL_WAIT_SECONDS,
+} from '@food-delivery/domain';
 import { useCallback } from 'react';
 import { usePendingCommands } from './command-queue';
 import { useUser } from './session-state';
@@ -24,7 +31,9 @@ export function useWithPending(): (order: Order) => ShownOrder {
         .reduce<ShownOrder>((shown, { command, queuedAt }) => {
           const actor = actorOf(shown, user);
           if (!canCommand(shown, command.type, actor)) return shown;
-          const changes = changesOf(shown, command, actor, new Date(queuedAt));
+          // Only for the moment before the server gives the real deadline.
+          const deadline = minutesAfter(queuedAt, USUAL_WAIT_SECONDS / 60).toISOString();
+          const changes = changesOf(shown, command, { actor, at: queuedAt, deadline });
           return { ...shown, ...changes, isPending: true };
         }, order),
     [pending, user],

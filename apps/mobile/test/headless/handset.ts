@@ -1,5 +1,5 @@
 import type { Client, endpoints, Order, OrderRequest } from '@food-delivery/contract';
-import type { StaffCommand } from '@food-delivery/domain';
+import type { RoutedCommand } from '@food-delivery/domain';
 
 /** What a headless app is given in place of a device. */
 export interface Handset {
@@ -20,6 +20,6 @@ export interface HeadlessApp {
   /** Whether a command is queued or a checkout is in doubt. */
   isWaiting: () => boolean;
   checkOut: (request: OrderRequest) => Promise<unknown>;
-  giveCommand: (order: Order, command: StaffCommand) => void;
+  giveCommand: (order: Order, command: RoutedCommand) => void;
   close: () => void;
 }

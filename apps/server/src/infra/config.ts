@@ -1,4 +1,4 @@
-import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
+import { PAYMENT_PROVIDERS, USUAL_WAIT_SECONDS } from '@food-delivery/domain';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { type InferType, number, object, string, ValidationError } from 'yup';
 import { isProxyAddress, splitProxies } from './http/proxy-list';
@@ -72,7 +72,7 @@ const settings = object({
     ),
   TOMTOM_API_KEY: string(),
   TOMTOM_URL: url('https', 'http').default('https://api.tomtom.com'),
-  ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(600),
+  ACCEPT_TIMEOUT_SECONDS: wholeNumber(1, 86_400).default(USUAL_WAIT_SECONDS),
   MAX_WAITING_ORDERS: wholeNumber(1, 1_000_000).default(5),
   MAX_SOCKETS: wholeNumber(1, 1_000_000).default(20_000),
   MAX_ACCOUNT_SOCKETS: wholeNumber(1, 1_000_000).default(1_000),

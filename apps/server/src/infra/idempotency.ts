@@ -1,5 +1,5 @@
 import { isRefusal, Problem, problem, type ProblemDocument } from '@food-delivery/contract';
-import { type Insertable, sql } from 'kysely';
+import type { Insertable } from 'kysely';
 import { DAY, secondsAfter } from './clock';
 import { type Db, isDuplicate, type Tables } from './db/database';
 import { prepare } from './db/prepare';
@@ -14,6 +14,8 @@ export interface Idempotency {
   key: string;
   /** A hash of the request, to tell a repeat from a key that is used for something else. */
   fingerprint: string;
+  /** Whether a stored fingerprint is of this same request. */
+  isRepeatOf: (fingerprint: string) => boolean;
 }
 
 const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']>) =>
@@ -22,75 +24,68 @@ const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']
 
 const isRepeat = (error: unknown) => isDuplicate(error) && error.table === 'idempotency_keys';
 
+interface Once<Result> {
+  work: (tx: Tx) => Promise<Result>;
+  /** Reads, for a repeat, what the first request made or changed, as it is now. */
+  recall: (id: string) => Promise<Result>;
+}
+
 /**
- * Runs an order's transaction at most once for a key, and repeats that outcome ever after.
+ * Runs a transaction at most once for a key. The key keeps the outcome and an id, never a copy, so a
+ * repeat is answered in today's shape, by today's rights, and holds nobody's details.
  *
  * The key is written last, with the commit: a first request costs one extra statement, and
  * a repeat is rolled back. Refusals are kept too, or a request that was delayed on the network
  * could succeed after its retry had told the customer that it failed.
  */
-export async function transactOnce<Reply extends { id: string }>(
+export async function transactOnce<Result extends { id: string }>(
   services: Services,
   idempotency: Idempotency | undefined,
-  work: (tx: Tx) => Promise<Reply>,
-): Promise<Reply> {
+  { work, recall }: Once<Result>,
+): Promise<Result> {
   if (!idempotency) return transact(services, work);
+  const { userId, key, fingerprint } = idempotency;
   try {
     return await transact(services, async (tx) => {
-      const reply = await work(tx);
-      const outcome = { ...idempotency, orderId: reply.id, reply, createdAt: tx.now };
+      const result = await work(tx);
+      const outcome = { userId, key, fingerprint, resultId: result.id, createdAt: tx.now };
       tx.db.include(insertOutcome.all(tx.db, outcome));
-      return reply;
+      return result;
     });
   } catch (error) {
-    if (isRepeat(error)) return firstOutcome(services, idempotency);
-    // Someone who can no longer see an order must not be shown its stored copy either.
-    if (!isRefusal(error) || error.code === 'not-found') throw error;
-    await recordRefusal(services, idempotency, error.document);
-    return firstOutcome(services, idempotency);
+    if (isRefusal(error)) await recordRefusal(services, idempotency, error.document);
+    else if (!isRepeat(error)) throw error;
+    return recall(await firstResultId(services, idempotency));
   }
 }
 
 async function recordRefusal(
   { db, clock }: Services,
-  idempotency: Idempotency,
+  { userId, key, fingerprint }: Idempotency,
   refusal: ProblemDocument,
 ) {
   await db
     .insertInto('idempotencyKeys')
-    .values({ ...idempotency, refusal, createdAt: clock.now() })
+    .values({ userId, key, fingerprint, refusal, createdAt: clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-async function firstOutcome<Reply>({ db }: Services, { userId, key, fingerprint }: Idempotency) {
+/** Throws the first request's refusal, if that was its outcome. */
+async function firstResultId({ db }: Services, { userId, key, isRepeatOf }: Idempotency) {
   const first = await db
     .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'reply', 'refusal'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
+    .select(['fingerprint', 'resultId', 'refusal'])
+    .where((row) => row.and({ userId, key }))
+    .$narrowType<{ resultId: string }>()
     .executeTakeFirstOrThrow();
-  if (first.fingerprint !== fingerprint) throw problem('idempotency-key-reused');
+  if (!isRepeatOf(first.fingerprint)) throw problem('idempotency-key-reused');
   if (first.refusal) throw new Problem(first.refusal);
-  return first.reply as Reply;
+  return first.resultId;
 }
 
-/** Stored replies are whole orders, and so hold people's details. */
-export async function forgetOutcomesOf(db: Db, userId: string, orderIds: string[]): Promise<void> {
-  await db
-    .deleteFrom('idempotencyKeys')
-    .where(sql<boolean>`user_id = ${userId} or order_id = any(${orderIds})`)
-    .execute();
-}
-
-/** The keys stay, since they are other people's. A reply may name a rider who was later replaced. */
-export async function forgetRiderInOutcomes(db: Db, riderId: string): Promise<void> {
-  const blank = { riderId: null, riderName: '', cancelNote: '', voidReason: '' };
-  await db
-    .updateTable('idempotencyKeys')
-    .set({ reply: sql`(reply::jsonb || ${JSON.stringify(blank)}::jsonb)::json` })
-    .where(sql<boolean>`strpos(reply::text, ${riderId}) > 0 and reply ->> 'riderId' = ${riderId}`)
-    .execute();
+export async function forgetOutcomesOf(db: Db, userId: string): Promise<void> {
+  await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
 }
 
 export async function forgetOldOutcomes({ db, clock }: Services): Promise<void> {

@@ -1,16 +1,8 @@
 import type { LiveEvent } from '@food-delivery/contract';
-import { runTransaction, type TransactionDb } from './db/run-transaction';
-import type { Services } from './services';
+import { runTransaction } from './db/run-transaction';
+import type { Services, Tx } from './services';
 
-/**
- * The services inside one transaction: `db` is the transaction itself, so nothing can reach for the
- * pool and deadlock the embedded database. No outside call is made while one is open.
- */
-export interface Tx extends Services {
-  db: TransactionDb;
-  now: Date;
-  afterCommit: (effect: () => void) => void;
-}
+export type { Tx };
 
 export async function transact<Result>(
   services: Services,

@@ -78,9 +78,10 @@ async function endOrdersOf({ otherCustomer }: Cast) {
 
 test.each(EXPECTED.filter(isTopic))('$row', async ({ row, answers }) => {
   const { shop, customer, people, order } = sharedCast;
-  const { orderId } = await order(['accept', 'assign', 'ready', 'dispatch']);
+  const { orderId } = await order(['accept']);
   const topic = {
     'topic:board': topics.board(shop.id),
+    'topic:offers': topics.offers(shop.id),
     'topic:rider': topics.rider(orderId),
     'topic:user': topics.user(customer.id),
   }[row];
@@ -88,6 +89,8 @@ test.each(EXPECTED.filter(isTopic))('$row', async ({ row, answers }) => {
     CALLERS.map((name) => listen(server, people[name].token() || 'none', topic ?? '')),
   );
 
+  await people.staff.post(`/orders/${orderId}/ready`).expect(200);
+  await people.rider.post(`/orders/${orderId}/dispatch`).expect(200);
   await people.rider.post(`/orders/${orderId}/location`, { lat: 14.65, lng: 121.1 }).expect(200);
   await people.rider.post(`/orders/${orderId}/deliver`).expect(200);
   await Promise.all(lines.map(({ settle }) => settle()));

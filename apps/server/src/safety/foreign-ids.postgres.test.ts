@@ -63,7 +63,7 @@ const IDS: [endpoints: string, field: string, kind: string, outcome: 'refused' |
   ['recordRefund recordNoMoney', 'params.claimId', 'claimId', 'refused'],
   ['getTransferQr', 'params.accountId', 'accountId', 'refused'],
   ['claimPayment', 'body.accountId', 'accountId', 'unused'],
-  ['listMyOrders listBoardOrders searchOrders', 'query.cursor', 'orderId', 'unused'],
+  ['listMyOrders listMyDeliveries listBoardOrders searchOrders', 'query.cursor', 'orderId', 'unused'],
   ['listPromotions', 'query.cursor', 'promotionId', 'unused'],
   ['listClaimsToSettle listBlocks listHandovers listRestaurants', 'query.cursor', 'claimId', 'unused'],
 ];

@@ -59,8 +59,8 @@ describe('counts', () => {
   test('200 restaurants', async () => {
     const { id, owner } = await openShop(server);
     await copyRows('restaurants', `id = '${id}'`, 198, `, 'slug', 'copy-' || n, 'lat', 0`);
-    await sql`insert into staff_members (restaurant_id, user_id, invited_email, is_owner, is_rider, created_at)
-      select id, owner_id, '', true, false, now() from restaurants where slug like 'copy-%'`.execute(
+    await sql`insert into staff_members (restaurant_id, user_id, invited_email, is_owner, is_kitchen, is_rider, created_at)
+      select id, owner_id, '', true, true, false, now() from restaurants where slug like 'copy-%'`.execute(
       server.services.db,
     );
     await expectRoomForOne(200, () => owner.post('/restaurants', RESTAURANT));

@@ -10,6 +10,7 @@ export const CALLERS = [
   'staff',
   'rider',
   'otherRider',
+  'kitchenRider',
   'removedStaff',
   'owner',
   'otherOwner',
@@ -31,12 +32,13 @@ export async function assembleCast(server: TestServer) {
     newCustomer(server),
     newCustomer(server),
   ]);
-  const [staff, rider, otherRider, removedStaff, deleted] = await Promise.all([
+  const [staff, rider, otherRider, kitchenRider, removedStaff, deleted] = await Promise.all([
     shop.hire(),
     shop.hire({ isRider: true }),
     shop.hire({ isRider: true }),
-    shop.hire({ isRider: true }),
-    shop.hire({ isRider: true }),
+    shop.hire({ isRider: true, isKitchen: true }),
+    shop.hire({ isRider: true, isKitchen: true }),
+    shop.hire({ isRider: true, isKitchen: true }),
   ]);
   await shop.order(otherCustomer);
   await shop.owner.delete(`${shop.path}/staff/${removedStaff.staffId}`).expect(204);
@@ -53,6 +55,7 @@ export async function assembleCast(server: TestServer) {
     staff,
     rider,
     otherRider,
+    kitchenRider,
     removedStaff,
     owner: shop.owner,
     otherOwner: otherShop.owner,

@@ -35,6 +35,8 @@ export const orderExamples: Examples = {
   quoteCart: cart,
   placeOrder: cart,
   getOrder: on(OUT),
+  'getOrder:new': on([]),
+  'getOrder:offered': on(['accept', 'ready']),
   'getOrder:unpaid': on([], undefined, ONLINE),
   listOrderEvents: on(OUT),
   acceptOrder: on([], { prepMinutes: 20 }),

@@ -97,8 +97,15 @@ export const restaurantExamples: Examples = {
     body: promotion(),
   }),
 
-  inviteStaff: () => ({ body: { email: uniqueEmail(), isRider: true } }),
-  updateStaff: async (cast) => ({ params: await newInvite(cast), body: { isRider: true } }),
+  inviteStaff: () => ({ body: { email: uniqueEmail(), isKitchen: true, isRider: true } }),
+  async getInvite({ shop }) {
+    const { body } = await shop.owner.post(`${shop.path}/staff`, { email: uniqueEmail() });
+    return { params: { inviteToken: body.inviteToken } };
+  },
+  updateStaff: async (cast) => ({
+    params: await newInvite(cast),
+    body: { isKitchen: true, isRider: true },
+  }),
   removeStaff: async (cast) => ({ params: await newInvite(cast) }),
 
   async confirmHandover({ order, shop, rider }) {

@@ -1,8 +1,9 @@
 import type { InferType, AnyObjectSchema } from 'yup';
 
 /**
- * Who may call an endpoint. `staff` and `owner` are of the restaurant in the path; `order-party` is
- * the customer or the staff of the order in the path; `payment-provider` holds the webhook's token.
+ * Who may call an endpoint. `staff` is any member of the restaurant in the path, and `kitchen` and
+ * `owner` are those with that right; `order-party` is the customer or the staff of the order in the
+ * path; `payment-provider` holds the webhook's token.
  */
 export type Access =
   | 'anyone'
@@ -10,6 +11,7 @@ export type Access =
   | 'signed-in'
   | 'order-party'
   | 'staff'
+  | 'kitchen'
   | 'owner'
   | 'payment-provider';
 
@@ -28,7 +30,7 @@ export interface Endpoint {
   status?: 201;
   /** The reply may take long to arrive on a weak signal. */
   isLarge?: true;
-  /** Takes an `Idempotency-Key` header, and repeats its first outcome for that key. */
+  /** Takes an `Idempotency-Key` header, and takes effect once for that key. */
   idempotent?: true;
 }
 

@@ -31,6 +31,7 @@ const FIELD_CAUSES = {
   'more-than-held': 'is more than this person holds',
   'invalid-reference': 'must be 4 to 40 letters and digits',
   'consent-required': 'must be given: the restaurant sees and keeps these details',
+  'no-job': 'must be true unless `isRider` is: a member works in the kitchen, rides, or both',
   'wrong-code': 'is wrong, used or expired',
   'no-account': 'has no account',
   taken: 'is already in use',

@@ -9,6 +9,7 @@ const PROBLEMS = {
   'wrong-credentials': [401, 'The email or password is wrong'],
   forbidden: [403, 'You are not allowed to do this'],
   'staff-only': [403, "Only this restaurant's staff can do this"],
+  'kitchen-only': [403, "Only those who work in this restaurant's kitchen can do this"],
   'sign-in-again': [403, 'Sign in again with an email code first'],
   'owner-only': [403, 'Only the owner can do this'],
   'invite-for-another': [403, 'This invite is for another email address'],

@@ -7,6 +7,7 @@ const membership = shape({
   restaurantId: out.text,
   restaurantName: out.text,
   isOwner: out.flag,
+  isKitchen: out.flag,
   isRider: out.flag,
 });
 export type Membership = InferType<typeof membership>;

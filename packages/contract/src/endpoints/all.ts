@@ -14,13 +14,13 @@ import { menuEndpoints } from './menu';
 import { menuImportEndpoints } from './menu-import';
 import { myDataEndpoints } from './my-data';
 import { notificationEndpoints } from './notifications';
+import { commandEndpoints } from './order-commands';
 import { orderSearchEndpoints } from './order-search';
 import { orderEndpoints } from './orders';
 import { paymentAccountEndpoints } from './payment-accounts';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { promotionEndpoints } from './promotions';
-import { ratingEndpoints } from './ratings';
 import { reportEndpoints } from './reports';
 import { restaurantEndpoints } from './restaurants';
 import { staffEndpoints } from './staff';
@@ -33,6 +33,7 @@ export const endpoints = {
   ...blockEndpoints,
   ...cashEndpoints,
   ...checkoutEndpoints,
+  ...commandEndpoints,
   ...credentialEndpoints,
   ...deletionEndpoints,
   ...deliveryEndpoints,
@@ -51,7 +52,6 @@ export const endpoints = {
   ...paymentEndpoints,
   ...placeEndpoints,
   ...promotionEndpoints,
-  ...ratingEndpoints,
   ...reportEndpoints,
   ...restaurantEndpoints,
   ...staffEndpoints,

@@ -101,7 +101,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Mark a dish or one of its choices sold out, or back on',
     method: 'PUT',
     path: '/restaurants/:restaurantId/items/:itemId/availability',
-    access: 'staff',
+    access: 'kitchen',
     body: availabilityInput,
     output: menuItem,
   },

@@ -25,7 +25,7 @@ export const orderSearchEndpoints = defineEndpoints({
     summary: "A restaurant's orders of any date, newest first",
     method: 'GET',
     path: '/restaurants/:restaurantId/order-search',
-    access: 'staff',
+    access: 'kitchen',
     query: orderFilter.shape(pageQuery),
     output: page(order),
   },

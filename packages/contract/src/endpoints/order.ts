@@ -5,6 +5,7 @@ import {
   ID_TYPES,
   MONEY_OUTCOMES,
   ORDER_STATUSES,
+  ORDER_VIEWS,
   PAYMENT_METHODS,
   PAYMENT_PROVIDERS,
   PAYMENT_STATUSES,
@@ -46,6 +47,8 @@ const reachedAt = out.time.optional();
 
 export const orderFields = {
   id: out.text,
+  /** Whose view this is. A field that the view leaves out is empty: null, '', 0, false or []. */
+  view: oneOf(ORDER_VIEWS),
   /** Short, and counted per restaurant and day. */
   number: out.text,
   /** Rises with every change, so that a client can tell the newer of two copies. */
@@ -74,6 +77,8 @@ export const orderFields = {
     lat: out.number,
     lng: out.number,
   }).nullable(),
+  /** In the `offered` view, the barangay or town that stands in for the address, if one is known. */
+  area: out.text,
   distanceKm: out.number,
   note: out.text,
 

@@ -1,14 +1,5 @@
-import { PAYMENT_PROVIDERS } from '@food-delivery/domain';
-import {
-  decimal,
-  flag,
-  integer,
-  label,
-  money,
-  photoUrl,
-  point,
-  shape,
-} from '@food-delivery/domain/fields';
+import { PAYMENT_PROVIDERS, prepMinutes } from '@food-delivery/domain';
+import { decimal, flag, label, money, photoUrl, point, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out } from '../core/outputs';
@@ -61,8 +52,6 @@ export const restaurant = shape({
 export type Restaurant = InferType<typeof restaurant>;
 
 export const MAX_RADIUS_KM = 100;
-export const MAX_PREP_MINUTES = 240;
-export const prepMinutes = integer(1, MAX_PREP_MINUTES);
 
 const restaurantFields = {
   name: label(80),

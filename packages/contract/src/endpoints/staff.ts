@@ -11,7 +11,12 @@ const memberFields = {
   name: out.text,
   invitedEmail: out.text,
   isOwner: out.flag,
+  /** Works the board, and so sees every order and its customer. Always true of the owner. */
+  isKitchen: out.flag,
+  /** Takes deliveries, and sees a customer's details only while carrying their order. */
   isRider: out.flag,
+  /** A rider who has `isKitchen` only because all riders once did. Setting `isKitchen` clears this. */
+  isKitchenUnconfirmed: out.flag,
   status: oneOf(['invited', 'active']),
   inviteExpiresAt: out.time.nullable(),
 };
@@ -21,7 +26,18 @@ export type StaffMember = InferType<typeof staffMember>;
 const rider = shape({ userId: out.text, name: out.text, isOwner: out.flag });
 export type Rider = InferType<typeof rider>;
 
-export const inviteInput = shape({ email: email(), isRider: flag().default(false) });
+export const inviteInput = shape({
+  email: email(),
+  /** The opposite of `isRider`, when left out. */
+  isKitchen: flag().optional(),
+  isRider: flag().default(false),
+}).test(
+  ({ isKitchen, isRider }, { createError }) =>
+    isKitchen !== false || isRider || createError({ path: 'isKitchen', message: 'no-job' }),
+);
+
+const memberChanges = shape({ isKitchen: flag(), isRider: flag() }).partial();
+export type MemberChanges = InferType<typeof memberChanges>;
 
 export const staffEndpoints = defineEndpoints({
   listStaff: {
@@ -35,7 +51,7 @@ export const staffEndpoints = defineEndpoints({
     summary: 'Those who can be given a delivery',
     method: 'GET',
     path: '/restaurants/:restaurantId/riders',
-    access: 'staff',
+    access: 'kitchen',
     output: page(rider),
   },
   inviteStaff: {
@@ -48,11 +64,11 @@ export const staffEndpoints = defineEndpoints({
     status: 201,
   },
   updateStaff: {
-    summary: 'Set or clear the rider flag',
+    summary: 'Switch Kitchen or Rider on or off; the one that is left out stays as it is',
     method: 'PATCH',
     path: '/restaurants/:restaurantId/staff/:staffId',
     access: 'owner',
-    body: shape({ isRider: flag() }),
+    body: memberChanges,
     output: staffMember,
   },
   removeStaff: {
@@ -60,6 +76,13 @@ export const staffEndpoints = defineEndpoints({
     method: 'DELETE',
     path: '/restaurants/:restaurantId/staff/:staffId',
     access: 'owner',
+  },
+  getInvite: {
+    summary: 'Where an invite is from and what it allows, for whoever holds its link',
+    method: 'GET',
+    path: '/staff/invites/:inviteToken',
+    access: 'anyone',
+    output: shape({ restaurantName: out.text, isKitchen: out.flag, isRider: out.flag }),
   },
   joinStaff: {
     summary: 'Take up an invite, signed in with the invited address',

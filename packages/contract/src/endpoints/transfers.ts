@@ -4,7 +4,7 @@ import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
 import { order } from './order';
-import { command } from './order-command';
+import { commandEndpoint } from './order-commands';
 import { moneyAccount, moneyAccountInput, paymentAccount } from './payment-accounts';
 
 const reference = () =>
@@ -41,8 +41,6 @@ export type ClaimInput = InferType<typeof claimInput>;
 
 export const refundInput = shape({ refundReference: reference() });
 
-const answer = shape({ claimId: id() });
-
 export const transferEndpoints = defineEndpoints({
   getTransfer: {
     summary: 'How to pay an order by transfer, and what became of those claimed; for its customer',
@@ -58,21 +56,12 @@ export const transferEndpoints = defineEndpoints({
     access: 'order-party',
     output: shape({ base64: out.text }),
   },
-  claimPayment: {
-    ...command(
-      'claim',
+  claimPayment: commandEndpoint({
+    path: 'claim',
+    summary:
       'Say that a transfer was sent. On an order that no longer waits for it, it goes to the owner to refund',
-    ),
     body: claimInput,
-  },
-  confirmClaim: {
-    ...command('confirmClaim', 'The transfer arrived: the order is paid, and New'),
-    body: answer,
-  },
-  refuseClaim: {
-    ...command('refuseClaim', 'The transfer cannot be found: the customer may try again'),
-    body: answer,
-  },
+  }),
   setRefundAccount: {
     summary: "Say where this order's refunds go; for its customer",
     method: 'PUT',

@@ -29,7 +29,7 @@ test('every role sees one total, and the order keeps its names and prices', asyn
     customer,
     shop.owner,
     await shop.hire(),
-    await shop.hire({ isRider: true }),
+    await shop.hire({ isKitchen: true, isRider: true }),
   ]) {
     const { body } = await person.get(`/orders/${id}`).expect(200);
     expect(body).toMatchObject({

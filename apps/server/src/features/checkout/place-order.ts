@@ -2,11 +2,15 @@ import {
   type Address,
   type IdCard,
   invalidField,
-  type Order,
   type OrderRequest,
   problem,
 } from '@food-delivery/contract';
-import { distanceKm, type IdDiscount, type IdSaving } from '@food-delivery/domain';
+import {
+  distanceKm,
+  type IdDiscount,
+  type IdSaving,
+  type StoredOrder,
+} from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
 import { countWaitingOrders, createOrder } from '../orders';
 import { lockUser } from '../people';
@@ -17,7 +21,7 @@ export async function placeOrder(
   tx: Tx,
   customerId: string,
   request: OrderRequest,
-): Promise<Order> {
+): Promise<StoredOrder> {
   if (request.validUntil && tx.now > new Date(request.validUntil))
     throw problem('checkout-expired');
   // Statements run in the order that they are sent, so the cart is read under the customer's lock.

@@ -1,8 +1,8 @@
 import { checkoutEndpoints, problemTitle } from '@food-delivery/contract';
 import { MINUTE, secondsAfter } from '../../infra/clock';
 import { implement } from '../../infra/http/routes';
-import { transactOnce } from '../../infra/idempotency';
 import { invoiceOfCheckout } from '../money';
+import { writeOrderOnce } from '../orders';
 import { placeOrder } from './place-order';
 import { priceCart } from './price-cart';
 
@@ -20,9 +20,9 @@ export const checkoutRoutes = implement(checkoutEndpoints, {
     return { ...priced, problems, promotion, validUntil };
   },
 
-  async placeOrder({ caller, body, idempotency }, services) {
-    const order = await transactOnce(services, idempotency, (tx) =>
-      placeOrder(tx, caller.id, body),
+  async placeOrder(call, services) {
+    const order = await writeOrderOnce(call, services, (tx) =>
+      placeOrder(tx, call.caller.id, call.body),
     );
     return { ...order, invoice: await invoiceOfCheckout(services, order) };
   },

@@ -1,2 +1,3 @@
-export { deleteRiderLocation } from './location-store';
+export { followRiderPosition } from './follow-rider-position';
+export { freeDeliveries } from './free-deliveries';
 export { deliveryRoutes } from './routes';

@@ -9,8 +9,13 @@ import {
 } from '@food-delivery/domain';
 import { rowsToRead, toPage } from '../../infra/http/paging';
 import type { Services } from '../../infra/services';
-import { listDeals } from '../promotions';
-import { availabilityOf, listRestaurantsNear, ratingOf, type RestaurantRow } from '../restaurants';
+import {
+  availabilityOf,
+  listDeals,
+  listRestaurantsNear,
+  ratingOf,
+  type RestaurantRow,
+} from '../restaurants';
 import { searchMenus } from './search-menus';
 
 const PICKUP_REACH_KM = 15;

@@ -3,7 +3,7 @@ export { followCash } from './cash/follow-cash';
 export { confirmHandover } from './cash/hand-over';
 export { cashRoutes } from './cash/routes';
 export { invoiceOfCheckout, openAttempt } from './payments/open-invoice';
-export { openRefunds } from './payments/open-refunds';
+export { followRefunds } from './payments/open-refunds';
 export { refundRunner } from './payments/return-money';
 export { paymentRoutes } from './payments/routes';
 export { settlePayment } from './payments/settle-payment';

@@ -1,12 +1,15 @@
-import type { NotificationKind, Order, OrderNotice } from '@food-delivery/contract';
+import type { NotificationKind, OrderNotice } from '@food-delivery/contract';
+import type { StoredOrder } from '@food-delivery/domain';
+import type { Db } from '../../infra/db/database';
 import { jobRunner } from '../../infra/outbox/job-runner';
 import { defineJob } from '../../infra/outbox/jobs';
 import { shareReads } from '../../infra/share-reads';
 import type { Tx } from '../../infra/transaction';
-import { listMemberIds } from './recipient-store';
+import { listKitchenIds } from './recipient-store';
 
 interface Notice {
-  to: { userId: string } | { restaurantId: string; except?: string | null };
+  /** One person, or everyone who works a restaurant's kitchen. */
+  to: { userId: string } | { restaurantId: string; also?: string | null; except?: string | null };
   kind: NotificationKind;
   notice: OrderNotice;
 }
@@ -18,7 +21,7 @@ export function sendNotice(
   tx: Tx,
   to: Notice['to'],
   kind: NotificationKind,
-  { id, number, status, fulfilment, restaurantSnapshot }: Order,
+  { id, number, status, fulfilment, restaurantSnapshot }: StoredOrder,
 ): void {
   const notice = {
     orderId: id,
@@ -30,14 +33,15 @@ export function sendNotice(
   noticeJob.enqueue(tx, { to, kind, notice });
 }
 
-const shareMembers = shareReads<string[]>();
+const shareKitchen = shareReads<string[]>();
+
+async function recipientsOf(db: Db, to: Notice['to']): Promise<string[]> {
+  if ('userId' in to) return [to.userId];
+  const kitchen = await shareKitchen(to.restaurantId, () => listKitchenIds(db, to.restaurantId));
+  return [...new Set(kitchen.concat(to.also ?? []))].filter((id) => id !== to.except);
+}
 
 export const noticeRunner = jobRunner(noticeJob, async ({ to, kind, notice }, { db, notifier }) => {
-  const userIds =
-    'userId' in to
-      ? [to.userId]
-      : (await shareMembers(to.restaurantId, () => listMemberIds(db, to.restaurantId))).filter(
-          (id) => id !== to.except,
-        );
+  const userIds = await recipientsOf(db, to);
   await Promise.all(userIds.map((userId) => notifier.send(userId, kind, notice)));
 });

@@ -1,12 +1,16 @@
 import type { Db, Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
 
-const membersOf = prepare((db, { restaurantId }: { restaurantId: string }) =>
-  db.selectFrom('staffMembers').select('userId').where('restaurantId', '=', restaurantId),
+const kitchenOf = prepare((db, { restaurantId }: { restaurantId: string }) =>
+  db
+    .selectFrom('staffMembers')
+    .select('userId')
+    .where('restaurantId', '=', restaurantId)
+    .where('isKitchen', 'is', true),
 );
 
-export async function listMemberIds(db: Db, restaurantId: string): Promise<string[]> {
-  const members = await membersOf.all(db, { restaurantId });
+export async function listKitchenIds(db: Db, restaurantId: string): Promise<string[]> {
+  const members = await kitchenOf.all(db, { restaurantId });
   return members.flatMap(({ userId }) => userId ?? []);
 }
 

@@ -24,20 +24,14 @@ const linesWithoutNotes = sql<string>`(
   from jsonb_array_elements(lines) with ordinality as listed (line, position)
 )`;
 
-/**
- * Keeps every amount. The version rises so that boards drop their copies. Returns the ids of the
- * orders that this person bought or sold.
- */
+/** Keeps every amount. The version rises so that boards drop their copies. */
 export async function anonymiseOrders(
   db: Db,
   userId: string,
   restaurantIds: string[],
-): Promise<string[]> {
-  const update = db
-    .updateTable('orders')
-    .set((row) => ({ version: row('version', '+', 1) }))
-    .returning('id');
-  const ordered = await update
+): Promise<void> {
+  const update = db.updateTable('orders').set((row) => ({ version: row('version', '+', 1) }));
+  await update
     .set({ customerId: null, customerName: '', customerPhone: '', addressSnapshot: null })
     .set({ distanceKm: 0, note: '', lines: linesWithoutNotes })
     .set({ idDiscount: sql`id_discount || '{"name": "", "number": ""}'` })
@@ -51,11 +45,10 @@ export async function anonymiseOrders(
     .where('riderId', '=', userId)
     .execute();
   // A small restaurant's phone and address are often its owner's own.
-  const sold = await update
+  await update
     .set({
       restaurantSnapshot: sql`restaurant_snapshot || '{"phone": "", "addressLine": "", "lat": 0, "lng": 0}'`,
     })
     .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
     .execute();
-  return [...ordered, ...sold].map(({ id }) => id);
 }

@@ -1,5 +1,4 @@
-import type { Order } from '@food-delivery/contract';
-import { minutesAfter, rushAt } from '@food-delivery/domain';
+import { minutesAfter, rushAt, type StoredOrder } from '@food-delivery/domain';
 import { DAY, secondsAfter } from '../../infra/clock';
 import type { Tx } from '../../infra/transaction';
 import { mailJob, sendNotice } from '../notifications';
@@ -10,7 +9,7 @@ import { findOrder, hasAnsweredSince } from './order-list-store';
 const PAUSE_MINUTES = 30;
 
 /** Two customers missed in a row means that nobody is at the board. One alone could be a prank. */
-export async function countMissedOrder(tx: Tx, order: Order): Promise<void> {
+export async function countMissedOrder(tx: Tx, order: StoredOrder): Promise<void> {
   const restaurant = await lockRestaurant(tx.db, order.restaurantId);
   if (!restaurant || rushAt(restaurant, tx.now).isPaused) return;
 
@@ -35,7 +34,7 @@ export async function countMissedOrder(tx: Tx, order: Order): Promise<void> {
   if (ownerId) await tellOwner(tx, ownerId, [previous, order]);
 }
 
-async function tellOwner(tx: Tx, userId: string, [first, second]: [Order, Order]) {
+async function tellOwner(tx: Tx, userId: string, [first, second]: [StoredOrder, StoredOrder]) {
   sendNotice(tx, { userId }, 'auto-paused', second);
   const owner = await findUser(tx.db, userId);
   if (!owner) return;

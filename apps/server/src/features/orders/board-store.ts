@@ -1,6 +1,7 @@
-import type { Order } from '@food-delivery/contract';
+import type { StoredOrder } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { orderRules } from '../../infra/db/order-rules';
 import { prepare } from '../../infra/db/prepare';
 import { type PageQuery, pastCursor, rowsToRead } from '../../infra/http/paging';
 
@@ -17,7 +18,7 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
     .selectFrom('orders')
     .select(['id', 'placedAt'])
     .where('restaurantId', '=', restaurantId)
-    .where((row) => row.or([row('submittedAt', 'is not', null), row('claim', 'is not', null)]))
+    .where(orderRules.isOnBoard)
     .where(pastCursor({ cursor }, 'orders', 'placedAt'));
   const startOfDay = db
     .selectFrom('restaurants')
@@ -62,6 +63,6 @@ export function listBoardOrders(
   restaurantId: string,
   now: Date,
   page: PageQuery,
-): Promise<Order[]> {
+): Promise<StoredOrder[]> {
   return boardRows.all(db, { restaurantId, now, cursor: page.cursor, rows: rowsToRead(page) });
 }

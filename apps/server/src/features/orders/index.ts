@@ -1,9 +1,18 @@
 export { anonymiseOrders, listUnsettledOrders } from './anonymise-store';
+export { commandRoutes } from './command-routes';
 export { expiryRoutine } from './expire-orders';
-export { freeDeliveries } from './free-deliveries';
-export { withOrder } from './give-command';
-export { countWaitingOrders, findOrder, findOrders, listEvents } from './order-list-store';
+export { withOrder, writeOrderOnce } from './give-command';
+export {
+  countWaitingOrders,
+  findOrder,
+  findOrders,
+  listEvents,
+  newestFirst,
+} from './order-list-store';
+export { publishChange, publishNewOrder } from './order-news';
+export { notifyOfChange, notifyOfNewOrder } from './order-notices';
+export { partyTo } from './order-party';
 export { lockOrder } from './order-store';
-export { rateOrder, ratingRoutes } from './rating-routes';
 export { orderRoutes, orderSearchRoutes } from './routes';
-export { commandOrder, createOrder, deadlineFrom } from './write-order';
+export { showOrder, showOrderPage } from './show-orders';
+export { commandOrder, createOrder } from './write-order';

@@ -23,9 +23,11 @@ test('a cash order goes from placed to delivered, and its cash is collected', as
   const delivered = await rider.post(`${path}/deliver`).expect(200);
 
   expect(placed).toMatchObject({ number: '1', status: 'placed', discount: 2500, total: 27_400 });
-  expect(board.body).toEqual({ items: [placed], nextCursor: null });
+  expect(board.body).toEqual({ items: [{ ...placed, view: 'kitchen' }], nextCursor: null });
   expect(delivered.body).toMatchObject({ status: 'delivered', paymentStatus: 'collected' });
-  expect((await customer.get(path)).body).toEqual(delivered.body);
+  expect((await rider.get(path)).body).toEqual(delivered.body);
+  const { body: recorded } = await cook.get(path);
+  expect((await customer.get(path)).body).toEqual({ ...recorded, view: 'customer' });
   expect((await cook.get(`${path}/events`)).body.items).toMatchObject([
     { type: 'place', version: 1, actorName: 'Sample Customer' },
     { type: 'accept', version: 2, actorName: 'Sample Cook' },

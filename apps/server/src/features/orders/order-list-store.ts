@@ -1,4 +1,5 @@
-import type { Order, OrderEvent } from '@food-delivery/contract';
+import type { OrderEvent } from '@food-delivery/contract';
+import type { StoredOrder } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
@@ -8,12 +9,12 @@ const orderById = prepare((db, { id }: { id: string }) =>
   db.selectFrom('orders').selectAll().where('id', '=', id),
 );
 
-export function findOrder(db: Db, id: string): Promise<Order | undefined> {
+export function findOrder(db: Db, id: string): Promise<StoredOrder | undefined> {
   return orderById.first(db, { id });
 }
 
 /** Newest first. */
-export function findOrders(db: Db, ids: string[]): Promise<Order[]> {
+export function findOrders(db: Db, ids: string[]): Promise<StoredOrder[]> {
   return db
     .selectFrom('orders')
     .selectAll()
@@ -32,7 +33,11 @@ export const newestFirst = (db: Db, page: PageQuery) =>
     .orderBy('id', 'desc')
     .limit(rowsToRead(page));
 
-export function listCustomerOrders(db: Db, customerId: string, page: PageQuery): Promise<Order[]> {
+export function listCustomerOrders(
+  db: Db,
+  customerId: string,
+  page: PageQuery,
+): Promise<StoredOrder[]> {
   return newestFirst(db, page).where('customerId', '=', customerId).execute();
 }
 

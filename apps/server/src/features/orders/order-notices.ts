@@ -1,14 +1,13 @@
-import type { Order } from '@food-delivery/contract';
-import { type Actor, stageOf } from '@food-delivery/domain';
+import { type OrderChange, stageOf, type StoredOrder } from '@food-delivery/domain';
 import type { Tx } from '../../infra/transaction';
 import { sendNotice } from '../notifications';
 
-export function notifyOfNewOrder(tx: Tx, order: Order): void {
+export function notifyOfNewOrder(tx: Tx, order: StoredOrder): void {
   if (order.submittedAt) sendNotice(tx, { restaurantId: order.restaurantId }, 'order-new', order);
 }
 
 /** Nobody is told of what they did themselves. */
-export function notifyOfChange(tx: Tx, before: Order, after: Order, actor: Actor): void {
+export function notifyOfChange(tx: Tx, { before, after, actor }: OrderChange): void {
   const { restaurantId, customerId, riderId, status } = after;
   const hasMoved = status !== before.status;
 
@@ -17,7 +16,7 @@ export function notifyOfChange(tx: Tx, before: Order, after: Order, actor: Actor
   }
   if (!before.submittedAt) notifyOfNewOrder(tx, after);
   else if (hasMoved && status === 'cancelled') {
-    sendNotice(tx, { restaurantId, except: actor.id }, 'order-cancelled', after);
+    sendNotice(tx, { restaurantId, also: riderId, except: actor.id }, 'order-cancelled', after);
   }
   if (after.claim && !before.claim) sendNotice(tx, { restaurantId }, 'payment-claimed', after);
   if (customerId && before.claim && stageOf(after) === 'unpaid') {

@@ -1,15 +1,12 @@
-import type { Order, OrderFilter } from '@food-delivery/contract';
-import { foldText } from '@food-delivery/domain';
+import type { OrderFilter } from '@food-delivery/contract';
+import { foldText, type StoredOrder } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { orderRules } from '../../infra/db/order-rules';
 import type { PageQuery } from '../../infra/http/paging';
 import { newestFirst } from './order-list-store';
 
-/** Each is written as its partial index is, so that PostgreSQL uses the index. */
-const NEEDS = {
-  receipt: sql<boolean>`status = 'delivered' and not receipt_issued and voided_at is null`,
-  decision: sql<boolean>`(refund_decision = 'undecided' or (has_stray_cash and money_outcome is null))`,
-};
+const NEEDS = { receipt: orderRules.lacksReceipt, decision: orderRules.needsDecision };
 
 /** No day has this many orders, so more digits are part of a phone number. */
 const MAX_NUMBER_DIGITS = 3;
@@ -39,7 +36,7 @@ export async function searchOrders(
   db: Db,
   restaurantId: string,
   { q, from, to, status, receiptNumber, isRated, needs, ...page }: OrderFilter & PageQuery,
-): Promise<Order[]> {
+): Promise<StoredOrder[]> {
   const { timezone } = await db
     .selectFrom('restaurants')
     .select('timezone')
@@ -58,7 +55,7 @@ export async function searchOrders(
 
   return newestFirst(db, page)
     .where('restaurantId', '=', restaurantId)
-    .where((row) => row.or([row('submittedAt', 'is not', null), row('claimedAt', 'is not', null)]))
+    .where(orderRules.isKnownToRestaurant)
     .where((row) => row.and(conditions))
     .execute();
 }

@@ -1,5 +1,5 @@
-import type { Order, OrderEvent } from '@food-delivery/contract';
-import type { OrderState } from '@food-delivery/domain';
+import type { OrderEvent } from '@food-delivery/contract';
+import type { OrderState, StoredOrder } from '@food-delivery/domain';
 import type { Insertable } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
@@ -9,11 +9,11 @@ const lockById = prepare((db, { id }: { id: string }) =>
   db.selectFrom('orders').selectAll().where('id', '=', id).forNoKeyUpdate(),
 );
 
-export const lockOrder = (db: Db, id: string): Promise<Order | undefined> =>
+export const lockOrder = (db: Db, id: string): Promise<StoredOrder | undefined> =>
   lockById.first(db, { id });
 
 /** Skips an order that someone is answering right now, or that another instance is expiring. */
-export function lockOverdueOrder(db: Db, now: Date): Promise<Order | undefined> {
+export function lockOverdueOrder(db: Db, now: Date): Promise<StoredOrder | undefined> {
   return db
     .selectFrom('orders')
     .selectAll()
@@ -25,23 +25,12 @@ export function lockOverdueOrder(db: Db, now: Date): Promise<Order | undefined> 
     .executeTakeFirst();
 }
 
-export function lockDeliveries(db: Db, restaurantId: string, riderId: string): Promise<Order[]> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where((row) => row.and({ restaurantId, riderId }))
-    .where('closedAt', 'is', null)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Holds the membership, so that removing the rider waits and then frees this order too. */
 export function holdMember(db: Db, orderId: string, userId: string) {
   return db
     .selectFrom('staffMembers')
     .innerJoin('users', 'users.id', 'staffMembers.userId')
-    .select(['name', 'isOwner', 'isRider'])
+    .select(['name', 'isOwner', 'isKitchen', 'isRider'])
     .where('userId', '=', userId)
     .where(
       'restaurantId',
@@ -52,24 +41,15 @@ export function holdMember(db: Db, orderId: string, userId: string) {
     .executeTakeFirst();
 }
 
-export async function findCashLimit(db: Db, restaurantId: string): Promise<number | null> {
-  const restaurant = await db
-    .selectFrom('restaurants')
-    .select('maxCashOrder')
-    .where('id', '=', restaurantId)
-    .executeTakeFirstOrThrow();
-  return restaurant.maxCashOrder;
-}
-
 const insertRow = prepare((db, row: Insertable<Tables['orders']>) =>
   db.insertInto('orders').values(row),
 );
 
-export function insertOrder(db: TransactionDb, order: Order): void {
+export function insertOrder(db: TransactionDb, order: StoredOrder): void {
   db.include(insertRow.all(db, { ...order, lines: JSON.stringify(order.lines) }));
 }
 
-type OrderChanges = Partial<OrderState> & Pick<Order, 'id' | 'version' | 'updatedAt'>;
+type OrderChanges = Partial<OrderState> & Pick<StoredOrder, 'id' | 'version' | 'updatedAt'>;
 
 const updateRow = prepare((db, { id, ...changes }: OrderChanges) =>
   db.updateTable('orders').set(changes).where('id', '=', id),
@@ -85,7 +65,7 @@ const insertEvent = prepare((db, event: Insertable<Tables['orderEvents']>) =>
 
 export function insertEvents(
   db: TransactionDb,
-  { id: orderId, restaurantId, updatedAt: at }: Order,
+  { id: orderId, restaurantId, updatedAt: at }: StoredOrder,
   actorId: string | null,
   steps: Pick<OrderEvent, 'type' | 'status' | 'version'>[],
 ): void {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type Order, problem } from '@food-delivery/contract';
+import { problem } from '@food-delivery/contract';
 import {
   type Actor,
   changesOf,
@@ -9,25 +9,25 @@ import {
   type OrderCommand,
   type OrderState,
   refusalOf,
+  type StoredOrder,
 } from '@food-delivery/domain';
 import { secondsAfter } from '../../infra/clock';
 import type { Tx } from '../../infra/transaction';
-import { applyEffects, applyEffectsOfPlacing } from './order-effects';
 import { takeOrderNumber } from './order-number-store';
 import { insertEvents, insertOrder, updateOrder } from './order-store';
 
 type NewOrder = Omit<
-  Order,
+  StoredOrder,
   keyof OrderState | 'id' | 'number' | 'version' | 'placedAt' | 'updatedAt'
 > &
   NewOrderTerms;
 
 /** The deadline of an order that starts waiting now, for payment or for the restaurant. */
-export function deadlineFrom({ now, config }: Tx): string {
+function deadlineFrom({ now, config }: Tx): string {
   return secondsAfter(now, config.ACCEPT_TIMEOUT_SECONDS).toISOString();
 }
 
-export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Promise<Order> {
+export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Promise<StoredOrder> {
   const now = tx.now.toISOString();
   const state = newOrderState(draft, { now, expiresAt: deadlineFrom(tx) });
   const day = localDateAt(tx.now, timezone);
@@ -44,7 +44,7 @@ export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Pr
 
   insertOrder(tx.db, order);
   insertEvents(tx.db, order, order.customerId, [{ type: 'place', status: 'placed', version: 1 }]);
-  applyEffectsOfPlacing(tx, order);
+  for (const follow of tx.followers.orderPlaced) await follow(tx, order);
   return order;
 }
 
@@ -54,26 +54,28 @@ export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Pr
  */
 export async function commandOrder(
   tx: Tx,
-  before: Order,
+  before: StoredOrder,
   command: OrderCommand,
   actor: Actor,
-): Promise<Order> {
-  const refusal = refusalOf(before, command, actor, tx.now);
+): Promise<StoredOrder> {
+  // The step before may have begun later and got the lock first, or come from a clock that is ahead.
+  const at = new Date(Math.max(tx.now.getTime(), Date.parse(before.updatedAt))).toISOString();
+  const occasion = { actor, at, deadline: deadlineFrom(tx) };
+  const refusal = refusalOf(before, command, occasion);
   if (refusal) throw problem(refusal);
 
-  // The step before may have begun later and got the lock first, or come from a clock that is ahead.
-  const at = new Date(Math.max(tx.now.getTime(), Date.parse(before.updatedAt)));
-  const changes = changesOf(before, command, actor, at);
+  const changes = changesOf(before, command, occasion);
   const skipsPreparing = command.type === 'ready' && before.status === 'accepted';
   const steps = [
     ...(skipsPreparing ? [{ type: 'prepare', status: 'preparing' } as const] : []),
     { type: command.type, status: changes.status ?? before.status },
   ].map((step, index) => ({ ...step, version: before.version + index + 1 }));
-  const stamp = { version: before.version + steps.length, updatedAt: at.toISOString() };
+  const stamp = { version: before.version + steps.length, updatedAt: at };
   const after = { ...before, ...changes, ...stamp };
 
   updateOrder(tx.db, { id: before.id, ...changes, ...stamp });
   insertEvents(tx.db, after, actor.id, steps);
-  await applyEffects(tx, { before, after, command, actor });
+  const change = { before, after, command, actor };
+  for (const follow of tx.followers.orderChanged) await follow(tx, change);
   return after;
 }

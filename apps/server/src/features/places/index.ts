@@ -1,3 +1,4 @@
+export { nameAreaAt } from './area-store';
 export { ImportError } from './import-limits';
 export { mapRoutes } from './map/routes';
 export { listSources, type MapShape, replaceSource } from './place-store';

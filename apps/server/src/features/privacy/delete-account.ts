@@ -1,5 +1,5 @@
 import { problem } from '@food-delivery/contract';
-import { forgetOutcomesOf, forgetRiderInOutcomes } from '../../infra/idempotency';
+import { forgetOutcomesOf } from '../../infra/idempotency';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { deleteUnusedPhotos } from '../media';
 import { forgetClaimDetails, forgetHandoverNotes, hasUnsettledClaims, holdsCash } from '../money';
@@ -32,8 +32,8 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
   // A wallet's QR code holds its owner's name and number.
   for (const id of ownedIds) await deleteUnusedPhotos(db, await closeRestaurant(tx, id));
   await forgetClaimDetails(db, userId, ownedIds);
-  await forgetOutcomesOf(db, userId, await anonymiseOrders(db, userId, ownedIds));
-  await forgetRiderInOutcomes(db, userId);
+  await anonymiseOrders(db, userId, ownedIds);
+  await forgetOutcomesOf(db, userId);
   await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });
   await forgetPushesTo(tx, userId);

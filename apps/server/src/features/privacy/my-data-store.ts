@@ -1,3 +1,4 @@
+import { orderAs } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
 
 /** The short lists. None has another person's details, a secret or a hash of one. */
@@ -48,7 +49,8 @@ export function historiesOf(db: Db, userId: string) {
         .where('id', '>', after)
         .orderBy('id')
         .limit(BATCH_SIZE)
-        .execute(),
+        .execute()
+        .then((orders) => orders.map((order) => orderAs('customer', order))),
     transfers: (after = BEFORE_EVERY_ID) =>
       db
         .selectFrom('claims')
@@ -71,7 +73,7 @@ export function historiesOf(db: Db, userId: string) {
     deliveries: (after = BEFORE_EVERY_ID) =>
       db
         .selectFrom('orders')
-        .select(['id', 'number', 'status', 'total', 'placedAt', 'closedAt'])
+        .select(['id', 'number', 'status', 'total', 'paidOnline', 'placedAt', 'closedAt'])
         .where('riderId', '=', userId)
         .where('id', '>', after)
         .orderBy('id')

@@ -1,3 +1,4 @@
 export { createPromotion } from './edit-promotions';
-export { countPromotionUse, findOffer, listDeals } from './offer-store';
+export { followPromotionUse } from './follow-promotion-use';
+export { findOffer } from './offer-store';
 export { promotionRoutes } from './routes';

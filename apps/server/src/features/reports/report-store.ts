@@ -2,6 +2,7 @@ import type { Report } from '@food-delivery/contract';
 import type { IdDiscount, IdSaving } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { orderRules } from '../../infra/db/order-rules';
 import type { Period } from './period';
 
 const MISSING_RECEIPTS_LISTED = 3;
@@ -11,8 +12,7 @@ const delivered = (db: Db, { restaurantId, start, end }: Period, { isVoided = fa
   db
     .selectFrom('orders')
     .where('restaurantId', '=', restaurantId)
-    .where('status', '=', sql.lit('delivered'))
-    .where('voidedAt', isVoided ? 'is not' : 'is', null)
+    .where(isVoided ? sql<boolean>`voided_at is not null` : orderRules.isSale)
     .where('placedAt', '>=', start)
     .where('placedAt', '<', end);
 
@@ -56,7 +56,7 @@ export function sumIdDiscounts(db: Db, period: Period): Promise<Report['idDiscou
 export function listMissingReceipts(db: Db, period: Period): Promise<Report['missingReceipts']> {
   return delivered(db, period)
     .select(['id', 'number', 'total', 'placedAt'])
-    .where('receiptIssued', '=', false)
+    .where(orderRules.lacksReceipt)
     .orderBy('placedAt', 'desc')
     .limit(MISSING_RECEIPTS_LISTED)
     .execute();

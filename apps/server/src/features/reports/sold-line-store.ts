@@ -1,12 +1,12 @@
-import type { Order, Report } from '@food-delivery/contract';
+import type { Report } from '@food-delivery/contract';
+import { isSale, type OrderChange } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
+import type { Tx } from '../../infra/transaction';
 
 const TOP_ITEMS = 10;
 
-const isSale = ({ status, voidedAt }: Order) => status === 'delivered' && !voidedAt;
-
 /** Keeps the sold lines in step with an order: they come with its delivery, and go with a void. */
-export async function followSale(db: Db, before: Order, after: Order): Promise<void> {
+export async function followSale({ db }: Tx, { before, after }: OrderChange): Promise<void> {
   if (isSale(before) === isSale(after)) return;
   const sale = { orderId: after.id, restaurantId: after.restaurantId, placedAt: after.placedAt };
   const lines = after.lines.map(({ itemId, qty, lineTotal }) => ({

@@ -3,12 +3,13 @@ export { blockRoutes } from './blocks/routes';
 export { acceptInvite, invite } from './members/invites';
 export { staffRoutes } from './members/routes';
 export { deleteMembershipsOf } from './members/staff-store';
+export { listDeals, usesLeft } from './profile/deal-store';
 export { closeRestaurant, registerRestaurant } from './profile/edit-restaurant';
+export { followRating } from './profile/follow-rating';
 export { announceKitchenChange, changeKitchen } from './profile/kitchen';
 export { listRestaurantsNear } from './profile/nearby-store';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './profile/payment-accounts';
 export {
-  addStars,
   findRestaurant,
   findRestaurantBySlug,
   holdRestaurant,

@@ -3,10 +3,12 @@ import { StartupError } from '../startup-error';
 import type { Db } from './database';
 import { describeFailure } from './describe-failure';
 import { firstRelease } from './migrations/first-release';
+import { keysAndMembers } from './migrations/keys-and-members';
 
 /** The SQL of each migration. One that has been released is never edited: add the next instead. */
 export const MIGRATIONS: Record<string, string> = {
   '0001-first-release': firstRelease,
+  '0002-keys-and-members': keysAndMembers,
 };
 
 const fromSql = (statements: string): Migration => ({

@@ -1,7 +1,6 @@
 import {
   check,
   type Endpoint,
-  invalidField,
   isId,
   membershipOf,
   problem,
@@ -9,13 +8,13 @@ import {
 } from '@food-delivery/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema } from 'yup';
-import { isSameSecret, sha256 } from '../digest';
+import { isSameSecret } from '../digest';
 import type { Services } from '../services';
+import { idempotencyOf } from './idempotency-key';
 import { createReplyCache, Reusable } from './reusable-replies';
 import { routeSchema } from './route-schema';
 import type { Caller, Route } from './routes';
 
-const MAX_KEY_LENGTH = 200;
 const MAX_ERRORS_LISTED = 100;
 
 type Identify = (services: Services, request: FastifyRequest) => Promise<Caller | undefined>;
@@ -56,7 +55,8 @@ export function registerRoutes(
         assertIdsWellFormed(params);
         const query = parse(endpoint.query, request.query);
         const body = parse(endpoint.body, request.body ?? {});
-        const idempotency = caller && endpoint.idempotent && idempotencyOf(request, caller, body);
+        const idempotency =
+          caller && endpoint.idempotent && idempotencyOf(request, caller.id, body);
 
         reply.header('cache-control', 'no-store');
         const call = { params, query, body, caller, idempotency, request, reply };
@@ -76,7 +76,8 @@ function authorise({ access }: Endpoint, { restaurantId }: Params, caller: Calle
   if (!caller) throw problem('unauthenticated');
   const membership = membershipOf(caller, restaurantId);
   if (access === 'owner' && !membership?.isOwner) throw problem('owner-only');
-  if (access === 'staff' && !membership) throw problem('staff-only');
+  if ((access === 'staff' || access === 'kitchen') && !membership) throw problem('staff-only');
+  if (access === 'kitchen' && !membership?.isKitchen) throw problem('kitchen-only');
   return caller;
 }
 
@@ -92,18 +93,4 @@ function parse(schema: AnyObjectSchema | undefined, input: unknown): unknown {
   if (checked.errors)
     throw problem('invalid-input', { errors: checked.errors.slice(0, MAX_ERRORS_LISTED) });
   return checked.value;
-}
-
-function idempotencyOf({ headers, url }: FastifyRequest, caller: Caller, body: unknown) {
-  const key = headers['idempotency-key'];
-  if (typeof key !== 'string' || key === '') return undefined;
-  if (key.length > MAX_KEY_LENGTH)
-    throw invalidField('Idempotency-Key', 'too-long', MAX_KEY_LENGTH);
-  return { userId: caller.id, key, fingerprint: sha256(JSON.stringify([url, body], sortKeys)) };
-}
-
-/** The same body with its fields in another order is the same request. */
-function sortKeys(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
 }

@@ -36,7 +36,7 @@ type Reply<E extends Endpoint> = E extends { mediaType: string }
     ? OutputOf<E> | Reusable<OutputOf<E>>
     : unknown;
 
-type Handler<E extends Endpoint> = (
+export type Handler<E extends Endpoint> = (
   call: Call<E>,
   services: Services,
 ) => Promise<Reply<E>> | Reply<E>;

@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Order } from '@food-delivery/contract';
-import { awaitsIdCheck, moneyOutcomesOf, stageOf, type StaffCommand } from '@food-delivery/domain';
+import { awaitsIdCheck, moneyOutcomesOf, stageOf, type RoutedCommand } from '@food-delivery/domain';
 import type { Dice } from '../dice';
 import type { Person, Scene } from './scene';
 
 const reason = 'Out of rice';
 
 /** `isNew` is true the first time that this person sees the order at this stage. */
-type Decide = (order: Order, dice: Dice, isNew: boolean) => StaffCommand | false;
+type Decide = (order: Order, dice: Dice, isNew: boolean) => RoutedCommand | false;
 
 /** Acts on what the board shows, which may be stale, or ahead of the server by a whole queue. */
 export async function workBoard(scene: Scene, { phone, dice }: Person, decide: Decide) {
@@ -29,13 +29,9 @@ export const asKitchen =
   (riderIds: string[]): Decide =>
   (order, dice, isNew) => {
     const rarely = (odds: number) => isNew && dice.chance(odds);
-    const { claim, expiresAt } = order;
-    if (claim && expiresAt) {
-      return {
-        type: dice.chance(0.95) ? 'confirmClaim' : 'refuseClaim',
-        claimId: claim.id,
-        expiresAt,
-      };
+    const { claim } = order;
+    if (claim) {
+      return { type: dice.chance(0.95) ? 'confirmClaim' : 'refuseClaim', claimId: claim.id };
     }
     switch (stageOf(order)) {
       case 'placed':
@@ -66,7 +62,7 @@ export const asKitchen =
     }
   };
 
-function settle(order: Order, dice: Dice): StaffCommand | false {
+function settle(order: Order, dice: Dice): RoutedCommand | false {
   if (order.refundDecision === 'undecided')
     return { type: 'decideRefund', isRefunded: dice.chance(0.5) };
   const isUnsettled = order.hasStrayCash && order.moneyOutcome === null;

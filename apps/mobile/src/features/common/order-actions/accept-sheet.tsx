@@ -1,4 +1,5 @@
-import { acceptInput, MAX_PREP_MINUTES, type Order } from '@food-delivery/contract';
+import type { Order } from '@food-delivery/contract';
+import { MAX_PREP_MINUTES, ORDER_COMMANDS } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormNumberField } from '../../../forms/form-number-field';
@@ -48,7 +49,7 @@ export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinute
 /** A form draws itself twice as it opens, so it is kept apart from the buttons. */
 function OtherMinutes({ onAccept }: { onAccept: (prepMinutes: number) => void }) {
   const { t } = useTranslation();
-  const { control, submitWith } = useContractForm(acceptInput, {});
+  const { control, submitWith } = useContractForm(ORDER_COMMANDS.accept.route.body, {});
   const submit = submitWith(({ prepMinutes }) => onAccept(prepMinutes));
 
   return (

@@ -1,8 +1,7 @@
 import type { Order } from '@food-delivery/contract';
-import { minutesAfter, type StaffCommand } from '@food-delivery/domain';
+import type { RoutedCommand } from '@food-delivery/domain';
 import { create } from 'zustand';
 import { giveCommand } from '../../../data/command-queue';
-import { serverNow } from '../../../data/server-time';
 import { onAccountChange } from '../../../data/session-state';
 import { ignoreDoubleTap } from '../../../ui/tap-shield';
 
@@ -18,16 +17,12 @@ onAccountChange(closeOrderSheet);
 export const askAbout = (order: Order, kind: SheetKind) =>
   useOrderSheet.setState({ open: { kind, order } });
 
-export function act(order: Order, command: StaffCommand): void {
+export function act(order: Order, command: RoutedCommand): void {
   closeOrderSheet();
   ignoreDoubleTap();
   giveCommand(order, command);
 }
 
-/** Only for the moment before the server gives the real deadline. */
-const USUAL_TIMEOUT_MINUTES = 10;
-
 export function answerClaim(order: Order, type: 'confirmClaim' | 'refuseClaim'): void {
-  const expiresAt = minutesAfter(serverNow(), USUAL_TIMEOUT_MINUTES).toISOString();
-  if (order.claim) act(order, { type, claimId: order.claim.id, expiresAt });
+  if (order.claim) act(order, { type, claimId: order.claim.id });
 }

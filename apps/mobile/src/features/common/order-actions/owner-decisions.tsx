@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { canCommand, cashDue, MONEY_OUTCOMES, type StaffCommand } from '@food-delivery/domain';
+import { canCommand, cashDue, MONEY_OUTCOMES, type RoutedCommand } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { actorOf } from '../../../data/pending-orders';
 import { useUser } from '../../../data/session-state';
@@ -17,12 +17,12 @@ export function OwnerDecisions({ order }: { order: Order }) {
   const money = useMoney();
   const actor = actorOf(order, useUser());
 
-  async function decide(label: string, command: StaffCommand) {
+  async function decide(label: string, command: RoutedCommand) {
     const title = t('settle.confirmTitle', { number: order.number, answer: label });
     if (await confirm({ title, message: t('settle.final'), confirmLabel: t('profile.confirm') }))
       act(order, command);
   }
-  const answer = (label: string, command: StaffCommand) => (
+  const answer = (label: string, command: RoutedCommand) => (
     <Button
       key={label}
       variant="secondary"

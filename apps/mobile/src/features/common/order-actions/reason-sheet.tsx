@@ -1,4 +1,5 @@
-import { type Order, reasonInput } from '@food-delivery/contract';
+import type { Order } from '@food-delivery/contract';
+import { reasonInput } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';

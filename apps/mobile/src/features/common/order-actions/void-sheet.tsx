@@ -1,5 +1,5 @@
-import { type Order, voidInput } from '@food-delivery/contract';
-import { moneyOutcomesOf } from '@food-delivery/domain';
+import type { Order } from '@food-delivery/contract';
+import { moneyOutcomesOf, ORDER_COMMANDS } from '@food-delivery/domain';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -15,7 +15,7 @@ import { act, closeOrderSheet } from './order-sheet';
 export function VoidSheet({ order }: { order: Order }) {
   const { t } = useTranslation();
   const money = useMoney();
-  const { control, submitWith } = useContractForm(voidInput, { reason: '' });
+  const { control, submitWith } = useContractForm(ORDER_COMMANDS.void.route.body, { reason: '' });
   const submit = submitWith((input) => act(order, { type: 'void', ...input }));
   const question = t('settle.moneyQuestion', { amount: money(order.total) });
   const outcomes = moneyOutcomesOf(order).map((value) => ({
@@ -36,7 +36,7 @@ export function VoidSheet({ order }: { order: Order }) {
         control={control}
         name="reason"
         label={t('board.reason')}
-        hint={t('board.reasonHint')}
+        hint={t('settle.voidReasonHint')}
       />
       <Controller
         control={control}

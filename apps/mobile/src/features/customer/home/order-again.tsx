@@ -1,5 +1,6 @@
 import type { Order } from '@food-delivery/contract';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { isSale } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { pictureUri } from '../../../data/connection';
@@ -20,8 +21,7 @@ const MAX_SHOWN = 3;
 /** The last meal from each of the last few restaurants. */
 export function OrderAgain() {
   const { t } = useTranslation();
-  const delivered =
-    useMyOrders().data?.filter(({ status, voidedAt }) => status === 'delivered' && !voidedAt) ?? [];
+  const delivered = useMyOrders().data?.filter(isSale) ?? [];
   const latest = delivered.filter(
     (order) => order === delivered.find(({ restaurantId }) => restaurantId === order.restaurantId),
   );

@@ -1,5 +1,5 @@
-import { type Order, ratingInput } from '@food-delivery/contract';
-import { canCommand } from '@food-delivery/domain';
+import type { Order } from '@food-delivery/contract';
+import { canCommand, ORDER_COMMANDS } from '@food-delivery/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -19,7 +19,7 @@ import { GivenRating } from '../../common/restaurant/rating-views';
 export function RatingCard({ order }: { order: Order }) {
   const { t } = useTranslation();
   const actor = actorOf(order, useUser());
-  const form = useContractForm(ratingInput, { stars: 0, comment: '' });
+  const form = useContractForm(ORDER_COMMANDS.rate.route.body, { stars: 0, comment: '' });
   const stars = useWatch({ control: form.control, name: 'stars' });
   const submit = form.submitWith(async (body) => {
     storeOrder(
@@ -34,7 +34,7 @@ export function RatingCard({ order }: { order: Order }) {
         <GivenRating rating={order.rating} />
       </Card>
     );
-  if (!canCommand(order, 'rate', actor) || actor.roles.includes('staff')) return null;
+  if (!canCommand(order, 'rate', actor)) return null;
   return (
     <Card>
       <Text variant="heading" headingLevel={2}>

@@ -30,7 +30,7 @@ function detailOf(order: Order, t: TFunction): string {
     return t(`tracking.cancelled.${order.cancelReason ?? 'customer'}`, {
       reason: order.cancelNote,
     });
-  if (order.voidedAt) return t('tracking.voided', { reason: order.voidReason });
+  if (order.voidedAt) return t('tracking.voided');
   if (stage === 'ready' && order.fulfilment === 'pickup')
     return t('pickup.come', { number: order.number });
   if (stage === 'out' && order.riderName)

@@ -1,4 +1,5 @@
-import { type Order, receiptInput } from '@food-delivery/contract';
+import type { Order } from '@food-delivery/contract';
+import { ORDER_COMMANDS } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';
@@ -13,10 +14,13 @@ import { recordReceipt } from '../order-search/record-receipt';
 export function ReceiptFields({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { receiptIssued, receiptNumber } = order;
-  const { control, submitWith, isDirty, reset } = useContractForm(receiptInput, {
-    receiptIssued,
-    receiptNumber,
-  });
+  const { control, submitWith, isDirty, reset } = useContractForm(
+    ORDER_COMMANDS.recordReceipt.route.body,
+    {
+      receiptIssued,
+      receiptNumber,
+    },
+  );
   useLeaveGuard(isDirty);
 
   const save = (isIssued: boolean) =>

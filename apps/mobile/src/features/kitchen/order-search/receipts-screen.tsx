@@ -1,5 +1,5 @@
-import { type Order, receiptInput } from '@food-delivery/contract';
-import { lacksReceipt } from '@food-delivery/domain';
+import type { Order } from '@food-delivery/contract';
+import { lacksReceipt, ORDER_COMMANDS } from '@food-delivery/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -46,10 +46,13 @@ export function ReceiptsScreen() {
 
 function QuickEntry({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { control, submitWith, isSubmitting } = useContractForm(receiptInput, {
-    receiptIssued: true,
-    receiptNumber: order.receiptNumber,
-  });
+  const { control, submitWith, isSubmitting } = useContractForm(
+    ORDER_COMMANDS.recordReceipt.route.body,
+    {
+      receiptIssued: true,
+      receiptNumber: order.receiptNumber,
+    },
+  );
   const submit = submitWith(async (receipt) => {
     if (await recordReceipt(order, receipt)) ignoreDoubleTap();
   });

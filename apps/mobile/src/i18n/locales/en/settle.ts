@@ -13,6 +13,7 @@ export const settle = {
   final: 'This can’t be changed afterwards.',
   void: 'Void this order',
   voidTitle: 'Void order {{number}}',
+  voidReasonHint: 'Only your restaurant will read this.',
   voidMessage:
     'It leaves your totals and is listed apart in Reports. Nothing is deleted, and this can’t be undone.',
   voided: 'Voided',

@@ -28,7 +28,7 @@ export const tracking = {
     claimed: 'With no answer by {{time}}, the order is cancelled and your money is refunded.',
     placed: 'It is cancelled at {{time}} if there is no answer.',
   },
-  voided: 'The restaurant has voided this order: {{reason}}',
+  voided: 'The restaurant has voided this order.',
   delayed: 'The kitchen needs {{count}} min more than it first said.',
   arrival: 'Estimated arrival',
   arrivalIn: 'in about {{count}} min',

@@ -32,6 +32,7 @@ export const errors: Translation<typeof english> = {
     'more-than-held': 'Sobra iyan sa hawak niya',
     'invalid-reference': 'Ilagay ang reference number na nasa kumpirmasyon ng padala mo',
     'consent-required': 'Lagyan ito ng tsek para makuha ang discount',
+    'no-job': 'I-on ang Kusina, Rider o pareho',
     'wrong-code': 'Mali o expired na ang code',
     'no-account': 'Walang account na may ganitong email',
     taken: 'May gumagamit na nito',
@@ -43,6 +44,7 @@ export const errors: Translation<typeof english> = {
     'invalid-input': 'May mga detalyeng kailangang i-check ulit.',
     unauthenticated: 'Mag-sign in ulit.',
     'wrong-credentials': 'Hindi tugma ang email at password.',
+    'kitchen-only': 'Ang mga nasa kusina lang ang puwedeng gumawa nito.',
     'sign-in-again':
       'Para ligtas, mag-sign out at mag-sign in gamit ang bagong code. Saka magtakda ng password.',
     forbidden: 'Hindi mo iyan puwedeng gawin.',

@@ -17,6 +17,7 @@ export const settle: Translation<typeof english> = {
   final: 'Hindi na ito mababago pagkatapos.',
   void: 'I-void ang order',
   voidTitle: 'I-void ang order {{number}}',
+  voidReasonHint: 'Ang restaurant mo lang ang makakabasa nito.',
   voidMessage:
     'Maaalis ito sa mga total mo at ililista nang hiwalay sa “Mga report”. Walang mabubura, at hindi na ito mababawi.',
   voided: 'Na-void',

@@ -33,7 +33,7 @@ export const tracking: Translation<typeof english> = {
       'Kung walang sagot pagdating ng {{time}}, makakansela ang order at ire-refund ang pera mo.',
     placed: 'Makakansela ito nang {{time}} kung walang sagot.',
   },
-  voided: 'Na-void ng kainan ang order na ito: {{reason}}',
+  voided: 'Na-void ng kainan ang order na ito.',
   delayed: 'Kailangan ng kusina ng dagdag na {{count}} min sa una nitong sinabi.',
   arrival: 'Tantiyang dating',
   arrivalIn: 'mga {{count}} min na lang',

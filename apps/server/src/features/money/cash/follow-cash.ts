@@ -1,11 +1,10 @@
-import type { Order } from '@food-delivery/contract';
-import { type Actor, cashDue } from '@food-delivery/domain';
+import { cashDue, type OrderChange } from '@food-delivery/domain';
 import type { Tx } from '../../../infra/transaction';
 import { insertCashRecord, lockCashOf, saveOutcome } from './cash-store';
 import { shareShortfall } from './hand-over';
 
 /** Keeps the record of an order's cash in step with the order. */
-export async function followCash(tx: Tx, before: Order, after: Order, actor: Actor): Promise<void> {
+export async function followCash(tx: Tx, { before, after, actor }: OrderChange): Promise<void> {
   const amount = cashDue(after);
   if (amount === 0) return;
 

@@ -1,4 +1,10 @@
-import { type HandoverInput, invalidField, problem, topics } from '@food-delivery/contract';
+import {
+  type Handover,
+  type HandoverInput,
+  invalidField,
+  problem,
+  topics,
+} from '@food-delivery/contract';
 import { shortfallsOf, sumOf } from '@food-delivery/domain';
 import { publish, type Tx } from '../../../infra/transaction';
 import { lockCashOf } from './cash-store';
@@ -14,7 +20,7 @@ export async function confirmHandover(
   tx: Tx,
   restaurantId: string,
   { holderId, expected, received, note }: HandoverInput,
-): Promise<{ id: string }> {
+): Promise<Handover> {
   if (received > expected) throw invalidField('received', 'more-than-held');
   await lockCashOf(tx.db, restaurantId);
 
@@ -23,8 +29,9 @@ export async function confirmHandover(
   if (amounts.length === 0 || sumOf(amounts) !== expected) throw problem('cash-changed');
 
   await shareShortfall(tx, id);
-  publish(tx, topics.board(restaurantId), { type: 'money' });
-  return { id };
+  for (const topic of [topics.board(restaurantId), topics.user(holderId)])
+    publish(tx, topic, { type: 'money' });
+  return findHandover(tx.db, id);
 }
 
 export async function shareShortfall({ db }: Tx, handoverId: string): Promise<void> {

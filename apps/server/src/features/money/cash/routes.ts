@@ -15,11 +15,9 @@ export const cashRoutes = implement(cashEndpoints, {
   listHandovers: async ({ params, query }, { db }) =>
     toPage(await listHandovers(db, params.restaurantId, query), query),
 
-  async confirmHandover({ params, body, idempotency }, services) {
-    // Only the id is kept with the key: the rider's name must go when their account does.
-    const { id } = await transactOnce(services, idempotency, (tx) =>
-      confirmHandover(tx, params.restaurantId, body),
-    );
-    return findHandover(services.db, id);
-  },
+  confirmHandover: ({ params, body, idempotency }, services) =>
+    transactOnce(services, idempotency, {
+      work: (tx) => confirmHandover(tx, params.restaurantId, body),
+      recall: (id) => findHandover(services.db, id),
+    }),
 });

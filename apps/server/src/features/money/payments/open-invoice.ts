@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { type Invoice, isProblem, type Order, problem } from '@food-delivery/contract';
-import { stageOf } from '@food-delivery/domain';
+import { stageOf, type StoredOrder } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Services } from '../../../infra/services';
 import { withinSeconds } from '../../../infra/time-limit';
@@ -44,7 +44,7 @@ export async function openAttempt(tx: Tx, orderId: string): Promise<Payment> {
 /** The order's open attempt, or a new one. Those in `except` are spoken for. */
 export async function pendingAttempt(
   { db, now }: Tx,
-  order: Order,
+  order: StoredOrder,
   except: string[] = [],
 ): Promise<Payment> {
   const { id: orderId, paymentProvider: provider } = order;

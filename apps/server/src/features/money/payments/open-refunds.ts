@@ -1,3 +1,4 @@
+import { becomesRefundable, type OrderChange } from '@food-delivery/domain';
 import { defineJob } from '../../../infra/outbox/jobs';
 import type { Tx } from '../../../infra/transaction';
 import { insertRefunds, type PaymentsToRefund } from './refund-store';
@@ -11,4 +12,8 @@ export async function openRefunds(tx: Tx, which: PaymentsToRefund): Promise<void
     // A transfer goes back by the owner's own hand.
     if (provider !== 'transfer') refundJob.enqueue(tx, { paymentId });
   }
+}
+
+export async function followRefunds(tx: Tx, { before, after }: OrderChange): Promise<void> {
+  if (becomesRefundable(before, after)) await openRefunds(tx, { orderId: after.id });
 }

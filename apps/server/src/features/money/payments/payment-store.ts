@@ -1,3 +1,4 @@
+import type { PaymentEvent } from '@food-delivery/contract';
 import type { Insertable, Selectable } from 'kysely';
 import type { Db, Tables } from '../../../infra/db/database';
 
@@ -11,10 +12,6 @@ export function listPayments(db: Db, orderId: string): Promise<Payment[]> {
     .where('orderId', '=', orderId)
     .orderBy('createdAt')
     .execute();
-}
-
-export function findPaymentById(db: Db, id: string): Promise<Payment> {
-  return db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export function findPayment(db: Db, externalId: string): Promise<Payment | undefined> {
@@ -47,12 +44,19 @@ export function saveInvoice(
     .executeTakeFirstOrThrow();
 }
 
+interface Move {
+  from: Payment['status'][];
+  to: Payment['status'];
+}
+
+/** No report undoes `paid`. A failed attempt can still become paid, because money did arrive. */
+export const PAYMENT_MOVES: Record<PaymentEvent['status'], Move> = {
+  PAID: { from: ['pending', 'failed'], to: 'paid' },
+  EXPIRED: { from: ['pending'], to: 'failed' },
+};
+
 /** False when the payment is not in one of the states that it may leave. */
-export async function movePayment(
-  db: Db,
-  id: string,
-  { from, to }: { from: Payment['status'][]; to: Payment['status'] },
-): Promise<boolean> {
+export async function movePayment(db: Db, id: string, { from, to }: Move): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('payments')
     .set({ status: to })

@@ -90,7 +90,7 @@ describe('paying', () => {
     expect((await shop.owner.get(`${shop.path}/orders`)).body.items).toHaveLength(1);
   });
 
-  test('a checkout that is repeated gives the same order and the same invoice', async () => {
+  test('a checkout that is repeated gives the same order, and the same invoice until it is paid', async () => {
     const shop = await openShop(server);
     const customer = await newCustomer(server);
     const cart = shop.cart(customer, { paymentMethod: 'online' });
@@ -99,7 +99,9 @@ describe('paying', () => {
     const [first, ...atOnce] = await Promise.all([checkout(), checkout(), checkout()]);
     await reportPayment(server, first.body.invoice, 'PAID').expect(200);
 
-    for (const { body } of [...atOnce, await checkout()]) expect(body).toEqual(first.body);
+    for (const { body } of atOnce) expect(body).toEqual(first.body);
+    const paid = { id: first.body.id, paymentStatus: 'paid', invoice: null };
+    expect((await checkout()).body).toMatchObject(paid);
   });
 
   test('a held last use survives a failed payment and the switch to cash, until the cancel', async () => {

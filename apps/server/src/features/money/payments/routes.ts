@@ -1,9 +1,8 @@
 import { paymentEndpoints, problem } from '@food-delivery/contract';
 import { found } from '../../../infra/http/found';
-import { partyTo } from '../../../infra/http/order-party';
 import { implement } from '../../../infra/http/routes';
 import { transact } from '../../../infra/transaction';
-import { findOrder } from '../../orders';
+import { findOrder, partyTo } from '../../orders';
 import { openInvoice } from './open-invoice';
 import { findPayment } from './payment-store';
 import { settlePayment } from './settle-payment';

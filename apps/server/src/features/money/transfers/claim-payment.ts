@@ -1,8 +1,8 @@
-import { type ClaimInput, type Order, type PaymentAccount, problem } from '@food-delivery/contract';
-import { type Actor, claimRule, stageOf } from '@food-delivery/domain';
+import { type ClaimInput, type PaymentAccount, problem } from '@food-delivery/contract';
+import { type Actor, claimRule, stageOf, type StoredOrder } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Tx } from '../../../infra/transaction';
-import { commandOrder, deadlineFrom, listEvents } from '../../orders';
+import { commandOrder, listEvents } from '../../orders';
 import { lockRestaurant } from '../../restaurants';
 import { pendingAttempt } from '../payments/open-invoice';
 import { insertClaim, isReferenceUsed, listClaims, moveClaims } from './claim-store';
@@ -13,10 +13,10 @@ const MAX_CLAIMS_AN_ORDER = 5;
 /** Takes a customer's word that they sent a transfer, whatever has become of the order meanwhile. */
 export async function claimPayment(
   tx: Tx,
-  order: Order,
+  order: StoredOrder,
   customer: Actor,
   { reference, accountId }: ClaimInput,
-): Promise<Order> {
+): Promise<StoredOrder> {
   if (!customer.roles.includes('customer')) throw problem('forbidden');
   const { id: orderId, restaurantId } = order;
   const claims = await listClaims(tx.db, orderId);
@@ -64,9 +64,7 @@ export async function claimPayment(
   return commandOrder(
     tx,
     order,
-    isAwaited
-      ? { type: 'claimPayment', claim, expiresAt: deadlineFrom(tx) }
-      : { type: 'claimLate' },
+    isAwaited ? { type: 'claimPayment', claim } : { type: 'claimLate' },
     customer,
   );
 }

@@ -1,6 +1,11 @@
-import type { Order } from '@food-delivery/contract';
-import { becomesRefundable, type ClaimEvent, type OrderCommand } from '@food-delivery/domain';
+import {
+  becomesRefundable,
+  type ClaimEvent,
+  type OrderChange,
+  type OrderCommand,
+} from '@food-delivery/domain';
 import type { Tx } from '../../../infra/transaction';
+import { movePayment, PAYMENT_MOVES } from '../payments/payment-store';
 import { moveClaims } from './claim-store';
 
 function eventOf({ type }: OrderCommand): ClaimEvent {
@@ -12,11 +17,16 @@ function eventOf({ type }: OrderCommand): ClaimEvent {
 /** Keeps an order's claims in step with the order, so that none is left with nobody to look at it. */
 export async function followClaims(
   { db }: Tx,
-  before: Order,
-  after: Order,
-  command: OrderCommand,
+  { before, after, command }: OrderChange,
 ): Promise<void> {
-  if (before.claim && !after.claim) await moveClaims(db, { id: before.claim.id }, eventOf(command));
+  if (before.claim && !after.claim) {
+    const { id } = before.claim;
+    const event = eventOf(command);
+    await moveClaims(db, { id }, event);
+    // A claim has the id of its attempt to pay.
+    if (event === 'confirm') await movePayment(db, id, PAYMENT_MOVES.PAID);
+    if (event === 'refuse') await movePayment(db, id, PAYMENT_MOVES.EXPIRED);
+  }
   if (after.claimedAt && becomesRefundable(before, after))
     await moveClaims(db, { orderId: after.id }, 'loseSale');
 }

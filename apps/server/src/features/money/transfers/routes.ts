@@ -1,15 +1,12 @@
-import { type PaymentEvent, problem, topics, transferEndpoints } from '@food-delivery/contract';
+import { topics, transferEndpoints } from '@food-delivery/contract';
 import { HOUR } from '../../../infra/clock';
 import { found } from '../../../infra/http/found';
 import { toPage } from '../../../infra/http/paging';
-import { type Call, implement } from '../../../infra/http/routes';
+import { implement } from '../../../infra/http/routes';
 import { spendTry } from '../../../infra/rate-limit';
-import type { Services } from '../../../infra/services';
 import { publish, transact } from '../../../infra/transaction';
 import { openPhoto } from '../../media';
-import { findOrders, lockOrder, withOrder } from '../../orders';
-import { findPaymentById } from '../payments/payment-store';
-import { settlePayment } from '../payments/settle-payment';
+import { findOrders, lockOrder, showOrder, withOrder } from '../../orders';
 import { claimPayment } from './claim-payment';
 import { listUnsettledClaims, saveRefundAccount } from './claim-store';
 import { settleClaim } from './settle-claim';
@@ -17,16 +14,6 @@ import { viewTransfer } from './view-transfer';
 
 /** Each one is encoded afresh. */
 const QR_DOWNLOADS = { name: 'transfer-qr', max: 100, windowSeconds: HOUR };
-
-type Answer = Call<typeof transferEndpoints.confirmClaim>;
-
-function answerClaim(call: Answer, services: Services, status: PaymentEvent['status']) {
-  return withOrder(call, services, async (tx, order, actor) => {
-    if (!actor.roles.includes('staff')) throw problem('forbidden');
-    if (order.claim?.id !== call.body.claimId) throw problem('order-conflict');
-    return settlePayment(tx, await findPaymentById(tx.db, order.claim.id), status, actor);
-  });
-}
 
 export const transferRoutes = implement(transferEndpoints, {
   getTransfer: ({ params, caller }, services) => viewTransfer(services, params.orderId, caller),
@@ -45,9 +32,6 @@ export const transferRoutes = implement(transferEndpoints, {
 
   claimPayment: (call, services) =>
     withOrder(call, services, (tx, order, actor) => claimPayment(tx, order, actor, call.body)),
-  confirmClaim: (call, services) => answerClaim(call, services, 'PAID'),
-  refuseClaim: (call, services) => answerClaim(call, services, 'EXPIRED'),
-
   setRefundAccount: ({ params: { orderId }, caller, body }, services) =>
     transact(services, async (tx) => {
       // Locked, so that the details cannot be written just after their owner's account is deleted.
@@ -58,7 +42,8 @@ export const transferRoutes = implement(transferEndpoints, {
       return viewTransfer(tx, orderId, caller);
     }),
 
-  async listClaimsToSettle({ params, query }, { db }) {
+  async listClaimsToSettle({ caller, params, query }, services) {
+    const { db } = services;
     const { items, nextCursor } = toPage(
       await listUnsettledClaims(db, params.restaurantId, query),
       query,
@@ -67,13 +52,11 @@ export const transferRoutes = implement(transferEndpoints, {
       db,
       items.map(({ orderId }) => orderId),
     );
-    return {
-      items: items.map((claim) => ({
-        ...claim,
-        order: found(orders.find(({ id }) => id === claim.orderId)),
-      })),
-      nextCursor,
-    };
+    const withOrders = items.map(async (claim) => {
+      const order = found(orders.find(({ id }) => id === claim.orderId));
+      return { ...claim, order: await showOrder(services, order, caller) };
+    });
+    return { items: await Promise.all(withOrders), nextCursor };
   },
 
   recordRefund: ({ params: { restaurantId, claimId: id }, caller, body }, services) =>

@@ -1,11 +1,10 @@
 import { type Claim, problem } from '@food-delivery/contract';
 import { type ClaimEvent, claimRule, refundStatusOf } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
-import { partyTo } from '../../../infra/http/order-party';
 import type { Caller } from '../../../infra/http/routes';
 import type { Tx } from '../../../infra/transaction';
 import { sendNotice } from '../../notifications';
-import { commandOrder, lockOrder } from '../../orders';
+import { commandOrder, lockOrder, partyTo } from '../../orders';
 import { openRefunds } from '../payments/open-refunds';
 import { movePayment } from '../payments/payment-store';
 import { closeRefund, withdrawRefund } from '../payments/refund-store';

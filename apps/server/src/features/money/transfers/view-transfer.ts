@@ -1,10 +1,9 @@
 import { problem, type Transfer } from '@food-delivery/contract';
 import { stageOf } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
-import { partyTo } from '../../../infra/http/order-party';
 import type { Caller } from '../../../infra/http/routes';
 import type { Services } from '../../../infra/services';
-import { findOrder } from '../../orders';
+import { findOrder, partyTo } from '../../orders';
 import { findRestaurant, onlinePaymentOf } from '../../restaurants';
 import { listPayments } from '../payments/payment-store';
 import { listClaims } from './claim-store';

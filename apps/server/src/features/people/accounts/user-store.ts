@@ -6,7 +6,8 @@ import type { Caller } from '../../../infra/http/routes';
 
 const memberships = sql<Membership[]>`(
   select coalesce(json_agg(json_build_object(
-    'restaurantId', r.id, 'restaurantName', r.name, 'isOwner', s.is_owner, 'isRider', s.is_rider
+    'restaurantId', r.id, 'restaurantName', r.name, 'isOwner', s.is_owner,
+    'isKitchen', s.is_kitchen, 'isRider', s.is_rider
   ) order by s.created_at), '[]')
   from staff_members s join restaurants r on r.id = s.restaurant_id
   where s.user_id = users.id

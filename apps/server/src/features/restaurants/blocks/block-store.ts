@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import type { Db, Tables } from '../../../infra/db/database';
+import { orderRules } from '../../../infra/db/order-rules';
 import { prepare } from '../../../infra/db/prepare';
 import { type PageQuery, pastCursor, rowsToRead } from '../../../infra/http/paging';
 
@@ -43,6 +44,21 @@ export function listBlocks(
     .orderBy('blocks.id', 'desc')
     .limit(rowsToRead(page))
     .execute();
+}
+
+/**
+ * The list of blocks shows the order's name and phone, so it must be one that the restaurant can open.
+ * The lock keeps its customer from being deleted before the block is stored.
+ */
+export async function holdCustomerOf(db: Db, order: { restaurantId: string; id: string }) {
+  const held = await db
+    .selectFrom('orders')
+    .select('customerId')
+    .where((row) => row.and(order))
+    .where(orderRules.isKnownToRestaurant)
+    .forShare()
+    .executeTakeFirst();
+  return held?.customerId;
 }
 
 export async function insertBlock(db: Db, block: Insertable<Tables['blocks']>): Promise<void> {

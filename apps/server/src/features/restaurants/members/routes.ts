@@ -5,8 +5,8 @@ import { onlyPage } from '../../../infra/http/paging';
 import { implement } from '../../../infra/http/routes';
 import { spendTry } from '../../../infra/rate-limit';
 import { transact } from '../../../infra/transaction';
-import { acceptInvite, invite } from './invites';
-import { removeMember, setRiderFlag } from './members';
+import { acceptInvite, describeInvite, invite } from './invites';
+import { changeMember, removeMember } from './members';
 import { listMembers } from './staff-store';
 
 /** An invite mails an address of the owner's choosing, which must not become a way to send spam. */
@@ -26,10 +26,12 @@ export const staffRoutes = implement(staffEndpoints, {
   },
 
   updateStaff: ({ params: { restaurantId, staffId }, body }, services) =>
-    transact(services, (tx) => setRiderFlag(tx, { restaurantId, id: staffId }, body.isRider)),
+    transact(services, (tx) => changeMember(tx, { restaurantId, id: staffId }, body)),
 
   removeStaff: ({ params: { restaurantId, staffId } }, services) =>
     transact(services, (tx) => removeMember(tx, { restaurantId, id: staffId })),
+
+  getInvite: ({ params }, services) => describeInvite(services, params.inviteToken),
 
   joinStaff: ({ caller, body }, services) =>
     transact(services, (tx) => acceptInvite(tx, caller, body.inviteToken)),

@@ -15,7 +15,9 @@ const member = [
   'userId',
   'invitedEmail',
   'isOwner',
+  'isKitchen',
   'isRider',
+  'isKitchenUnconfirmed',
   'inviteExpiresAt',
   sql<string>`coalesce((select name from users where users.id = user_id), '')`.as('name'),
   sql<StaffMember['status']>`case when user_id is null then 'invited' else 'active' end`.as(
@@ -47,17 +49,33 @@ export function upsertMember(db: Db, row: Insertable<Row>): Promise<StaffMember 
     .executeTakeFirst();
 }
 
+const openInvite = (db: Db, inviteHash: string, now: Date) =>
+  db
+    .selectFrom('staffMembers')
+    .where('inviteHash', '=', inviteHash)
+    .where('inviteExpiresAt', '>', now.toISOString());
+
+export function findInvite(db: Db, inviteHash: string, now: Date) {
+  return openInvite(db, inviteHash, now)
+    .innerJoin('restaurants', 'restaurants.id', 'restaurantId')
+    .select(['name as restaurantName', 'isKitchen', 'isRider'])
+    .executeTakeFirst();
+}
+
 export function lockInvite(
   db: Db,
   inviteHash: string,
   now: Date,
 ): Promise<StaffMember | undefined> {
+  return openInvite(db, inviteHash, now).select(member).forUpdate().executeTakeFirst();
+}
+
+export function lockMember(db: Db, key: MemberKey): Promise<StaffMember | undefined> {
   return db
     .selectFrom('staffMembers')
     .select(member)
-    .where('inviteHash', '=', inviteHash)
-    .where('inviteExpiresAt', '>', now.toISOString())
-    .forUpdate()
+    .where((row) => row.and(key))
+    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 

@@ -1,7 +1,7 @@
 import type { Restaurant } from '@food-delivery/contract';
 import { type Availability, availabilityAt } from '@food-delivery/domain';
 import type { Services } from '../../../infra/services';
-import { listDeals } from '../../promotions';
+import { listDeals } from './deal-store';
 import { onlinePaymentOf } from './payment-accounts';
 import type { RestaurantRow } from './restaurant-store';
 

@@ -23,8 +23,8 @@ export interface InfraTables {
     userId: string;
     key: string;
     fingerprint: string;
-    orderId: string | null;
-    reply: object | null;
+    /** What the first request made or changed. Null if it was refused. */
+    resultId: string | null;
     refusal: ProblemDocument | null;
     createdAt: Timestamp;
   };

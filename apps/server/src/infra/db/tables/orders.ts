@@ -1,5 +1,5 @@
-import type { Order, OrderEvent } from '@food-delivery/contract';
-import type { OrderLine } from '@food-delivery/domain';
+import type { OrderEvent } from '@food-delivery/contract';
+import type { OrderLine, StoredOrder } from '@food-delivery/domain';
 import type { Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
@@ -14,8 +14,8 @@ export interface OrderTables {
     sales: number;
   };
   orderNumbers: { restaurantId: string; day: string; number: number };
-  /** A row is the order as the API gives it, so that reading one needs no join. */
-  orders: Omit<Order, 'lines'> & { lines: JsonList<OrderLine> };
+  /** A row is the whole order, so that reading one needs no join. */
+  orders: Omit<StoredOrder, 'lines'> & { lines: JsonList<OrderLine> };
   orderEvents: Omit<OrderEvent, 'actorName'> & {
     orderId: string;
     restaurantId: string;

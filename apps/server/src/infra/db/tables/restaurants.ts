@@ -51,7 +51,9 @@ export interface RestaurantTables {
     userId: string | null;
     invitedEmail: string;
     isOwner: Generated<boolean>;
+    isKitchen: boolean;
     isRider: boolean;
+    isKitchenUnconfirmed: Generated<boolean>;
     inviteHash: string | null;
     inviteExpiresAt: Timestamp | null;
     createdAt: Timestamp;

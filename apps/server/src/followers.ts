@@ -1,0 +1,29 @@
+import { followRiderPosition, freeDeliveries } from './features/delivery';
+import { followCash, followClaims, followRefunds } from './features/money';
+import {
+  notifyOfChange,
+  notifyOfNewOrder,
+  publishChange,
+  publishNewOrder,
+} from './features/orders';
+import { followPromotionUse } from './features/promotions';
+import { followSale } from './features/reports';
+import { followRating } from './features/restaurants';
+import type { Followers } from './infra/services';
+
+/** All that follows from a change, in this order and in the transaction of that change. */
+export const followers: Followers = {
+  orderPlaced: [notifyOfNewOrder, publishNewOrder],
+  orderChanged: [
+    followPromotionUse,
+    followRiderPosition,
+    followClaims,
+    followRefunds,
+    followCash,
+    followSale,
+    followRating,
+    notifyOfChange,
+    publishChange,
+  ],
+  riderStopped: [freeDeliveries],
+};

@@ -1,0 +1,40 @@
+import { invalidField } from '@food-delivery/contract';
+import type { FastifyRequest } from 'fastify';
+import { sha256 } from '../digest';
+import type { Idempotency } from '../idempotency';
+
+const MAX_KEY_LENGTH = 200;
+
+/** The request's `Idempotency-Key`, if it has one. `body` is its checked input. */
+export function idempotencyOf(
+  request: FastifyRequest,
+  userId: string,
+  body: unknown,
+): Idempotency | undefined {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string' || key === '') return undefined;
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalidField('Idempotency-Key', 'too-long', MAX_KEY_LENGTH);
+
+  const hashOf = (sent: unknown) => sha256(JSON.stringify([request.url, partSent(body, sent)]));
+  const fingerprint = hashOf(request.body ?? {});
+  // The keys that 0.1.0 stored were hashed with the defaults filled in.
+  const isRepeatOf = (stored: string) => stored === fingerprint || stored === hashOf(body);
+  return { userId, key, fingerprint, isRepeatOf };
+}
+
+const hasParts = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/**
+ * A checked value without the defaults that checking added, so that a field which a later release
+ * adds does not turn a repeat into another request. Nor does the order of the fields.
+ */
+function partSent(checked: unknown, sent: unknown): unknown {
+  if (!hasParts(checked) || !hasParts(sent)) return checked;
+  if (Array.isArray(checked)) return checked.map((item, index) => partSent(item, sent[index]));
+  const names = Object.keys(checked).filter((name) => name in sent);
+  return Object.fromEntries(
+    names.sort().map((name) => [name, partSent(checked[name], sent[name])]),
+  );
+}

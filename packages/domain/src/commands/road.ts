@@ -1,0 +1,129 @@
+import { cashDue } from '../cash';
+import { flag, id, shape } from '../fields';
+import { totalSaved } from '../id-discount';
+import { awaitsIdCheck, HANDOVER, IN_HAND, isAtHandover, type OrderState } from '../order';
+import type { Actor } from '../permissions';
+import { defineCommand } from './define-command';
+import { reasonInput } from './kitchen';
+
+const KITCHEN_OR_RIDER = ['kitchen', 'rider'] as const;
+
+const isDelivery = ({ fulfilment }: OrderState) => fulfilment === 'delivery';
+
+/** The kitchen and the owner act on a rider's behalf; riders leave each other's orders alone. */
+function isFreeOrOwn({ id: actorId, roles }: Actor, { riderId }: OrderState): boolean {
+  const isRider = roles.includes('rider') && !roles.includes('owner');
+  return !isRider || riderId === null || riderId === actorId;
+}
+
+/** Someone who only rides must have taken the order first. */
+function mayHandOver(actor: Actor, order: OrderState): boolean {
+  return actor.roles.includes('kitchen') ? isFreeOrOwn(actor, order) : order.riderId === actor.id;
+}
+
+/** Who carries the food, and how it reaches the customer: at their door, or over the counter. */
+export const ROAD_COMMANDS = {
+  assign: defineCommand({
+    route: {
+      operation: 'assignOrder',
+      path: 'assign',
+      summary: 'Give the order to a rider, or take it as one',
+      body: shape({ riderId: id() }),
+    },
+    from: IN_HAND,
+    by: KITCHEN_OR_RIDER,
+    when: isDelivery,
+    refuse(order, { riderId }: { riderId: string; riderName: string }, { actor }) {
+      if (riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
+      return actor.roles.includes('kitchen') ? null : 'forbidden';
+    },
+    change: (_order, { riderId, riderName }) => ({ riderId, riderName }),
+  }),
+
+  unassign: defineCommand({
+    from: IN_HAND,
+    by: ['system'],
+    change: () => ({ riderId: null, riderName: '' }),
+  }),
+
+  dispatch: defineCommand({
+    route: {
+      operation: 'dispatchOrder',
+      path: 'dispatch',
+      summary: 'Start the delivery; a rider takes an order that has no rider yet',
+    },
+    from: ['ready'],
+    to: 'out',
+    by: KITCHEN_OR_RIDER,
+    when: isDelivery,
+    mayBeGivenBy: isFreeOrOwn,
+    change: ({ riderId }, _input, { actor }) =>
+      riderId === null && actor.roles.includes('rider')
+        ? { riderId: actor.id, riderName: actor.name }
+        : {},
+  }),
+
+  checkId: defineCommand({
+    route: {
+      operation: 'checkId',
+      path: 'checkId',
+      summary: 'Say whether the senior or PWD ID was shown; without it the full price is due',
+      body: shape({ isShown: flag() }),
+    },
+    from: HANDOVER,
+    by: KITCHEN_OR_RIDER,
+    when: (order) => isAtHandover(order) && order.idDiscount !== null,
+    mayBeGivenBy: mayHandOver,
+    // It can go either way until the food is handed over: people do find their ID in another bag.
+    change({ idDiscount, discount, total }, { isShown }) {
+      if (!idDiscount) return {};
+      const granted = isShown ? totalSaved(idDiscount) : 0;
+      return {
+        idDiscount: { ...idDiscount, check: isShown ? 'confirmed' : 'missing' },
+        discount: granted,
+        total: total + discount - granted,
+      };
+    },
+  }),
+
+  deliver: defineCommand({
+    route: {
+      operation: 'deliverOrder',
+      path: 'deliver',
+      summary:
+        'Mark delivered; cash is then collected. On a cancelled order it is refused, and the cash is noted for the owner',
+    },
+    from: HANDOVER,
+    to: 'delivered',
+    by: KITCHEN_OR_RIDER,
+    when: (order) => isAtHandover(order) && !awaitsIdCheck(order),
+    mayBeGivenBy: mayHandOver,
+    change: ({ paymentMethod }) => (paymentMethod === 'cod' ? { paymentStatus: 'collected' } : {}),
+  }),
+
+  failDelivery: defineCommand({
+    route: {
+      operation: 'failDelivery',
+      path: 'fail',
+      summary: 'End a delivery that could not be made, with a reason',
+      body: reasonInput,
+    },
+    from: HANDOVER,
+    to: 'cancelled',
+    by: KITCHEN_OR_RIDER,
+    when: isAtHandover,
+    mayBeGivenBy: mayHandOver,
+    change: ({ paidOnline }, { reason }) => ({
+      cancelReason: 'failed-delivery',
+      cancelNote: reason,
+      ...(paidOnline > 0 && { refundDecision: 'undecided' }),
+    }),
+  }),
+
+  noteStrayCash: defineCommand({
+    from: ['cancelled'],
+    by: KITCHEN_OR_RIDER,
+    when: (order) => order.readyBy !== null && cashDue(order) > 0 && !order.hasStrayCash,
+    change: () => ({ hasStrayCash: true }),
+  }),
+};

@@ -1,0 +1,33 @@
+import type { Point } from './distance';
+import type { Centavos } from './money';
+import type { OrderState, PaymentProviderName } from './order';
+import type { OrderLine } from './order-line';
+
+/** The whole of an order, as the server keeps it. Each person is sent a view of it. */
+export interface StoredOrder extends OrderState {
+  id: string;
+  number: string;
+  version: number;
+  restaurantId: string;
+  restaurantSnapshot: Point & {
+    name: string;
+    phone: string;
+    addressLine: string;
+    logoUrl: string | null;
+  };
+  customerId: string | null;
+  customerName: string;
+  customerPhone: string;
+  addressSnapshot: (Point & { label: string; line: string; notes: string }) | null;
+  distanceKm: number;
+  note: string;
+  lines: OrderLine[];
+  subtotal: Centavos;
+  deliveryFee: Centavos;
+  promoId: string | null;
+  promoCode: string;
+  paymentProvider: PaymentProviderName | null;
+  changeFor: Centavos | null;
+  placedAt: string;
+  updatedAt: string;
+}
