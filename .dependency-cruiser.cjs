@@ -49,9 +49,9 @@ const rules = [
   },
   {
     name: 'domain-is-pure',
-    comment: 'The rules do no I/O: they import only each other, luxon and yup.',
+    comment: 'The rules do no I/O: they import only each other and three pure libraries.',
     from: { path: '^packages/domain/', pathNot: TESTS },
-    to: { pathNot: ['^packages/domain/', installed('luxon', 'yup')] },
+    to: { pathNot: ['^packages/domain/', installed('fastest-levenshtein', 'luxon', 'yup')] },
   },
   {
     name: 'contract-needs-only-domain-and-yup',

@@ -24,3 +24,4 @@ export * from './quote';
 export * from './search';
 export type * from './stored-order';
 export * from './time-of-day';
+export * from './word-matcher';

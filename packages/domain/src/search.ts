@@ -1,23 +1,16 @@
-/** Lower case and without accents, so that "Parañaque" is found by "paranaque". */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+import { foldText } from './word-matcher';
+
+interface Named {
+  name: string;
+  cuisine: string;
 }
 
-/** Every word of `q` must occur in the name or the cuisine. */
-export function matchesSearch(
-  restaurant: { name: string; cuisine: string },
-  { q = '', cuisine }: { q?: string; cuisine?: string },
-): boolean {
-  if (cuisine && foldText(cuisine) !== foldText(restaurant.cuisine)) return false;
-  if (q === '') return true;
-  const searchable = foldText(`${restaurant.name} ${restaurant.cuisine}`);
-  return foldText(q)
-    .split(/\s+/)
-    .every((word) => searchable.includes(word));
-}
+/** What a search reads of the restaurant itself. */
+export const searchedTextOf = ({ name, cuisine }: Named) => `${name} ${cuisine}`;
+
+/** True of all where no cuisine is asked for. */
+export const hasCuisine = (restaurant: Named, cuisine: string | undefined) =>
+  !cuisine || foldText(cuisine) === foldText(restaurant.cuisine);
 
 export const RESTAURANT_SORTS = ['distance', 'eta', 'fee', 'rating'] as const;
 export type RestaurantSort = (typeof RESTAURANT_SORTS)[number];

@@ -4,8 +4,8 @@ import {
   deliversTo,
   distanceKm,
   etaMinutes,
+  hasCuisine,
   kitchenMinutes,
-  matchesSearch,
 } from '@food-delivery/domain';
 import { rowsToRead, toPage } from '../../infra/http/paging';
 import type { Services } from '../../infra/services';
@@ -36,7 +36,7 @@ export async function listNearby(
   const rows = await listRestaurantsNear(db, query, isPickup ? PICKUP_REACH_KM : undefined);
   const matches = await searchMenus(
     services,
-    rows.filter((row) => isInReach(row) && matchesSearch(row, { cuisine })),
+    rows.filter((row) => isInReach(row) && hasCuisine(row, cuisine)),
     q,
   );
   // Only what the sort needs: a city has hundreds within reach, and a page shows a few of them.

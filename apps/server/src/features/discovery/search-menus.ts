@@ -1,9 +1,14 @@
-import { isOrderable } from '@food-delivery/domain';
+import {
+  isOrderable,
+  phraseOf,
+  searchedTextOf,
+  searchWords,
+  type WordTest,
+} from '@food-delivery/domain';
 import type { StoredItem } from '../../infra/db/tables/restaurants';
 import type { Services } from '../../infra/services';
 import { itemAt, type StoredMenu, storedMenuOf } from '../menu';
 import type { RestaurantRow } from '../restaurants';
-import { phraseOf, wordsOf, type WordTest, wordTests } from './word-matcher';
 
 const DISHES_SHOWN = 3;
 
@@ -23,19 +28,11 @@ function oncePer<Key extends object, Value>(work: (key: Key) => Value) {
   };
 }
 
-const ownPhraseOf = oncePer(({ name, cuisine }: RestaurantRow) =>
-  phraseOf(wordsOf(`${name} ${cuisine}`)),
-);
+const ownPhraseOf = oncePer((row: RestaurantRow) => phraseOf(searchedTextOf(row)));
 
 const phrasesOf = oncePer(({ items }: StoredMenu) => {
-  const dishes = [...items.values()].map((item) => ({
-    item,
-    phrase: phraseOf(wordsOf(item.name)),
-  }));
-  return {
-    dishes,
-    vocabulary: phraseOf([...new Set(dishes.flatMap(({ phrase }) => phrase.words))]),
-  };
+  const dishes = [...items.values()].map((item) => ({ item, phrase: phraseOf(item.name) }));
+  return { dishes, vocabulary: phraseOf(...dishes.map(({ item }) => item.name)) };
 });
 
 function findDishes(menu: StoredMenu, tests: WordTest[], now: Date, limit: number): StoredItem[] {
@@ -64,21 +61,18 @@ function match(
   };
 }
 
-/** Typos are forgiven only when nothing is spelt as typed, or "lugaw" would find "lugar" too. */
 export async function searchMenus(
   { db, clock }: Services,
   rows: RestaurantRow[],
   q: string,
 ): Promise<Match[]> {
   if (q === '') return rows.map((row) => ({ row, listDishes: () => [] }));
-  if (wordsOf(q).length === 0) return [];
   const menus = await Promise.all(
     rows.map(async (row) => ({ row, menu: await storedMenuOf(db, row) })),
   );
   const now = clock.now();
 
-  const search = (tests: WordTest[]) =>
-    menus.flatMap(({ row, menu }) => match(row, menu, tests, now) ?? []);
-  const exact = search(wordTests(q, { forgivesTypos: false }));
-  return exact.length > 0 ? exact : search(wordTests(q, { forgivesTypos: true }));
+  return searchWords(q, (tests) =>
+    menus.flatMap(({ row, menu }) => match(row, menu, tests, now) ?? []),
+  );
 }

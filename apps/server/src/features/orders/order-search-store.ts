@@ -1,5 +1,5 @@
 import type { OrderFilter } from '@food-delivery/contract';
-import { foldText, type StoredOrder } from '@food-delivery/domain';
+import { type StoredOrder, wordsOf } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import { orderRules } from '../../infra/db/order-rules';
@@ -19,7 +19,8 @@ const foldedName = sql`lower(case
 function matching(q: string) {
   const digits = /^[#+(\d][\d\s()-]*$/.test(q) ? q.replace(/\D/g, '') : '';
   if (!digits) {
-    const words = foldText(q).split(/\s+/);
+    const words = wordsOf(q);
+    if (words.length === 0) return sql<boolean>`false`;
     return sql<boolean>`(${sql.join(
       words.map((word) => sql`strpos(${foldedName}, ${word}) > 0`),
       sql` and `,

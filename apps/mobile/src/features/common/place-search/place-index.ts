@@ -1,5 +1,5 @@
 import { type Place, unpackPlace } from '@food-delivery/contract';
-import { distanceKm, foldText, type Point } from '@food-delivery/domain';
+import { distanceKm, type Point, wordsOf } from '@food-delivery/domain';
 import { createWordIndex } from './word-index';
 
 const MAX_RESULTS = 6;
@@ -32,15 +32,11 @@ const spellingsByWord = new Map(
 /** Words that say what kind of place it is. Many rows lack them, so they never rule a place out. */
 const GENERIC = new Set('street st avenue ave road rd barangay brgy bgy city'.split(' '));
 
-const wordsOf = (text: string) =>
-  foldText(text)
-    // "J. P. Rizal" is typed "JP Rizal" just as often.
-    .replace(/\b([a-z])\. ?([a-z])\./g, '$1$2 ')
-    .split(/[\s.,()/&#–-]+/)
-    .filter(Boolean);
+/** "J. P. Rizal" is typed "JP Rizal" just as often. */
+const placeWordsOf = (text: string) => wordsOf(text.replace(/\b([a-z])\. ?([a-z])\./gi, '$1$2 '));
 
 const everySpelling = (text: string) =>
-  wordsOf(text).flatMap((word) => spellingsByWord.get(word) ?? word);
+  placeWordsOf(text).flatMap((word) => spellingsByWord.get(word) ?? word);
 
 /** Keeps only the nearest so far, since sorting thousands of matches would hold up the typing. */
 function nearest(places: Place[], near: Point): Place[] {
@@ -76,7 +72,7 @@ export async function buildPlaceIndex(packed: string) {
   /** Nearest first. A place that is named comes before one that merely lies in the area named. */
   return function search(typed: string, near: Point): Place[] {
     // The first letter of the next word says too little to search for.
-    const words = wordsOf(typed.replace(/\s[a-z]$/i, ''));
+    const words = placeWordsOf(typed.replace(/\s[a-z]$/i, ''));
     const telling = words.filter((word) => !GENERIC.has(word));
     // A house number is in no list, but it is how people begin an address.
     const lenient = telling.filter((word) => !/^\d/.test(word));

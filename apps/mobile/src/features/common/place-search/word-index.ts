@@ -1,30 +1,25 @@
-import SearchableMap from 'minisearch/SearchableMap';
-
-const MAX_TYPOS = 2;
-const LETTERS_A_TYPO = 4;
+import { isNearlyWord } from '@food-delivery/domain';
 
 /**
- * Finds numbered rows by their words. MiniSearch's own search scores every match, which takes too
- * long for a common prefix, and places are ranked by distance anyway.
+ * Finds numbered rows by their words. A town has far fewer words than places, so a search reads the
+ * words. It matches only their beginnings: with so many names, "ana" is inside hundreds.
  */
 export function createWordIndex() {
-  const rowsByWord = new SearchableMap<number[]>();
+  const rowsByWord = new Map<string, number[]>();
 
-  function rowsWith(word: string, forgivesTypos: boolean): Set<number> {
-    const lists =
-      word.length > 1 ? [...rowsByWord.atPrefix(word).values()] : [rowsByWord.get(word) ?? []];
-    if (forgivesTypos && word.length >= LETTERS_A_TYPO) {
-      const typos = Math.min(MAX_TYPOS, Math.round(word.length / LETTERS_A_TYPO));
-      for (const [rows] of rowsByWord.fuzzyGet(word, typos).values()) lists.push(rows);
-    }
+  function rowsWith(typed: string, forgivesTypos: boolean): Set<number> {
+    if (typed.length === 1) return new Set(rowsByWord.get(typed));
     const found = new Set<number>();
-    for (const rows of lists) for (const row of rows) found.add(row);
+    rowsByWord.forEach((rows, word) => {
+      if (word.startsWith(typed) || (forgivesTypos && isNearlyWord(typed, word)))
+        for (const row of rows) found.add(row);
+    });
     return found;
   }
 
   return {
     add(row: number, words: string[]) {
-      for (const word of words) rowsByWord.fetch(word, () => []).push(row);
+      for (const word of words) if (!rowsByWord.get(word)?.push(row)) rowsByWord.set(word, [row]);
     },
 
     /** The rows that have, for each of these words, one that begins with it. */

@@ -1,5 +1,5 @@
 import type { Address } from '@food-delivery/contract';
-import { compareRestaurants, matchesSearch } from '@food-delivery/domain';
+import { compareRestaurants, findByWords, hasCuisine, searchedTextOf } from '@food-delivery/domain';
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
@@ -70,13 +70,11 @@ function Restaurants({ address, filter, onChange }: FilterProps & { address: Add
   const isBrowsing = !q && !filter.cuisine && !filter.isFavourite;
   const isAnswered = asked === q && !search.isPlaceholderData;
   const matches =
-    q && isAnswered && search.data
-      ? search.data
-      : all.data?.filter((restaurant) => matchesSearch(restaurant, { q }));
-  const shown = (matches ?? [])
+    q && isAnswered && search.data ? search.data : findByWords(all.data ?? [], q, searchedTextOf);
+  const shown = matches
     .filter(
       (restaurant) =>
-        matchesSearch(restaurant, { cuisine: filter.cuisine }) &&
+        hasCuisine(restaurant, filter.cuisine) &&
         (!filter.isFavourite || favouriteIds.includes(restaurant.id)),
     )
     .sort(compareRestaurants(filter.sort));

@@ -1,5 +1,5 @@
 import type { AvailabilityInput, MenuItem } from '@food-delivery/contract';
-import { type Choice, foldText } from '@food-delivery/domain';
+import { type Choice, findByWords } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,9 @@ export function SoldOutSheet({ onClose }: { onClose: () => void }) {
   const [length, setLength] = useState<'opening' | 'manual'>('opening');
   const [search, setSearch] = useState('');
 
-  const isWanted = ({ name }: { name: string }) => foldText(name).includes(foldText(search.trim()));
+  const names = new Set([...dishes, ...dishes.flatMap(choicesOf)].map(({ name }) => name));
+  const wanted = new Set(findByWords([...names], search, (name) => name));
+  const isWanted = ({ name }: { name: string }) => wanted.has(name);
   const matches = dishes
     .filter((item) => isWanted(item) || choicesOf(item).some(isWanted))
     .sort((a, b) => Number(offIds.has(b.id)) - Number(offIds.has(a.id)));

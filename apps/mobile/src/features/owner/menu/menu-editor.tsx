@@ -1,5 +1,5 @@
 import type { Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
-import { foldText } from '@food-delivery/domain';
+import { findByWords } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,12 +26,13 @@ interface MenuRow {
 }
 
 function rowsOf(categories: MenuCategory[], search: string): MenuRow[] {
-  const wanted = foldText(search.trim());
+  const items = categories.flatMap((category) => category.items);
+  const wanted = new Set(findByWords(items, search, ({ name }) => name));
   return categories.flatMap((category, place) => {
     const dishes = category.items
       .map((item, index) => ({ category, item, index }))
-      .filter(({ item }) => foldText(item.name).includes(wanted));
-    return wanted && dishes.length === 0 ? [] : [{ category, index: place }, ...dishes];
+      .filter(({ item }) => wanted.has(item));
+    return search.trim() && dishes.length === 0 ? [] : [{ category, index: place }, ...dishes];
   });
 }
 
