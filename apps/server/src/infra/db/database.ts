@@ -5,7 +5,6 @@ import {
   PostgresDialect,
   type PostgresPool,
   type PostgresPoolClient,
-  sql,
 } from 'kysely';
 import pg from 'pg';
 import { type NamedStatement, type Session, sessionOf } from './session';
@@ -58,9 +57,6 @@ export function dbOn(session: () => Session): Db {
   const sendNamed: Db['sendNamed'] = async (...call) => session().sendNamed(...call);
   return Object.assign(queryBuilderOn(lender), { sendNamed });
 }
-
-/** A mark that PostgreSQL changes with every write to a row, whoever makes it. */
-export const lastWrite = sql<string>`xmin::text`.as('lastWrite');
 
 const hasSqlState =
   (code: string) =>

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { type RowReader, rowReaderFor, runNamed } from './named-query';
+import { type RowReader, rowReaderFor } from './row-reader';
 
 /** A statement that PostgreSQL parses and plans once for each connection. */
 export interface NamedStatement {
@@ -34,8 +34,6 @@ function openSession(client: pg.PoolClient) {
     if (!(error instanceof pg.DatabaseError) || error.code === OUTDATED_STATEMENT) {
       prefix = newPrefix();
     }
-    // Its own stack leads only to the socket.
-    if (error instanceof Error) Error.captureStackTrace(error);
     throw error;
   }
 
@@ -59,10 +57,12 @@ function openSession(client: pg.PoolClient) {
     async sendNamed({ id, sql }: NamedStatement, values: unknown[]) {
       gather();
       const name = `${prefix}_${id}`;
-      const { columns, cells } = await runNamed(client, name, sql, values).catch(renameIfUnusable);
-      const readRow = rowReaders.get(name) ?? rowReaderFor(client, columns);
+      const { fields, rows } = await client
+        .query({ name, text: sql, values, rowMode: 'array' })
+        .catch(renameIfUnusable);
+      const readRow = rowReaders.get(name) ?? rowReaderFor(fields);
       rowReaders.set(name, readRow);
-      return cells.map(readRow);
+      return rows.map(readRow);
     },
   };
 }

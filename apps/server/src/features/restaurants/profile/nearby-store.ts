@@ -2,7 +2,7 @@ import { MAX_RADIUS_KM } from '@food-delivery/contract';
 import { KM_PER_DEGREE_OF_LATITUDE, type Point } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { type Db, lastWrite } from '../../../infra/db/database';
+import type { Db } from '../../../infra/db/database';
 import { prepare } from '../../../infra/db/prepare';
 import type { RestaurantRow } from './restaurant-store';
 
@@ -10,6 +10,10 @@ const MAX_ROWS_KEPT = 5_000;
 /** A row can hold an owner's own phone and address, which should not outlast the account. */
 const KEPT_MS = 60 * 60_000;
 
+/** A mark that PostgreSQL changes with every write to a row, whoever makes it. */
+const lastWrite = sql<string>`xmin::text`.as('lastWrite');
+
+// Reading every row whole would make a search cost more than twice as much: see docs/performance.md.
 const rowsById = new LRUCache<string, RestaurantRow & { lastWrite: string }>({
   max: MAX_ROWS_KEPT,
   ttl: KEPT_MS,
