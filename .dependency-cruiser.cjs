@@ -120,6 +120,16 @@ const rules = [
     to: { path: DEVICE_LIBRARIES },
   },
   {
+    name: 'stored-things-have-versions',
+    comment:
+      'Keep things on the device through data/stored.ts, so that later builds can read them.',
+    from: {
+      path: `${MOBILE}/`,
+      pathNot: [`${MOBILE}/(platform/|data/(stored|query-client)\\.ts|i18n/language\\.ts)`, TESTS],
+    },
+    to: { path: `${MOBILE}/platform/storage\\.ts` },
+  },
+  {
     name: 'imports-resolve',
     comment: 'An import that cannot be followed would slip past every rule above.',
     from: {},

@@ -4,6 +4,7 @@ export * from './core/field-errors';
 export { DIRECTION_OVERRIDES, isId } from '@food-delivery/domain/fields';
 export type { Page } from './core/outputs';
 export * from './core/problems';
+export * from './core/reply-shape';
 export * from './endpoints/accounts';
 export * from './endpoints/all';
 export * from './endpoints/auth';

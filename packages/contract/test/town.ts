@@ -170,5 +170,5 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     };
   }
 
-  return { centre, home, signUp, newCustomer, openShop };
+  return { centre, home, anonymous: clientFor(), signUp, newCustomer, openShop };
 }

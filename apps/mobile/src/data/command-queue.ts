@@ -16,9 +16,22 @@ interface DroppedCommand extends QueuedCommand {
   code: ProblemCode;
 }
 
-const queue = createUserStore<{ pending: QueuedCommand[]; dropped: DroppedCommand[] }>('commands', {
-  pending: [],
-  dropped: [],
+interface Queue {
+  pending: QueuedCommand[];
+  dropped: DroppedCommand[];
+}
+
+function eachOnce<Command extends QueuedCommand>(...commands: Command[]) {
+  return [...new Map(commands.map((command) => [command.key, command])).values()];
+}
+
+const EMPTY: Queue = { pending: [], dropped: [] };
+
+const queue = createUserStore('commands', EMPTY, {
+  merge: (own, setAside) => ({
+    pending: eachOnce(...own.pending, ...setAside.pending),
+    dropped: eachOnce(...own.dropped, ...setAside.dropped),
+  }),
 });
 
 export const usePendingCommands = () => queue.use((state) => state.pending);

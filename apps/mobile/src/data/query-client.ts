@@ -1,9 +1,11 @@
+import { endpoints, replyShapeOf } from '@food-delivery/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   type PersistQueryClientOptions,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
+import { version } from '../../package.json';
 import { storage } from '../platform/storage';
 import { useConnection } from './connection';
 import { onAccountChange } from './session-state';
@@ -33,6 +35,8 @@ onAccountChange(() => {
 /** Lists open at once from what was last loaded, with or without a network. */
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   maxAge: KEPT_MS,
+  // What another build kept is dropped. The release counts too, since a query may reshape its reply.
+  buster: `${version}-${replyShapeOf(Object.values(endpoints))}`,
   // A list whose last refresh failed is still the last one loaded.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,

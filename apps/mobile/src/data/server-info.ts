@@ -3,13 +3,14 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { pageData } from '../platform/page-data';
 import { serverUrl } from '../platform/server-url';
-import { storage } from '../platform/storage';
 import { api } from './api';
+import { openStored } from './stored';
 
-const KEY = 'server-info';
+/** Not in the query cache, which an upgrade drops: prices need it with no network too. */
+const storedInfo = openStored<ServerInfo>('server-info');
 
 const useStored = create(() => ({
-  info: pageData?.info ?? (JSON.parse(storage.get(KEY) ?? 'null') as ServerInfo | null),
+  info: pageData?.info ?? storedInfo.read() ?? null,
 }));
 
 /** Null only before the server has ever answered, and so never for someone signed in. */
@@ -23,7 +24,7 @@ export function withReachableUrls(text: string): string {
 
 export async function loadServerInfo(): Promise<void> {
   const info = await api.getServerInfo();
-  storage.set(KEY, JSON.stringify(info));
+  storedInfo.write(info);
   // It is nearly always the same, and every price on screen would be drawn again for a new one.
   useStored.setState((known) => ({ info: replaceEqualDeep(known.info, info) }));
 }

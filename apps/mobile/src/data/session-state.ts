@@ -1,8 +1,14 @@
 import type { User } from '@food-delivery/contract';
 import { create } from 'zustand';
-import { storage } from '../platform/storage';
+import { openStored } from './stored';
 
-const KEY = 'user';
+/** Every member could work the kitchen before that became a switch. */
+const withKitchenSwitch = (user: { memberships: object[] }) => ({
+  ...user,
+  memberships: user.memberships.map((membership) => ({ isKitchen: true, ...membership })),
+});
+
+const storedUser = openStored<User>('user', { migrations: [withKitchenSwitch] });
 
 interface SessionState {
   /** Kept on the device, so that the app opens signed in with no network. It holds no secret. */
@@ -13,7 +19,7 @@ interface SessionState {
   visit: number;
 }
 
-const readUser = () => JSON.parse(storage.get(KEY) ?? 'null') as User | null;
+const readUser = () => storedUser.read() ?? null;
 
 export const useSession = create<SessionState>(() => ({
   user: readUser(),
@@ -30,14 +36,14 @@ function showUser(user: User | null, wasForcedOut = false) {
 }
 
 // Browser tabs share one refresh cookie, so they must agree on who is signed in.
-storage.onChange(KEY, () => showUser(readUser()));
+storedUser.onChange(() => showUser(readUser()));
 
 export const currentUserId = () => useSession.getState().user?.id;
 
 export function setUser(user: User | null, { wasForcedOut = false } = {}): void {
-  const text = JSON.stringify(user);
-  if (text === JSON.stringify(useSession.getState().user)) return;
-  storage.set(KEY, text);
+  if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
+  if (user) storedUser.write(user);
+  else storedUser.remove();
   showUser(user, wasForcedOut);
 }
 

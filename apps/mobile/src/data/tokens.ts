@@ -7,14 +7,14 @@ import {
 } from '@food-delivery/contract';
 import { exclusively } from '../platform/exclusive';
 import { secrets } from '../platform/secrets';
-import { storage } from '../platform/storage';
 import { sendOnce } from './connection';
 import { currentUserId, setUser } from './session-state';
+import { storedWord } from './stored';
 
 const REFRESH_TOKEN = 'refresh-token';
-const REVOCATION_OWED = 'revocation-owed';
 const RENEW_EARLY_SECONDS = 60;
 
+const revocationOwed = storedWord('revocation-owed', ['yes']);
 const auth = createClient(authEndpoints, sendOnce);
 
 let access: { token: string; userId: string; renewAt: number } | undefined;
@@ -72,7 +72,7 @@ export function beginSession<Reply extends Session>(request: () => Promise<Reply
 
 /** Signs out on the device at once. The server is told now or, with no network, later. */
 export function endSession(): void {
-  storage.set(REVOCATION_OWED, 'yes');
+  revocationOwed.write('yes');
   access = undefined;
   setUser(null);
   finishSignOut();
@@ -84,9 +84,9 @@ export function finishSignOut(): void {
 }
 
 async function revokeIfOwed() {
-  if (!storage.get(REVOCATION_OWED)) return;
+  if (!revocationOwed.read()) return;
   await auth.signOut(await presentRefreshToken());
   await secrets.remove(REFRESH_TOKEN);
   access = undefined;
-  storage.remove(REVOCATION_OWED);
+  revocationOwed.remove();
 }

@@ -57,6 +57,8 @@ export const cart = createUserStore('cart', EMPTY, {
   // The guest's is the one that they have just been looking at.
   adoptGuests: (guests, { inDoubt, idCard }) =>
     guests.lines.length > 0 ? { ...guests, inDoubt, idCard } : {},
+  // A checkout in doubt stays with the lines that it was made from.
+  merge: (own, setAside) => (own.inDoubt ? own : setAside),
 });
 
 /** Lines with the same dish, options and note are one line. */

@@ -3,21 +3,21 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerInfo } from '../../../data/server-info';
+import { storedWord } from '../../../data/stored';
 import {
   notificationPermission,
   requestNotificationPermission,
 } from '../../../platform/notifications';
-import { storage } from '../../../platform/storage';
 import { Banner } from '../../../ui/banner';
 import { prepareChannels, registerForPush } from './push-registration';
 
-const HAS_ASKED = 'asked-for-notifications';
+const hasAsked = storedWord('asked-for-notifications', ['yes']);
 
 async function askOnce() {
   await prepareChannels();
   let permission = await notificationPermission();
-  if (permission === 'undetermined' && !storage.get(HAS_ASKED)) {
-    storage.set(HAS_ASKED, 'yes');
+  if (permission === 'undetermined' && !hasAsked.read()) {
+    hasAsked.write('yes');
     permission = await requestNotificationPermission();
   }
 

@@ -2,8 +2,8 @@ import type { Order } from '@food-delivery/contract';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { storedWord } from '../../../data/stored';
 import { printHtml } from '../../../platform/print';
-import { storage } from '../../../platform/storage';
 import { showToast } from '../../../platform/toast';
 import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';
@@ -11,17 +11,17 @@ import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/row';
 import { type Paper, ticketHtml } from './ticket-html';
 
-const KEY = 'ticket-paper';
+const storedPaper = storedWord('ticket-paper', ['58', '80']);
 const PAPERS: Paper[] = [58, 80];
 
 /** The paper belongs to this device's printer, whoever is signed in. */
 export function PrintTicket({ order }: { order: Order }) {
   const { t } = useTranslation();
   const money = useMoney();
-  const [paper, setPaper] = useState<Paper>(() => (storage.get(KEY) === '80' ? 80 : 58));
+  const [paper, setPaper] = useState<Paper>(() => (storedPaper.read() === '80' ? 80 : 58));
 
   function choose(next: Paper) {
-    storage.set(KEY, String(next));
+    storedPaper.write(`${next}`);
     setPaper(next);
   }
 

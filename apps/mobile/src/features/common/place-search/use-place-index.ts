@@ -1,9 +1,11 @@
+import { endpoints, replyShapeOf } from '@food-delivery/contract';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { largeStorage } from '../../../platform/large-storage';
 import { buildPlaceIndex, type PlaceIndex } from './place-index';
 
 const KEY = 'places';
+const SHAPE = replyShapeOf([endpoints.getPlaces]);
 
 type PlaceList = Awaited<ReturnType<typeof api.getPlaces>>;
 
@@ -19,10 +21,11 @@ async function loadIndex() {
 
   // A device that cannot keep the list, such as a private window, downloads it each time.
   const kept = await largeStorage.get(KEY).catch(() => undefined);
-  let list = kept ? (JSON.parse(kept) as PlaceList) : undefined;
+  const saved = kept ? (JSON.parse(kept) as PlaceList & { shape?: string }) : undefined;
+  let list: PlaceList | undefined = saved?.shape === SHAPE ? saved : undefined;
   if (!list || (version !== undefined && version !== list.version)) {
     list = await api.getPlaces();
-    await largeStorage.set(KEY, JSON.stringify(list)).catch(() => undefined);
+    await largeStorage.set(KEY, JSON.stringify({ ...list, shape: SHAPE })).catch(() => undefined);
   }
   loaded = {
     version: list.version,
