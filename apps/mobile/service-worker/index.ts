@@ -1,17 +1,19 @@
 import { cachedPhoto } from './photo-cache';
-import { appFile, appPage, dropOtherBuilds, storeThisBuild } from './shell-cache';
+import { appFile, appPage, dropOldBuilds, storeThisBuild } from './shell-cache';
 
 declare const self: ServiceWorkerGlobalScope;
 
 /** The app's screens and restaurants' links. The server has other pages, which are not the app. */
 const APP_PAGE = /^\/(app\/|r\/[\w-]+$)/;
 
-// There is no skipWaiting: a new worker waits for the old build's pages to close, so they can still
-// load their code. Pages come from the network first, so a reload shows a new build all the same.
-self.addEventListener('install', (event) => event.waitUntil(storeThisBuild()));
+// A kitchen's tab is never closed. A worker that waited for that would go on opening the old build
+// whenever the network was down, long after the tab had moved to the new one.
+self.addEventListener('install', (event) => {
+  event.waitUntil(storeThisBuild().then(() => self.skipWaiting()));
+});
 
 self.addEventListener('activate', (event) => {
-  event.waitUntil(dropOtherBuilds().then(() => self.clients.claim()));
+  event.waitUntil(dropOldBuilds().then(() => self.clients.claim()));
 });
 
 // Everything else, and so every API reply, passes by untouched.

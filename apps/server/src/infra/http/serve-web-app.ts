@@ -7,6 +7,12 @@ import type { FastifyInstance } from 'fastify';
 /** The build puts a hash of their content in the names of the files in this folder. */
 const HASHED_FILES = 'assets/';
 
+/**
+ * These name the build, and are always sent whole. They are the same size in every build, so a tag
+ * made of size and date would call an old one current wherever files are unpacked with a fixed date.
+ */
+const BUILD_NAMERS = ['index.html', 'service-worker.js'];
+
 /** Serves the app's web build under /app/. Every screen has a URL, and each gets the same page. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   if (!existsSync(root)) return;
@@ -24,6 +30,8 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       : 'no-cache';
     // It also serves restaurants' links, which lie outside its own folder.
     if (file === 'service-worker.js') reply.header('service-worker-allowed', '/');
-    return reply.header('cache-control', caching).sendFile(file);
+    const mayBeKept = !BUILD_NAMERS.includes(file);
+    reply.header('cache-control', caching);
+    return reply.sendFile(file, { etag: mayBeKept, lastModified: mayBeKept });
   });
 }
