@@ -2,7 +2,7 @@ import { act, configure, render, screen, userEvent, waitFor } from '@testing-lib
 import { createTown, PASSWORD } from '../../../packages/contract/test/town';
 import { App } from '../src/app';
 import { api } from '../src/data/api';
-import { setOnline } from '../src/data/connection';
+import { useConnection } from '../src/data/connection';
 import { queryClient } from '../src/data/query-client';
 import { signInWith } from '../src/data/session';
 import { setUser, useSession } from '../src/data/session-state';
@@ -18,7 +18,7 @@ beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: fals
 afterEach(() => {
   act(() => {
     setUser(null);
-    setOnline(true);
+    useConnection.setState({ isOnline: true, isTooOld: false });
   });
   queryClient.clear();
 });

@@ -1,3 +1,4 @@
+export * from './core/api-level';
 export * from './core/client';
 export * from './core/endpoint';
 export * from './core/field-errors';

@@ -1,7 +1,10 @@
 import {
+  API_LEVEL,
+  API_LEVEL_HEADER,
   type CallInput,
   type Endpoint,
   endpoints,
+  isProblem,
   send,
   SESSION_TRANSPORT_HEADER,
 } from '@food-delivery/contract';
@@ -14,9 +17,15 @@ interface ConnectionState {
   isOnline: boolean;
   /** Whether the socket is up. While it is not, the app polls. */
   isLive: boolean;
+  /** Whether the server refuses this build of the app. */
+  isTooOld: boolean;
 }
 
-export const useConnection = create<ConnectionState>(() => ({ isOnline: true, isLive: false }));
+export const useConnection = create<ConnectionState>(() => ({
+  isOnline: true,
+  isLive: false,
+  isTooOld: false,
+}));
 
 export const useIsOnline = () => useConnection((state) => state.isOnline);
 
@@ -30,10 +39,24 @@ export function onBackOnline(listener: () => void): () => void {
   });
 }
 
-const headers = { [SESSION_TRANSPORT_HEADER]: secrets.refreshTokenTransport };
+const headers = {
+  [API_LEVEL_HEADER]: String(API_LEVEL),
+  [SESSION_TRANSPORT_HEADER]: secrets.refreshTokenTransport,
+};
 
-export function sendOnce(endpoint: Endpoint, input: CallInput, accessToken?: string) {
-  return send(endpoint, input, { serverUrl, accessToken, headers });
+function setTooOld(isTooOld: boolean) {
+  if (isTooOld !== useConnection.getState().isTooOld) useConnection.setState({ isTooOld });
+}
+
+export async function sendOnce(endpoint: Endpoint, input: CallInput, accessToken?: string) {
+  try {
+    const reply = await send(endpoint, input, { serverUrl, accessToken, headers });
+    setTooOld(false);
+    return reply;
+  } catch (error) {
+    if (isProblem(error, 'app-too-old')) setTooOld(true);
+    throw error;
+  }
 }
 
 let checking: Promise<void> | undefined;
@@ -42,7 +65,7 @@ export function checkConnection(): void {
   checking ??= sendOnce(endpoints.getHealth, {})
     .then(
       () => setOnline(true),
-      () => setOnline(false),
+      (error: unknown) => setOnline(isProblem(error, 'app-too-old')),
     )
     .finally(() => (checking = undefined));
 }

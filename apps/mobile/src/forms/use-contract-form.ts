@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { describeError, describeFieldError } from '../i18n/describe-error';
+import { useUnfinishedWork } from '../ui/unfinished-work';
 
 function toFormErrors(errors: FieldError[]) {
   const formErrors = {};
@@ -58,6 +59,7 @@ export function useContractForm<Schema extends AnyObjectSchema>(
   };
 
   const { errors, isSubmitting, isDirty } = form.formState;
+  useUnfinishedWork(isDirty || isSubmitting);
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
   return {
     ...form,

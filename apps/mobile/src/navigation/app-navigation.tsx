@@ -11,6 +11,7 @@ import { usePreloadedOrdering } from './lazy-parts';
 import { linking } from './linking';
 import { RootNavigator } from './root-navigator';
 import { SignedInDuties } from './signed-in-duties';
+import { UpdateNotice } from './update-notice';
 
 export function AppNavigation() {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function AppNavigation() {
     >
       <View style={{ backgroundColor: colors.ground }}>
         {userId && <SignedInDuties key={userId} />}
+        <UpdateNotice />
       </View>
       {/* Its own provider, so that a screen under the alarm's bar adds no second gap for the notch. */}
       <SafeAreaProvider>

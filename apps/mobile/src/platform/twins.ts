@@ -4,6 +4,7 @@
 type Twin<Native, Web extends Native> = Web;
 
 export type Twins = [
+  Twin<typeof import('./builds'), typeof import('./builds.web')>,
   Twin<typeof import('./connectivity'), typeof import('./connectivity.web')>,
   Twin<typeof import('./device-language'), typeof import('./device-language.web')>,
   Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,

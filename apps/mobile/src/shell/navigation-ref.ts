@@ -1,7 +1,15 @@
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import type { RootParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef<RootParams>();
+
+const onRouteChange = (listener: () => void) => navigationRef.addListener('state', listener);
+const screenName = (): string | undefined =>
+  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+
+/** The screen on top, for what is drawn outside every screen. */
+export const useScreenName = () => useSyncExternalStore(onRouteChange, screenName);
 
 /** For what happens outside any screen, such as the tap on a notification that launched the app. */
 export function navigateWhenReady<Name extends keyof RootParams>(

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './theme';
 import { radius, space, stroke } from './tokens';
+import { useUnfinishedWork } from './unfinished-work';
 
 interface OverlayProps {
   label: string;
@@ -31,6 +32,7 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
   const entrance = useEntrance();
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [space.xxxl, 0] });
   const isAtBottom = placement === 'bottom';
+  useUnfinishedWork(true);
 
   return (
     <Modal

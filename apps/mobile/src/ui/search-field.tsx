@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { useInputStyles } from './input-styles';
 import { makeStyles, useInk } from './theme';
 import { radius } from './tokens';
+import { useUnfinishedWork } from './unfinished-work';
 
 interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
   /** Also the placeholder. */
@@ -22,6 +23,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const placeholderColor = useInk('muted');
   const [isFocused, setIsFocused] = useState(false);
+  useUnfinishedWork(inputProps.value !== '');
 
   return (
     <View style={[inputStyles.box, styles.pill, isFocused && inputStyles.focused]}>

@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { useInputStyles } from './input-styles';
 import { Text } from './text';
 import { useInk } from './theme';
+import { useUnfinishedWork } from './unfinished-work';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Shown before the value, such as a currency sign. */
@@ -21,6 +22,7 @@ export function TextField({
   error,
   prefix,
   secureTextEntry,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -31,6 +33,8 @@ export function TextField({
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const [wasTypedIn, setWasTypedIn] = useState(false);
+  useUnfinishedWork(wasTypedIn && Boolean(inputProps.value));
 
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>
@@ -50,6 +54,10 @@ export function TextField({
           placeholderTextColor={placeholderColor}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
+          onChangeText={(text) => {
+            setWasTypedIn(true);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -5,6 +5,7 @@ import { describeFieldError, type FieldError } from './field-errors';
 const PROBLEMS = {
   'bad-request': [400, 'The request could not be read'],
   'invalid-input': [400, 'Some fields are not valid'],
+  'app-too-old': [400, 'This version of the app is no longer served; update it'],
   unauthenticated: [401, 'Sign in first'],
   'wrong-credentials': [401, 'The email or password is wrong'],
   forbidden: [403, 'You are not allowed to do this'],
@@ -121,5 +122,6 @@ export function isProblem(error: unknown, ...codes: ProblemCode[]): error is Pro
 
 /** The server has decided against the request, so sending it again unchanged is pointless. */
 export function isRefusal(error: unknown): error is Problem {
-  return error instanceof Problem && error.status < 500 && ![401, 429].includes(error.status);
+  if (!isProblem(error) || error.code === 'app-too-old') return false;
+  return error.status < 500 && ![401, 429].includes(error.status);
 }

@@ -12,6 +12,7 @@ import { version } from '../../../package.json';
 import type { Services } from '../services';
 import { replyWithProblem } from './problem-replies';
 import { splitProxies } from './proxy-list';
+import { refuseOldApps } from './refuse-old-apps';
 import { REQUEST_ID_HEADER, RequestLog } from './request-log';
 
 const MAX_JSON_BYTES = 512 * 1024;
@@ -61,6 +62,7 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
     reply.header(REQUEST_ID_HEADER, request.id);
     addSecurityHeaders(request.raw, reply.raw, () => done());
   });
+  app.addHook('onRequest', refuseOldApps);
   app.setErrorHandler(replyWithProblem);
   app.setNotFoundHandler((request, reply) =>
     replyWithProblem(problem('not-found'), request, reply),

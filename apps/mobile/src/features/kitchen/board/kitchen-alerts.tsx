@@ -2,21 +2,17 @@ import type { Order } from '@food-delivery/contract';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bike from 'lucide-react-native/icons/bike';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { startRinging, stopRinging } from '../../../platform/sound';
-import { navigateWhenReady, navigationRef } from '../../../shell/navigation-ref';
+import { navigateWhenReady, useScreenName } from '../../../shell/navigation-ref';
 import { useNow } from '../../../shell/use-now';
 import { Banner } from '../../../ui/banner';
 import { Stack } from '../../../ui/stack';
 import { space } from '../../../ui/tokens';
 import { useBoard } from '../../common/order-actions/use-board';
 import { useBoardNews } from './use-board-news';
-
-const onRouteChange = (listener: () => void) => navigationRef.addListener('state', listener);
-const routeName = () =>
-  navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
 
 /** The ringing follows from the board itself, so it stops on every device when the last is answered. */
 export function KitchenAlerts() {
@@ -28,7 +24,7 @@ export function KitchenAlerts() {
   const countWaiting = (orders: Order[] = []) =>
     orders.filter(({ expiresAt }) => (expiresAt ?? '') > now).length;
   const [count, claimCount] = [countWaiting(board?.new), countWaiting(board?.payments)];
-  const screen: string | undefined = useSyncExternalStore(onRouteChange, routeName);
+  const screen = useScreenName();
   const { cancelled, assigned, dismiss } = useBoardNews(board, screen === 'Deliveries');
   const isRinging = count + claimCount > 0;
 

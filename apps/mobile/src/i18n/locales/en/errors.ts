@@ -41,6 +41,7 @@ const field = {
 const problem = {
   'bad-request': 'The server couldn’t read that. Please try again.',
   'invalid-input': 'Some details need another look.',
+  'app-too-old': 'This version of the app is too old. Update it to continue.',
   unauthenticated: 'Please sign in again.',
   'wrong-credentials': 'That email and password don’t match.',
   'kitchen-only': 'Only those who work in the kitchen can do this.',

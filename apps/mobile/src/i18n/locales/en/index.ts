@@ -41,6 +41,7 @@ import { staff } from './staff';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
 import { transfer } from './transfer';
+import { update } from './update';
 
 /** Each feature's file ends in `as const`, which lets the compiler see its placeholders. */
 export const en = {
@@ -87,4 +88,5 @@ export const en = {
   ticket,
   tracking,
   transfer,
+  update,
 };

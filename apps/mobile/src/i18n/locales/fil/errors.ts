@@ -42,6 +42,7 @@ export const errors: Translation<typeof english> = {
   problem: {
     'bad-request': 'Hindi iyon mabasa ng server. Subukan ulit.',
     'invalid-input': 'May mga detalyeng kailangang i-check ulit.',
+    'app-too-old': 'Luma na ang bersyong ito ng app. I-update ito para makapagpatuloy.',
     unauthenticated: 'Mag-sign in ulit.',
     'wrong-credentials': 'Hindi tugma ang email at password.',
     'kitchen-only': 'Ang mga nasa kusina lang ang puwedeng gumawa nito.',

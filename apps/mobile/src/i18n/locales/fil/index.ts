@@ -42,6 +42,7 @@ import { staff } from './staff';
 import { ticket } from './ticket';
 import { tracking } from './tracking';
 import { transfer } from './transfer';
+import { update } from './update';
 import type { Translation } from './translation';
 
 export const fil: Translation<typeof en> = {
@@ -88,4 +89,5 @@ export const fil: Translation<typeof en> = {
   ticket,
   tracking,
   transfer,
+  update,
 };
