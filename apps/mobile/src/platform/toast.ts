@@ -1,17 +1,32 @@
-import { toast } from 'burnt';
-import { TOAST_SECONDS } from './toast-host';
+import { create } from 'zustand';
+import { showSystemToast, type ToastKind } from './system-toast';
 
-interface Toast {
+/** How long a toast offers its action. */
+export const UNDO_MS = 6000;
+
+export interface Toast {
   title: string;
-  kind: 'done' | 'error' | 'info';
+  kind: ToastKind;
+  /** Such as Undo. Pressing it closes the toast. */
+  action?: { label: string; onPress: () => void };
 }
 
-const styles = {
-  done: { preset: 'done', haptic: 'success' },
-  error: { preset: 'error', haptic: 'error' },
-  info: { preset: 'none', haptic: 'none' },
-} as const;
+/** What the app itself shows. News has a place of its own, so that it never takes an Undo away. */
+export const useToasts = create<{ news?: Toast; offer?: Toast }>(() => ({}));
 
-export function showToast({ title, kind }: Toast): void {
-  toast({ title, duration: TOAST_SECONDS, from: 'top', ...styles[kind] });
+export function dismissToast(toast: Toast): void {
+  useToasts.setState(({ news, offer }) => ({
+    news: news === toast ? undefined : news,
+    offer: offer === toast ? undefined : offer,
+  }));
+}
+
+/**
+ * Short news goes to the phone's own toast, and the app draws the rest. The function that comes
+ * back takes the toast away early, for an action that can no longer be taken.
+ */
+export function showToast(toast: Toast): () => void {
+  if (toast.action) useToasts.setState({ offer: toast });
+  else if (!showSystemToast(toast.title, toast.kind)) useToasts.setState({ news: toast });
+  return () => dismissToast(toast);
 }

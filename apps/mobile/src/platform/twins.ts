@@ -26,5 +26,5 @@ export type Twins = [
   Twin<typeof import('./share'), typeof import('./share.web')>,
   Twin<typeof import('./sound'), typeof import('./sound.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
-  Twin<typeof import('./toast-host'), typeof import('./toast-host.web')>,
+  Twin<typeof import('./system-toast'), typeof import('./system-toast.web')>,
 ];

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from './theme';
+import { FloatingToasts } from './toasts';
 import { radius, space, stroke } from './tokens';
 import { useUnfinishedWork } from './unfinished-work';
 
@@ -55,6 +56,7 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
           >
             {children}
           </Animated.View>
+          <FloatingToasts layer="overlay" top={top} />
           {/* Comes last, so that a browser's focus lands in the panel. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>

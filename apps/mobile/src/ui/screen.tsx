@@ -3,6 +3,7 @@ import { use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useInk } from './theme';
+import { ScreenToasts } from './toasts';
 import { contentWidth, space, stroke } from './tokens';
 import { useIsWide } from './use-breakpoint';
 
@@ -79,6 +80,7 @@ export function Screen({
           {children}
         </ScrollView>
       )}
+      <ScreenToasts />
       <View style={[footer ? styles.footerBar : null, { paddingBottom: bottomInset }]}>
         {footer ? (
           <View style={[column, styles.footer]}>

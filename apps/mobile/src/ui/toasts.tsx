@@ -1,22 +1,91 @@
-import { ToastHost } from '../platform/toast-host';
-import { useTheme } from './theme';
-import { radius, space, target } from './tokens';
-import { typography } from './typography';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { dismissToast, type Toast, UNDO_MS, useToasts } from '../platform/toast';
+import { ToastBar } from './toast-bar';
+import { space } from './tokens';
 
-/** Clear of a tab bar and a footer's button, and far from the header and the news under it. */
-const ABOVE_BARS = target.large * 2 + space.xxl;
+const LEAST_MS = 4000;
+const READING_MS_PER_CHARACTER = 70;
 
-export function Toasts() {
-  const { colors } = useTheme();
-  const style = {
-    fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    color: colors.ground,
-    background: colors.text,
-    border: 'none',
-    borderRadius: radius.md,
-    pointerEvents: 'none',
-  } as const;
+/** Where toasts can be drawn, from the back to the front. The newest slot in front draws them. */
+const LAYERS = ['root', 'screen', 'overlay'] as const;
+type Layer = (typeof LAYERS)[number];
 
-  return <ToastHost style={style} bottom={ABOVE_BARS} />;
+const useSlots = create<{ slots: { id: string; layer: Layer }[] }>(() => ({ slots: [] }));
+
+function useIsInFront(layer: Layer, isOffered: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!isOffered) return;
+    useSlots.setState(({ slots }) => ({
+      slots: [{ id, layer }, ...slots].sort(
+        (a, b) => LAYERS.indexOf(b.layer) - LAYERS.indexOf(a.layer),
+      ),
+    }));
+    return () =>
+      useSlots.setState(({ slots }) => ({ slots: slots.filter((slot) => slot.id !== id) }));
+  }, [id, layer, isOffered]);
+  return useSlots(({ slots }) => slots[0]?.id === id);
 }
+
+function Slot({ layer, isOffered = true }: { layer: Layer; isOffered?: boolean }) {
+  const isInFront = useIsInFront(layer, isOffered);
+  const news = useToasts((toasts) => (isInFront ? toasts.news : undefined));
+  const offer = useToasts((toasts) => (isInFront ? toasts.offer : undefined));
+
+  return (
+    // It is there while empty too: a browser reads out only what enters a region that it knows.
+    <View
+      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+      style={[styles.slot, (news ?? offer) && styles.filled]}
+    >
+      {news && <ToastBar toast={news} />}
+      {offer && <ToastBar toast={offer} />}
+    </View>
+  );
+}
+
+const FocusedSlot = () => <Slot layer="screen" isOffered={useIsFocused()} />;
+
+/** Takes its own room above a screen's footer, so that it covers nothing. */
+export const ScreenToasts = () => (use(NavigationContext) ? <FocusedSlot /> : null);
+
+/** At the top of the window, far from the button at the foot of a sheet. */
+export function FloatingToasts({ layer, top }: { layer: 'root' | 'overlay'; top: number }) {
+  return (
+    <View style={[styles.floating, { top }]}>
+      <Slot layer={layer} />
+    </View>
+  );
+}
+
+function useLifetime(toast: Toast | undefined) {
+  useEffect(() => {
+    if (!toast) return;
+    const { title, action } = toast;
+    AccessibilityInfo.announceForAccessibility(action ? `${title} ${action.label}` : title);
+    const ms = action ? UNDO_MS : Math.max(LEAST_MS, title.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => dismissToast(toast), ms);
+    return () => {
+      clearTimeout(timer);
+      dismissToast(toast);
+    };
+  }, [toast]);
+}
+
+/** Mount once, at the root. It announces and ends each toast, and draws it if no screen can. */
+export function Toasts() {
+  const { news, offer } = useToasts();
+  useLifetime(news);
+  useLifetime(offer);
+  return <FloatingToasts layer="root" top={useSafeAreaInsets().top} />;
+}
+
+const styles = StyleSheet.create({
+  slot: { alignItems: 'center', gap: space.xs, pointerEvents: 'box-none' },
+  filled: { paddingVertical: space.sm, paddingHorizontal: space.lg },
+  floating: { position: 'absolute', left: 0, right: 0, zIndex: 2, pointerEvents: 'box-none' },
+});

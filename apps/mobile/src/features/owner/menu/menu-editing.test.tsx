@@ -43,6 +43,6 @@ test('staff can only switch a dish off, and a switch that fails goes back', asyn
   await see('Offline');
   await press('Adobo available', 'switch');
 
-  await until(() => expect(device.toasts()).toHaveLength(1));
+  await see(/^Can’t reach/);
   expect(await isOn(true)).toBeVisible();
 });

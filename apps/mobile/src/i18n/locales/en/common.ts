@@ -11,6 +11,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   remove: 'Remove',
+  undo: 'Undo',
   retry: 'Retry',
   copied: 'Copied',
   copyNamed: 'Copy {{label}}',

@@ -14,6 +14,7 @@ export const common: Translation<typeof english> = {
   done: 'Tapos',
   edit: 'I-edit',
   remove: 'Alisin',
+  undo: 'Bawiin',
   retry: 'Ulitin',
   copied: 'Nakopya na',
   copyNamed: 'Kopyahin ang {{label}}',

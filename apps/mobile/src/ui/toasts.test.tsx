@@ -1,0 +1,73 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { device } from '../../test/device';
+import { phone } from '../../test/phone';
+import '../i18n';
+import { showToast, UNDO_MS } from '../platform/toast';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { Toasts } from './toasts';
+
+const LONG = 'This restaurant is not taking orders right now. Try again later.';
+
+function App({ isSheetOpen = false }) {
+  return (
+    <>
+      <Sheet title="Adobo" isOpen={isSheetOpen} onClose={jest.fn()}>
+        <Text>Options</Text>
+      </Sheet>
+      <Toasts />
+    </>
+  );
+}
+
+function offerUndo() {
+  const onPress = jest.fn();
+  act(() => void showToast({ title: 'Removed', kind: 'info', action: { label: 'Undo', onPress } }));
+  return onPress;
+}
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+test.each(['done', 'error', 'info'] as const)('short "%s" news is the phone’s toast', (kind) => {
+  render(<App />);
+  act(() => void showToast({ title: 'Order 12', kind }));
+
+  expect(device.toasts()).toEqual([{ title: 'Order 12', kind }]);
+  expect(screen.queryByText('Order 12')).toBeNull();
+});
+
+test('what an iPhone would cut is drawn whole and announced, once, in front of a sheet', () => {
+  render(<App isSheetOpen />);
+  act(() => void showToast({ title: LONG, kind: 'error' }));
+
+  expect(phone.toasts).toEqual([]);
+  expect(within(screen.UNSAFE_getByType(Sheet)).getByText(LONG)).toBeTruthy();
+  expect(screen.getAllByText(LONG)).toHaveLength(1);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(LONG);
+
+  screen.rerender(<App />);
+  expect(screen.getByText(LONG)).toBeTruthy();
+});
+
+test('an action outlasts other news, and is taken once', () => {
+  render(<App />);
+  const onPress = offerUndo();
+  act(() => void showToast({ title: LONG, kind: 'error' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('an action is offered for a few seconds only', () => {
+  render(<App />);
+  offerUndo();
+
+  act(() => void jest.advanceTimersByTime(UNDO_MS - 1));
+  expect(screen.getByText('Removed')).toBeTruthy();
+  act(() => void jest.advanceTimersByTime(1));
+  expect(screen.queryByText('Removed')).toBeNull();
+});
