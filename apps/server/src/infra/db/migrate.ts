@@ -13,6 +13,8 @@ export const MIGRATIONS: Record<string, string> = {
 
 const fromSql = (statements: string): Migration => ({
   async up(db) {
+    // The limit is for requests. Held to it, a large town's upgrade would fail at every start.
+    await sql`set local statement_timeout = 0`.execute(db);
     await sql.raw(statements).execute(db);
   },
 });
