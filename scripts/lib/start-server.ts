@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { freePort } from './free-port';
 import { limitFiles } from './limit-files';
 import { ROOT } from './root';
@@ -16,8 +17,7 @@ export interface ServerOptions {
 }
 
 /** What differs for one start only. */
-interface StartOptions {
-  settings?: Record<string, string>;
+interface StartOptions extends Pick<ServerOptions, 'settings' | 'cli'> {
   maxFileBytes?: number;
 }
 
@@ -50,8 +50,8 @@ export async function startServer({
   let isRunning = false;
   let endProcess: ((signal: NodeJS.Signals) => Promise<unknown>) | undefined;
 
-  async function start({ settings: changes, maxFileBytes }: StartOptions = {}) {
-    const [program, ...args] = limitFiles([process.execPath, cli, command], maxFileBytes);
+  async function start({ settings: changes, cli: build = cli, maxFileBytes }: StartOptions = {}) {
+    const [program, ...args] = limitFiles([process.execPath, build, command], maxFileBytes);
     const child = spawn(program, args, { env: { ...env, ...changes } });
     pid = child.pid ?? 0;
     isRunning = true;
@@ -91,6 +91,9 @@ export async function startServer({
     /** All that it has printed, across restarts. The demo prints its mail here. */
     output: () => output,
     isRunning: () => isRunning,
+    /** Runs an operator's command with this server's build and settings. */
+    run: (args: string[], { settings: changes, cli: build = cli }: ServerOptions = {}) =>
+      promisify(execFile)(process.execPath, [build, ...args], { env: { ...env, ...changes } }),
     /** Ends the process and keeps its data. Pass 'SIGKILL' for a crash. */
     stop,
     /** Starts it again on the same data and port, stopping it first if it is running. */

@@ -4,8 +4,11 @@ import path from 'node:path';
 import { MIGRATIONS } from '../../src/infra/db/migrate';
 import { sha256 } from '../../src/infra/digest';
 
-/** A backup of one small town, a dump of a new database, and the checksums of the migrations. */
-type Kind = 'backup' | 'schema.sql' | 'migrations.json';
+/**
+ * A backup of one small town, a dump of a new database, and the checksums of the migrations; and a
+ * backup of a town with orders in every state, with a record of what its people hold.
+ */
+type Kind = 'backup' | 'schema.sql' | 'migrations.json' | 'town-backup' | 'town.json';
 
 export const releaseFile = (release: string, kind: Kind) =>
   path.join(__dirname, `${release}.${kind}`);
