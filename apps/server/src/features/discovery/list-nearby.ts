@@ -69,11 +69,12 @@ export async function listNearby(
 
   return {
     items: items.map(({ row, availability, listDishes, ...ranks }) => ({
+      // Node adds a field to a copy far more slowly, so the new fields come first.
+      dishes: listDishes(),
+      deals: deals.filter(({ restaurantId }) => restaurantId === row.id),
       ...row,
       ...availability,
       ...ranks,
-      dishes: listDishes(),
-      deals: deals.filter(({ restaurantId }) => restaurantId === row.id),
     })),
     nextCursor,
   };
