@@ -3,7 +3,7 @@ import { newCustomer, PASSWORD } from '../../test/people';
 import { setUpRace } from '../../test/race';
 import { openShop } from '../../test/shop';
 
-// Changes go through the first instance, and the second has the earlier reply in its cache.
+// Changes go through the first instance, and the second has already answered the same request.
 const { first, second } = setUpRace();
 
 const readAtSecond = (path: string, person?: { token: () => string }) =>

@@ -12,6 +12,7 @@ let statementCount = 0;
 
 /**
  * For the queries that most requests run: built once in a process and planned once on a connection.
+ * Any other query is plain kysely. docs/performance.md says what this buys.
  *
  * `build` gets placeholders, so it may pass its values to the query and test them for `undefined`,
  * and nothing else. One plan then serves all values, so the query must have one clearly best plan.

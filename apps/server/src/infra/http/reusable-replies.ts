@@ -2,12 +2,12 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 const MAX_BYTES = 16 * 1024 * 1024;
-/** Replies hold people's details, which should not outlast their accounts even in memory. */
+/** A menu can show an owner's own phone, which should not outlast the account even in memory. */
 const KEPT_MS = 5 * 60_000;
 
 /**
- * A large reply that is the same for everyone who may ask for it. It is built and serialised once
- * for each `version`, which the handler reads from the database every time, so none is ever stale.
+ * A large reply that is the same for everyone, so only a public endpoint may give one. It is built
+ * once for each `version`, which the handler reads from the database every time, so none is stale.
  */
 export class Reusable<Output> {
   constructor(

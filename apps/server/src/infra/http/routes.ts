@@ -33,7 +33,7 @@ export interface Call<E extends Endpoint> {
 type Reply<E extends Endpoint> = E extends { mediaType: string }
   ? string | Buffer | NodeJS.ReadableStream
   : E extends { output: unknown }
-    ? OutputOf<E> | Reusable<OutputOf<E>>
+    ? OutputOf<E> | (E['access'] extends 'anyone' ? Reusable<OutputOf<E>> : never)
     : unknown;
 
 export type Handler<E extends Endpoint> = (
