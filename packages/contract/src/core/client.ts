@@ -80,7 +80,7 @@ export async function send(
         ...(input.idempotencyKey && { 'idempotency-key': input.idempotencyKey }),
         ...(endpoint.body && { 'content-type': 'application/json' }),
       },
-      body: endpoint.body ? JSON.stringify(input.body) : (input.body as FormData | undefined),
+      body: bodyOf(endpoint, input),
     });
     return await readReply(endpoint, response);
   } catch (error) {
@@ -89,6 +89,12 @@ export async function send(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** An endpoint that declares no body is sent none, whatever the input holds. */
+function bodyOf(endpoint: Endpoint, { body }: CallInput) {
+  if (endpoint.body) return JSON.stringify(body);
+  return endpoint.upload ? (body as FormData) : undefined;
 }
 
 /** A proxy's error page or a Wi-Fi sign-in page is not the server's answer, whatever its status. */
