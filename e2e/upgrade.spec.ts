@@ -12,6 +12,7 @@ import {
   signIn,
   text,
 } from './support/actions';
+import { findViolations } from './support/axe';
 import { expect, type Person } from './support/test';
 import { test } from './support/upgrade-test';
 
@@ -248,6 +249,7 @@ test('a tab that is too old says so, and Update brings back the app with its car
 
   await press(page, /^Place order/);
   await expect(heading(page, 'Update the app to continue')).toBeVisible();
+  expect(await findViolations(page)).toEqual([]);
   await page.unrouteAll();
   await press(page, 'Update');
 

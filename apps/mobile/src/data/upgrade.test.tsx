@@ -11,6 +11,8 @@ import {
   kitchenDisk,
 } from '../../test/releases';
 import type * as AppModule from '../app';
+// Compiled here, so that the first test's time is not spent on it.
+import '../app';
 import { serverUrl } from '../platform/server-url';
 import type * as ServerInfo from './server-info';
 import type * as SessionState from './session-state';

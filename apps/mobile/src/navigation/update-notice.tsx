@@ -43,12 +43,12 @@ async function update() {
 export function UpdateNotice() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const isMember = useWorkplaceIfAny() !== undefined;
-  const { isOverdue } = useNewBuild(() => !isMember && isAtRest());
+  const workplace = useWorkplaceIfAny();
+  const { isOverdue } = useNewBuild(() => !workplace && isAtRest());
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
   // The board says so itself.
   const isOffBoard = (useScreenName() ?? 'Board') !== 'Board';
-  const wasSilenced = isMember && isMuted && isOffBoard && hasMovedHere();
+  const wasSilenced = workplace !== undefined && isMuted && isOffBoard && hasMovedHere();
   if (!isOverdue && !wasSilenced) return null;
 
   return (

@@ -17,12 +17,12 @@ const ASK_AGAIN_MS = 30_000;
 export function TooOldScreen() {
   const { t } = useTranslation();
   const { isAvailable } = useNewBuild(() => true);
-  const isMember = useWorkplaceIfAny() !== undefined;
+  const isKitchen = useWorkplaceIfAny()?.isKitchen;
 
-  // No order will ring here, and a kitchen may not be looking.
+  // No order or delivery will be announced here, and whoever waits for one may not be looking.
   useEffect(() => {
-    if (isMember) playOnce('ring');
-  }, [isMember]);
+    if (isKitchen !== undefined) playOnce(isKitchen ? 'ring' : 'notice');
+  }, [isKitchen]);
 
   useEffect(() => {
     const timer = setInterval(checkConnection, ASK_AGAIN_MS);
