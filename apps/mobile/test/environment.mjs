@@ -20,11 +20,13 @@ export default class NetworkedEnvironment extends TestEnvironment {
   async teardown() {
     // The app's heartbeat and cache timers run for as long as it does, and would keep Jest alive.
     for (const timer of this.#timers) clearTimeout(timer);
+    this.#hasEnded = true;
     await super.teardown();
   }
 
   /** @type {Set<NodeJS.Timeout>} */
   #timers = new Set();
+  #hasEnded = false;
 
   /**
    * @template {typeof setTimeout | typeof setInterval} Schedule
@@ -34,7 +36,9 @@ export default class NetworkedEnvironment extends TestEnvironment {
     return new Proxy(schedule, {
       apply: (target, _, args) => {
         const timer = Reflect.apply(target, undefined, args);
-        this.#timers.add(timer);
+        // Work that was under way at the end can still ask for a retry or a cache timer.
+        if (this.#hasEnded) clearTimeout(timer);
+        else this.#timers.add(timer);
         return timer;
       },
     });

@@ -7,11 +7,14 @@ declare const realNetwork: { fetch: typeof fetch; WebSocket: typeof RealWebSocke
 export const realFetch = realNetwork.fetch;
 
 const openSockets = new Set<RealWebSocket>();
+const openRequests = new Set<Promise<Response>>();
 
 /** Node's fetch, failing while the phone is offline. A request already sent loses its reply. */
 export const phoneFetch: typeof fetch = async (input, init) => {
   requireNetwork();
-  const response = await realNetwork.fetch(input, init);
+  const request = realNetwork.fetch(input, init);
+  openRequests.add(request);
+  const response = await request.finally(() => openRequests.delete(request));
   requireNetwork();
   // Parsed in here, or the objects would not be plain ones to the code under test.
   return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
@@ -34,4 +37,12 @@ export class PhoneWebSocket extends realNetwork.WebSocket {
 
 export function cutSockets() {
   for (const socket of openSockets) socket.terminate();
+}
+
+/** Takes the phone offline, and waits until nothing that it began is still on the network. */
+export async function leaveNetwork() {
+  phone.isOnline = false;
+  const closings = [...openSockets].map((socket) => new Promise((end) => socket.on('close', end)));
+  cutSockets();
+  await Promise.allSettled([...closings, ...openRequests]);
 }

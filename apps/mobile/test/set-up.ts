@@ -1,6 +1,6 @@
 import { device } from './device';
 import * as reactNative from './fakes/react-native';
-import { cutSockets, phoneFetch, PhoneWebSocket } from './network';
+import { leaveNetwork, phoneFetch, PhoneWebSocket } from './network';
 import * as phoneModule from './phone';
 
 Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneWebSocket });
@@ -23,7 +23,5 @@ jest.doMock(
 
 beforeEach(() => device.reset());
 
-afterAll(() => {
-  phoneModule.phone.isOnline = false;
-  cutSockets();
-});
+// A reply that came after the file had ended would wake an app that nothing can stop any more.
+afterAll(leaveNetwork);
