@@ -1,33 +1,43 @@
-// Runs the demo from source, restarting on change, beside Metro, which hot-reloads the app.
-// A proxy puts both at one address, because the session cookie is for the same origin only.
-import { once } from 'node:events';
-import { createDevProxy } from './lib/dev-proxy';
-import { freePort } from './lib/free-port';
-import { launch, succeeds, tool } from './lib/run';
+// Runs the demo as a release is built and served, but unminified, with source maps and with React's
+// development checks. A change restarts the server or reloads the page.
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { copyApiReference, serverOptions } from './build/build-server';
+import { watchBuild } from './dev/watch-build';
+import { watchWeb } from './dev/watch-web';
+import { ROOT } from './lib/root';
+import { launch, succeeds } from './lib/run';
 import { runScript } from './lib/run-script';
 
+const OUTPUT = path.join(ROOT, '.cache/dev');
+
+function startDemo() {
+  const demo = [path.join(OUTPUT, 'cli.mjs'), 'demo', ...process.argv.slice(2)];
+  const child = launch([process.execPath, '--enable-source-maps', ...demo]);
+  const ended = succeeds(child);
+  return {
+    async stop() {
+      child.kill();
+      await ended;
+    },
+  };
+}
+
 runScript(async () => {
-  const port = Number(process.env.PORT ?? 3000);
-  const ports = { server: await freePort(), metro: await freePort() };
-  const proxy = createDevProxy(ports).listen(port, '127.0.0.1');
-  await once(proxy, 'listening');
+  let server: ReturnType<typeof startDemo> | undefined;
+  async function quit() {
+    await server?.stop();
+    process.exit();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void quit());
 
-  const demo = ['apps/server/src/cli/main.ts', 'demo', ...process.argv.slice(2)];
-  const children = [
-    launch(tool('tsx', ['watch', '--clear-screen=false', ...demo]), {
-      env: { PORT: String(ports.server), PUBLIC_URL: `http://127.0.0.1:${port}` },
-    }),
-    launch(tool('expo', ['start', 'apps/mobile', '--localhost', `--port=${ports.metro}`]), {
-      // Headless keeps Expo from downloading its desktop debugger.
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-    }),
-  ];
-  console.log(`Open http://127.0.0.1:${port}/app/`);
-
-  const endings = children.map(succeeds);
-  const interrupts = ['SIGINT', 'SIGTERM'].map((signal) => once(process, signal).then(() => true));
-  const isClean = await Promise.race([...endings, ...interrupts]);
-  for (const child of children) child.kill();
-  await Promise.all(endings);
-  process.exit(isClean ? 0 : 1);
+  await rm(OUTPUT, { recursive: true, force: true });
+  await copyApiReference(OUTPUT);
+  // The server looks for the web app as it starts.
+  await watchWeb(path.join(OUTPUT, 'web'));
+  await watchBuild({ ...serverOptions(OUTPUT), sourcemap: true }, async () => {
+    // The old one must let go of the port and the database first.
+    await server?.stop();
+    server = startDemo();
+  });
 });

@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   scheme: 'fooddelivery',
   icon: './assets/icons/icon.png',
   userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android', 'web'],
+  platforms: ['ios', 'android'],
   locales: { fil: './src/i18n/locales/fil/permission-prompts.json' },
   extra: EXPO_PROJECT_ID ? { eas: { projectId: EXPO_PROJECT_ID } } : {},
   ios: {
@@ -76,8 +76,6 @@ const config: ExpoConfig = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { output: 'single', lang: 'en' },
-  experiments: { baseUrl: '/app' },
   plugins: [
     [
       'expo-font',

@@ -1,7 +1,10 @@
-// Stands in for react-native-svg in the built web app. A browser draws these itself, and that
+// Stands in for react-native-svg in the web app. A browser draws these itself, and that
 // library wraps each shape in a class with touch handling, which no drawing here needs.
+import { createElement, type SVGProps } from 'react';
 
-export const Svg = 'svg';
+/** Icons pass a `testID`, which is no attribute of an element. */
+export const Svg = ({ testID, ...props }: SVGProps<SVGSVGElement> & { testID?: string }) =>
+  createElement('svg', props);
 export { Svg as default };
 
 export const Circle = 'circle';
