@@ -3,6 +3,7 @@ import { PASSWORD } from '../packages/contract/test/town';
 import { button, card, field, heading } from './support/actions';
 import { findViolations } from './support/axe';
 import { pressByKey, typeByKey } from './support/keyboard';
+import { tapsToReach } from './support/taps';
 import { expect } from './support/test';
 import { setScheme } from './tour/colour-scheme';
 import { LEGS } from './tour/legs';
@@ -61,28 +62,22 @@ test('an order is placed and accepted by keyboard alone', async ({ town, openApp
   await expect(heading(page, 'Accepted')).toBeVisible();
 });
 
-/** Opens the app afresh and taps these buttons, which must be in view with no scrolling. */
-async function countTaps(page: Page, ...names: (string | RegExp)[]) {
-  await page.goto('/app/');
-  await page.evaluate(`taps = 0; addEventListener('pointerdown', () => (taps += 1), true)`);
-  for (const name of names) {
-    await expect(button(page, name)).toBeInViewport();
-    await button(page, name).tap();
-  }
-  return page.evaluate<number>('taps');
-}
-
-test('a reorder takes four taps at most, and accepting it two', async ({ town, openAs }) => {
+test('a reorder takes two taps, and so does accepting it', async ({ town, openAs }) => {
   const [shop, customer] = [await town.openShop(), await town.newCustomer()];
   await shop.advance(await shop.order(customer), 'accept', 'ready', 'dispatch', 'deliver');
   const { page } = await openAs(customer, 'phone');
+
+  const toReorder = await tapsToReach(heading(page, 'Placed'), page, [
+    /^Place order/,
+    /^View cart/,
+    /^Order again from Sample Kitchen/,
+  ]);
+  expect(toReorder).toHaveLength(2);
+
   const { page: board } = await openAs(shop.owner, 'phone');
-
-  const toReorder = await countTaps(page, 'Order again from Sample Kitchen', /^Place order/);
-  await expect(heading(page, 'Placed')).toBeVisible();
-  const toAccept = await countTaps(board, 'Accept, order 2', '20 min');
-  await expect(heading(page, 'Accepted')).toBeVisible();
-
-  expect(toReorder).toBeLessThanOrEqual(4);
-  expect(toAccept).toBeLessThanOrEqual(2);
+  const toAccept = await tapsToReach(heading(page, 'Accepted'), board, [
+    /^20 min/,
+    /^Accept, order 2/,
+  ]);
+  expect(toAccept).toHaveLength(2);
 });
