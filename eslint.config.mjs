@@ -31,6 +31,21 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
+    // The other folders' tests run under Android's preset alone.
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    ignores: ['apps/mobile/src/{platform,ui}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message: 'What differs between phones belongs in platform/ or ui/.',
+        },
+      ],
+    },
+  },
+  {
     // The import rules cannot see a query built on a connection that was passed in.
     files: ['apps/server/src/**/*.ts'],
     ignores: ['**/*-store.ts', '**/*.test.ts', 'apps/server/src/infra/**', '**/migrations/**'],

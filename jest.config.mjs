@@ -9,19 +9,21 @@ const node = {
   transformIgnorePatterns: [
     '/node_modules/(?!(.*/)?(cookie|expo-server-sdk|content-disposition|@maplibre|@mapbox|pbf|osm-pbf-parser-node|kdbush)/)',
   ],
-  testMatch: ['**/src/**/*.test.ts'],
+  // Jest follows imports only within its roots, when it looks for the tests of a change.
+  roots: ['<rootDir>/apps/server', '<rootDir>/packages'],
 };
 
 /**
- * Every server test runs on both engines, except `x.postgres.test.ts` and `x.embedded.test.ts`.
+ * Every server test runs on both engines, except `x.postgres.test.ts` and `x.embedded.test.ts`,
+ * and `x.unit.test.ts`, which needs no database.
  * @param {string} engine
  * @param {string} otherEngine
  */
 const server = (engine, otherEngine) => ({
   ...node,
   displayName: `server-${engine}`,
-  roots: ['<rootDir>/apps/server'],
-  testPathIgnorePatterns: ['/node_modules/', `\\.${otherEngine}\\.test\\.ts$`],
+  testMatch: ['<rootDir>/apps/server/src/**/*.test.ts'],
+  testPathIgnorePatterns: [`\\.(unit|${otherEngine})\\.test\\.ts$`],
   globals: { TEST_ENGINE: engine },
   globalSetup: `<rootDir>/apps/server/test/set-up-${engine}.ts`,
 });
@@ -30,15 +32,18 @@ const server = (engine, otherEngine) => ({
 export default {
   testTimeout: 60_000,
   projects: [
-    { ...node, displayName: 'packages', roots: ['<rootDir>/packages'] },
+    {
+      ...node,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/packages/*/src/**/*.test.ts', '**/*.unit.test.ts'],
+    },
     server('postgres', 'embedded'),
     server('embedded', 'postgres'),
     // These stop and start the built server and a PostgreSQL of their own.
     {
       ...node,
       displayName: 'outage',
-      roots: ['<rootDir>/apps/server/test/soak'],
-      testMatch: ['**/*.test.ts'],
+      testMatch: ['<rootDir>/apps/server/test/soak/**/*.test.ts'],
     },
     ...phones,
   ],

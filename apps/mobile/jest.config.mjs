@@ -27,13 +27,16 @@ const faked = [
 
 /**
  * @param {'ios' | 'android'} platform
+ * @param {string[]} tests
  * @returns {import('jest').Config}
  */
-const project = (platform) => ({
+const project = (platform, tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir,
-  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  // Jest follows imports only within its roots, when it looks for the tests of a change.
+  roots: ['<rootDir>', '<rootDir>/../../packages'],
+  testMatch: tests.map((pattern) => `<rootDir>/${pattern}.test.{ts,tsx}`),
   testEnvironment: '<rootDir>/test/environment.mjs',
   globalSetup: '<rootDir>/test/start-shared-server.ts',
   globalTeardown: '<rootDir>/test/remove-shared-server.ts',
@@ -63,6 +66,11 @@ const project = (platform) => ({
   },
 });
 
-export const projects = [project('ios'), project('android')];
+export const projects = [
+  // ESLint lets only platform/ and ui/ ask which phone this is. The acceptance checks add a walk
+  // through each person's screens, for what navigation and React Native do differently on iOS.
+  project('ios', ['src/{platform,ui}/**/*', 'test/acceptance']),
+  project('android', ['{src,test}/**/*']),
+];
 
 export default { testTimeout: 60_000, projects };

@@ -18,3 +18,6 @@ export const categoriesOf = async (shop: Shop) =>
 
 export const dishesOf = async (shop: Shop) =>
   (await categoriesOf(shop)).flatMap(({ items }) => items);
+
+export const listOf = (count: number, lineOf = (index: number) => `Mains,Dish ${index},10`) =>
+  csv('Category,Name,Price', ...Array.from({ length: count }, (_, index) => lineOf(index)));
