@@ -1,9 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { availableParallelism, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { run, tool } from '../lib/run';
+import { tool } from '../lib/run';
 import { playwright } from './prerequisites';
+import type { Turn } from './step';
 import { NOTHING, type Tally } from './tally';
 
 type JestReport = Record<`num${'Passed' | 'Failed' | 'Pending' | 'Todo'}Tests`, number>;
@@ -12,10 +13,8 @@ interface PlaywrightReport {
   stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number>;
 }
 
-export function runJest(project: string): Promise<Tally> {
-  // Jest leaves one core free by default, which on two cores halves its speed.
-  const workers = `--maxWorkers=${Math.min(availableParallelism(), 8)}`;
-  const args = ['--ci', workers, '--json', `--selectProjects=${project}`];
+export function runJest({ run, cores }: Turn, selection: string[]): Promise<Tally> {
+  const args = ['--ci', `--maxWorkers=${cores}`, '--json', ...selection];
   return tallyReport(
     (file) => run(tool('jest', [...args, `--outputFile=${file}`])),
     (json) => {
@@ -26,8 +25,9 @@ export function runJest(project: string): Promise<Tally> {
   );
 }
 
-export function runPlaywright(): Promise<Tally> {
-  const command = playwright('test', '--forbid-only', '--reporter=list,json');
+export function runPlaywright({ run, cores }: Turn, files: string[]): Promise<Tally> {
+  const options = ['--forbid-only', `--workers=${cores}`, '--reporter=list,json'];
+  const command = playwright('test', ...options, ...files);
   return tallyReport(
     (file) => run(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
     (json) => {

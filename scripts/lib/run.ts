@@ -6,16 +6,18 @@ import { ROOT } from './root';
 
 interface RunOptions {
   env?: Record<string, string>;
+  /** An open file that takes what the command prints. */
+  output?: number;
 }
 
 /** A program and its arguments. */
 export type Command = [string, ...string[]];
 
-export function launch([program, ...args]: Command, { env }: RunOptions = {}) {
+export function launch([program, ...args]: Command, { env, output }: RunOptions = {}) {
   return spawn(program, args, {
     cwd: ROOT,
     env: { ...process.env, ...env },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', output ?? 'inherit', output ?? 'inherit'],
   });
 }
 
@@ -24,7 +26,7 @@ export async function succeeds(child: ChildProcess): Promise<boolean> {
   return child.exitCode === 0;
 }
 
-/** Runs a command in view of the user, and tells whether it succeeded. */
+/** Runs a command and tells whether it succeeded. */
 export const run = (command: Command, options?: RunOptions) => succeeds(launch(command, options));
 
 /** An installed package's program. Node runs it directly, so no shell reads the arguments. */
