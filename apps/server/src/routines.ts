@@ -9,6 +9,7 @@ import {
 } from './features/people';
 import { HOUR } from './infra/clock';
 import { forgetOldOutcomes } from './infra/idempotency';
+import { outsideChangeRunner } from './infra/live/outside-changes';
 import { forgetFailedJobs } from './infra/outbox/outbox-store';
 import { forgetOldTries } from './infra/rate-limit';
 import type { Routine } from './infra/scheduler';
@@ -34,6 +35,7 @@ export const routines = [
   pushRunner,
   pushReceiptRunner,
   mailRunner,
+  outsideChangeRunner,
   tidyUp,
   photoCleanUp,
 ];

@@ -2,8 +2,12 @@ import { once } from 'node:events';
 import type { ServerMessage } from '@food-delivery/contract';
 import WebSocket from 'ws';
 
-/** A live connection that keeps all it hears. The server closes it when it stops. */
-export async function listen(server: { url: string }, token: string, ...topics: string[]) {
+/** A live connection that keeps all it hears. With no token, it stays signed out. */
+export async function listen(
+  server: { url: string },
+  token: string | undefined,
+  ...topics: string[]
+) {
   const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`);
   const heard: ServerMessage[] = [];
   const closed = new Promise<number>((resolve) => socket.once('close', resolve));
@@ -24,7 +28,7 @@ export async function listen(server: { url: string }, token: string, ...topics: 
     await next('pong', ++pings);
   }
 
-  socket.send(JSON.stringify({ type: 'auth', token }));
+  if (token !== undefined) socket.send(JSON.stringify({ type: 'auth', token }));
   for (const topic of topics) socket.send(JSON.stringify({ type: 'subscribe', topic }));
   await settle();
   return { socket, heard, closed, next, settle };

@@ -6,6 +6,8 @@ export { DIRECTION_OVERRIDES, isId } from '@food-delivery/domain/fields';
 export type { Page } from './core/outputs';
 export * from './core/problems';
 export * from './core/reply-shape';
+export * from './core/subjects';
+export * from './core/topics';
 export * from './endpoints/accounts';
 export * from './endpoints/all';
 export * from './endpoints/auth';

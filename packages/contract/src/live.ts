@@ -2,20 +2,10 @@ import type { Fulfilment, OrderStatus } from '@food-delivery/domain';
 import { label, oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import type { ProblemCode } from './core/problems';
+import type { HintType } from './core/subjects';
 import type { RiderLocation } from './endpoints/delivery';
 
 export const LIVE_PATH = '/live';
-
-export const topics = {
-  /** Every order of a restaurant, for its kitchen. */
-  board: (restaurantId: string) => `order:${restaurantId}`,
-  /** The orders that come on offer at a restaurant or go off it, for its riders. */
-  offers: (restaurantId: string) => `offers:${restaurantId}`,
-  /** The rider's position, for the order's customer and the kitchen. */
-  rider: (orderId: string) => `rider:${orderId}`,
-  /** The orders that a person placed or carries, the cash they hand over, and their notifications. */
-  user: (userId: string) => `user:${userId}`,
-};
 
 export const clientMessage = shape({
   type: oneOf(['auth', 'subscribe', 'unsubscribe', 'ping']),
@@ -53,20 +43,36 @@ export interface OrderNotice {
   restaurantName: string;
 }
 
+/** A dish or a choice sold out or came back. It applies only to a menu whose version is `from`. */
+export interface StockChange {
+  from: string;
+  to: string;
+  itemId: string;
+  choiceId?: string;
+  available: boolean;
+  soldOutUntil: string | null;
+}
+
+/** What a public topic adds to its messages, so that its listeners do not all ask at once. */
+export interface CrowdAdvice {
+  /** Wait a random part of this long before refetching. */
+  spreadMs?: number;
+  /** In `subscribed`: nothing has happened for this long, so a reply asked for since then is current. */
+  quietMs?: number;
+}
+
 /** What is published on a topic. Events are hints to refetch: the database is the truth. */
 export type LiveEvent =
   | { type: 'order'; orderId: string; status: OrderStatus; version: number }
-  /** The restaurant was paused, resumed or made busy, or something sold out. */
-  | { type: 'kitchen' }
-  /** Cash was handed over, or a customer said where a refund goes. */
-  | { type: 'money' }
+  | { type: HintType }
+  | ({ type: 'stock' } & StockChange)
   | ({ type: 'rider' } & RiderLocation)
   | ({ type: 'notification'; kind: NotificationKind } & OrderNotice);
 
 export type ServerMessage =
-  | (LiveEvent & { topic: string })
+  | (LiveEvent & CrowdAdvice & { topic: string })
   | { type: 'authenticated' }
-  | { type: 'subscribed'; topic: string }
+  | ({ type: 'subscribed'; topic: string } & CrowdAdvice)
   | { type: 'error'; code: ProblemCode; topic?: string }
   /** The server's time, by which a phone with a wrong clock still counts down truly. */
   | { type: 'pong'; now: string }

@@ -1,5 +1,5 @@
-import { isOpenAt, nextOpening, type Schedule } from './hours';
-import { withOffset } from './local-time';
+import { isOpenAt, nextChangeOfHours, nextOpening, type Schedule } from './hours';
+import { earliestOf, withOffset } from './local-time';
 
 /** What the kitchen has switched on for a while. Each ends by itself when its time passes. */
 export interface Rush {
@@ -45,4 +45,10 @@ export function availabilityAt(restaurant: Schedule & Rush, now: Date): Availabi
     busyMinutes,
     opensAt: opening && withOffset(opening, restaurant.timezone),
   };
+}
+
+/** When `availabilityAt` may next give another answer, with nothing written meanwhile. */
+export function availabilityChangesAt(restaurant: Schedule & Rush, now: Date): string | null {
+  const { pausedUntil, busyUntil } = rushAt(restaurant, now);
+  return earliestOf([pausedUntil, busyUntil, nextChangeOfHours(restaurant, now)]);
 }

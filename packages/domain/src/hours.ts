@@ -80,6 +80,12 @@ function closingMinute(schedule: Schedule, minute: number): number {
   return closing - minute > DAY ? Infinity : closing;
 }
 
+function instantOnWall(timezone: string, minute: number): Date {
+  return DateTime.fromMillis(minute * MINUTE_MS, { zone: 'utc' })
+    .setZone(timezone, { keepLocalTime: true })
+    .toJSDate();
+}
+
 /** Hours follow the clock on the restaurant's wall, daylight saving included. */
 export function isOpenAt(schedule: Schedule, now: Date): boolean {
   const minute = Math.floor(now.getTime() / MINUTE_MS);
@@ -101,18 +107,32 @@ export function nextOpening(schedule: Schedule, now: Date): Date | null {
   }
 }
 
+/**
+ * When its doors next open or close, or null if that is not in sight. Every row of a list asks, so
+ * this ignores a change of the clocks in between, and is right once that has passed.
+ */
+export function nextChangeOfHours(schedule: Schedule, now: Date): Date | null {
+  const instant = Math.floor(now.getTime() / MINUTE_MS);
+  const minute = instant + offsetAt(schedule.timezone, instant);
+  const wait = minutesUntilOpen(schedule, minute) || closingMinute(schedule, minute) - minute;
+  return wait === Infinity ? null : new Date((instant + wait) * MINUTE_MS);
+}
+
 /** When it next opens its doors, after closing if it is open now. Midnight, if it never does. */
 export function nextReopening(schedule: Schedule, now: Date): Date {
   const instant = Math.floor(now.getTime() / MINUTE_MS);
   const minute = instant + offsetAt(schedule.timezone, instant);
   const closing = closingMinute(schedule, minute);
   const opening = closing === Infinity ? closing : closing + minutesUntilOpen(schedule, closing);
-  const midnight = (Math.floor(minute / DAY) + 1) * DAY;
-  return DateTime.fromMillis((opening === Infinity ? midnight : opening) * MINUTE_MS, {
-    zone: 'utc',
-  })
-    .setZone(schedule.timezone, { keepLocalTime: true })
-    .toJSDate();
+  return opening === Infinity
+    ? nextMidnight(schedule.timezone, now)
+    : instantOnWall(schedule.timezone, opening);
+}
+
+export function nextMidnight(timezone: string, now: Date): Date {
+  const instant = Math.floor(now.getTime() / MINUTE_MS);
+  const today = Math.floor((instant + offsetAt(timezone, instant)) / DAY);
+  return instantOnWall(timezone, (today + 1) * DAY);
 }
 
 /** Keeps a date for a day after it ends in UTC, by when it has ended everywhere. */

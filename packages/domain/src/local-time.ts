@@ -26,3 +26,9 @@ export function withOffset(instant: Date | string, zone: string): string {
 
 export const minutesAfter = (time: Date | string, minutes: number) =>
   new Date(new Date(time).getTime() + minutes * 60_000);
+
+/** The first of these times, in UTC, or null if there is none. */
+export function earliestOf(times: (Date | string | null | undefined)[]): string | null {
+  const first = Math.min(...times.map((time) => (time ? new Date(time).getTime() : Infinity)));
+  return first === Infinity ? null : new Date(first).toISOString();
+}

@@ -5,6 +5,7 @@ import {
   updateRestaurant,
 } from '../features/restaurants';
 import { readConfig } from '../infra/config';
+import { touchFromOutside } from '../infra/live/outside-changes';
 import { StartupError } from '../infra/startup-error';
 import { readDemoConfig } from './demo-config';
 import { withDatabase } from './with-database';
@@ -71,6 +72,10 @@ export function decideOn(
       restaurant.id,
       DECISIONS[decision](new Date().toISOString()),
     );
+    await touchFromOutside(db, {
+      restaurantId: restaurant.id,
+      touches: ['storefront', 'kitchen', 'paymentAccounts'],
+    });
     console.log(describe({ ...restaurant, ...changed }));
   });
 }

@@ -76,6 +76,8 @@ const settings = object({
   MAX_WAITING_ORDERS: wholeNumber(1, 1_000_000).default(5),
   MAX_SOCKETS: wholeNumber(1, 1_000_000).default(20_000),
   MAX_ACCOUNT_SOCKETS: wholeNumber(1, 1_000_000).default(1_000),
+  MAX_GUEST_SOCKETS: wholeNumber(0, 1_000_000).default(15_000),
+  MAX_ADDRESS_SOCKETS: wholeNumber(1, 1_000_000).default(500),
   LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 

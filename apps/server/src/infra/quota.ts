@@ -17,5 +17,3 @@ export function createQuota(limits: { total: number; each: number }) {
     return () => change(holder, -1);
   };
 }
-
-export type Quota = ReturnType<typeof createQuota>;

@@ -1,4 +1,4 @@
-import type { LiveEvent } from '@food-delivery/contract';
+import { hintsOf, type LiveEvent, type RestaurantSubjectName } from '@food-delivery/contract';
 import { runTransaction } from './db/run-transaction';
 import type { Services, Tx } from './services';
 
@@ -20,6 +20,11 @@ export async function transact<Result>(
 
 export function publish(tx: Tx, topic: string, event: LiveEvent): void {
   tx.afterCommit(() => tx.live.publish(topic, event));
+}
+
+/** For a change that no endpoint's `touches` covers, such as a follower's or a timeout's. */
+export function touch(tx: Tx, restaurantId: string, ...names: RestaurantSubjectName[]): void {
+  tx.afterCommit(() => tx.live.hint(hintsOf(names, restaurantId)));
 }
 
 /** Has every open socket of this person checked again, on every instance. */

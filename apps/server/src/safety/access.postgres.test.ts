@@ -1,5 +1,6 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { endpoints, problem, topics } from '@food-delivery/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { endpoints, isPublicTopic, problem, topics } from '@food-delivery/contract';
 import type { FastifyInstance } from 'fastify';
 import { assembleCast, CALLERS, type Cast } from '../../test/access/cast';
 import { admittedTo, EXPECTED } from '../../test/access/expected-answers';
@@ -21,6 +22,7 @@ let sharedCast: Cast;
 beforeAll(async () => void (sharedCast = await assembleCast(server)));
 
 const isTopic = ({ row }: { row: string }) => row.startsWith('topic:');
+const LINE_MESSAGES = ['authenticated', 'subscribed', 'error', 'pong'];
 const SECRETS = /\$argon2|hash"|secret"|"sessionId"|webhookToken/i;
 
 test('every endpoint and topic has one row, and no other route answers', () => {
@@ -82,22 +84,30 @@ test.each(EXPECTED.filter(isTopic))('$row', async ({ row, answers }) => {
   const topic = {
     'topic:board': topics.board(shop.id),
     'topic:offers': topics.offers(shop.id),
+    'topic:owner': topics.owner(shop.id),
+    'topic:restaurant': topics.restaurant(shop.id),
+    'topic:town': topics.town(),
+    'topic:dishes': topics.dishes(),
     'topic:rider': topics.rider(orderId),
     'topic:user': topics.user(customer.id),
   }[row];
   const lines = await Promise.all(
-    CALLERS.map((name) => listen(server, people[name].token() || 'none', topic ?? '')),
+    CALLERS.map((name) => listen(server, people[name].token() || undefined, topic ?? '')),
   );
 
   await people.staff.post(`/orders/${orderId}/ready`).expect(200);
   await people.rider.post(`/orders/${orderId}/dispatch`).expect(200);
   await people.rider.post(`/orders/${orderId}/location`, { lat: 14.65, lng: 121.1 }).expect(200);
   await people.rider.post(`/orders/${orderId}/deliver`).expect(200);
+  await shop.addPromotion({ code: `CODE${orderId.slice(0, 8)}` });
+  await shop.addItem({ name: `Dish ${orderId}` });
+  // A public topic gathers its hints, so they can come after the answer to a ping.
+  if (isPublicTopic(topic ?? '')) await sleep(500);
   await Promise.all(lines.map(({ settle }) => settle()));
 
   const given = lines.map(({ heard }, at) => {
     const refusal = heard.find((message) => message.type === 'error');
-    const hasHeard = heard.some((message) => 'orderId' in message && message.orderId === orderId);
+    const hasHeard = heard.some(({ type }) => !LINE_MESSAGES.includes(type));
     return [CALLERS[at], hasHeard ? 'ok' : refusal && String(problem(refusal.code).status)];
   });
   expect(Object.fromEntries(given)).toEqual(answers);

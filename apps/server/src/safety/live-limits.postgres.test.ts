@@ -9,7 +9,12 @@ import { setUpServer } from '../../test/test-server';
 import { until } from '../../test/until';
 
 const server = setUpServer({ MAX_ACCOUNT_SOCKETS: '2', MAX_WAITING_ORDERS: '200' });
-const small = setUpServer({ MAX_SOCKETS: '2' });
+const small = setUpServer({
+  MAX_SOCKETS: '1',
+  MAX_GUEST_SOCKETS: '3',
+  MAX_ADDRESS_SOCKETS: '2',
+  TRUSTED_PROXIES: '127.0.0.1',
+});
 const CUT = 1006;
 
 test('every message that breaks the contract gets an error, and the line stays up', async () => {
@@ -78,15 +83,45 @@ test("an account's sockets are limited, which troubles nobody else", async () =>
   await until(async () => (await firstAnswer(person))?.type === 'authenticated');
 });
 
-test("a server's sockets are limited, signed in or not", async () => {
+test('signed-out sockets are limited by address and in all, and never take a kitchen’s place', async () => {
   const { token } = await signUp(small);
-  const stranger = new WebSocket(`${small.url.replace('http', 'ws')}/live`);
-  await once(stranger, 'open');
-  await listen(small, token());
+  async function visitFrom(address: string) {
+    const socket = new WebSocket(`${small.url.replace('http', 'ws')}/live`, {
+      headers: { 'x-forwarded-for': address },
+    });
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ type: 'subscribe', topic: topics.town() }));
+    const { type, code } = JSON.parse(String(await once(socket, 'message').then(([data]) => data)));
+    return { socket, answer: code ?? type };
+  }
+  const visits = [];
+  for (const host of [1, 1, 1, 2, 3]) visits.push(await visitFrom(`192.0.2.${host}`));
+  const silent = new WebSocket(`${small.url.replace('http', 'ws')}/live`);
+  await once(silent, 'open');
 
-  expect((await listen(small, token())).heard).toEqual([]);
-  stranger.close();
-  await until(async () => (await listen(small, token())).heard.length > 0);
+  const [kitchen, oneTooMany] = [await listen(small, token()), await listen(small, token())];
+
+  expect(visits.map(({ answer }) => answer)).toEqual([
+    'subscribed',
+    'subscribed',
+    'limit-reached',
+    'subscribed',
+    'limit-reached',
+  ]);
+  expect(kitchen.heard[0]).toEqual({ type: 'authenticated' });
+  expect(await oneTooMany.closed).toBe(1013);
+  visits[0]?.socket.close();
+  await until(async () => (await visitFrom('192.0.2.3')).answer === 'subscribed');
+});
+
+test('a signed-out socket holds 20 topics', async () => {
+  const names = Array.from({ length: 21 }, () => topics.restaurant(crypto.randomUUID()));
+
+  const { heard } = await listen(server, undefined, ...names);
+
+  expect(heard.filter(({ type }) => type === 'error')).toEqual([
+    { type: 'error', code: 'limit-reached', topic: names.at(-1) },
+  ]);
 });
 
 describe('a reader that stalls is cut off before 64 MB have been sent its way', () => {

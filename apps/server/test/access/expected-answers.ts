@@ -11,6 +11,8 @@ const TABLE: [answers: string, names: string][] = [
     `getHealth getReadiness getServerInfo signUp signIn refreshSession signOut resetPassword
      resetByLink listRestaurants getRestaurant getMenu getLinkedMenu getPhoto getPlaces
      getPlacesVersion getStreetTile getInvite signInAsSample`],
+  ['ok  | ok  ok  | ok  | ok  ok  ok  | ok  | ok  ok  | 401 | 401',
+    'topic:restaurant topic:town topic:dishes'],
   ['ok  | ok  ok  | ok  | ok  ok  ok  | ok  | ok  ok  | 401 | 401', 'useEmailCode getMapStyle'],
   ['401 | 401 401 | 401 | 401 401 401 | 401 | 401 401 | 401 | 401', 'reportPayment getTomTomTile'],
 
@@ -32,7 +34,8 @@ const TABLE: [answers: string, names: string][] = [
      createItem updateItem deleteItem importMenu exportMenu listPromotions createPromotion
      updatePromotion listStaff inviteStaff updateStaff removeStaff getReport getReportCsv
      getIdDiscountCsv listHandovers confirmHandover listBlocks blockCustomer unblockCustomer
-     getPaymentAccounts setPaymentAccounts listClaimsToSettle recordRefund recordNoMoney`],
+     getPaymentAccounts setPaymentAccounts listClaimsToSettle recordRefund recordNoMoney
+     topic:owner`],
 
   ['401 | ok  404 | ok  | ok  404 ok  | 404 | ok  404 | 401 | 401', 'getOrder'],
   ['401 | ok  404 | ok  | ok  ok  ok  | 404 | ok  404 | 401 | 401', 'getOrder:offered'],

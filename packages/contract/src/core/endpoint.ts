@@ -1,4 +1,5 @@
 import type { InferType, AnyObjectSchema } from 'yup';
+import type { SubjectName } from './subjects';
 
 /**
  * Who may call an endpoint. `staff` is any member of the restaurant in the path, and `kitchen` and
@@ -19,6 +20,8 @@ export interface Endpoint {
   summary: string;
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
+  /** What a request can change that a screen shows. Whoever is watching it is told after each success. */
+  touches?: readonly SubjectName[];
   access: Access;
   query?: AnyObjectSchema;
   body?: AnyObjectSchema;
@@ -36,7 +39,10 @@ export interface Endpoint {
 
 export type Endpoints = Record<string, Endpoint>;
 
-export function defineEndpoints<const Group extends Endpoints>(group: Group): Group {
+/** A write that does not say what it touches does not compile. */
+type Declared = Endpoint & ({ method: 'GET' } | Required<Pick<Endpoint, 'touches'>>);
+
+export function defineEndpoints<const Group extends Record<string, Declared>>(group: Group): Group {
   return group;
 }
 

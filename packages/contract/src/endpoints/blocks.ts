@@ -25,6 +25,7 @@ export const blockEndpoints = defineEndpoints({
     summary: "Take no more orders from this order's customer",
     method: 'PUT',
     path: '/restaurants/:restaurantId/blocks',
+    touches: ['blocks'],
     access: 'owner',
     body: shape({ orderId: id() }),
   },
@@ -32,6 +33,7 @@ export const blockEndpoints = defineEndpoints({
     summary: 'Let a blocked customer order again',
     method: 'DELETE',
     path: '/restaurants/:restaurantId/blocks/:customerId',
+    touches: ['blocks'],
     access: 'owner',
   },
 });

@@ -66,6 +66,7 @@ export const cashEndpoints = defineEndpoints({
     summary: 'Take over all the cash that one person holds, and record any shortfall',
     method: 'POST',
     path: '/restaurants/:restaurantId/handovers',
+    touches: ['money'],
     access: 'owner',
     idempotent: true,
     body: handoverInput,

@@ -20,6 +20,7 @@ export const deliveryEndpoints = defineEndpoints({
     summary: "Report the rider's position: only by the assigned rider, and only while Out",
     method: 'POST',
     path: '/orders/:orderId/location',
+    touches: ['riderPosition'],
     access: 'order-party',
     body: shape(point),
     output: riderLocation,

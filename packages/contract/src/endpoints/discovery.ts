@@ -46,12 +46,14 @@ export const discoveryEndpoints = defineEndpoints({
     summary: 'Make a restaurant a favourite',
     method: 'PUT',
     path: '/favourites/:restaurantId',
+    touches: ['favourites'],
     access: 'signed-in',
   },
   removeFavourite: {
     summary: 'Take a restaurant out of the favourites',
     method: 'DELETE',
     path: '/favourites/:restaurantId',
+    touches: ['favourites'],
     access: 'signed-in',
   },
 });

@@ -20,6 +20,8 @@ const kitchen = shape({
   busyUntil: out.time.nullable(),
   /** When whatever is switched off "until next opening" would come back. */
   nextOpeningAt: out.time,
+  /** When the clock alone next changes any of this, or begins a new day on the board. */
+  changesAt: out.time.nullable(),
 });
 export type Kitchen = InferType<typeof kitchen>;
 
@@ -49,6 +51,7 @@ export const kitchenEndpoints = defineEndpoints({
     summary: 'Stop or resume taking orders',
     method: 'PUT',
     path: '/restaurants/:restaurantId/pause',
+    touches: ['kitchen', 'storefront'],
     access: 'kitchen',
     body: pauseInput,
     output: kitchen,
@@ -57,6 +60,7 @@ export const kitchenEndpoints = defineEndpoints({
     summary: 'Add minutes to every estimate for a while; zero ends it',
     method: 'PUT',
     path: '/restaurants/:restaurantId/busy',
+    touches: ['kitchen', 'storefront'],
     access: 'kitchen',
     body: busyInput,
     output: kitchen,

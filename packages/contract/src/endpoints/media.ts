@@ -8,6 +8,7 @@ export const mediaEndpoints = defineEndpoints({
       'Store a picture, resized and without its metadata; for accounts with the role `owner`',
     method: 'POST',
     path: '/photos',
+    touches: [],
     access: 'signed-in',
     upload: true,
     output: shape({ url: out.text }),

@@ -118,6 +118,7 @@ export const menuImportEndpoints = defineEndpoints({
     summary: 'Add and update dishes from a CSV or XLSX file, all or none; `dryRun` only previews',
     method: 'POST',
     path: '/restaurants/:restaurantId/menu/import',
+    touches: ['menu'],
     access: 'owner',
     query: importQuery,
     upload: true,

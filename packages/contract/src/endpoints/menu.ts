@@ -21,6 +21,10 @@ const category = shape(categoryFields);
 const menu = shape({
   restaurant,
   categories: out.list(shape({ ...categoryFields, items: out.list(menuItem) })),
+  /** Replaced by every change to its categories or dishes. */
+  menuVersion: out.text,
+  /** When the clock alone next changes the restaurant, or brings back something sold out. */
+  changesAt: out.time.nullable(),
 });
 export type Menu = InferType<typeof menu>;
 export type MenuCategory = Menu['categories'][number];
@@ -46,6 +50,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Add a category at the end of the menu',
     method: 'POST',
     path: '/restaurants/:restaurantId/categories',
+    touches: ['menu'],
     access: 'owner',
     body: categoryInput,
     output: category,
@@ -55,6 +60,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Rename a category',
     method: 'PATCH',
     path: '/restaurants/:restaurantId/categories/:categoryId',
+    touches: ['menu'],
     access: 'owner',
     body: categoryInput,
     output: category,
@@ -63,6 +69,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Delete a category; one that has dishes needs `moveTo`',
     method: 'DELETE',
     path: '/restaurants/:restaurantId/categories/:categoryId',
+    touches: ['menu'],
     access: 'owner',
     query: shape({ moveTo: id().optional() }),
   },
@@ -70,6 +77,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Put categories in this order; any left out go last',
     method: 'PUT',
     path: '/restaurants/:restaurantId/category-order',
+    touches: ['menu'],
     access: 'owner',
     body: shape({ ids: list(id(), MAX_CATEGORIES) }),
   },
@@ -77,6 +85,7 @@ export const menuEndpoints = defineEndpoints({
     summary: "Put a category's dishes in this order; any left out go last",
     method: 'PUT',
     path: '/restaurants/:restaurantId/categories/:categoryId/item-order',
+    touches: ['menu'],
     access: 'owner',
     body: shape({ ids: list(id(), MAX_ITEMS) }),
   },
@@ -84,6 +93,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Add a dish at the end of its category',
     method: 'POST',
     path: '/restaurants/:restaurantId/items',
+    touches: ['menu'],
     access: 'owner',
     body: itemInput,
     output: menuItem,
@@ -93,6 +103,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Change a dish',
     method: 'PATCH',
     path: '/restaurants/:restaurantId/items/:itemId',
+    touches: ['menu'],
     access: 'owner',
     body: itemChanges,
     output: menuItem,
@@ -101,6 +112,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Mark a dish or one of its choices sold out, or back on',
     method: 'PUT',
     path: '/restaurants/:restaurantId/items/:itemId/availability',
+    touches: ['stock', 'kitchen'],
     access: 'kitchen',
     body: availabilityInput,
     output: menuItem,
@@ -109,6 +121,7 @@ export const menuEndpoints = defineEndpoints({
     summary: 'Take a dish off the menu; past orders keep it',
     method: 'DELETE',
     path: '/restaurants/:restaurantId/items/:itemId',
+    touches: ['menu'],
     access: 'owner',
   },
 });

@@ -7,6 +7,7 @@ export const notificationEndpoints = defineEndpoints({
     summary: "Store this device's push token until the session ends",
     method: 'PUT',
     path: '/me/device',
+    touches: [],
     access: 'signed-in',
     body: shape({
       token: label(500),

@@ -16,6 +16,7 @@ export function commandEndpoint<const Route extends Omit<CommandRoute, 'operatio
     summary,
     method: 'POST',
     path: `/orders/:orderId/${route.path as Route['path']}`,
+    touches: ['orders', 'offers', 'ownOrders'],
     access: 'order-party',
     idempotent: true,
     output: order,

@@ -57,6 +57,7 @@ export const paymentAccountEndpoints = defineEndpoints({
     summary: 'Replace those accounts, with the `password` or an email `code`. The owner is mailed',
     method: 'POST',
     path: '/restaurants/:restaurantId/payment-accounts',
+    touches: ['paymentAccounts', 'kitchen', 'storefront'],
     access: 'owner',
     body: paymentAccountsInput,
     output: waysToBePaid,

@@ -34,6 +34,8 @@ export const storefront = {
   /** With the restaurant's own offset. Null while it is open, or paused until further notice. */
   opensAt: out.time.nullable(),
   deals: out.list(deal),
+  /** When the clock alone next changes any of this, as when a pause or a deal ends. */
+  changesAt: out.time.nullable(),
 };
 
 export const restaurant = shape({
@@ -101,6 +103,7 @@ export const restaurantEndpoints = defineEndpoints({
     summary: 'Register a restaurant; for accounts with the role `owner`',
     method: 'POST',
     path: '/restaurants',
+    touches: ['anyStorefront'],
     access: 'signed-in',
     body: restaurantInput,
     output: restaurant,
@@ -110,6 +113,7 @@ export const restaurantEndpoints = defineEndpoints({
     summary: "Change a restaurant's profile or hours",
     method: 'PATCH',
     path: '/restaurants/:restaurantId',
+    touches: ['kitchen', 'storefront'],
     access: 'owner',
     body: shape({ ...restaurantFields, isPaused: flag() }).partial(),
     output: restaurant,

@@ -11,7 +11,7 @@ import {
   type IdSaving,
   type StoredOrder,
 } from '@food-delivery/domain';
-import type { Tx } from '../../infra/transaction';
+import { touch, type Tx } from '../../infra/transaction';
 import { countWaitingOrders, createOrder } from '../orders';
 import { lockUser } from '../people';
 import { onlinePaymentOf } from '../restaurants';
@@ -67,6 +67,7 @@ export async function placeOrder(
     idDiscount: idSaving && idDiscountOf(idSaving, request.idCard),
     changeFor,
   };
+  if (promotion?.usesLeft === 1) touch(tx, restaurant.id, 'storefront');
   return createOrder(tx, draft, restaurant.timezone);
 }
 

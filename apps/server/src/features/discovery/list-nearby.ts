@@ -15,6 +15,7 @@ import {
   listRestaurantsNear,
   ratingOf,
   type RestaurantRow,
+  timelyPartsOf,
 } from '../restaurants';
 import { searchMenus } from './search-menus';
 
@@ -71,7 +72,11 @@ export async function listNearby(
     items: items.map(({ row, availability, listDishes, ...ranks }) => ({
       // Node adds a field to a copy far more slowly, so the new fields come first.
       dishes: listDishes(),
-      deals: deals.filter(({ restaurantId }) => restaurantId === row.id),
+      ...timelyPartsOf(
+        row,
+        deals.filter(({ restaurantId }) => restaurantId === row.id),
+        now,
+      ),
       ...row,
       ...availability,
       ...ranks,

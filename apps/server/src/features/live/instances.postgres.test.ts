@@ -17,10 +17,15 @@ test('instances start together on an empty database, share events, and resync af
     const { id } = await shop.order(customer);
     expect(await board.next('order')).toMatchObject({ orderId: id });
 
+    const guest = await listen(second, undefined, `restaurant:${shop.id}`);
+    await shop.owner.put(`${shop.path}/busy`, { extraMinutes: 10 }).expect(200);
+    expect(await guest.next('storefront')).toBeDefined();
+
     const resyncs = board.heard.filter(({ type }) => type === 'resync').length;
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and query = 'listen live'`.execute(first.services.db);
     await board.next('resync', resyncs + 1);
+    expect(await guest.next('subscribed', 2)).toMatchObject({ quietMs: 0 });
     const later = await shop.order(customer);
     expect(await board.next('order', 2)).toMatchObject({ orderId: later.id });
   } finally {

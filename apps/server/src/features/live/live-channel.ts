@@ -3,16 +3,20 @@ import {
   check,
   clientMessage,
   isProblem,
+  isPublicTopic,
   LIVE_PATH,
   problem,
   type ServerMessage,
 } from '@food-delivery/contract';
 import type { FastifyInstance } from 'fastify';
-import { createQuota, type Quota } from '../../infra/quota';
 import type { Services } from '../../infra/services';
+import { createPlaces, type Places } from './places';
+import { openPublicTopics } from './public-topics';
 import { openSubscriber, type Subscriber } from './subscriber';
 
 const AUTH_SECONDS = 10;
+/** A signed-out socket has no token to run out, so it lasts for as long as it keeps sending. */
+const GUEST_SILENCE_SECONDS = 150;
 const MAX_WAITING_MESSAGES = 200;
 /** A reader this far behind is better served by reconnecting and refetching. */
 const MAX_UNSENT_BYTES = 256 * 1024;
@@ -22,18 +26,18 @@ const SERVER_ERROR = 1011;
 const TRY_AGAIN_LATER = 1013;
 
 export function registerLiveChannel(app: FastifyInstance, services: Services): void {
-  const { MAX_SOCKETS, MAX_ACCOUNT_SOCKETS } = services.config;
-  const takePlace = createQuota({ total: Infinity, each: MAX_ACCOUNT_SOCKETS });
-  app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
-    // A closing handshake would let the other side hold the socket open.
-    if (app.websocketServer.clients.size > MAX_SOCKETS) socket.terminate();
-    else serve(socket, services, takePlace);
-  });
+  const places = createPlaces(services.config);
+  app.get(LIVE_PATH, { websocket: true, schema: { hide: true } }, (socket, { ip }) =>
+    serve(socket, ip, services, places),
+  );
 }
 
-function serve(socket: WebSocket, services: Services, takePlace: Quota) {
-  let releasePlace: (() => void) | undefined;
+function serve(socket: WebSocket, address: string, services: Services, places: Places) {
+  const line = { send, sendText, inTurn };
+  const publicTopics = openPublicTopics(services, line);
+  let releasePlace = places.whileSilent(() => socket.terminate());
   let subscriber: Subscriber | undefined;
+  let isGuest = false;
   let turns = Promise.resolve();
   let waiting = 0;
   let deadline = endIn(AUTH_SECONDS);
@@ -42,7 +46,10 @@ function serve(socket: WebSocket, services: Services, takePlace: Quota) {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
     else socket.send(text);
   }
-  const send = (message: ServerMessage) => sendText(JSON.stringify(message));
+
+  function send(message: ServerMessage) {
+    sendText(JSON.stringify(message));
+  }
 
   function endIn(seconds: number) {
     return setTimeout(() => fail(problem('unauthenticated')), seconds * 1000);
@@ -68,24 +75,40 @@ function serve(socket: WebSocket, services: Services, takePlace: Quota) {
       .finally(() => (waiting -= 1));
   }
 
+  function moveTo(place: (() => void) | undefined, seconds: number) {
+    if (!place) throw problem('limit-reached');
+    releasePlace();
+    releasePlace = place;
+    clearTimeout(deadline);
+    deadline = endIn(seconds);
+  }
+
   /** A socket lasts as long as its token, which also bounds the life of one that died silently. */
   async function authenticate(token: string) {
     if (subscriber) throw problem('bad-request');
     const claims = services.accessTokens.verify(token);
     if (!claims) throw problem('unauthenticated');
-    releasePlace = takePlace(claims.userId);
-    if (!releasePlace) throw problem('limit-reached');
-    subscriber = await openSubscriber(services, claims.sessionId, { send, sendText, inTurn });
-    clearTimeout(deadline);
-    deadline = endIn(claims.secondsLeft);
+    moveTo(places.forAccount(claims.userId), claims.secondsLeft);
+    isGuest = false;
+    subscriber = await openSubscriber(services, claims.sessionId, line);
     send({ type: 'authenticated' });
+  }
+
+  function admitToPublicTopics() {
+    if (subscriber || isGuest) return;
+    moveTo(places.forAddress(address), GUEST_SILENCE_SECONDS);
+    isGuest = true;
   }
 
   async function answer(data: Buffer) {
     const { type, token = '', topic = '' } = readMessage(data);
+    if (isGuest) deadline.refresh();
     if (type === 'ping') send({ type: 'pong', now: services.clock.now().toISOString() });
     else if (type === 'auth') await authenticate(token);
-    else if (!subscriber) throw problem('unauthenticated');
+    else if (isPublicTopic(topic)) {
+      admitToPublicTopics();
+      publicTopics[type](topic);
+    } else if (!subscriber) throw problem('unauthenticated');
     else if (type === 'subscribe') await subscriber.subscribe(topic);
     else subscriber.unsubscribe(topic);
   }
@@ -98,7 +121,8 @@ function serve(socket: WebSocket, services: Services, takePlace: Quota) {
     void turns.then(() => {
       clearTimeout(deadline);
       subscriber?.close();
-      releasePlace?.();
+      publicTopics.close();
+      releasePlace();
     });
   });
 }

@@ -5,11 +5,12 @@ import type { Services } from '../../infra/services';
 import { findOrder, partyTo } from '../orders';
 
 export async function assertMayListen({ db }: Services, user: User, topic: string): Promise<void> {
-  const [, kind, id = ''] = /^(order|offers|rider|user):(.*)$/.exec(topic) ?? [];
+  const [, kind, id = ''] = /^(order|offers|owner|rider|user):(.*)$/.exec(topic) ?? [];
   if (!isId(id)) throw problem('not-found');
   if (kind === 'user' && id !== user.id) throw problem('forbidden');
   if (kind === 'rider' && !mayFollowRider(partyTo(found(await findOrder(db, id)), user)))
     throw problem('forbidden');
+  if (kind === 'owner' && !membershipOf(user, id)?.isOwner) throw problem('owner-only');
   if (kind === 'order' || kind === 'offers') {
     const membership = membershipOf(user, id);
     if (!membership) throw problem('staff-only');

@@ -1,5 +1,5 @@
 import type { Menu, MenuItem } from '@food-delivery/contract';
-import { isStillOn } from '@food-delivery/domain';
+import { earliestOf, isStillOn } from '@food-delivery/domain';
 import { Reusable } from '../../infra/http/reusable-replies';
 import type { Services } from '../../infra/services';
 import { type RestaurantRow, viewRestaurant } from '../restaurants';
@@ -22,6 +22,8 @@ export async function reusableMenu(services: Services, row: RestaurantRow) {
   return new Reusable<Menu>(JSON.stringify([row.menuVersion, restaurant, stillSoldOut]), () => ({
     restaurant,
     categories: sectionsAt(menu, now),
+    menuVersion: row.menuVersion,
+    changesAt: earliestOf([restaurant.changesAt, ...stillSoldOut]),
   }));
 }
 

@@ -4,7 +4,7 @@ import { implement } from '../../infra/http/routes';
 import { shareReads } from '../../infra/share-reads';
 import type { Services } from '../../infra/services';
 import { transact, type Tx } from '../../infra/transaction';
-import { findRestaurant, findRestaurantBySlug, lockMenu, type RestaurantRow } from '../restaurants';
+import { findRestaurant, findRestaurantBySlug, lockMenu } from '../restaurants';
 import {
   createCategory,
   deleteCategory,
@@ -21,9 +21,12 @@ import { itemAt, setAvailability } from './sold-out';
 function editMenu<Result>(
   services: Services,
   restaurantId: string,
-  edit: (tx: Tx, restaurant: RestaurantRow) => Promise<Result>,
+  edit: (tx: Tx) => Promise<Result>,
 ) {
-  return transact(services, async (tx) => edit(tx, found(await lockMenu(tx.db, restaurantId))));
+  return transact(services, async (tx) => {
+    found(await lockMenu(tx.db, restaurantId));
+    return edit(tx);
+  });
 }
 
 const shareMenuRead = shareReads<Awaited<ReturnType<typeof reusableMenu>>>();
@@ -68,9 +71,7 @@ export const menuRoutes = implement(menuEndpoints, {
     ),
 
   setItemAvailability: ({ params: { restaurantId, itemId }, body }, services) =>
-    editMenu(services, restaurantId, async (tx, restaurant) =>
-      itemAt(await setAvailability(tx, restaurant, itemId, body), tx.now),
-    ),
+    transact(services, (tx) => setAvailability(tx, restaurantId, itemId, body)),
 
   deleteItem: ({ params: { restaurantId, itemId: id } }, services) =>
     editMenu(services, restaurantId, async ({ db, now }) =>

@@ -3,12 +3,13 @@ import {
   invalidField,
   type MenuItem,
   problem,
+  topics,
 } from '@food-delivery/contract';
 import { isStillOn, nextReopening, withOffset } from '@food-delivery/domain';
 import type { StoredItem } from '../../infra/db/tables/restaurants';
 import { found } from '../../infra/http/found';
-import type { Tx } from '../../infra/transaction';
-import { announceKitchenChange, type RestaurantRow } from '../restaurants';
+import { publish, type Tx } from '../../infra/transaction';
+import { lockMenu, lockRestaurant } from '../restaurants';
 import { findItems, updateItem } from './item-store';
 
 const IN_STOCK = { available: true, soldOutUntil: null };
@@ -32,15 +33,21 @@ export function itemAt({ soldOut, optionGroups, ...item }: StoredItem, now: Date
   };
 }
 
+const choicesOf = <Choice>({ optionGroups }: { optionGroups: { choices: Choice[] }[] }) =>
+  optionGroups.flatMap(({ choices }) => choices);
+
+/** Open menus are sent the change itself, so that thousands of them need ask for nothing. */
 export async function setAvailability(
   tx: Tx,
-  restaurant: RestaurantRow,
+  restaurantId: string,
   itemId: string,
   { available, untilNextOpening, choiceId }: AvailabilityInput,
-): Promise<StoredItem> {
-  const item = found((await findItems(tx.db, restaurant.id, [itemId]))[0]);
-  const choiceIds = item.optionGroups.flatMap(({ choices }) => choices.map(({ id }) => id));
-  if (choiceId && !choiceIds.includes(choiceId)) throw invalidField('choiceId', 'unknown');
+): Promise<MenuItem> {
+  const restaurant = found(await lockRestaurant(tx.db, restaurantId));
+  const { menuVersion } = found(await lockMenu(tx.db, restaurantId));
+  const item = found((await findItems(tx.db, restaurantId, [itemId]))[0]);
+  if (choiceId && !choicesOf(item).some(({ id }) => id === choiceId))
+    throw invalidField('choiceId', 'unknown');
 
   if (!choiceId && available && item.priceNeeded) throw problem('price-needed');
 
@@ -56,6 +63,17 @@ export async function setAvailability(
         available: available || (isTimed && !item.priceNeeded),
       };
 
-  announceKitchenChange(tx, restaurant.id);
-  return found(await updateItem(tx.db, { restaurantId: restaurant.id, id: itemId }, changes));
+  const stored = found(await updateItem(tx.db, { restaurantId, id: itemId }, changes));
+  const changed = itemAt(stored, tx.now);
+  const stock = choicesOf(changed).find(({ id }) => id === choiceId) ?? changed;
+  publish(tx, topics.restaurant(restaurantId), {
+    type: 'stock',
+    from: restaurant.menuVersion,
+    to: menuVersion,
+    itemId,
+    choiceId,
+    available: stock.available,
+    soldOutUntil: stock.soldOutUntil,
+  });
+  return changed;
 }

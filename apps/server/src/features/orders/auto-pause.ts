@@ -1,9 +1,9 @@
 import { minutesAfter, rushAt, type StoredOrder } from '@food-delivery/domain';
 import { DAY, secondsAfter } from '../../infra/clock';
-import type { Tx } from '../../infra/transaction';
+import { touch, type Tx } from '../../infra/transaction';
 import { mailJob, sendNotice } from '../notifications';
 import { findUser } from '../people';
-import { changeKitchen, lockRestaurant } from '../restaurants';
+import { lockRestaurant, updateRestaurant } from '../restaurants';
 import { findOrder, hasAnsweredSince } from './order-list-store';
 
 const PAUSE_MINUTES = 30;
@@ -20,17 +20,18 @@ export async function countMissedOrder(tx: Tx, order: StoredOrder): Promise<void
     previous.customerId !== order.customerId &&
     !(await hasAnsweredSince(tx.db, id, previous.closedAt ?? previous.placedAt));
   if (!isSecond) {
-    await changeKitchen(tx, id, { missedOrderId: order.id });
+    await updateRestaurant(tx.db, id, { missedOrderId: order.id });
     return;
   }
 
   const pausedUntil = minutesAfter(tx.now, PAUSE_MINUTES);
-  await changeKitchen(tx, id, {
+  await updateRestaurant(tx.db, id, {
     isPaused: true,
     pausedUntil,
     autoPausedAt: tx.now,
     missedOrderId: null,
   });
+  touch(tx, id, 'kitchen', 'storefront');
   if (ownerId) await tellOwner(tx, ownerId, [previous, order]);
 }
 

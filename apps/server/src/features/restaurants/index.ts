@@ -6,7 +6,6 @@ export { deleteMembershipsOf } from './members/staff-store';
 export { listDeals, usesLeft } from './profile/deal-store';
 export { closeRestaurant, registerRestaurant } from './profile/edit-restaurant';
 export { followRating } from './profile/follow-rating';
-export { announceKitchenChange, changeKitchen } from './profile/kitchen';
 export { listRestaurantsNear } from './profile/nearby-store';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './profile/payment-accounts';
 export {
@@ -21,4 +20,4 @@ export {
   updateRestaurant,
 } from './profile/restaurant-store';
 export { kitchenRoutes, paymentAccountRoutes, restaurantRoutes } from './profile/routes';
-export { availabilityOf, ratingOf, viewRestaurant } from './profile/view-restaurant';
+export { availabilityOf, ratingOf, timelyPartsOf, viewRestaurant } from './profile/view-restaurant';

@@ -1,6 +1,7 @@
 import {
   check,
   type Endpoint,
+  hintsOf,
   isId,
   membershipOf,
   problem,
@@ -20,7 +21,7 @@ const MAX_ERRORS_LISTED = 100;
 type Identify = (services: Services, request: FastifyRequest) => Promise<Caller | undefined>;
 type Params = Record<string, string>;
 
-/** Every request passes through here: access rule, then input, then its handler. */
+/** Every request passes through here: access rule, then input, then its handler, then its hints. */
 export function registerRoutes(
   app: FastifyInstance,
   routes: Route[],
@@ -61,6 +62,8 @@ export function registerRoutes(
         reply.header('cache-control', 'no-store');
         const call = { params, query, body, caller, idempotency, request, reply };
         const result = await handler(call as never, services);
+        if (endpoint.touches)
+          services.live.hint(hintsOf(endpoint.touches, params.restaurantId, caller));
         if (result instanceof Reusable) return sendReusable(reply, result);
         if (endpoint.mediaType) return reply.type(endpoint.mediaType).send(result);
         return endpoint.output

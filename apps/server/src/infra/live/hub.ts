@@ -1,4 +1,10 @@
-import type { LiveEvent } from '@food-delivery/contract';
+import {
+  type HintType,
+  isPublicTopic,
+  type LiveEvent,
+  type Subject,
+} from '@food-delivery/contract';
+import { createCrowds } from './crowds';
 
 type Listener = (text: string) => void;
 
@@ -11,8 +17,11 @@ export type LiveHub = ReturnType<typeof createLiveHub>;
 /** Fans messages out to this process's sockets, and hands each to `relay` for other instances. */
 export function createLiveHub(relay?: (topic: string, text: string) => void) {
   const listenersByTopic = new Map<string, Set<Listener>>();
+  const crowds = createCrowds();
 
   function deliver(topic: string, text: string) {
+    if (isPublicTopic(topic)) crowds.deliver(topic, text);
+    if (topic === RESYNC_TOPIC) crowds.reportGap();
     for (const listener of listenersByTopic.get(topic) ?? []) listener(text);
   }
 
@@ -29,11 +38,17 @@ export function createLiveHub(relay?: (topic: string, text: string) => void) {
     };
   }
 
+  function publish(topic: string, event: LiveEvent) {
+    broadcast(topic, JSON.stringify({ ...event, topic }));
+  }
+
   return {
     subscribe,
+    joinCrowd: crowds.join,
     deliver,
-    publish: (topic: string, event: LiveEvent) =>
-      broadcast(topic, JSON.stringify({ ...event, topic })),
+    publish,
+    hint: (changed: Subject<HintType>[]) =>
+      changed.forEach(({ topic, type }) => publish(topic, { type })),
     announceRightsChange: (userId: string) => broadcast(rightsTopic(userId), ''),
   };
 }

@@ -29,8 +29,7 @@ export async function confirmHandover(
   if (amounts.length === 0 || sumOf(amounts) !== expected) throw problem('cash-changed');
 
   await shareShortfall(tx, id);
-  for (const topic of [topics.board(restaurantId), topics.user(holderId)])
-    publish(tx, topic, { type: 'money' });
+  publish(tx, topics.user(holderId), { type: 'money' });
   return findHandover(tx.db, id);
 }
 

@@ -1,10 +1,10 @@
-import { topics, transferEndpoints } from '@food-delivery/contract';
+import { transferEndpoints } from '@food-delivery/contract';
 import { HOUR } from '../../../infra/clock';
 import { found } from '../../../infra/http/found';
 import { toPage } from '../../../infra/http/paging';
 import { implement } from '../../../infra/http/routes';
 import { spendTry } from '../../../infra/rate-limit';
-import { publish, transact } from '../../../infra/transaction';
+import { touch, transact } from '../../../infra/transaction';
 import { openPhoto } from '../../media';
 import { findOrders, lockOrder, showOrder, withOrder } from '../../orders';
 import { claimPayment } from './claim-payment';
@@ -38,7 +38,7 @@ export const transferRoutes = implement(transferEndpoints, {
       const { restaurantId } = found(await lockOrder(tx.db, orderId));
       await viewTransfer(tx, orderId, caller);
       await saveRefundAccount(tx.db, orderId, body);
-      publish(tx, topics.board(restaurantId), { type: 'money' });
+      touch(tx, restaurantId, 'money');
       return viewTransfer(tx, orderId, caller);
     }),
 

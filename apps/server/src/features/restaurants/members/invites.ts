@@ -10,7 +10,7 @@ import { DAY, secondsAfter } from '../../../infra/clock';
 import { sha256 } from '../../../infra/digest';
 import { found } from '../../../infra/http/found';
 import type { Services } from '../../../infra/services';
-import { announceRightsChange, type Tx } from '../../../infra/transaction';
+import { announceRightsChange, touch, type Tx } from '../../../infra/transaction';
 import { mailJob } from '../../notifications';
 import { updateUser } from '../../people';
 import { findInvite, listMembers, lockInvite, updateMember, upsertMember } from './staff-store';
@@ -83,5 +83,6 @@ export async function acceptInvite(tx: Tx, user: User, inviteToken: string): Pro
   const ownsRestaurant = user.memberships.some(({ isOwner }) => isOwner);
   if (!ownsRestaurant) await updateUser(tx.db, user.id, { role: 'staff' });
   announceRightsChange(tx, user.id);
+  touch(tx, member.restaurantId, 'staff');
   return member;
 }

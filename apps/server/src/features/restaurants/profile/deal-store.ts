@@ -21,13 +21,13 @@ const usableDeals = prepare(
       .selectFrom('promotions')
       .selectAll()
       .select(
-        sql<number>`row_number() over (partition by restaurant_id order by created_at desc)`.as(
-          'place',
-        ),
+        sql<number>`row_number() over (
+          partition by restaurant_id, starts_at > ${now}
+          order by greatest(starts_at, ${now}), created_at desc
+        )`.as('place'),
       )
       .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
       .where((row) => row.and({ active: true, listed: true }))
-      .where('startsAt', '<=', now)
       .where('endsAt', '>=', now)
       .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`);
     return db
@@ -38,7 +38,7 @@ const usableDeals = prepare(
   },
 );
 
-/** The listed promotions that a customer could use now, newest first. */
+/** The listed promotions that a customer could use now or later, newest first. */
 export function listDeals(db: Db, restaurantIds: string[], now: Date): Promise<Promotion[]> {
   return usableDeals.all(db, { restaurantIds, now: now.toISOString() });
 }

@@ -6,7 +6,7 @@ import { found } from '../../../infra/http/found';
 import { normalisePhone } from '../../../infra/phone';
 import type { Tx } from '../../../infra/transaction';
 import { addOwner, removeEveryone } from '../members/members';
-import { changeKitchen, setPause } from './kitchen';
+import { setPause } from './kitchen';
 import {
   insertRestaurant,
   knowsTimezone,
@@ -50,7 +50,7 @@ export async function changeRestaurant(tx: Tx, id: string, { isPaused, ...change
   // The zone follows the pin, unless the owner has chosen another.
   const followsPin = stored.timezone === timezoneOf(stored);
   const impliedZone = followsPin ? timezoneOf({ ...stored, ...changes }) : stored.timezone;
-  return changeKitchen(tx, id, {
+  return updateRestaurant(tx.db, id, {
     ...changes,
     phone: changes.phone && normalisePhone(changes.phone, tx.installation),
     timezone: await checkTimezone(tx, changes.timezone ?? impliedZone),

@@ -1,12 +1,18 @@
-import { type BusyInput, type Kitchen, type PauseInput, topics } from '@food-delivery/contract';
-import { minutesAfter, nextReopening, rushAt, withOffset } from '@food-delivery/domain';
+import type { BusyInput, Kitchen, PauseInput } from '@food-delivery/contract';
+import {
+  earliestOf,
+  minutesAfter,
+  nextMidnight,
+  nextReopening,
+  rushAt,
+  withOffset,
+} from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Services } from '../../../infra/services';
-import { publish, type Tx } from '../../../infra/transaction';
+import type { Tx } from '../../../infra/transaction';
 import {
   hasHadOrders,
   lockRestaurant,
-  type RestaurantChanges,
   type RestaurantRow,
   updateRestaurant,
 } from './restaurant-store';
@@ -18,6 +24,7 @@ export async function viewKitchen(
   const now = clock.now();
   const { timezone, autoPausedAt } = restaurant;
   const { pausedUntil, busyUntil, ...rush } = rushAt(restaurant, now);
+  const nextOpeningAt = nextReopening(restaurant, now);
   const local = (time: string | null) => time && withOffset(time, timezone);
   return {
     ...rush,
@@ -26,21 +33,11 @@ export async function viewKitchen(
     pausedUntil: local(pausedUntil),
     autoPausedAt: local(autoPausedAt),
     busyUntil: local(busyUntil),
-    nextOpeningAt: withOffset(nextReopening(restaurant, now), timezone),
+    nextOpeningAt: withOffset(nextOpeningAt, timezone),
+    changesAt: local(
+      earliestOf([pausedUntil, busyUntil, nextOpeningAt, nextMidnight(timezone, now)]),
+    ),
   };
-}
-
-export function announceKitchenChange(tx: Tx, restaurantId: string): void {
-  publish(tx, topics.board(restaurantId), { type: 'kitchen' });
-}
-
-export function changeKitchen(
-  tx: Tx,
-  id: string,
-  changes: RestaurantChanges,
-): Promise<RestaurantRow> {
-  announceKitchenChange(tx, id);
-  return updateRestaurant(tx.db, id, changes);
 }
 
 /** Whoever pauses or resumes is at the board, so the count of missed orders starts again. */
@@ -52,7 +49,7 @@ export async function setPause(
   const restaurant = found(await lockRestaurant(tx.db, id));
   const timedEnd = minutes ? minutesAfter(tx.now, minutes) : null;
   const end = untilNextOpening ? nextReopening(restaurant, tx.now) : timedEnd;
-  return changeKitchen(tx, id, {
+  return updateRestaurant(tx.db, id, {
     isPaused,
     pausedUntil: isPaused ? end : null,
     autoPausedAt: null,
@@ -66,5 +63,5 @@ export function setBusy(
   { extraMinutes, forMinutes }: BusyInput,
 ): Promise<RestaurantRow> {
   const busyUntil = extraMinutes > 0 ? minutesAfter(tx.now, forMinutes) : null;
-  return changeKitchen(tx, id, { busyMinutes: extraMinutes, busyUntil });
+  return updateRestaurant(tx.db, id, { busyMinutes: extraMinutes, busyUntil });
 }

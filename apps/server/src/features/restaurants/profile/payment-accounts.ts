@@ -5,8 +5,7 @@ import { found } from '../../../infra/http/found';
 import type { PaymentProvider } from '../../../infra/payment-provider';
 import type { Tx } from '../../../infra/transaction';
 import { mailJob } from '../../notifications';
-import { changeKitchen } from './kitchen';
-import { lockRestaurant, type RestaurantRow } from './restaurant-store';
+import { lockRestaurant, type RestaurantRow, updateRestaurant } from './restaurant-store';
 
 /** A transfer cannot be taken back, so nobody is asked for one until the operator has approved. */
 export function onlinePaymentOf(
@@ -46,7 +45,7 @@ export async function setPaymentAccounts(
       `If this was not you, change your password and check the accounts and their QR codes at once:\n${tx.config.PUBLIC_URL}/app/kitchen/payments`,
     ].join('\n\n'),
   });
-  return changeKitchen(tx, restaurantId, { paymentAccounts: JSON.stringify(accounts) });
+  return updateRestaurant(tx.db, restaurantId, { paymentAccounts: JSON.stringify(accounts) });
 }
 
 export const describeAccount = ({ provider, accountName, accountNumber }: MoneyAccount) =>

@@ -1,5 +1,10 @@
-import type { Restaurant } from '@food-delivery/contract';
-import { type Availability, availabilityAt } from '@food-delivery/domain';
+import type { Promotion, Restaurant } from '@food-delivery/contract';
+import {
+  type Availability,
+  availabilityAt,
+  availabilityChangesAt,
+  earliestOf,
+} from '@food-delivery/domain';
 import type { Services } from '../../../infra/services';
 import { listDeals } from './deal-store';
 import { onlinePaymentOf } from './payment-accounts';
@@ -14,6 +19,18 @@ export function ratingOf({ starTotal, ratingCount }: RestaurantRow): number | nu
   return ratingCount === 0 ? null : Math.round((starTotal / ratingCount) * 10) / 10;
 }
 
+/** Of a restaurant's deals, those that have started, and when the clock next changes its storefront. */
+export function timelyPartsOf(row: RestaurantRow, deals: Promotion[], now: Date) {
+  const hasStarted = ({ startsAt }: Promotion) => new Date(startsAt) <= now;
+  return {
+    deals: deals.filter(hasStarted),
+    changesAt: earliestOf([
+      availabilityChangesAt(row, now),
+      ...deals.map((deal) => (hasStarted(deal) ? deal.endsAt : deal.startsAt)),
+    ]),
+  };
+}
+
 export async function viewRestaurant(
   { db, clock, payments }: Services,
   row: RestaurantRow,
@@ -24,6 +41,6 @@ export async function viewRestaurant(
     ...availabilityOf(row, now),
     rating: ratingOf(row),
     onlinePayment: onlinePaymentOf(row, payments),
-    deals: await listDeals(db, [row.id], now),
+    ...timelyPartsOf(row, await listDeals(db, [row.id], now), now),
   };
 }
