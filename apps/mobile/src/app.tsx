@@ -14,7 +14,6 @@ import { CrashScreen } from './shell/crash-screen';
 import { TooOldScreen } from './shell/too-old-screen';
 import { SchemeProvider } from './ui/color-scheme';
 import { DialogHost } from './ui/dialog-host';
-import { TapShield } from './ui/tap-shield';
 import { Toasts } from './ui/toasts';
 
 // A phone may wake the app with no screen, only to hand it a rider's position.
@@ -30,7 +29,6 @@ export function App() {
             {isTooOld ? <TooOldScreen /> : <AppNavigation />}
           </ErrorBoundary>
         </PersistQueryClientProvider>
-        <TapShield />
         <DialogHost />
         <Toasts />
         <StatusBar style="auto" />

@@ -9,6 +9,7 @@ import { setUser, useSession } from '../src/data/session-state';
 import { serverUrl } from '../src/platform/server-url';
 import { storage } from '../src/platform/storage';
 import { realFetch } from './network';
+import { press } from './press';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -36,9 +37,7 @@ export async function openApp(person?: { email: string }) {
   render(<App />);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
-  await user.press(await screen.findByRole(role, { name, disabled: false }));
-}
+export { press };
 
 export async function fill(label: string | RegExp, text: string) {
   await user.paste(await screen.findByLabelText(label), text);

@@ -16,6 +16,12 @@ jest.doMock('react-native/Libraries/AppState/AppState', asDefault(reactNative.Ap
 jest.doMock('react-native/Libraries/Linking/Linking', asDefault(reactNative.Linking));
 jest.doMock('react-native/Libraries/Share/Share', asDefault(reactNative.Share));
 jest.doMock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', asDefault({ LONG: 1 }));
+// Nothing is laid out here, so every view stays at the corner.
+jest.doMock('react-native/Libraries/Components/View/View', () => {
+  const view = jest.requireActual('@react-native/jest-preset/jest/mocks/View');
+  view.default.prototype.getBoundingClientRect = () => ({ x: 0, y: 0 });
+  return view;
+});
 jest.doMock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

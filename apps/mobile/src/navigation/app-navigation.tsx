@@ -6,6 +6,7 @@ import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
 import { navigationRef } from '../shell/navigation-ref';
 import { useScheme } from '../ui/color-scheme';
+import { unsettleControls } from '../ui/steady-press';
 import { useTheme } from '../ui/theme';
 import { usePreloadedOrdering } from './lazy-parts';
 import { linking } from './linking';
@@ -25,6 +26,7 @@ export function AppNavigation() {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onStateChange={unsettleControls}
       theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

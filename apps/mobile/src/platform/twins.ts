@@ -11,6 +11,7 @@ export type Twins = [
   Twin<typeof import('./files'), typeof import('./files.web')>,
   Twin<typeof import('./keep-awake'), typeof import('./keep-awake.web')>,
   Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
+  Twin<typeof import('./layout-changes'), typeof import('./layout-changes.web')>,
   Twin<typeof import('./payment-page'), typeof import('./payment-page.web')>,
   Twin<typeof import('./list-cell'), typeof import('./list-cell.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,

@@ -42,7 +42,11 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
         <Text variant="small">{message}</Text>
       </Stack>
       {action && (
-        <Pressable onPress={action.onPress} style={styles.action}>
+        <Pressable
+          commits={`${action.label} ${title ?? message}`}
+          onPress={action.onPress}
+          style={styles.action}
+        >
           <Text variant="label" tone={tone} align="center">
             {action.label}
           </Text>

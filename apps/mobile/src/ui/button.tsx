@@ -41,6 +41,7 @@ export function Button({
     <Pressable
       aria-label={trailing && `${label} ${trailing}`}
       {...props}
+      commits={props['aria-label'] ?? label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       style={[

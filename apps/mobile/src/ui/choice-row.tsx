@@ -27,6 +27,8 @@ export function ChoiceRow({ label, hint, trailing, mark, isChecked, ...props }: 
     <Pressable
       {...props}
       aria-checked={isChecked}
+      // A switch acts at once, while a checkbox or a radio waits for its form's button.
+      commits={props.role === 'switch' ? `${label} ${String(isChecked)}` : undefined}
       style={[styles.row, props.isDisabled && styles.disabled]}
     >
       {!isMarkLast && mark}

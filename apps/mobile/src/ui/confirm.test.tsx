@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '../i18n';
+import { press } from '../../test/press';
 import { confirm } from './confirm';
 import { DialogHost } from './dialog-host';
 import { Sheet } from './sheet';
@@ -22,11 +23,6 @@ function ask(title = 'Start a new cart?') {
   const onAnswer = jest.fn();
   act(() => void confirm({ title, confirmLabel: 'Clear cart' }).then(onAnswer));
   return onAnswer;
-}
-
-async function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => Promise.resolve());
 }
 
 test.each([

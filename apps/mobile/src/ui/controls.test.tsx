@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '../i18n';
+import { press } from '../../test/press';
 import { Button } from './button';
 import { Checkbox } from './checkbox';
 import { Picture } from './picture';
@@ -47,12 +48,12 @@ test('a password stays hidden until it is revealed', () => {
   expect(screen.getByLabelText('Password').props.secureTextEntry).toBe(false);
 });
 
-test('a stepper stops at its maximum, and offers Remove as its last step down', () => {
+test('a stepper stops at its maximum, and offers Remove as its last step down', async () => {
   const onChange = jest.fn();
   render(<QuantityStepper label="Adobo" value={1} min={0} max={1} onChange={onChange} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Increase Adobo' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Remove Adobo' }));
+  await press('Remove Adobo');
 
   expect(onChange.mock.calls).toEqual([[0]]);
 });

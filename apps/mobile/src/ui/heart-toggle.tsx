@@ -19,6 +19,7 @@ export function HeartToggle({ label, isChecked, onChange }: HeartToggleProps) {
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
+      commits={`${label} ${String(isChecked)}`}
       onPress={() => onChange(!isChecked)}
       style={styles.button}
     >

@@ -12,14 +12,23 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   isDisabled?: boolean;
+  /** For one that removes something. Others can be tapped in quick succession. */
+  isCommitting?: boolean;
 }
 
-export function IconButton({ icon, label, variant = 'quiet', ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'quiet',
+  isCommitting,
+  ...props
+}: IconButtonProps) {
   const fills = useButtonFills();
   return (
     <Pressable
       {...props}
       aria-label={label}
+      commits={isCommitting ? label : undefined}
       style={[styles.button, fills[variant], props.isDisabled && styles.disabled]}
     >
       <Icon icon={icon} tone={variant === 'quiet' ? 'default' : buttonInk[variant]} />

@@ -23,6 +23,8 @@ interface ListRowProps {
   tone?: Tone;
   /** Adds a chevron. A row that can be pressed must hold no other control. */
   onPress?: () => void;
+  /** For a row whose press acts at once, where most open something. */
+  isCommitting?: boolean;
 }
 
 export function ListRow({
@@ -34,6 +36,7 @@ export function ListRow({
   trailing,
   tone = 'neutral',
   onPress,
+  isCommitting,
 }: ListRowProps) {
   const { tones } = useTheme();
   const content = (
@@ -60,7 +63,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable onPress={onPress} style={styles.row}>
+    <Pressable commits={isCommitting ? title : undefined} onPress={onPress} style={styles.row}>
       {content}
       <Icon icon={ChevronRight} tone="muted" />
     </Pressable>

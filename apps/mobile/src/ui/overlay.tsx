@@ -1,15 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Backdrop } from './backdrop';
 import { makeStyles } from './theme';
 import { FloatingToasts } from './toasts';
 import { radius, space, stroke } from './tokens';
@@ -58,7 +50,7 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
           </Animated.View>
           <FloatingToasts layer="overlay" top={top} />
           {/* Comes last, so that a browser's focus lands in the panel. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Backdrop onPress={onClose} />
         </View>
       </KeyboardAvoidingView>
     </Modal>

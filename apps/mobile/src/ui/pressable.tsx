@@ -7,11 +7,14 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
+import { useSteadyPress } from './steady-press';
 import { makeStyles } from './theme';
 import { stroke, target } from './tokens';
 
 interface PressableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   onPress: () => void;
+  /** What a press would do, where it commits something. Mistaken presses are then ignored. */
+  commits?: string;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -31,21 +34,23 @@ function pressOnSpace(onPress: () => void) {
 export function Pressable({
   role = 'button',
   onPress,
+  commits,
   isDisabled = false,
   style,
   ...props
 }: PressableProps) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
+  const { isSettling, ...press } = useSteadyPress(commits, onPress);
   const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !isDisabled;
 
   return (
     <NativePressable
       {...props}
-      {...(needsSpaceKey ? pressOnSpace(onPress) : undefined)}
+      {...(needsSpaceKey ? pressOnSpace(press.onPress) : undefined)}
+      {...press}
       role={role}
       disabled={isDisabled}
-      onPress={() => onPress()}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
@@ -53,6 +58,7 @@ export function Pressable({
         style,
         !isDisabled && (isHovered || pressed) && styles.washed,
         pressed && styles.pressed,
+        isSettling && styles.settling,
       ]}
     />
   );
@@ -69,4 +75,5 @@ const useStyles = makeStyles(({ colors }) => ({
   // An inset shadow tints any background and follows any corner.
   washed: { boxShadow: `inset 0 0 0 999px ${colors.touch}` },
   pressed: { opacity: 0.75 },
+  settling: { pointerEvents: 'none' },
 }));

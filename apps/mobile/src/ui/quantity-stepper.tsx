@@ -28,6 +28,7 @@ export function QuantityStepper({ label, value, onChange, min = 1, max }: Quanti
       <IconButton
         icon={isRemoving ? Trash : Minus}
         label={t(isRemoving ? 'common.removeNamed' : 'common.decrease', { label })}
+        isCommitting={isRemoving}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />

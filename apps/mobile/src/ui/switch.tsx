@@ -19,6 +19,7 @@ export function Switch({ label, isChecked, onChange, isDisabled }: SwitchProps) 
       role="switch"
       aria-label={label}
       aria-checked={isChecked}
+      commits={`${label} ${String(isChecked)}`}
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={[styles.target, isDisabled && styles.disabled]}

@@ -80,6 +80,7 @@ function RiderSheet({ order, riders }: { order: Order; riders: QueryState<Rider[
                 <ListRow
                   key={riderId}
                   icon={Bike}
+                  isCommitting
                   tone={riderId === order.riderId ? 'success' : 'neutral'}
                   title={riderName}
                   subtitle={isOwner ? t('board.owner') : undefined}

@@ -3,7 +3,6 @@ import type { RoutedCommand } from '@food-delivery/domain';
 import { create } from 'zustand';
 import { giveCommand } from '../../../data/command-queue';
 import { onAccountChange } from '../../../data/session-state';
-import { ignoreDoubleTap } from '../../../ui/tap-shield';
 
 export type SheetKind =
   'accept' | 'reject' | 'assign' | 'callOff' | 'failDelivery' | 'void' | 'checkId' | 'more';
@@ -19,7 +18,6 @@ export const askAbout = (order: Order, kind: SheetKind) =>
 
 export function act(order: Order, command: RoutedCommand): void {
   closeOrderSheet();
-  ignoreDoubleTap();
   giveCommand(order, command);
 }
 

@@ -23,7 +23,11 @@ export function DealTicket({ restaurantId, deal }: DealTicketProps) {
   const isUsed = usePromoCode(restaurantId) === deal.code;
 
   return (
-    <Pressable onPress={() => setPromoCode(restaurantId, deal.code)} style={styles.ticket}>
+    <Pressable
+      commits={deal.code}
+      onPress={() => setPromoCode(restaurantId, deal.code)}
+      style={styles.ticket}
+    >
       <Icon icon={isUsed ? CircleCheck : TicketPercent} tone="success" />
       <Stack gap="none" style={styles.words}>
         <Text variant="label" tone="success">

@@ -11,7 +11,6 @@ import { Header } from '../../../ui/header';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
-import { ignoreDoubleTap } from '../../../ui/tap-shield';
 import { QueueNotices } from '../../common/order-actions/queue-notices';
 import { FoundOrders } from './found-orders';
 import { recordReceipt } from './record-receipt';
@@ -53,9 +52,7 @@ function QuickEntry({ order }: { order: Order }) {
       receiptNumber: order.receiptNumber,
     },
   );
-  const submit = submitWith(async (receipt) => {
-    if (await recordReceipt(order, receipt)) ignoreDoubleTap();
-  });
+  const submit = submitWith((receipt) => recordReceipt(order, receipt));
 
   return (
     <Row align="flex-end">

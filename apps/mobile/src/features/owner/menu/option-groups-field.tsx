@@ -101,6 +101,7 @@ function GroupFields({ index, children }: { index: number; children: ReactNode }
             </Stack>
             <IconButton
               icon={X}
+              isCommitting
               label={t('common.removeNamed', { label })}
               isDisabled={choices.length === 1}
               onPress={() => remove(at)}

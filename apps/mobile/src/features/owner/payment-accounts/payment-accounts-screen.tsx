@@ -86,6 +86,7 @@ export function PaymentAccountsScreen() {
                       />
                       <IconButton
                         icon={Trash}
+                        isCommitting
                         label={t('common.removeNamed', { label: account.provider })}
                         onPress={() => edit({ account, isRemoval: true })}
                       />

@@ -58,6 +58,7 @@ export function SpecialHoursField() {
                     />
                     <IconButton
                       icon={Trash}
+                      isCommitting
                       label={t('common.removeNamed', { label })}
                       onPress={() => onChange(others(entry))}
                     />

@@ -1,0 +1,99 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { Button } from './button';
+import { SETTLE_MS, unsettleControls } from './steady-press';
+
+const place = { y: 0, scrolled: 0 };
+const onPress = jest.fn();
+const button = (label = 'Deliver order 26') => <Button label={label} onPress={onPress} />;
+const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
+
+/** The control's own handlers, since a touch can be on its way when the control stops taking them. */
+const handlers = () => screen.UNSAFE_root.find(({ props }) => 'onPressIn' in props).props;
+const touch = () => act(() => handlers().onPressIn({ nativeEvent: {} }));
+const release = () => act(() => handlers().onPress());
+function tap() {
+  touch();
+  release();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  onPress.mockClear();
+  Object.assign(place, { y: 0, scrolled: 0 });
+  Object.defineProperties(View.prototype, {
+    offsetTop: { get: () => place.y, configurable: true },
+    getBoundingClientRect: { value: () => ({ x: 0, y: place.y - place.scrolled }) },
+  });
+  render(button());
+});
+afterEach(() => jest.useRealTimers());
+
+const DISTURBANCES = {
+  'changed its meaning': () => screen.rerender(button('Deliver order 27')),
+  moved: () => (place.y += 80),
+  'been uncovered': () => act(unsettleControls),
+};
+
+test('a control that has just appeared takes no tap, and one a moment later', () => {
+  wait(SETTLE_MS - 50);
+  tap();
+  expect(onPress).not.toHaveBeenCalled();
+
+  wait(50);
+  tap();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test.each(Object.entries(DISTURBANCES))('nor does one that has just %s', (_name, disturb) => {
+  wait(SETTLE_MS);
+  disturb();
+  wait(200);
+  tap();
+  expect(onPress).not.toHaveBeenCalled();
+
+  wait(SETTLE_MS);
+  tap();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test.each(Object.entries(DISTURBANCES))(
+  'nor one that has %s under the finger',
+  (_name, disturb) => {
+    wait(SETTLE_MS);
+    touch();
+    disturb();
+    wait(2 * SETTLE_MS);
+    release();
+
+    expect(onPress).not.toHaveBeenCalled();
+  },
+);
+
+test('a double tap is one press', () => {
+  wait(SETTLE_MS);
+  tap();
+  wait(200);
+  tap();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test("the person's own scrolling delays nothing", () => {
+  wait(SETTLE_MS);
+  place.scrolled = 300;
+  wait(100);
+  tap();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a key or a screen reader presses a new control at once, but not one whose meaning has just changed', () => {
+  release();
+  expect(onPress).toHaveBeenCalledTimes(1);
+
+  wait(SETTLE_MS);
+  DISTURBANCES['changed its meaning']();
+  release();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

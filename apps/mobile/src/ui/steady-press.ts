@@ -1,0 +1,91 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { GestureResponderEvent, View } from 'react-native';
+import { type Placed, watchPlace } from './watch-place';
+
+/** Longer than the gap in a double tap, and shorter than it takes to read a button and reach it. */
+export const SETTLE_MS = 400;
+
+const mounted = new Set<() => void>();
+
+/** For when controls are uncovered without having moved, as when a sheet or a screen closes. */
+export const unsettleControls = () => mounted.forEach((unsettle) => unsettle());
+
+function guardControl(view: Placed, showSettling: (isSettling: boolean) => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  /** Whether a key's press is ignored too. The focus follows a control that only moves. */
+  let stopsKeys = false;
+  let finger: 'none' | 'aimed' | 'misled' = 'none';
+
+  function unsettle() {
+    if (finger === 'aimed') finger = 'misled';
+    clearTimeout(timer);
+    showSettling(true);
+    timer = setTimeout(() => {
+      [timer, stopsKeys] = [undefined, false];
+      showSettling(false);
+    }, SETTLE_MS);
+  }
+
+  function changeMeaning() {
+    stopsKeys = true;
+    unsettle();
+  }
+
+  const place = watchPlace(view, unsettle);
+  mounted.add(unsettle);
+  unsettle();
+
+  return {
+    changeMeaning,
+    touch({ nativeEvent }: GestureResponderEvent) {
+      if ('key' in nativeEvent) finger = 'none';
+      else finger = timer ? 'misled' : 'aimed';
+    },
+    /** Whether this press was meant. The one after it is not, if it comes at once. */
+    admit(): boolean {
+      place.look();
+      const isMeant = finger === 'none' ? !stopsKeys : finger === 'aimed';
+      finger = 'none';
+      if (isMeant) changeMeaning();
+      return isMeant;
+    },
+    stop() {
+      clearTimeout(timer);
+      mounted.delete(unsettle);
+      place.stop();
+    },
+  };
+}
+
+/**
+ * Props for a control that commits something. A press is ignored if the control has just appeared,
+ * moved, been pressed or changed its `meaning`, since the finger was then aimed at something else.
+ * With no meaning, every press counts.
+ */
+export function useSteadyPress(meaning: string | undefined, onPress: () => void) {
+  const ref = useRef<View & Placed>(null);
+  const guard = useRef<ReturnType<typeof guardControl>>(undefined);
+  const isGuarded = meaning !== undefined;
+  const [isSettling, setIsSettling] = useState(isGuarded);
+
+  // Before the next effect, so that a control's first meaning is not taken for a change.
+  useLayoutEffect(() => guard.current?.changeMeaning(), [meaning]);
+  useLayoutEffect(() => {
+    if (!isGuarded || !ref.current) return;
+    guard.current = guardControl(ref.current, setIsSettling);
+    return () => {
+      guard.current?.stop();
+      guard.current = undefined;
+    };
+  }, [isGuarded]);
+
+  return {
+    ref,
+    /** It then lets touches pass, so that it never looks pressed by one that it ignores. */
+    isSettling: isGuarded && isSettling,
+    onPressIn: (event: GestureResponderEvent) => guard.current?.touch(event),
+    onPress() {
+      if (guard.current?.admit() ?? true) onPress();
+    },
+  };
+}
