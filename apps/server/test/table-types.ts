@@ -2,7 +2,7 @@ import ts from 'typescript';
 import type { Insertable, Selectable } from 'kysely';
 import type { Tables } from '../src/infra/db/database';
 
-/** Read by the compiler below, which finds it by this name. */
+/** @public Read by the compiler below, which finds it by this name. */
 export type TableTypes = {
   [Name in keyof Tables]: { read: Selectable<Tables[Name]>; written: Insertable<Tables[Name]> };
 };

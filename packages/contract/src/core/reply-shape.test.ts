@@ -1,5 +1,5 @@
+import { oneOf, shape } from '@food-delivery/domain/fields';
 import type { Endpoint } from './endpoint';
-import { oneOf, shape } from './fields';
 import { out, page } from './outputs';
 import { replyShapeOf } from './reply-shape';
 

@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import { screen } from '@testing-library/react-native';
+import { runCommand } from '../../../../../../scripts/lib/run-command';
 import { PASSWORD } from '../../../../../../packages/contract/test/town';
 import { fill, newTown, openApp, press } from '../../../../test/app';
 import { device } from '../../../../test/device';
@@ -41,13 +40,10 @@ test('with no network, signing in says that it cannot be done right now', async 
 
 test("the operator's link sets a new password and signs its holder in", async () => {
   const { email } = await newTown().signUp();
-  const cli = path.join(__dirname, '../../../../../dist/cli.mjs');
-  const printed = execFileSync(process.execPath, [cli, 'accounts', 'reset', email], {
-    env: { NODE_ENV: 'test', DATA_DIR: process.env.SERVER_DATA_DIR },
-  });
+  const printed = await runCommand(process.env.SERVER_DATA_DIR ?? '', 'accounts', 'reset', email);
   await openApp();
 
-  navigateWhenReady('ResetLink', { token: /reset\/(\S+)/.exec(printed.toString())?.[1] ?? '' });
+  navigateWhenReady('ResetLink', { token: /reset\/(\S+)/.exec(printed)?.[1] ?? '' });
   await fill('New password', 'kare-kare-with-bagoong');
   await press('Save and sign in');
 
