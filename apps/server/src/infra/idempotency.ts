@@ -13,9 +13,9 @@ export interface Idempotency {
   userId: string;
   key: string;
   /** A hash of the request, to tell a repeat from a key that is used for something else. */
-  fingerprint: string;
+  fingerprint: Buffer;
   /** Whether a stored fingerprint is of this same request. */
-  isRepeatOf: (fingerprint: string) => boolean;
+  isRepeatOf: (fingerprint: Buffer) => boolean;
 }
 
 const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']>) =>

@@ -1,7 +1,9 @@
 export const keysAndMembers = /* sql */ `
   -- A new table, since dropping a column would leave its copies of orders on the disk.
   create table kept_outcomes as
-    select user_id, key, fingerprint, order_id as result_id, refusal, created_at from idempotency_keys;
+    select user_id, created_at, order_id as result_id, key,
+      decode(left(fingerprint, 32), 'hex') as fingerprint, refusal
+    from idempotency_keys;
   drop table idempotency_keys;
   alter table kept_outcomes rename to idempotency_keys;
   alter table idempotency_keys

@@ -22,7 +22,7 @@ export interface InfraTables {
   idempotencyKeys: {
     userId: string;
     key: string;
-    fingerprint: string;
+    fingerprint: Buffer;
     /** What the first request made or changed. Null if it was refused. */
     resultId: string | null;
     refusal: ProblemDocument | null;
