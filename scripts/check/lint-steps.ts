@@ -4,8 +4,8 @@ import { runAll, type Step } from './step';
 const TYPE_CHECKS = {
   server: 'tsconfig.source.json',
   app: 'apps/mobile/tsconfig.source.json',
-  'service-worker': 'apps/mobile/service-worker',
   e2e: 'e2e',
+  'service-worker': 'apps/mobile/service-worker',
 };
 const SOURCE_FOLDERS = ['apps/server/src', 'apps/mobile/src', 'packages'];
 const LAYER_RULES = ['.dependency-cruiser.cjs', '.dependency-cruiser.folders.cjs'];

@@ -50,7 +50,7 @@ export async function chooseQuickSteps(changed: string[]): Promise<Step[]> {
     ].join('\n'),
   );
   return [
-    types,
+    { ...types, hasWorkers: true },
     ...ifAny(lintsAll ? ['.'] : present.filter((file) => CODE.test(file)), eslintQuickly),
     ...ifAny(lintsAll ? ['.'] : present, prettier),
     layers,

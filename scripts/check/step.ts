@@ -1,3 +1,4 @@
+import { Semaphore } from 'async-mutex';
 import type { Command, run } from '../lib/run';
 import { tallyOne, type Tally } from './tally';
 
@@ -18,8 +19,8 @@ export interface Step {
 }
 
 /** Runs every command, even after one fails, so that a single run shows all that is wrong. */
-export async function runAll({ run }: Turn, commands: Command[]) {
-  const results = [];
-  for (const command of commands) results.push(await run(command));
+export async function runAll({ run, cores }: Turn, commands: Command[]) {
+  const free = new Semaphore(cores);
+  const results = await Promise.all(commands.map((each) => free.runExclusive(() => run(each))));
   return tallyOne(results.every(Boolean));
 }
