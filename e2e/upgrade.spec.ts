@@ -265,9 +265,12 @@ async function leaveApp(page: Page) {
 }
 
 /** Opens the app with no network and only this in its storage. The session's cookie stays. */
-async function reopenWith({ page, expectError }: Person, disk: Record<string, string>) {
-  await expect.poll(() => keptBuilds(page)).toEqual(['one']);
+async function reopenWith({ page: before, expectError }: Person, disk: Record<string, string>) {
+  await expect.poll(() => keptBuilds(before)).toEqual(['one']);
   expectError('offline');
+  // A page that is only left may still write its cache a moment later.
+  await before.close();
+  const page = await before.context().newPage();
   await leaveApp(page);
   await page.context().setOffline(true);
   await page.evaluate(
