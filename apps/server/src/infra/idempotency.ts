@@ -11,7 +11,8 @@ const KEPT_SECONDS = 30 * DAY;
 
 export interface Idempotency {
   userId: string;
-  key: string;
+  /** A hash of the key that was sent. */
+  key: Buffer;
   /** A hash of the request, to tell a repeat from a key that is used for something else. */
   fingerprint: Buffer;
   /** Whether a stored fingerprint is of this same request. */

@@ -4,8 +4,9 @@ import { sha256 } from '../digest';
 import type { Idempotency } from '../idempotency';
 
 const MAX_KEY_LENGTH = 200;
-/** Every step of an order stores one, and half a SHA-256 is plenty to tell two requests apart. */
-const FINGERPRINT_BYTES = 16;
+
+/** Every step of an order stores two, and 16 bytes are plenty to tell one person's requests apart. */
+const shortHash = (text: string) => Buffer.from(sha256(text), 'hex').subarray(0, 16);
 
 /** The request's `Idempotency-Key`, if it has one. `body` is its checked input. */
 export function idempotencyOf(
@@ -18,14 +19,11 @@ export function idempotencyOf(
   if (key.length > MAX_KEY_LENGTH)
     throw invalidField('Idempotency-Key', 'too-long', MAX_KEY_LENGTH);
 
-  function hashOf(sent: unknown) {
-    const digest = sha256(JSON.stringify([request.url, partSent(body, sent)]));
-    return Buffer.from(digest, 'hex').subarray(0, FINGERPRINT_BYTES);
-  }
+  const hashOf = (sent: unknown) => shortHash(JSON.stringify([request.url, partSent(body, sent)]));
   const fingerprint = hashOf(request.body ?? {});
   // The keys that 0.1.0 stored were hashed with the defaults filled in.
   const isRepeatOf = (stored: Buffer) => stored.equals(fingerprint) || stored.equals(hashOf(body));
-  return { userId, key, fingerprint, isRepeatOf };
+  return { userId, key: shortHash(key), fingerprint, isRepeatOf };
 }
 
 const hasParts = (value: unknown): value is Record<string, unknown> =>

@@ -1,7 +1,8 @@
 export const keysAndMembers = /* sql */ `
   -- A new table, since dropping a column would leave its copies of orders on the disk.
   create table kept_outcomes as
-    select user_id, created_at, order_id as result_id, key,
+    select user_id, created_at, order_id as result_id,
+      substr(sha256(convert_to(key, 'UTF8')), 1, 16) as key,
       decode(left(fingerprint, 32), 'hex') as fingerprint, refusal
     from idempotency_keys;
   drop table idempotency_keys;

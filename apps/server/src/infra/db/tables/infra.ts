@@ -21,7 +21,7 @@ export interface InfraTables {
   };
   idempotencyKeys: {
     userId: string;
-    key: string;
+    key: Buffer;
     fingerprint: Buffer;
     /** What the first request made or changed. Null if it was refused. */
     resultId: string | null;
