@@ -11,11 +11,12 @@ const KEPT_SECONDS = 30 * DAY;
 
 export interface Idempotency {
   userId: string;
-  key: string;
+  /** A hash of the key that was sent. */
+  key: Buffer;
   /** A hash of the request, to tell a repeat from a key that is used for something else. */
-  fingerprint: string;
+  fingerprint: Buffer;
   /** Whether a stored fingerprint is of this same request. */
-  isRepeatOf: (fingerprint: string) => boolean;
+  isRepeatOf: (fingerprint: Buffer) => boolean;
 }
 
 const insertOutcome = prepare((db, outcome: Insertable<Tables['idempotencyKeys']>) =>

@@ -21,8 +21,8 @@ export interface InfraTables {
   };
   idempotencyKeys: {
     userId: string;
-    key: string;
-    fingerprint: string;
+    key: Buffer;
+    fingerprint: Buffer;
     /** What the first request made or changed. Null if it was refused. */
     resultId: string | null;
     refusal: ProblemDocument | null;
