@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 interface Taps {
   /** The wait before each tap. */
@@ -12,8 +12,8 @@ interface Taps {
  * busy machine cannot stretch a wait past the app's own. It returns once the finger is aimed.
  */
 export async function aimAt(control: Locator, taps: Taps) {
-  // A trial waits until the control takes presses.
-  await control.click({ trial: true });
+  await control.scrollIntoViewIfNeeded();
+  await expect(control, 'it takes presses').not.toHaveCSS('pointer-events', 'none');
   const finger = await control.evaluateHandle((element, { waitsMs, onceGone }) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     const at = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true, cancelable: true };
