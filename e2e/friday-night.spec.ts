@@ -245,11 +245,14 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
   await ben.api.updateMe({ body: { name: 'Second Rider' } });
   const farAway = at({ lat: town.home.lat + 0.0265, lng: town.home.lng });
   const { page: board } = await openAs(shop.owner, 'tablet');
-  const { page: first } = await openAs(ana, 'phone', {
+  const { page: first, expectError: expectOfFirst } = await openAs(ana, 'phone', {
     permissions: ['geolocation'],
     geolocation: farAway,
   });
   const { page: second, expectError } = await openAs(ben, 'phone');
+  // That is how a rider learns that an order has gone to the other.
+  for (const allow of [expectOfFirst, expectError])
+    allow({ status: 404, path: /^\/orders\/[^/]+$/ });
   const { page } = await openAs(customer, 'phone');
 
   await test.step('the rider sees what to collect and the change', async () => {
@@ -279,6 +282,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(board, 'More for order 1');
     await press(board, 'Change rider');
     await press(board, 'Second Rider');
+    await expect(text(first, 'Order 1 is no longer yours to deliver.')).toBeVisible();
     await expect(heading(first, 'No deliveries right now')).toBeVisible();
     await expect(riderMarker(page)).toBeHidden();
     await press(second, 'Delivered, order 1');

@@ -3,7 +3,7 @@ import { SAMPLE_PASSWORD, sampleEmail } from '../../apps/server/src/demo/sample-
 import { createTown, PASSWORD, type Town } from '../../packages/contract/test/town';
 import { runCommand } from '../../scripts/lib/run-command';
 import type { RunningServer, ServerOptions } from '../../scripts/lib/start-server';
-import { openBusyShop } from './busy-shop';
+import { type BusyShop, openBusyShop } from './busy-shop';
 import { placeOrders } from './scene-orders';
 
 /** The sample town, where orders wait for as long as a tour takes. */
@@ -31,6 +31,31 @@ async function settleCustomer(town: Town) {
   return { ...person, addressId: address.id };
 }
 
+/** Rides for a second restaurant too, so their cards and their cash say which. */
+async function hireSharedRider(town: Town, shop: BusyShop) {
+  const sharedRider = await shop.hire({ isRider: true });
+  await sharedRider.api.updateMe({ body: { name: 'Second Rider' } });
+  const otherShop = await town.openShop({ name: 'Lugawan ni Mang Tomas' });
+  const secondJob = { email: sharedRider.email, isRider: true };
+  await sharedRider.api.joinStaff({
+    body: await otherShop.owner.api.inviteStaff({ params: otherShop.params, body: secondJob }),
+  });
+  const neighbour = await town.newCustomer();
+  for (const isDelivered of [true, false]) {
+    const { id: orderId } = await otherShop.advance(
+      await otherShop.order(neighbour),
+      'accept',
+      'ready',
+    );
+    const step = { params: { orderId }, idempotencyKey: '' };
+    await sharedRider.api.assignOrder({ ...step, body: { riderId: sharedRider.id } });
+    if (isDelivered)
+      await sharedRider.api.dispatchOrder(step).then(() => sharedRider.api.deliverOrder(step));
+  }
+
+  return sharedRider;
+}
+
 /** Adds to the sample town a restaurant in mid-rush, and people who have nothing yet. */
 export async function setScene(server: RunningServer) {
   const town = createTown(server.url);
@@ -40,7 +65,7 @@ export async function setScene(server: RunningServer) {
   const orders = await placeOrders(shop, customer, rider);
   const invite = await shop.owner.api.inviteStaff({
     params: shop.params,
-    body: { email: 'juan.miguel.evangelista@example.test', isRider: false },
+    body: { email: 'juan.miguel.evangelista@example.test', isKitchen: true, isRider: true },
   });
 
   const prankster = await settleCustomer(town);
@@ -68,6 +93,7 @@ export async function setScene(server: RunningServer) {
       newOwner: account(emptyShop.owner),
       sampleOwner: sample('owner'),
       rider: account(rider),
+      sharedRider: account(await hireSharedRider(town, shop)),
       sampleRider: sample('rider'),
     },
   };

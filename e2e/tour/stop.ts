@@ -5,6 +5,7 @@ import type {
   OrderingTabParams,
   RootParams,
 } from '../../apps/mobile/src/shell/routes';
+import type { ExpectedError } from '../support/watch-errors';
 import type { Scene } from './scene';
 
 /** Every route that draws a screen. The other two only hold tabs. */
@@ -24,6 +25,8 @@ export interface Stop {
   state?: string;
   /** What the visitor does before going there, such as filling a cart. */
   before?: Step;
+  /** The request that the server is meant to refuse there. */
+  refusal?: ExpectedError;
   /** Sheets and other views, opened in turn. None may change anything on the server. */
   views?: Record<string, Step>;
 }

@@ -83,6 +83,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             await look({ ...visitor, name: nameOf(screen, stop.state, view) });
           }
 
+          if (stop.refusal) visitor.expectError(stop.refusal);
           if (stop.before) {
             await mendServer(visitor);
             await stop.before(page);

@@ -52,7 +52,15 @@ export const entranceStops = (({ shop, emptyShop, inviteToken, mail }, t) => {
       },
     ],
     ResetLink: [{ who: 'guest', path: '/app/reset/any-token' }],
-    Join: [{ who: 'guest', path: `/app/join/${inviteToken}` }],
+    Join: [
+      { who: 'guest', path: `/app/join/${inviteToken}` },
+      {
+        who: 'guest',
+        state: 'used',
+        path: '/app/join/any-token',
+        refusal: { status: 404, path: /invites/ },
+      },
+    ],
     Privacy: [{ who: 'guest', path: '/app/privacy' }],
     DeleteAccount: [{ who: 'guest', path: '/app/delete-account' }],
     Link: [

@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
-import type { Order } from '../../../packages/contract/src';
+import type { Order, StaffMember } from '../../../packages/contract/src';
 import { button } from '../../support/actions';
 import { pressing, starting } from '../steps';
 import type { Leg, Stop } from '../stop';
+
+/** Only an upgrade marks a rider so, and the tour's town is new. */
+const markRidersUnconfirmed = (page: Page) =>
+  page.route('**/restaurants/*/staff', async (route) => {
+    const list = (await (await route.fetch()).json()) as { items: StaffMember[] };
+    const items = list.items.map((member) => ({ ...member, isKitchenUnconfirmed: member.isRider }));
+    await route.fulfill({ json: { ...list, items } });
+  });
 
 export const kitchenStops = (({ orders }, t) => {
   const actionOn = (action: string, { number }: Order) => t('board.actionOn', { action, number });
@@ -52,6 +60,12 @@ export const kitchenStops = (({ orders }, t) => {
         },
       },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/orders' },
+      {
+        who: 'sampleOwner',
+        state: 'question',
+        before: markRidersUnconfirmed,
+        path: '/app/kitchen/orders',
+      },
     ],
     OrderDetail: [
       detail('preparing', { cancel: pressing(t('board.action.callOff')) }),
@@ -69,6 +83,7 @@ export const kitchenStops = (({ orders }, t) => {
           failed: pressing(starting(t('rider.couldNotDeliver'))),
         },
       },
+      { who: 'sharedRider', state: 'shared', path: '/app/kitchen/deliveries' },
       { who: 'sampleRider', state: 'empty', path: '/app/kitchen/deliveries' },
     ],
     PastOrders: [
@@ -86,6 +101,7 @@ export const kitchenStops = (({ orders }, t) => {
         views: { receive: pressing(t('cash.receiveFrom', { name: 'Sample Rider' })) },
       },
       { who: 'rider', state: 'rider', path: '/app/kitchen/cash' },
+      { who: 'sharedRider', state: 'shared', path: '/app/kitchen/cash' },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/cash' },
     ],
     Settle: [

@@ -54,7 +54,10 @@ export const ownerStops = (({ shop }, t) => {
       month: (page) => choose(page, t('reports.preset.month')),
       dates: pressing(starting(`${t('reports.dates')},`)),
     }),
-    More: [{ who: 'sampleOwner', path: '/app/kitchen/more' }],
+    More: [
+      { who: 'sampleOwner', path: '/app/kitchen/more' },
+      { who: 'sharedRider', state: 'rider', path: '/app/kitchen/more' },
+    ],
     RestaurantSettings: [
       {
         who: 'sampleOwner',

@@ -33,6 +33,7 @@ export const NOTIFICATION_KINDS = [
   'order-delayed',
   'order-cancelled',
   'delivery-assigned',
+  'delivery-withdrawn',
   'auto-paused',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -58,6 +59,8 @@ export type LiveEvent =
   | { type: 'order'; orderId: string; status: OrderStatus; version: number }
   /** The restaurant was paused, resumed or made busy, or something sold out. */
   | { type: 'kitchen' }
+  /** Someone joined or left the restaurant, or a switch of theirs was set. */
+  | { type: 'staff' }
   /** Cash was handed over, or a customer said where a refund goes. */
   | { type: 'money' }
   | ({ type: 'rider' } & RiderLocation)

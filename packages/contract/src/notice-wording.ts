@@ -66,6 +66,7 @@ const NOTICES: Record<
     'order-delayed': ['Your order will take a little longer', `See the new time from ${name}.`],
     'order-cancelled': [`Order ${number} was cancelled`, name],
     'delivery-assigned': [`Order ${number} is yours to deliver`, name],
+    'delivery-withdrawn': [`Order ${number} is no longer yours to deliver`, name],
     'auto-paused': [`${name} is paused`, 'Two orders in a row went unanswered. Tap to resume.'],
   }),
   fil: ({ name, number, status }) => ({
@@ -83,6 +84,7 @@ const NOTICES: Record<
     'order-delayed': ['Medyo matatagalan ang order mo', `Tingnan ang bagong oras mula sa ${name}.`],
     'order-cancelled': [`Kinansela ang order ${number}`, name],
     'delivery-assigned': [`Ikaw ang maghahatid ng order ${number}`, name],
+    'delivery-withdrawn': [`Hindi na ikaw ang maghahatid ng order ${number}`, name],
     'auto-paused': [
       `Naka-pause ang ${name}`,
       'Dalawang magkasunod na order ang hindi nasagot. I-tap para ituloy.',

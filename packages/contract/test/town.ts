@@ -102,7 +102,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       });
     }
 
-    async function hire({ isRider = false, isKitchen = true } = {}) {
+    async function hire({ isRider = false, isKitchen = !isRider } = {}) {
       const person = await signUp('customer', isRider ? 'Sample Rider' : 'Sample Cook');
       const invite = await owner.api.inviteStaff({
         params,

@@ -5,14 +5,16 @@ import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
 import { showToast } from '../platform/toast';
 import { api } from './api';
+import { reloadCash } from './cash';
 import { useConnection } from './connection';
-import { catchUpOn, storeOrder } from './order-cache';
+import { catchUpOn } from './fetch-order';
+import { storeOrder } from './order-cache';
 import { type QueuedCommand, replayCommands } from './replay-commands';
 import { serverNow } from './server-time';
 import { createUserStore } from './user-store';
 
 /** A command that the server refused. It stays on show until someone dismisses it. */
-interface DroppedCommand extends QueuedCommand {
+export interface DroppedCommand extends QueuedCommand {
   code: ProblemCode;
 }
 
@@ -60,6 +62,8 @@ function drop(queued: QueuedCommand, code: ProblemCode) {
   if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
   remove(queued);
   catchUpOn(queued.orderId);
+  // The server notes the cash of a Delivered that it refuses.
+  if (queued.command.type === 'deliver') void reloadCash();
   showToast({
     kind: 'error',
     title: i18n.t('errors.commandDropped', { number: queued.orderNumber }),

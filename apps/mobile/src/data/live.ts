@@ -14,31 +14,37 @@ type Listener = (message: ServerMessage) => void;
 const listenersByTopic = new Map<string, Set<Listener>>();
 let send: ((message: ClientMessage) => void) | undefined;
 
+function listenTo(topic: string, listener: Listener): () => void {
+  const listeners = listenersByTopic.get(topic) ?? new Set();
+  if (listeners.size === 0) send?.({ type: 'subscribe', topic });
+  listenersByTopic.set(topic, listeners.add(listener));
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size > 0) return;
+    listenersByTopic.delete(topic);
+    send?.({ type: 'unsubscribe', topic });
+  };
+}
+
 /**
- * Hears a topic's events. `subscribed` comes first, and again after every gap in the feed: that is
- * the moment to refetch.
+ * Hears the events of a topic, or of several. `subscribed` comes first, and again after every gap
+ * in the feed: that is the moment to refetch.
  */
-export function useLiveTopic(topic: string | undefined, listener: Listener): void {
+export function useLiveTopic(topics: string | string[] | undefined, listener: Listener): void {
   const hear = useEffectEvent(listener);
+  const names = [topics ?? []].flat().join(' ');
   useEffect(() => {
-    if (!topic) return;
-    const onMessage: Listener = (message) => hear(message);
-    const listeners = listenersByTopic.get(topic) ?? new Set();
-    if (listeners.size === 0) send?.({ type: 'subscribe', topic });
-    listenersByTopic.set(topic, listeners.add(onMessage));
-    return () => {
-      listeners.delete(onMessage);
-      if (listeners.size > 0) return;
-      listenersByTopic.delete(topic);
-      send?.({ type: 'unsubscribe', topic });
-    };
-  }, [topic]);
+    if (!names) return;
+    const stops = names.split(' ').map((topic) => listenTo(topic, (message) => hear(message)));
+    return () => stops.forEach((stop) => stop());
+  }, [names]);
 }
 
 /** Keeps one socket up for the signed-in person until the returned function is called. */
 export function openLiveConnection(): () => void {
   let token = '';
   let isPongOwed = false;
+  const refused = new Set<string>();
 
   async function address() {
     token = await accessToken();
@@ -58,8 +64,16 @@ export function openLiveConnection(): () => void {
     useConnection.setState({ isLive: false });
   }
 
+  // A right can be switched off and on again before the app has seen it go.
+  function askAgain() {
+    for (const topic of listenersByTopic.keys())
+      if (refused.has(topic)) write({ type: 'subscribe', topic });
+    refused.clear();
+  }
+
   socket.onopen = () => {
     send = write;
+    refused.clear();
     write({ type: 'auth', token });
     for (const topic of listenersByTopic.keys()) write({ type: 'subscribe', topic });
     write({ type: 'ping' });
@@ -76,7 +90,9 @@ export function openLiveConnection(): () => void {
     if (message.type === 'pong') learnServerTime(message.now);
     if (message.type === 'authenticated') useConnection.setState({ isLive: true, isOnline: true });
     if (message.type === 'error' && message.code === 'unauthenticated') discardAccessToken(token);
+    if (message.type === 'resync') askAgain();
     if ('topic' in message && message.topic) {
+      if (message.type === 'error') refused.add(message.topic);
       for (const listener of listenersByTopic.get(message.topic) ?? []) listener(message);
     }
   };

@@ -1,110 +1,131 @@
-import type { Order, Page } from '@food-delivery/contract';
-import { isKnownToRestaurant } from '@food-delivery/domain';
-import type { InfiniteData } from '@tanstack/react-query';
-import { api } from './api';
-import { queryClient, refetchAfresh } from './query-client';
-import { currentUserId } from './session-state';
+import type { Order } from '@food-delivery/contract';
+import type { QueryKey } from '@tanstack/react-query';
+import {
+  areSame,
+  isIn,
+  newer,
+  ordersOn,
+  type Pages,
+  placeIn,
+  placeInPages,
+  replaceIn,
+  revisePages,
+} from './order-lists';
+import { discardQueries, queryClient, refetchAfresh } from './query-client';
+import { onAccountChange } from './session-state';
+import { asSeenNow, type Belongs, isMine, isMyDelivery, isOnBoardOf } from './sight';
 
+/** Every place where the device keeps an order. Screens hold an order's id, and never a copy. */
 export const orderKeys = {
   all: ['orders'],
   one: (orderId: string) => ['orders', 'one', orderId],
   board: (restaurantId: string) => ['orders', 'board', restaurantId],
+  deliveries: ['orders', 'deliveries'],
   mine: ['orders', 'mine'],
   searches: ['orders', 'search'],
 } as const;
 
-type Pages = InfiniteData<Page<Order>>;
+const SINGLES = ['orders', 'one'];
+const PLAIN_LISTS = [['orders', 'board'], orderKeys.deliveries];
+const PAGED_LISTS = [orderKeys.mine, orderKeys.searches];
 
-/** Replies and events cross on the network, so the version decides and not the order of arrival. */
-export const newer = (known: Order | undefined, heard: Order) =>
-  known && known.version >= heard.version ? known : heard;
-
-const replaceIn = (orders: Order[], heard: Order) =>
-  orders.map((order) => (order.id === heard.id ? newer(order, heard) : order));
-
-const isIn = (orders: Order[], heard: Order) => orders.some(({ id }) => id === heard.id);
-
-/** A finished order is never added: it may be weeks old, and only the server knows the list's range. */
-function upsert(orders: Order[], heard: Order): Order[] {
-  return isIn(orders, heard) || heard.closedAt ? replaceIn(orders, heard) : [heard, ...orders];
+function loaded<Data>(...prefixes: QueryKey[]) {
+  return prefixes
+    .flatMap((queryKey) => queryClient.getQueriesData<Data>({ queryKey }))
+    .flatMap(([key, data]) => (data ? [{ key, data }] : []));
 }
 
-function replaceInPages({ pages, pageParams }: Pages, heard: Order): Pages {
-  return {
-    pageParams,
-    pages: pages.map((page) => ({ ...page, items: replaceIn(page.items, heard) })),
-  };
+const listedOrders = () => [
+  ...loaded<Order[]>(...PLAIN_LISTS).flatMap(({ data }) => data),
+  ...loaded<Pages>(...PAGED_LISTS).flatMap(({ data }) => ordersOn(data)),
+];
+
+export const cachedOrders = () => [
+  ...listedOrders(),
+  ...loaded<Order>(SINGLES).map(({ data }) => data),
+];
+
+/** The latest copy of an order that the device has. */
+export function findOrder(orderId: string): Order | undefined {
+  return listedOrders().reduce(
+    (latest, order) =>
+      order.id === orderId && order.version > (latest?.version ?? 0) ? order : latest,
+    queryClient.getQueryData<Order>(orderKeys.one(orderId)),
+  );
 }
 
-/** An order that is older than everything loaded belongs to a page that is yet to come. */
-function upsertInPages({ pages, pageParams }: Pages, heard: Order): Pages {
-  const loaded = pages.flatMap(({ items }) => items);
-  const isNew = !isIn(loaded, heard) && heard.placedAt >= (loaded.at(-1)?.placedAt ?? '');
-  return {
-    pageParams,
-    pages: pages.map((page, index) => ({
-      ...page,
-      items: isNew && index === 0 ? [heard, ...page.items] : replaceIn(page.items, heard),
-    })),
-  };
+/** Replaces every copy of every order, or removes those for which `revise` gives nothing. */
+function reviseCopies(revise: (order: Order) => Order | undefined) {
+  const reviseList = (orders: Order[]) => orders.flatMap((order) => revise(order) ?? []);
+  const isChanged = (orders: Order[]) => !areSame(orders, reviseList(orders));
+  for (const { key, data } of loaded<Order[]>(...PLAIN_LISTS))
+    if (isChanged(data)) queryClient.setQueryData(key, reviseList(data));
+  for (const { key, data } of loaded<Pages>(...PAGED_LISTS))
+    if (isChanged(ordersOn(data))) queryClient.setQueryData(key, revisePages(data, reviseList));
+  for (const { key, data } of loaded<Order>(SINGLES)) {
+    const revised = revise(data);
+    if (revised === data) continue;
+    discardQueries({ queryKey: key });
+    if (revised) queryClient.setQueryData(key, revised);
+  }
 }
 
-const listsInFlight = new Set<Order[]>();
+type News = (orders: Order[], belongs: Belongs) => Order[];
 
-/** Adds to a list whatever was heard while it was on its way, which it may predate. */
+const listsInFlight = new Set<News[]>();
+
+/** Applies to a list whatever was learnt while it was on its way, which it may predate. */
 export async function withLaterNews<List extends { items: Order[] }>(
   fetching: Promise<List>,
-  belongs: (order: Order) => boolean,
+  belongs: Belongs,
 ): Promise<List> {
-  const news: Order[] = [];
+  const news: News[] = [];
   listsInFlight.add(news);
   const list = await fetching.finally(() => listsInFlight.delete(news));
-  return { ...list, items: news.filter(belongs).reduce(upsert, list.items) };
+  const items = news.reduce((orders, apply) => apply(orders, belongs), list.items);
+  return { ...list, items: items.flatMap((order) => asSeenNow(order) ?? []) };
 }
 
-export const isOnBoardOf = (restaurantId: string) => (order: Order) =>
-  order.restaurantId === restaurantId && isKnownToRestaurant(order);
+/** The last version of each order that has left sight, so that a late reply cannot bring it back. */
+const lostVersions = new Map<string, number>();
+onAccountChange(() => lostVersions.clear());
 
-export const isMine = (order: Order) => order.customerId === currentUserId();
+export const isLost = (orderId: string, version: number) =>
+  version <= (lostVersions.get(orderId) ?? 0);
 
-/** Puts an order that the server has just given into every view of it. */
-export function storeOrder(order: Order): void {
-  for (const news of listsInFlight) news.push(order);
-  queryClient.setQueryData<Order>(orderKeys.one(order.id), (known) => newer(known, order));
-  if (isKnownToRestaurant(order)) {
-    const board = orderKeys.board(order.restaurantId);
-    const shown = queryClient.setQueryData<Order[]>(
-      board,
-      (orders) => orders && upsert(orders, order),
-    );
-    if (shown && !isIn(shown, order)) void refetchAfresh(board);
-  }
+/** Removes an order that the person can no longer see. A later version is one that has come back. */
+export function forgetOrder(orderId: string, upToVersion: number): void {
+  if (!isLost(orderId, upToVersion)) lostVersions.set(orderId, upToVersion);
+  const isKept = ({ id, version }: Order) => id !== orderId || version > upToVersion;
+  for (const news of listsInFlight) news.push((orders) => orders.filter(isKept));
+  reviseCopies((order) => (isKept(order) ? order : undefined));
+}
+
+/** Cuts every copy down to the person's present rights. */
+export function narrowOrders(): void {
+  lostVersions.clear();
+  reviseCopies(asSeenNow);
+}
+
+/** Puts an order that the server has just given into every list where it belongs, and no other. */
+export function storeOrder(heard: Order): void {
+  const order = asSeenNow(newer(findOrder(heard.id), heard));
+  if (!order || isLost(order.id, order.version)) return;
+  for (const news of listsInFlight) news.push((orders, belongs) => placeIn(orders, order, belongs));
+
+  const place = (key: QueryKey, belongs: Belongs) =>
+    queryClient.setQueryData<Order[]>(key, (orders) => orders && placeIn(orders, order, belongs));
+  queryClient.setQueryData(orderKeys.one(order.id), order);
+  place(orderKeys.deliveries, isMyDelivery);
+
+  const [board, isOnBoard] = [orderKeys.board(order.restaurantId), isOnBoardOf(order.restaurantId)];
+  const shown = place(board, isOnBoard);
+  if (shown && isOnBoard(order) && !isIn(shown, order)) void refetchAfresh(board);
+
   queryClient.setQueriesData<Pages>(
     { queryKey: orderKeys.searches },
-    (found) => found && replaceInPages(found, order),
+    (found) => found && revisePages(found, (orders) => replaceIn(orders, order)),
   );
-  if (isMine(order)) {
-    queryClient.setQueryData<Pages>(
-      orderKeys.mine,
-      (pages) => pages && upsertInPages(pages, order),
-    );
-  }
-}
-
-export function findListedOrder(orderId: string): Order | undefined {
-  const boards = queryClient.getQueriesData<Order[]>({ queryKey: ['orders', 'board'] });
-  const mine = queryClient.getQueryData<Pages>(orderKeys.mine)?.pages ?? [];
-  return [
-    ...boards.flatMap(([, orders]) => orders ?? []),
-    ...mine.flatMap(({ items }) => items),
-  ].find(({ id }) => id === orderId);
-}
-
-/** Fetches one order, unless this version of it is already here. */
-export function catchUpOn(orderId: string, version = Infinity): void {
-  if ((findListedOrder(orderId)?.version ?? 0) >= version) {
-    const shown = queryClient.getQueryData<Order>(orderKeys.one(orderId));
-    if (!shown || shown.version >= version) return;
-  }
-  api.getOrder({ params: { orderId } }).then(storeOrder, () => refetchAfresh(orderKeys.all));
+  if (isMine(order))
+    queryClient.setQueryData<Pages>(orderKeys.mine, (pages) => pages && placeInPages(pages, order));
 }

@@ -1,15 +1,13 @@
-import { everyPage, type Order, type OrderFilter } from '@food-delivery/contract';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { everyPage, type Order, type OrderFilter, problem } from '@food-delivery/contract';
+import { keepPreviousData, notifyManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { api } from './api';
 import { useConnection } from './connection';
-import {
-  findListedOrder,
-  isMine,
-  isOnBoardOf,
-  newer,
-  orderKeys,
-  withLaterNews,
-} from './order-cache';
+import { fetchOrder } from './fetch-order';
+import { findOrder, orderKeys, withLaterNews } from './order-cache';
+import { keepNewer, newer } from './order-lists';
+import { queryClient } from './query-client';
+import { isMine, isOnBoardOf } from './sight';
 
 const POLL_MS = 4_000;
 /** Even a healthy socket is not trusted for longer than this. */
@@ -27,19 +25,22 @@ export function useOrder(orderId: string) {
   return useQuery({
     ...useLivePolling(),
     queryKey: orderKeys.one(orderId),
-    queryFn: () => api.getOrder({ params: { orderId } }),
-    initialData: () => findListedOrder(orderId),
+    async queryFn() {
+      const order = await fetchOrder(orderId);
+      if (!order) throw problem('not-found');
+      return order;
+    },
+    initialData: () => findOrder(orderId),
     structuralSharing: (known, heard) => newer(known as Order | undefined, heard as Order),
   });
 }
 
-/** An unchanged order stays the same object, so that one event redraws one card. */
-function keepNewer(known: Order[] = [], heard: Order[]): Order[] {
-  const knownById = new Map(known.map((order) => [order.id, order]));
-  const merged = heard.map((order) => newer(knownById.get(order.id), order));
-  const isSame = merged.length === known.length && merged.every((order, at) => order === known[at]);
-  return isSame ? known : merged;
-}
+const onCacheChange = (listener: () => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
+
+/** Follows an order that some list has loaded, and asks the server nothing. */
+export const useCachedOrder = (orderId: string) =>
+  useSyncExternalStore(onCacheChange, () => findOrder(orderId));
 
 /** The board as the server has it. `useWithPending` adds what is still in the queue. */
 export function useBoardOrders(restaurantId: string) {

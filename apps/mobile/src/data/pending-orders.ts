@@ -1,19 +1,9 @@
-import { membershipOf, type Order, type User } from '@food-delivery/contract';
-import {
-  type Actor,
-  actorIn,
-  canCommand,
-  changesOf,
-  minutesAfter,
-  USUAL_WAIT_SECONDS,
-} from '@food-delivery/domain';
+import type { Order } from '@food-delivery/contract';
+import { canCommand, changesOf, minutesAfter, USUAL_WAIT_SECONDS } from '@food-delivery/domain';
 import { useCallback } from 'react';
 import { usePendingCommands } from './command-queue';
 import { useUser } from './session-state';
-
-export function actorOf(order: Order, user: User): Actor {
-  return actorIn(order, user, membershipOf(user, order.restaurantId));
-}
+import { actorOf } from './sight';
 
 export type ShownOrder = Order & { isPending?: true };
 

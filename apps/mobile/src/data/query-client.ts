@@ -1,8 +1,14 @@
 import { endpoints, replyShapeOf } from '@food-delivery/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   type PersistQueryClientOptions,
+  persistQueryClientSave,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
@@ -60,4 +66,17 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 export async function refetchAfresh(queryKey: QueryKey): Promise<void> {
   await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** `removeQueries` alone would leave their data on any screen that is showing it. */
+export function discardQueries(filters: QueryFilters): void {
+  for (const query of queryClient.getQueryCache().findAll(filters))
+    query.setState({ data: undefined, status: 'pending' });
+  queryClient.removeQueries(filters);
+}
+
+/** Saving waits its turn for up to a second, and the app may be closed before then. */
+export function rewriteSavedCache(): void {
+  storage.remove(CACHE_KEY);
+  void persistQueryClientSave({ queryClient, ...persistOptions });
 }

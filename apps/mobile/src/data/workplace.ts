@@ -1,4 +1,6 @@
 import type { Membership } from '@food-delivery/contract';
+import { canRide } from '@food-delivery/domain';
+import { useShallow } from 'zustand/react/shallow';
 import { useSession } from './session-state';
 import { createUserStore } from './user-store';
 
@@ -8,16 +10,25 @@ export function chooseWorkplace(restaurantId: string): void {
   choice.update(() => ({ restaurantId }));
 }
 
-/** The restaurant that the restaurant side shows, if the person belongs to any. */
-export function useWorkplaceIfAny(): Membership | undefined {
-  const chosenId = choice.use((state) => state.restaurantId);
-  const memberships = useSession((state) => state.user?.memberships);
-  return memberships?.find(({ restaurantId }) => restaurantId === chosenId) ?? memberships?.[0];
+function usePlacesWhere(isWanted: (membership: Membership) => boolean): Membership[] {
+  return useSession(useShallow(({ user }) => user?.memberships.filter(isWanted) ?? []));
 }
 
-/** For screens that the navigator shows only to a restaurant's members. */
+export const useKitchens = () => usePlacesWhere(({ isKitchen }) => isKitchen);
+
+/** Where the person can be given a delivery. Deliveries shows them all at once. */
+export const useRidingPlaces = () => usePlacesWhere(canRide);
+
+/** The restaurant whose kitchen the app shows. Someone who only rides has none. */
+export function useWorkplaceIfAny(): Membership | undefined {
+  const chosenId = choice.use((state) => state.restaurantId);
+  const kitchens = useKitchens();
+  return kitchens.find(({ restaurantId }) => restaurantId === chosenId) ?? kitchens[0];
+}
+
+/** For screens that the navigator shows only to those who work in a kitchen. */
 export function useWorkplace(): Membership {
   const workplace = useWorkplaceIfAny();
-  if (!workplace) throw new Error('This screen needs a member of a restaurant');
+  if (!workplace) throw new Error('This screen needs someone who works in a kitchen');
   return workplace;
 }

@@ -1,10 +1,29 @@
 import { useController } from 'react-hook-form';
+import { FieldError } from '../ui/field-error';
 import { SwitchRow } from '../ui/switch';
 
+interface FormSwitchProps {
+  name: string;
+  label: string;
+  hint?: string;
+  onChange?: (isChecked: boolean) => void;
+}
+
 /** A yes-or-no field of the surrounding form. */
-export function FormSwitch({ name, ...row }: { name: string; label: string; hint?: string }) {
-  const {
-    field: { value, onChange },
-  } = useController<Record<string, boolean>>({ name });
-  return <SwitchRow {...row} isChecked={value} onChange={onChange} />;
+export function FormSwitch({ name, onChange, ...row }: FormSwitchProps) {
+  const { field, fieldState } = useController<Record<string, boolean>>({ name });
+
+  function change(isChecked: boolean) {
+    field.onChange(isChecked);
+    // One tap is the whole edit, so the field counts as touched.
+    field.onBlur();
+    onChange?.(isChecked);
+  }
+
+  return (
+    <>
+      <SwitchRow {...row} isChecked={field.value} onChange={change} />
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
 }

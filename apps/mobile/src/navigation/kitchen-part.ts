@@ -17,5 +17,5 @@ export { SettingsScreen } from '../features/owner/settings/settings-screen';
 export { SetupScreen } from '../features/owner/settings/setup-screen';
 export { SettleScreen } from '../features/owner/settle/settle-screen';
 export { StaffScreen } from '../features/owner/staff/staff-screen';
-export { KitchenDuties } from './kitchen-duties';
 export { KitchenTabs } from './kitchen-tabs';
+export { WorkDuties } from './work-duties';

@@ -1,6 +1,7 @@
 import type { User } from '@food-delivery/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '../data/session-state';
+import { useWorkplaceIfAny } from '../data/workplace';
 import { SignInScreen } from '../features/account/sign-in/sign-in-screen';
 import { SignUpScreen } from '../features/account/sign-in/sign-up-screen';
 import { LinkScreen } from '../features/customer/restaurant/link-screen';
@@ -36,6 +37,7 @@ function entrances(user: User) {
 export function RootNavigator() {
   const user = useSession((state) => state.user);
   const visit = useSession((state) => state.visit);
+  const workplace = useWorkplaceIfAny();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -64,6 +66,13 @@ export function RootNavigator() {
 
       {user && user.memberships.length > 0 && (
         <Stack.Group navigationKey={user.id}>
+          <Stack.Screen name="Account" component={kitchen.screen('AccountScreen')} />
+          <Stack.Screen name="Cash" component={kitchen.screen('CashScreen')} />
+        </Stack.Group>
+      )}
+
+      {user && workplace && (
+        <Stack.Group navigationKey={`${user.id} ${workplace.restaurantId}`}>
           <Stack.Screen name="OrderDetail" component={kitchen.screen('OrderDetailScreen')} />
           <Stack.Screen name="ItemEdit" component={kitchen.screen('ItemEditScreen')} />
           <Stack.Screen name="MenuImport" component={kitchen.screen('MenuImportScreen')} />
@@ -71,7 +80,6 @@ export function RootNavigator() {
           <Stack.Screen name="Promotions" component={kitchen.screen('PromotionsScreen')} />
           <Stack.Screen name="PromotionEdit" component={kitchen.screen('PromotionEditScreen')} />
           <Stack.Screen name="Staff" component={kitchen.screen('StaffScreen')} />
-          <Stack.Screen name="Account" component={kitchen.screen('AccountScreen')} />
           <Stack.Screen name="Checklist" component={kitchen.screen('ChecklistScreen')} />
           <Stack.Screen name="Share" component={kitchen.screen('ShareScreen')} />
           <Stack.Screen name="Ratings" component={kitchen.screen('RatingsScreen')} />
@@ -80,7 +88,6 @@ export function RootNavigator() {
             component={kitchen.screen('PaymentAccountsScreen')}
           />
           <Stack.Screen name="Blocked" component={kitchen.screen('BlockedScreen')} />
-          <Stack.Screen name="Cash" component={kitchen.screen('CashScreen')} />
           <Stack.Screen name="Settle" component={kitchen.screen('SettleScreen')} />
           <Stack.Screen name="Receipts" component={kitchen.screen('ReceiptsScreen')} />
           <Stack.Screen name="PastOrders" component={kitchen.screen('PastOrdersScreen')} />

@@ -1,4 +1,4 @@
-import { useWorkplaceIfAny } from '../data/workplace';
+import { useUser } from '../data/session-state';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
 import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
 import { useCheckoutRecovery } from '../features/customer/checkout/use-checkout-recovery';
@@ -6,18 +6,18 @@ import { navigateWhenReady } from '../shell/navigation-ref';
 import { AlarmBanner } from '../shell/part-stand-ins';
 import { kitchen } from './lazy-parts';
 
-const KitchenDuties = kitchen.component('KitchenDuties', AlarmBanner);
+const WorkDuties = kitchen.component('WorkDuties', AlarmBanner);
 
 /** What must go on whichever screen is open, for as long as someone is signed in. */
 export function SignedInDuties() {
   useOrderNotifications();
   useCheckoutRecovery((orderId) => navigateWhenReady('Tracking', { orderId }));
-  const isMember = useWorkplaceIfAny() !== undefined;
+  const isMember = useUser().memberships.length > 0;
 
   return (
     <>
       <PasswordSheetHost />
-      {isMember && <KitchenDuties />}
+      {isMember && <WorkDuties />}
     </>
   );
 }

@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { create } from 'react-test-renderer';
 import { api } from '../../src/data/api';
 import { giveCommand, usePendingCommands } from '../../src/data/command-queue';
+import { useDeliveryOrders } from '../../src/data/deliveries';
+import { cachedOrders } from '../../src/data/order-cache';
 import { useBoardOrders, useMyOrders } from '../../src/data/orders';
 import { useWithPending } from '../../src/data/pending-orders';
 import { queryClient } from '../../src/data/query-client';
@@ -14,37 +16,51 @@ import { useWorkplaceIfAny } from '../../src/data/workplace';
 import { cart } from '../../src/features/common/cart/cart';
 import { CHECKOUT_KEY, sendCheckout } from '../../src/features/customer/checkout/send-checkout';
 import { useCheckoutRecovery } from '../../src/features/customer/checkout/use-checkout-recovery';
-import type { HeadlessApp } from './handset';
+import { useDeliveries } from '../../src/features/rider/deliveries/use-deliveries';
+import type { HeadlessApp, ListName } from './handset';
 import { onShow } from './platform';
 
-let shown: Order[] = [];
+const shown: Record<ListName, Order[]> = { board: [], deliveries: [], mine: [] };
 let queuedCount = 0;
+
+function useShow(list: ListName, stored: Order[] | undefined, onScreen: Order[] | undefined) {
+  useEffect(() => onShow(list, stored ?? []), [list, stored]);
+  useEffect(() => void Object.assign(shown, { [list]: onScreen ?? [] }), [list, onScreen]);
+}
 
 function Board({ restaurantId }: { restaurantId: string }) {
   const { data } = useBoardOrders(restaurantId);
   const withPending = useWithPending();
-  const pending = usePendingCommands();
-  useEffect(() => onShow(data ?? []), [data]);
-  useEffect(() => {
-    shown = data?.map(withPending) ?? [];
-    queuedCount = pending.length;
-  }, [data, withPending, pending]);
+  useShow('board', data, data?.map(withPending));
+  return null;
+}
+
+function Deliveries() {
+  useShow('deliveries', useDeliveryOrders().data, useDeliveries().data);
   return null;
 }
 
 function MyOrders() {
   const { data } = useMyOrders();
   useCheckoutRecovery(() => undefined);
-  useEffect(() => onShow((shown = data ?? [])), [data]);
+  useShow('mine', data, data);
   return null;
 }
 
 function Root() {
   useBackgroundSync();
-  const isSignedIn = useSession((state) => state.user !== null);
+  const memberships = useSession((state) => state.user?.memberships);
   const workplace = useWorkplaceIfAny();
-  if (!isSignedIn) return null;
-  return workplace ? <Board restaurantId={workplace.restaurantId} /> : <MyOrders />;
+  const pending = usePendingCommands();
+  useEffect(() => void (queuedCount = pending.length), [pending]);
+  if (!memberships) return null;
+  if (memberships.length === 0) return <MyOrders />;
+  return (
+    <>
+      {workplace && <Board restaurantId={workplace.restaurantId} />}
+      <Deliveries />
+    </>
+  );
 }
 
 // eslint-disable-next-line @typescript-eslint/no-deprecated -- the screen tests render with it too
@@ -60,7 +76,8 @@ const checkout = { mutationKey: CHECKOUT_KEY, mutationFn: sendCheckout };
 export const app: HeadlessApp = {
   api,
   signIn: (email, password) => signInWith(() => api.signIn({ body: { email, password } })),
-  orders: () => shown,
+  orders: (list) => shown[list],
+  cachedOrders,
   isWaiting: () => queuedCount > 0 || cart.read().inDoubt !== null,
   checkOut: (request) => new MutationObserver(queryClient, checkout).mutate(request),
   giveCommand,

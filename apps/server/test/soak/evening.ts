@@ -8,7 +8,7 @@ import type { Cluster } from './cluster';
 import { type Dice, diceFor } from './dice';
 import { type OpenTown, openTown, type TownSize } from './open-town';
 import { until } from './patience';
-import { asKitchen, asRider, workBoard } from './people/crew';
+import { asKitchen, asRider, workList } from './people/crew';
 import { beCustomer } from './people/customer';
 import { doChores } from './people/owner';
 import type { Person, Scene } from './people/scene';
@@ -65,9 +65,10 @@ async function startWork(evening: Evening, scene: Scene, { shops, customers }: O
 
   for (const { id, owner, riders } of shops) {
     const cook = await signIn(owner);
-    work.push(workBoard(scene, cook, asKitchen(riders.map((rider) => rider.id))));
+    work.push(workList(scene, cook, 'board', asKitchen(riders.map((rider) => rider.id))));
     work.push(doChores(scene, { ...cook, dice: diceFor(cook.dice, 'chores') }, id));
-    for (const rider of riders) work.push(workBoard(scene, await signIn(rider), asRider(rider.id)));
+    for (const rider of riders)
+      work.push(workList(scene, await signIn(rider), 'deliveries', asRider(rider.id)));
   }
   for (const customer of customers)
     work.push(beCustomer(scene, await signIn(customer), customer.addressId, shops));

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Handover, Order, ProblemDocument } from '@food-delivery/contract';
 
 /** What the server said to a request that carried an idempotency key. */
@@ -5,8 +6,11 @@ export interface Answer {
   userId: string;
   /** The last part of the path: `orders` for a checkout, or a command's name. */
   action: string;
+  /** The order that a command was for. */
+  orderId?: string;
   /** A checkout's note, which is different for each tap. */
   note?: string;
+  /** A repeat is answered with the order as it is by then, so this is the earliest that was heard. */
   order?: Pick<Order, 'id' | 'version' | 'status' | 'total'>;
   refusal?: string;
 }
@@ -23,11 +27,14 @@ export function createLedger() {
   const counts: Counts = {};
 
   function hearKeyed(key: string, answer: Answer) {
-    const first = answers.get(key) ?? answer;
-    answers.set(key, first);
-    if (answer.note) checkouts.set(answer.note, first);
-    const [before, now] = [JSON.stringify(first), JSON.stringify(answer)];
-    if (before !== now) faults.add(`One key had two outcomes: ${before}, then ${now}`);
+    const known = answers.get(key) ?? answer;
+    const outcome = [known, answer].toSorted((a, b) => distanceOf(a) - distanceOf(b))[0] ?? answer;
+    answers.set(key, outcome);
+    if (answer.note) checkouts.set(answer.note, outcome);
+    if (!isSameOutcome(known, answer))
+      faults.add(
+        `One key had two outcomes: ${JSON.stringify(known)}, then ${JSON.stringify(answer)}`,
+      );
   }
 
   /** Hears every reply, also those that the network then loses. */
@@ -42,7 +49,8 @@ export function createLedger() {
       if (status === 201) handovers.set(handover.id, handover);
     } else if (key) {
       const { note } = JSON.parse(typeof init.body === 'string' ? init.body : '{}') as Answer;
-      hearKeyed(key, { userId, action, note, ...outcomeOf(status, text) });
+      const orderId = /^\/orders\/([^/]+)\//.exec(path)?.[1];
+      hearKeyed(key, { userId, action, orderId, note, ...outcomeOf(status, text) });
     }
   }
 
@@ -62,6 +70,23 @@ export function createLedger() {
     count: (name: string, by = 1) => void (counts[name] = (counts[name] ?? 0) + by),
     hear,
   };
+}
+
+/** A rider who has lost sight of an order is told this, whatever their command did. */
+export const isOutOfSight = ({ orderId, refusal }: Answer) =>
+  orderId !== undefined && refusal === 'not-found';
+
+/** How far an answer may be from the one that the first request got. */
+export const distanceOf = (answer: Answer) =>
+  isOutOfSight(answer) ? Number.MAX_SAFE_INTEGER : (answer.order?.version ?? 0);
+
+function isSameOutcome(a: Answer, b: Answer) {
+  if (a.order && b.order)
+    return (
+      a.order.id === b.order.id && (a.order.version !== b.order.version || isDeepStrictEqual(a, b))
+    );
+  if (a.order ?? b.order) return isOutOfSight(a) || isOutOfSight(b);
+  return a.refusal === b.refusal;
 }
 
 function outcomeOf(httpStatus: number, text: string) {

@@ -31,6 +31,9 @@ async function openShop(town: Town, maxUses: number) {
   await shop.addPromotion({ code: 'LIMITED', maxUses });
   await shop.addPromotion({ code: 'ONCE', type: 'fixed', value: 5_000, perCustomerLimit: 1 });
   await shop.addWallet();
-  const riders = await times(2, () => shop.hire({ isRider: true }));
+  // One only rides, and the other has the kitchen too.
+  const riders = await Promise.all(
+    [false, true].map((isKitchen) => shop.hire({ isRider: true, isKitchen })),
+  );
   return { ...shop, riders, itemIds: [side.id, shop.item.id] };
 }

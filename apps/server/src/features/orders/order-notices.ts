@@ -25,6 +25,9 @@ export function notifyOfChange(tx: Tx, { before, after, actor }: OrderChange): v
   if (riderId && riderId !== before.riderId && riderId !== actor.id) {
     sendNotice(tx, { userId: riderId }, 'delivery-assigned', after);
   }
+  if (before.riderId && before.riderId !== riderId && before.riderId !== actor.id) {
+    sendNotice(tx, { userId: before.riderId }, 'delivery-withdrawn', after);
+  }
   if (customerId && after.delayMinutes > before.delayMinutes) {
     sendNotice(tx, { userId: customerId }, 'order-delayed', after);
   }

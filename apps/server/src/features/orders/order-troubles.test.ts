@@ -64,6 +64,7 @@ test('a rider hears of an order that someone gives them, and not of one that the
   await server.runRoutines();
 
   expect(noticesOf(id, 'delivery-assigned')).toEqual([second.id]);
+  expect(noticesOf(id, 'delivery-withdrawn')).toEqual([first.id]);
   await first.post(`/orders/${id}/fail`, { reason: 'Flat tyre' }).expect(403);
 });
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { everyPage, type Order } from '@food-delivery/contract';
 import { isOnBoard } from '@food-delivery/domain';
-import type { OpenTown } from '../open-town';
+import type { OpenShop, OpenTown } from '../open-town';
 import type { Phone } from '../phone/phone';
 
 /** Twice the longest that a phone goes without asking again. */
@@ -11,32 +11,60 @@ const CATCH_UP_MS = 120_000;
 const FIRST_PAGE = 20;
 const limit = 200;
 
-/** With nobody touching it, each phone comes to show what the server has, field for field. */
+/** With nobody touching it, each phone comes to show its owner's own view of what the server has, field for field. */
 export async function auditPhones(town: OpenTown, phones: Phone[]): Promise<string[]> {
   const deadline = performance.now() + CATCH_UP_MS;
   for (;;) {
-    const faults = await compare(
-      town,
-      new Map(phones.map((phone) => [phone.userId, phone.app().orders])),
-    );
+    const faults = await compare(town, phones);
     if (faults.length === 0 || performance.now() > deadline) return faults;
     await sleep(1_000);
   }
 }
 
-async function compare({ shops, customers }: OpenTown, screens: Map<string, () => Order[]>) {
-  const shownTo = (userId: string) => screens.get(userId)?.() ?? [];
+async function compare({ shops, customers }: OpenTown, phones: Phone[]) {
   const faults = [];
-  for (const { owner, riders, params } of shops) {
-    const board = await everyPage((cursor) =>
-      owner.api.listBoardOrders({ params, query: { cursor, limit } }),
-    );
-    for (const { id } of [owner, ...riders])
-      faults.push(...differences('A board', shownTo(id).filter(isOnBoard), board, board));
+  const members = shops.flatMap(({ owner, riders }) => [owner, ...riders]);
+  for (const phone of phones) {
+    const member = members.find(({ id }) => id === phone.userId);
+    const customer = customers.find(({ id }) => id === phone.userId);
+    if (member) faults.push(...(await compareWork(phone, member)));
+    if (customer) {
+      const own = await everyPage((cursor) =>
+        customer.api.listMyOrders({ query: { cursor, limit } }),
+      );
+      faults.push(
+        ...differences(
+          "A customer's list",
+          phone.app().orders('mine'),
+          own,
+          own.slice(0, FIRST_PAGE),
+        ),
+      );
+    }
   }
-  for (const { id, api } of customers) {
-    const own = await everyPage((cursor) => api.listMyOrders({ query: { cursor, limit } }));
-    faults.push(...differences("A customer's list", shownTo(id), own, own.slice(0, FIRST_PAGE)));
+  return faults;
+}
+
+async function compareWork(phone: Phone, { api }: OpenShop['owner']) {
+  const app = phone.app();
+  const deliveries = await everyPage((cursor) =>
+    api.listMyDeliveries({ query: { cursor, limit } }),
+  );
+  const faults = [...differences('Deliveries', app.orders('deliveries'), deliveries, deliveries)];
+
+  for (const { restaurantId, isKitchen } of (await api.getMe()).memberships) {
+    if (isKitchen) {
+      const board = await everyPage((cursor) =>
+        api.listBoardOrders({ params: { restaurantId }, query: { cursor, limit } }),
+      );
+      faults.push(...differences('A board', app.orders('board').filter(isOnBoard), board, board));
+    } else {
+      // Every order has ended by now.
+      const kept = app.cachedOrders().filter(({ view }) => view !== 'carried');
+      faults.push(
+        ...kept.map(({ id, view }) => `A rider's phone keeps the ${view} view of order ${id}`),
+      );
+    }
   }
   return faults;
 }

@@ -9,12 +9,17 @@ const reason = 'Out of rice';
 /** `isNew` is true the first time that this person sees the order at this stage. */
 type Decide = (order: Order, dice: Dice, isNew: boolean) => RoutedCommand | false;
 
-/** Acts on what the board shows, which may be stale, or ahead of the server by a whole queue. */
-export async function workBoard(scene: Scene, { phone, dice }: Person, decide: Decide) {
+/** Acts on what a list shows, which may be stale, or ahead of the server by a whole queue. */
+export async function workList(
+  scene: Scene,
+  { phone, dice }: Person,
+  list: 'board' | 'deliveries',
+  decide: Decide,
+) {
   const seen = new Set<string>();
   while (!scene.isOver) {
     await sleep(80 + dice.upTo(120));
-    for (const order of phone.app().orders()) {
+    for (const order of phone.app().orders(list)) {
       const sight = order.id + stageOf(order);
       const command = decide(order, dice, !seen.has(sight));
       seen.add(sight);

@@ -23,7 +23,7 @@ export async function beCustomer(scene: Scene, person: Person, addressId: string
     await sleep(50 + dice.upTo(100));
     const active = phone
       .app()
-      .orders()
+      .orders('mine')
       .filter(({ status }) => isActive(status));
     if (orders.begun >= orders.allowed || active.length >= MAX_ACTIVE_ORDERS) continue;
 

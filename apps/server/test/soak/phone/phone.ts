@@ -54,11 +54,11 @@ export function createPhone(
       return response;
     }
 
-    function onShow(orders: Order[]) {
+    function onShow(list: string, orders: Order[]) {
       for (const { id, version } of orders) {
-        if (version < (newestShown.get(id) ?? 0))
-          ledger.faults.add(`A phone went back to an older version of order ${id}`);
-        else newestShown.set(id, version);
+        if (version < (newestShown.get(list + id) ?? 0))
+          ledger.faults.add(`A phone went back to an older version of order ${id} (${list})`);
+        else newestShown.set(list + id, version);
       }
     }
 

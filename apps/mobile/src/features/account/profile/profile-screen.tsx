@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../data/session-state';
 import { useWorkplaceIfAny } from '../../../data/workplace';
 import { openKitchen } from '../../../shell/navigation-ref';
 import { OfflineBanner } from '../../../shell/offline-banner';
@@ -14,7 +15,8 @@ import { AccountDetails } from './account-details';
 export function ProfileScreen({ addresses }: { addresses: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workplace = useWorkplaceIfAny();
+  const [firstPlace] = useUser().memberships;
+  const workplace = useWorkplaceIfAny() ?? firstPlace;
 
   return (
     <Screen header={<Header title={t('profile.title')} />} banner={<OfflineBanner />}>

@@ -1,5 +1,8 @@
 import { isProblem } from '@food-delivery/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Bike from 'lucide-react-native/icons/bike';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { reloadUser, signOut } from '../../../data/session';
@@ -8,68 +11,129 @@ import { chooseWorkplace } from '../../../data/workplace';
 import { FormError } from '../../../forms/form-error';
 import { describeError } from '../../../i18n/describe-error';
 import { openKitchen } from '../../../shell/navigation-ref';
+import { QueryView } from '../../../shell/query-view';
 import type { ScreenProps } from '../../../shell/routes';
 import { Button } from '../../../ui/button';
+import { ListCard } from '../../../ui/list-card';
+import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { AuthLayout } from '../../common/identity/auth-layout';
 import { CompleteProfileScreen } from '../../common/identity/complete-profile-screen';
 
+const JOBS = [
+  { job: 'isKitchen', icon: ChefHat },
+  { job: 'isRider', icon: Bike },
+] as const;
+
 /** It exists signed in and signed out, so the invite is still here once the person has signed in. */
-export function JoinScreen({ route, navigation }: ScreenProps<'Join'>) {
+export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
   const { t } = useTranslation();
   const user = useSession((state) => state.user);
-  const { mutate, isPending, error, reset } = useMutation({
+  const query = useQuery({
+    queryKey: ['invite', params.inviteToken],
+    queryFn: () => api.getInvite({ params }),
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
+  if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
+
+  return (
+    <AuthLayout>
+      {isProblem(query.error, 'invite-invalid') ? (
+        <SpentInvite />
+      ) : (
+        <QueryView query={query}>
+          {(invite) => (
+            <Section title={t('join.title', { name: invite.restaurantName })}>
+              <ListCard>
+                {JOBS.filter(({ job }) => invite[job]).map(({ job, icon }) => (
+                  <ListRow
+                    key={job}
+                    icon={icon}
+                    title={t(`staff.${job}`)}
+                    subtitle={t(`join.${job}`)}
+                  />
+                ))}
+              </ListCard>
+              {user ? (
+                <Accept inviteToken={params.inviteToken} email={user.email} />
+              ) : (
+                <SignInFirst />
+              )}
+            </Section>
+          )}
+        </QueryView>
+      )}
+    </AuthLayout>
+  );
+}
+
+function Accept({ inviteToken, email }: { inviteToken: string; email: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      chooseWorkplace((await api.joinStaff({ body: route.params })).restaurantId);
+      const { restaurantId, isKitchen } = await api.joinStaff({ body: { inviteToken } });
+      if (isKitchen) chooseWorkplace(restaurantId);
       await reloadUser();
       openKitchen();
     },
   });
-  if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
-
-  function switchAccount() {
-    reset();
-    signOut();
-  }
 
   return (
-    <AuthLayout>
-      <Section title={t('join.title')}>
-        <Text>{user ? t('join.signedIn', { email: user.email }) : t('join.signedOut')}</Text>
-        {user ? (
-          <>
-            {error && <FormError message={describeError(error)} />}
-            <Button
-              size="large"
-              label={t('join.accept')}
-              isLoading={isPending}
-              onPress={() => mutate()}
-            />
-            {isProblem(error, 'invite-for-another') && (
-              <Button variant="secondary" label={t('profile.signOut')} onPress={switchAccount} />
-            )}
-            <Button
-              variant="quiet"
-              label={t('join.notNow')}
-              onPress={() => navigation.reset({ routes: [{ name: 'Ordering' }] })}
-            />
-          </>
-        ) : (
-          <>
-            <Button
-              size="large"
-              label={t('auth.signUp')}
-              onPress={() => navigation.navigate('SignUp')}
-            />
-            <Button
-              variant="secondary"
-              label={t('join.haveAccount')}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          </>
-        )}
-      </Section>
-    </AuthLayout>
+    <>
+      <Text>{t('join.signedIn', { email })}</Text>
+      {error && <FormError message={describeError(error)} />}
+      <Button
+        size="large"
+        label={t('join.accept')}
+        isLoading={isPending}
+        onPress={() => mutate()}
+      />
+      {isProblem(error, 'invite-for-another') && (
+        <Button variant="secondary" label={t('profile.signOut')} onPress={signOut} />
+      )}
+      <Button
+        variant="quiet"
+        label={t('join.notNow')}
+        onPress={() => navigation.reset({ routes: [{ name: 'Ordering' }] })}
+      />
+    </>
+  );
+}
+
+function SignInFirst() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Text>{t('join.signedOut')}</Text>
+      <Button size="large" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+      <Button
+        variant="secondary"
+        label={t('join.haveAccount')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </>
+  );
+}
+
+/** Most who open a used link have joined with it, and need only the way in. */
+function SpentInvite() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useSession((state) => state.user);
+  const entrance = user?.memberships.length ? 'Kitchen' : 'Ordering';
+
+  return (
+    <Section title={t('join.spentTitle')}>
+      <Text>{t('join.spent')}</Text>
+      <Button
+        size="large"
+        label={t(user ? 'join.openApp' : 'auth.signIn')}
+        onPress={() => navigation.reset({ routes: [{ name: user ? entrance : 'SignIn' }] })}
+      />
+    </Section>
   );
 }

@@ -2,7 +2,8 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { loadMore } from '../../../data/orders';
-import { useWorkplace } from '../../../data/workplace';
+import { useUser } from '../../../data/session-state';
+import { useWorkplaceIfAny } from '../../../data/workplace';
 import { formatDateTime } from '../../../i18n/format-time';
 import { OfflineBanner } from '../../../shell/offline-banner';
 import { QueryView } from '../../../shell/query-view';
@@ -19,15 +20,13 @@ import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { HandoverSheet } from './handover-sheet';
 import { HolderCard } from './holder-card';
-import { useCashHolders, useHandovers } from './use-cash';
+import { type RestaurantCash, useCash, useHandovers } from './use-cash';
 
 export function CashScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const { isOwner } = useWorkplace();
-  const query = useCashHolders();
-  const [countingId, setCountingId] = useState<string>();
-  const counting = query.data?.find(({ userId }) => userId === countingId);
+  const isOwner = useWorkplaceIfAny()?.isOwner;
+  const query = useCash();
 
   const holders = (
     <QueryView query={query}>
@@ -40,13 +39,7 @@ export function CashScreen() {
             message={t('cash.emptyMessage')}
           />
         ) : (
-          loaded.map((holder) => (
-            <HolderCard
-              key={holder.userId}
-              holder={holder}
-              onReceive={isOwner ? () => setCountingId(holder.userId) : undefined}
-            />
-          ))
+          loaded.map((cash) => <Holders key={cash.place.restaurantId} cash={cash} />)
         )
       }
     </QueryView>
@@ -59,9 +52,29 @@ export function CashScreen() {
       banner={<OfflineBanner />}
     >
       {isOwner ? <Columns main={holders} side={<PastHandovers />} /> : holders}
-      {counting && <HandoverSheet holder={counting} onClose={() => setCountingId(undefined)} />}
     </Screen>
   );
+}
+
+function Holders({ cash: { place, isReceiving, holders } }: { cash: RestaurantCash }) {
+  const hasOtherPlaces = useUser().memberships.length > 1;
+  const [countingId, setCountingId] = useState<string>();
+  const counting = holders.find(({ userId }) => userId === countingId);
+
+  const cards = (
+    <>
+      {holders.map((holder) => (
+        <HolderCard
+          key={holder.userId}
+          holder={holder}
+          canOpenOrders={place.isKitchen}
+          onReceive={isReceiving ? () => setCountingId(holder.userId) : undefined}
+        />
+      ))}
+      {counting && <HandoverSheet holder={counting} onClose={() => setCountingId(undefined)} />}
+    </>
+  );
+  return hasOtherPlaces ? <Section title={place.restaurantName}>{cards}</Section> : cards;
 }
 
 function PastHandovers() {

@@ -2,6 +2,7 @@ import { type CashHolder, handoverInput } from '@food-delivery/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
+import { reloadCash } from '../../../data/cash';
 import { useWorkplace } from '../../../data/workplace';
 import { FormMoneyField } from '../../../forms/form-number-field';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -13,7 +14,6 @@ import { useMoney } from '../../../shell/use-money';
 import { AmountRow } from '../../../ui/amount-row';
 import { Banner } from '../../../ui/banner';
 import { Sheet } from '../../../ui/sheet';
-import { reloadCash } from './use-cash';
 
 const countInput = handoverInput.pick(['received', 'note']);
 

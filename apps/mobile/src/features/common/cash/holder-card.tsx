@@ -14,9 +14,12 @@ import { Text } from '../../../ui/text';
 
 export function HolderCard({
   holder: { name, amount, orderCount, orders },
+  canOpenOrders,
   onReceive,
 }: {
   holder: CashHolder;
+  /** An order's record is the kitchen's. */
+  canOpenOrders: boolean;
   onReceive?: () => void;
 }) {
   const { t } = useTranslation();
@@ -55,7 +58,11 @@ export function HolderCard({
               .filter(Boolean)
               .join(' · ')}
             trailing={<Text isTabular>{money(order.amount)}</Text>}
-            onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+            onPress={
+              canOpenOrders
+                ? () => navigation.navigate('OrderDetail', { orderId: order.id })
+                : undefined
+            }
           />
         </Fragment>
       ))}

@@ -1,28 +1,59 @@
-import { topics } from '@food-delivery/contract';
-import { isActive } from '@food-delivery/domain';
+import type { CashHolder, Membership } from '@food-delivery/contract';
+import { sumOf } from '@food-delivery/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { useLiveTopic } from '../../../data/live';
-import { refetchAfresh } from '../../../data/query-client';
-import { useWorkplace } from '../../../data/workplace';
+import { cashHoldersQuery } from '../../../data/cash';
+import { useLivePolling } from '../../../data/orders';
+import { useUser } from '../../../data/session-state';
+import { useWorkplace, useWorkplaceIfAny } from '../../../data/workplace';
+import type { QueryState } from '../../../shell/query-view';
 
-export const reloadCash = () => refetchAfresh(['cash']);
+export interface RestaurantCash {
+  place: Membership;
+  /** The owner, at the restaurant that the app shows, takes everyone's cash. */
+  isReceiving: boolean;
+  holders: CashHolder[];
+}
 
-/** Everyone who holds cash, for the owner, and otherwise only oneself. */
-export function useCashHolders() {
-  const { restaurantId } = useWorkplace();
-  const isFocused = useIsFocused();
-
-  useLiveTopic(isFocused ? topics.board(restaurantId) : undefined, (message) => {
-    if (message.type === 'money' || (message.type === 'order' && !isActive(message.status)))
-      void reloadCash();
+/** The person's own cash at every restaurant, and all that they are to receive. */
+export function useCash(): QueryState<RestaurantCash[]> {
+  const { id: userId, memberships } = useUser();
+  const workplaceId = useWorkplaceIfAny()?.restaurantId;
+  const options = { ...useLivePolling(), enabled: useIsFocused() };
+  const queries = useQueries({
+    queries: memberships.map(({ restaurantId }) => ({
+      ...cashHoldersQuery(restaurantId),
+      ...options,
+    })),
   });
-  return useQuery({
-    queryKey: ['cash', restaurantId, 'holders'],
-    queryFn: async () => (await api.listCashHolders({ params: { restaurantId } })).items,
-    enabled: isFocused,
+
+  const cash = memberships.map((place, index) => {
+    const isReceiving = place.isOwner && place.restaurantId === workplaceId;
+    const all = queries[index]?.data ?? [];
+    return {
+      place,
+      isReceiving,
+      holders: all.filter((held) => isReceiving || held.userId === userId),
+    };
   });
+  return {
+    // Part of it would pass for the whole.
+    data: queries.every(({ data }) => data)
+      ? cash.filter(({ holders }) => holders.length > 0)
+      : undefined,
+    error: queries.find(({ error }) => error)?.error ?? null,
+    isPaused: queries.some(({ isPaused }) => isPaused),
+    refetch: () => queries.forEach(({ refetch }) => void refetch()),
+  };
+}
+
+/** What everyone in `useCash` holds, or one person alone. */
+export function useCashTotal(holderId?: string): number {
+  const holders = useCash().data?.flatMap((cash) => cash.holders) ?? [];
+  return sumOf(
+    holders.filter(({ userId }) => userId === (holderId ?? userId)).map(({ amount }) => amount),
+  );
 }
 
 export function useHandovers() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../data/connection';
 import { useLiveTopic } from '../../../data/live';
 import { useServerInfo } from '../../../data/server-info';
-import { useUser } from '../../../data/session-state';
+import { useSession, useUser } from '../../../data/session-state';
 import { currentLanguage } from '../../../i18n/language';
 import { onForegroundChange } from '../../../platform/foreground';
 import type { NotificationTap } from '../../../platform/notification-tap';
@@ -22,9 +22,12 @@ const FOR_CUSTOMERS: NotificationKind[] = [
 const isForCustomer = (kind: NotificationKind) => FOR_CUSTOMERS.includes(kind);
 
 function open({ kind, orderId }: NotificationTap) {
-  if (kind === 'auto-paused') navigateWhenReady('Kitchen', { screen: 'Board' });
-  else if (kind === 'delivery-assigned') navigateWhenReady('Kitchen', { screen: 'Deliveries' });
-  else navigateWhenReady(isForCustomer(kind) ? 'Tracking' : 'OrderDetail', { orderId });
+  const isCook = useSession.getState().user?.memberships.some(({ isKitchen }) => isKitchen);
+  const isForRider = kind === 'delivery-assigned' || kind === 'delivery-withdrawn';
+  if (isForCustomer(kind)) navigateWhenReady('Tracking', { orderId });
+  else if (isForRider || !isCook) navigateWhenReady('Kitchen', { screen: 'Deliveries' });
+  else if (kind === 'auto-paused') navigateWhenReady('Kitchen', { screen: 'Board' });
+  else navigateWhenReady('OrderDetail', { orderId });
 }
 
 /** Shows the person's notifications as they come, and opens the order of one that is tapped. */

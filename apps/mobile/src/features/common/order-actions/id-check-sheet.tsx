@@ -42,10 +42,16 @@ export function IdCheckSheet({ order }: { order: Order }) {
         <Text variant="label" tone="muted">
           {t(`idDiscount.type.${idDiscount.type}`)}
         </Text>
-        <Text variant="title">{idDiscount.name}</Text>
-        <Text variant="large" isTabular>
-          {idDiscount.number}
-        </Text>
+        {idDiscount.name ? (
+          <Text variant="title">{idDiscount.name}</Text>
+        ) : (
+          <Text variant="large">{t('idDiscount.nameUnknown')}</Text>
+        )}
+        {idDiscount.number ? (
+          <Text variant="large" isTabular>
+            {idDiscount.number}
+          </Text>
+        ) : null}
       </Stack>
       <Text tone="muted">{t('idDiscount.withoutId', { amount: money(dueWithoutId) })}</Text>
     </Sheet>

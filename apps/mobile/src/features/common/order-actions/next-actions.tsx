@@ -2,7 +2,7 @@ import type { Order } from '@food-delivery/contract';
 import { canCommand } from '@food-delivery/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { actorOf } from '../../../data/pending-orders';
+import { actorOf } from '../../../data/sight';
 import { useUser } from '../../../data/session-state';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';

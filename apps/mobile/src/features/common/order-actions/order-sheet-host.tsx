@@ -1,64 +1,65 @@
-import type { Order, Rider } from '@food-delivery/contract';
-import { kitchenMinutes } from '@food-delivery/domain';
+import type { Order } from '@food-delivery/contract';
+import { canCommand, isRestaurantsView, kitchenMinutes } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
 import Bike from 'lucide-react-native/icons/bike';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../data/api';
 import { menuQuery } from '../../../data/menu';
-import { useWorkplace } from '../../../data/workplace';
-import { type QueryState, QueryView } from '../../../shell/query-view';
+import { useCachedOrder } from '../../../data/orders';
+import { useWithPending } from '../../../data/pending-orders';
+import { useUser } from '../../../data/session-state';
+import { actorOf } from '../../../data/sight';
+import { ridersQuery } from '../../../data/staff';
+import { QueryView } from '../../../shell/query-view';
 import { ListCard } from '../../../ui/list-card';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
 import { IdCheckSheet } from './id-check-sheet';
-import { act, closeOrderSheet } from './order-sheet';
+import { act, closeOrderSheet, type Question, useOrderSheet } from './order-sheet';
 import { OtherActions } from './other-actions';
 import { OvertakenSheet } from './overtaken-sheet';
 import { ReasonSheet } from './reason-sheet';
-import { useOpenQuestion } from './use-open-question';
 import { VoidSheet } from './void-sheet';
 
 const FALLBACK_PREP_MINUTES = 20;
 
 /** Loads the riders and the usual prep time ahead, so that both questions can be asked offline. */
+export function useKitchenSheetsAhead(restaurantId: string): void {
+  useQuery({ ...menuQuery(restaurantId), notifyOnChangeProps: [] });
+  useQuery({ ...ridersQuery(restaurantId), notifyOnChangeProps: [] });
+}
+
 export function OrderSheetHost() {
+  const open = useOrderSheet((state) => state.open);
+  return open ? <OrderSheet {...open} /> : null;
+}
+
+/** Shows the order as it is now, which another device may have changed or taken out of sight. */
+function OrderSheet({ kind, orderId, number }: Question) {
   const { t } = useTranslation();
-  const { restaurantId } = useWorkplace();
-  const open = useOpenQuestion(restaurantId);
-  const { data: menu } = useQuery(menuQuery(restaurantId));
-  const riders = useQuery({
-    queryKey: ['riders', restaurantId],
-    queryFn: async () => (await api.listRiders({ params: { restaurantId } })).items,
-  });
+  const user = useUser();
+  const cached = useCachedOrder(orderId);
+  const withPending = useWithPending();
+  if (!cached) return <OvertakenSheet number={number} />;
 
-  const { refetch } = riders;
-  const isPickingRider = open?.kind === 'assign';
-  useEffect(() => {
-    if (isPickingRider) void refetch();
-  }, [isPickingRider, refetch]);
+  const order = withPending(cached);
+  const isRiders = kind === 'checkId' || kind === 'failDelivery';
+  const isOpenToThem = isRiders || isRestaurantsView(order.view);
+  if (!isOpenToThem || (kind !== 'more' && !canCommand(order, kind, actorOf(order, user))))
+    return <OvertakenSheet number={number} order={order} />;
 
-  if (!open) return null;
-  const { kind, order, isOvertaken } = open;
-  if (isOvertaken) return <OvertakenSheet order={order} />;
   switch (kind) {
     case 'accept':
-      return (
-        <AcceptSheet
-          order={order}
-          usualMinutes={menu ? kitchenMinutes(menu.restaurant) : FALLBACK_PREP_MINUTES}
-        />
-      );
+      return <AcceptAsUsual order={order} />;
     case 'assign':
-      return <RiderSheet order={order} riders={riders} />;
+      return <RiderSheet order={order} />;
     case 'checkId':
       return <IdCheckSheet order={order} />;
     case 'void':
       return <VoidSheet order={order} />;
     case 'more':
       return (
-        <Sheet title={t('board.order', { number: order.number })} isOpen onClose={closeOrderSheet}>
+        <Sheet title={t('board.order', { number })} isOpen onClose={closeOrderSheet}>
           <OtherActions order={order} />
         </Sheet>
       );
@@ -67,8 +68,15 @@ export function OrderSheetHost() {
   }
 }
 
-function RiderSheet({ order, riders }: { order: Order; riders: QueryState<Rider[]> }) {
+function AcceptAsUsual({ order }: { order: Order }) {
+  const { data: menu } = useQuery({ ...menuQuery(order.restaurantId), refetchOnMount: false });
+  const usualMinutes = menu ? kitchenMinutes(menu.restaurant) : FALLBACK_PREP_MINUTES;
+  return <AcceptSheet order={order} usualMinutes={usualMinutes} />;
+}
+
+function RiderSheet({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const riders = useQuery(ridersQuery(order.restaurantId));
   return (
     <Sheet title={t('board.riderTitle', { number: order.number })} isOpen onClose={closeOrderSheet}>
       <QueryView query={riders}>

@@ -8,14 +8,20 @@ import { ignoreDoubleTap } from '../../../ui/tap-shield';
 export type SheetKind =
   'accept' | 'reject' | 'assign' | 'callOff' | 'failDelivery' | 'void' | 'checkId' | 'more';
 
+export interface Question {
+  kind: SheetKind;
+  orderId: string;
+  number: string;
+}
+
 /** Held apart from the cards, which move and are recycled while a question about one is open. */
-export const useOrderSheet = create<{ open?: { kind: SheetKind; order: Order } }>(() => ({}));
+export const useOrderSheet = create<{ open?: Question }>(() => ({}));
 
 export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined });
 onAccountChange(closeOrderSheet);
 
-export const askAbout = (order: Order, kind: SheetKind) =>
-  useOrderSheet.setState({ open: { kind, order } });
+export const askAbout = ({ id: orderId, number }: Order, kind: SheetKind) =>
+  useOrderSheet.setState({ open: { kind, orderId, number } });
 
 export function act(order: Order, command: RoutedCommand): void {
   closeOrderSheet();

@@ -5,7 +5,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useTranslation } from 'react-i18next';
-import { actorOf } from '../../../data/pending-orders';
+import { actorOf } from '../../../data/sight';
 import { useUser } from '../../../data/session-state';
 import { Button } from '../../../ui/button';
 import { Field } from '../../../ui/field';

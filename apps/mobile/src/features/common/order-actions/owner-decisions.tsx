@@ -1,7 +1,7 @@
 import type { Order } from '@food-delivery/contract';
 import { canCommand, cashDue, MONEY_OUTCOMES, type RoutedCommand } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
-import { actorOf } from '../../../data/pending-orders';
+import { actorOf } from '../../../data/sight';
 import { useUser } from '../../../data/session-state';
 import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';

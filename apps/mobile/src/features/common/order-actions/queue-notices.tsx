@@ -1,18 +1,20 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { dismissDropped, useDroppedCommands } from '../../../data/command-queue';
+import {
+  dismissDropped,
+  type DroppedCommand,
+  useDroppedCommands,
+} from '../../../data/command-queue';
 import { useIsOnline } from '../../../data/connection';
-import { useBoardOrders } from '../../../data/orders';
-import { useWorkplace } from '../../../data/workplace';
+import { useCachedOrder } from '../../../data/orders';
 import { Banner } from '../../../ui/banner';
+import { useCash } from '../cash/use-cash';
 
 /** Whether commands are getting through, and any that the server turned down. */
 export function QueueNotices() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [dropped] = useDroppedCommands();
-  const orders = useBoardOrders(useWorkplace().restaurantId).data;
-  const isCashNoted = dropped && orders?.find(({ id }) => id === dropped.orderId)?.hasStrayCash;
 
   return (
     <>
@@ -24,14 +26,31 @@ export function QueueNotices() {
           message={t('board.reconnectingMessage')}
         />
       )}
-      {dropped && (
-        <Banner
-          tone="danger"
-          title={t('errors.commandDropped', { number: dropped.orderNumber })}
-          message={isCashNoted ? t('board.strayCashNoted') : t(`errors.problem.${dropped.code}`)}
-          action={{ label: t('board.dismiss'), onPress: () => dismissDropped(dropped.key) }}
-        />
-      )}
+      {dropped && <DroppedNotice dropped={dropped} />}
     </>
+  );
+}
+
+/** A rider may have no sight of the order, but it is in their own cash. */
+function useIsCashNoted(orderId: string): boolean {
+  const order = useCachedOrder(orderId);
+  const held = useCash().data?.flatMap(({ holders }) => holders.flatMap(({ orders }) => orders));
+  const isHeld = held?.some(({ id, isStray }) => id === orderId && isStray) ?? false;
+  return isHeld || order?.hasStrayCash === true;
+}
+
+function DroppedNotice({ dropped }: { dropped: DroppedCommand }) {
+  const { t } = useTranslation();
+  const { key, orderId, orderNumber, code } = dropped;
+  const isCashNoted = useIsCashNoted(orderId);
+  const reason = t(code === 'not-found' ? 'board.outOfSight' : `errors.problem.${code}`);
+
+  return (
+    <Banner
+      tone="danger"
+      title={t('errors.commandDropped', { number: orderNumber })}
+      message={isCashNoted ? t('board.strayCashNoted') : reason}
+      action={{ label: t('board.dismiss'), onPress: () => dismissDropped(key) }}
+    />
   );
 }

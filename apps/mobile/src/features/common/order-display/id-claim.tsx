@@ -29,7 +29,7 @@ export function IdClaim({ order: { idDiscount, lines } }: { order: Order }) {
       {name ? (
         <Row gap="xs" justify="space-between" wraps>
           <Text variant="strong">{name}</Text>
-          <Text variant="strong">{number}</Text>
+          {number ? <Text variant="strong">{number}</Text> : null}
         </Row>
       ) : null}
       {portions.map(({ lineIndex, qty, sharedBy }) => (

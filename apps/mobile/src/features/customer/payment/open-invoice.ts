@@ -1,5 +1,5 @@
 import type { Invoice } from '@food-delivery/contract';
-import { catchUpOn } from '../../../data/order-cache';
+import { catchUpOn } from '../../../data/fetch-order';
 import { withReachableUrls } from '../../../data/server-info';
 import { openPaymentPage } from '../../../platform/payment-page';
 

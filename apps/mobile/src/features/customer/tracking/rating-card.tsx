@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { storeOrder } from '../../../data/order-cache';
-import { actorOf } from '../../../data/pending-orders';
+import { actorOf } from '../../../data/sight';
 import { useUser } from '../../../data/session-state';
 import { FormTextField } from '../../../forms/form-text-field';
 import { ShortForm } from '../../../forms/short-form';

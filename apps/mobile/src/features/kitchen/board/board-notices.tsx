@@ -11,15 +11,18 @@ import { Banner } from '../../../ui/banner';
 import { useIsWide } from '../../../ui/use-breakpoint';
 import { NotificationPrompt } from '../../common/notifications/notification-prompt';
 import { QueueNotices } from '../../common/order-actions/queue-notices';
+import { useBoard } from '../../common/order-actions/use-board';
 import { RushNotices } from '../rush/rush-notices';
 import { ToolChips } from './board-tools';
 
 export interface BoardSlots {
   /** Shown to the owner until the restaurant has had an order. */
   gettingStarted: ReactNode;
+  /** What the owner is asked, while no order waits for an answer. */
+  ownerQuestion: ReactNode;
 }
 
-export function BoardNotices({ gettingStarted }: BoardSlots) {
+export function BoardNotices({ gettingStarted, ownerQuestion }: BoardSlots) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { restaurantId, isOwner } = useWorkplace();
@@ -40,6 +43,7 @@ export function BoardNotices({ gettingStarted }: BoardSlots) {
       )}
       <RushNotices />
       {isOwner && hasHadOrders === false && <WhileBoardIsEmpty>{gettingStarted}</WhileBoardIsEmpty>}
+      {isOwner && <WhileNothingRings>{ownerQuestion}</WhileNothingRings>}
       <NotificationPrompt isAtWork />
       {isWide && <ToolChips />}
     </>
@@ -50,4 +54,9 @@ export function BoardNotices({ gettingStarted }: BoardSlots) {
 function WhileBoardIsEmpty({ children }: { children: ReactNode }) {
   const { restaurantId } = useWorkplace();
   return useBoardOrders(restaurantId).data?.length === 0 ? children : null;
+}
+
+function WhileNothingRings({ children }: { children: ReactNode }) {
+  const board = useBoard().data;
+  return board && board.new.length + board.payments.length === 0 ? children : null;
 }

@@ -1,8 +1,10 @@
-import { canCommand } from '@food-delivery/domain';
+import { canCommand, isRestaurantsView } from '@food-delivery/domain';
 import Bike from 'lucide-react-native/icons/bike';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../data/orders';
-import { actorOf, type ShownOrder, useWithPending } from '../../../data/pending-orders';
+import { type ShownOrder, useWithPending } from '../../../data/pending-orders';
+import { actorOf } from '../../../data/sight';
 import { useUser } from '../../../data/session-state';
 import { formatDateTime } from '../../../i18n/format-time';
 import { LoadingScreen } from '../../../shell/loading-screen';
@@ -36,13 +38,22 @@ import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
 import { ReceiptFields } from './receipt-fields';
 
-export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
+export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const query = useOrder(route.params.orderId);
+  const { orderId } = route.params;
+  const query = useOrder(orderId);
   const withPending = useWithPending();
+  const view = query.data?.view;
 
-  if (!query.data)
+  // Someone who cooks at one restaurant may follow a link to an order of another.
+  useEffect(() => {
+    if (view === 'customer') navigation.replace('Tracking', { orderId });
+    else if (view && !isRestaurantsView(view))
+      navigation.popTo('Kitchen', { screen: 'Deliveries' });
+  }, [view, orderId, navigation]);
+
+  if (!query.data || !isRestaurantsView(query.data.view))
     return <LoadingScreen title={t('orderRecord.title')} onBack={goBack} query={query} />;
   return <OrderDetail order={withPending(query.data)} onBack={goBack} />;
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { useServerInfo } from '../../../data/server-info';
+import { reloadStaff } from '../../../data/staff';
 import { useWorkplace } from '../../../data/workplace';
 import { FormSwitch } from '../../../forms/form-switch';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -16,15 +17,14 @@ import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { reloadStaff } from './use-staff';
 
-export function InviteSheet({
-  defaults,
-  onClose,
-}: {
-  defaults: { email: string; isRider: boolean };
-  onClose: () => void;
-}) {
+export interface Invitation {
+  email: string;
+  isKitchen: boolean;
+  isRider: boolean;
+}
+
+export function InviteSheet({ defaults, onClose }: { defaults: Invitation; onClose: () => void }) {
   const { t } = useTranslation();
   const { restaurantId, restaurantName } = useWorkplace();
   const canSendMail = useServerInfo()?.canSendMail;
@@ -34,6 +34,12 @@ export function InviteSheet({
     setInvite(await api.inviteStaff({ params: { restaurantId }, body }));
     await reloadStaff();
   });
+
+  // A rider starts without the kitchen, unless the owner has set that switch themselves.
+  function followRider(isRider: boolean) {
+    if (!form.getFieldState('isKitchen').isTouched) form.setValue('isKitchen', !isRider);
+    if (form.formState.isSubmitted) void form.trigger('isKitchen');
+  }
 
   async function share(url: string) {
     const outcome = await shareLink({
@@ -72,7 +78,17 @@ export function InviteSheet({
             autoCorrect={false}
             onSubmitEditing={send}
           />
-          <FormSwitch name="isRider" label={t('staff.isRider')} hint={t('staff.isRiderHint')} />
+          <FormSwitch
+            name="isKitchen"
+            label={t('staff.isKitchen')}
+            hint={t('staff.isKitchenHint')}
+          />
+          <FormSwitch
+            name="isRider"
+            label={t('staff.isRider')}
+            hint={t('staff.isRiderHint')}
+            onChange={followRider}
+          />
         </ShortForm>
       )}
     </Sheet>

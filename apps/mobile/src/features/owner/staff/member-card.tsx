@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { serverNow } from '../../../data/server-time';
+import { reloadStaff } from '../../../data/staff';
 import { toastError } from '../../../shell/toast-error';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
@@ -14,7 +15,7 @@ import { Row } from '../../../ui/row';
 import { Subtitled } from '../../../ui/subtitled';
 import { SwitchRow } from '../../../ui/switch';
 import { Text } from '../../../ui/text';
-import { reloadStaff } from './use-staff';
+import { useMemberSwitches } from './use-member-switches';
 
 export function MemberCard({
   member,
@@ -26,13 +27,11 @@ export function MemberCard({
   const { t } = useTranslation();
   const { restaurantId, id: staffId, invitedEmail, isOwner, inviteExpiresAt } = member;
   const name = member.name || invitedEmail;
-  const params = { restaurantId, staffId };
-  const afterwards = { onError: toastError, onSettled: reloadStaff };
-  const flag = useMutation({
-    ...afterwards,
-    mutationFn: (isRider: boolean) => api.updateStaff({ params, body: { isRider } }),
+  const removal = useMutation({
+    mutationFn: () => api.removeStaff({ params: { restaurantId, staffId } }),
+    onError: toastError,
+    onSettled: reloadStaff,
   });
-  const removal = useMutation({ ...afterwards, mutationFn: () => api.removeStaff({ params }) });
 
   async function remove() {
     const question = { title: t('staff.removeTitle', { name }), message: t('staff.removeMessage') };
@@ -56,11 +55,13 @@ export function MemberCard({
           />
         )}
       </Row>
-      <SwitchRow
-        label={t('staff.isRider')}
-        isChecked={flag.isPending ? flag.variables : member.isRider}
-        onChange={flag.mutate}
-      />
+      {!isOwner && <MemberSwitch member={member} name="isKitchen" />}
+      <MemberSwitch member={member} name="isRider" />
+      {!member.isKitchen && !member.isRider && (
+        <Text variant="small" tone="warning">
+          {t('staff.noJob')}
+        </Text>
+      )}
       {inviteExpiresAt && (
         <Row justify="space-between" wraps>
           <Badge
@@ -71,5 +72,18 @@ export function MemberCard({
         </Row>
       )}
     </Card>
+  );
+}
+
+function MemberSwitch({ member, name }: { member: StaffMember; name: 'isKitchen' | 'isRider' }) {
+  const { t } = useTranslation();
+  const { mutate, isPending, variables } = useMemberSwitches(member);
+  return (
+    <SwitchRow
+      label={t(`staff.${name}`)}
+      hint={t(`staff.${name}Hint`)}
+      isChecked={isPending ? variables[name] === true : member[name]}
+      onChange={(isOn) => mutate({ [name]: isOn })}
+    />
   );
 }

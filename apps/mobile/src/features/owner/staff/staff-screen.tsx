@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { staffQuery } from '../../../data/staff';
 import { useWorkplace } from '../../../data/workplace';
 import { OfflineBanner } from '../../../shell/offline-banner';
 import { QueryView } from '../../../shell/query-view';
@@ -8,20 +10,19 @@ import { Button } from '../../../ui/button';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
-import { InviteSheet } from './invite-sheet';
+import { type Invitation, InviteSheet } from './invite-sheet';
 import { MemberCard } from './member-card';
-import { useStaff } from './use-staff';
 
 export function StaffScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
   const { restaurantId, isOwner } = useWorkplace();
-  const [inviting, setInviting] = useState<{ email: string; isRider: boolean }>();
+  const [inviting, setInviting] = useState<Invitation>();
   const invite = (
     <Button
       size="large"
       label={t('staff.invite')}
-      onPress={() => setInviting({ email: '', isRider: false })}
+      onPress={() => setInviting({ email: '', isKitchen: true, isRider: false })}
     />
   );
 
@@ -31,7 +32,7 @@ export function StaffScreen() {
       banner={<OfflineBanner />}
       footer={isOwner && invite}
     >
-      <QueryView query={useStaff(restaurantId)}>
+      <QueryView query={useQuery(staffQuery(restaurantId))}>
         {(members) => (
           <Stack>
             {members.map((member) => (
@@ -39,7 +40,11 @@ export function StaffScreen() {
                 key={member.id}
                 member={member}
                 onInviteAgain={() =>
-                  setInviting({ email: member.invitedEmail, isRider: member.isRider })
+                  setInviting({
+                    email: member.invitedEmail,
+                    isKitchen: member.isKitchen,
+                    isRider: member.isRider,
+                  })
                 }
               />
             ))}

@@ -4,7 +4,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../data/session-state';
-import { useWorkplace } from '../../../data/workplace';
+import { useRidingPlaces } from '../../../data/workplace';
 import { sharesInBackground } from '../../../platform/location-sharing';
 import { QueryView } from '../../../shell/query-view';
 import { useAwakeWhileFocused } from '../../../shell/use-awake-while-focused';
@@ -16,7 +16,7 @@ import { Header } from '../../../ui/header';
 import { LongList } from '../../../ui/long-list';
 import { Screen } from '../../../ui/screen';
 import { useIsWide } from '../../../ui/use-breakpoint';
-import { useCashHolders } from '../../common/cash/use-cash';
+import { useCashTotal } from '../../common/cash/use-cash';
 import { NotificationPrompt } from '../../common/notifications/notification-prompt';
 import { QueueNotices } from '../../common/order-actions/queue-notices';
 import { DeliveryCard } from './delivery-card';
@@ -26,7 +26,7 @@ import { useDeliveries } from './use-deliveries';
 
 export function DeliveriesScreen() {
   const { t } = useTranslation();
-  const { restaurantName } = useWorkplace();
+  const places = useRidingPlaces().map(({ restaurantName }) => restaurantName);
   const isWide = useIsWide();
   const query = useDeliveries();
   useAwakeWhileFocused(ordersOut.use(({ orderIds }) => orderIds.length > 0) && !sharesInBackground);
@@ -43,7 +43,7 @@ export function DeliveriesScreen() {
     <Screen
       isFixed
       width="wide"
-      header={<Header title={t('rider.title')} subtitle={restaurantName} />}
+      header={<Header title={t('rider.title')} subtitle={places.join(' · ')} />}
       banner={notices}
     >
       <QueryView query={query}>
@@ -72,14 +72,13 @@ function CashHeld() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
-  const { id } = useUser();
-  const own = useCashHolders().data?.find(({ userId }) => userId === id);
-  if (!own) return null;
+  const held = useCashTotal(useUser().id);
+  if (held === 0) return null;
   return (
     <Banner
       tone="neutral"
       icon={Banknote}
-      message={t('cash.toHandOver', { amount: money(own.amount) })}
+      message={t('cash.toHandOver', { amount: money(held) })}
       action={{ label: t('board.view'), onPress: () => navigation.navigate('Cash') }}
     />
   );

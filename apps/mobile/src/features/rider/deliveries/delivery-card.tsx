@@ -1,7 +1,10 @@
 import { awaitsIdCheck } from '@food-delivery/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Store from 'lucide-react-native/icons/store';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../data/connection';
 import type { ShownOrder } from '../../../data/pending-orders';
 import { useUser } from '../../../data/session-state';
 import { CallButton } from '../../../shell/call-button';
@@ -22,11 +25,14 @@ import { summariseLines } from '../../common/order-display/order-wording';
 import { TestPaymentBadge } from '../../common/order-display/payment-state';
 import { CashAtDoor } from './cash-at-door';
 
-export const DeliveryCard = memo(function DeliveryCard({ order }: { order: ShownOrder }) {
-  const { t } = useTranslation();
+interface Props {
+  order: ShownOrder;
+}
 
-  const { number, status, customerName, customerPhone, addressSnapshot: address } = order;
-  if (!address) return null;
+export const DeliveryCard = memo(function DeliveryCard({ order }: Props) {
+  const { t } = useTranslation();
+  const { number, status } = order;
+  const isTaken = order.riderId !== null;
 
   return (
     <Card status={status} gap="sm" aria-label={t('board.order', { number })}>
@@ -39,23 +45,12 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
         </Row>
         <OrderBadges order={order} />
       </Row>
-      <Stack gap="xs">
-        <Text variant="heading">{address.line}</Text>
-        <Text tone="muted" numberOfLines={1}>
-          {customerName}
-        </Text>
-      </Stack>
-      {address.notes ? <Note text={address.notes} /> : null}
-      {status !== 'out' && (
-        <Fact icon={ShoppingBag} tone="default" label={summariseLines(order, t)} />
-      )}
-      <IdClaim order={order} />
+      <Pickup order={order} />
+      {isTaken && order.addressSnapshot ? <Door order={order} /> : <Area order={order} />}
+      {isTaken && <IdClaim order={order} />}
       <CashAtDoor order={order} />
       <TestPaymentBadge order={order} />
-      <EvenRow>
-        <CallButton name={customerName} phone={customerPhone} />
-        <NavigateButton to={address} />
-      </EvenRow>
+      {isTaken && <Contacts order={order} />}
       <RiderAction order={order} />
       {status === 'out' && order.idDiscount?.check === 'missing' && (
         <Button
@@ -64,7 +59,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
           onPress={() => askAbout(order, 'checkId')}
         />
       )}
-      {status === 'out' && order.riderId !== null && (
+      {status === 'out' && (
         <Button
           variant="quiet"
           label={t('rider.couldNotDeliver')}
@@ -76,7 +71,73 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: { order: Shown
   );
 });
 
-function RiderAction({ order }: { order: ShownOrder }) {
+/** On every offer. After that, only someone with several restaurants needs to be told which. */
+function Pickup({ order: { riderId, status, restaurantSnapshot } }: Props) {
+  const { t } = useTranslation();
+  const hasOnePlace = useUser().memberships.length === 1;
+  if (riderId !== null && hasOnePlace) return null;
+  const { name, addressLine } = restaurantSnapshot;
+  const label = status === 'out' ? name : t('rider.pickUpAt', { name, address: addressLine });
+  return <Fact icon={Store} tone="default" label={label} />;
+}
+
+/** All that an offer tells of where it goes, and all that a rider has who took it with no signal. */
+function Area({ order: { area, addressSnapshot, riderId } }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  // The kitchen's view has the address itself, and no area.
+  const place = addressSnapshot?.line ?? area;
+
+  return (
+    <>
+      {place ? <Text variant="heading">{t('rider.toArea', { area: place })}</Text> : null}
+      {riderId === null && !addressSnapshot && (
+        <Text variant="small" tone="muted">
+          {t('rider.addressOnceTaken')}
+        </Text>
+      )}
+      {riderId !== null && (
+        <Banner
+          tone={isOnline ? 'neutral' : 'warning'}
+          icon={MapPinOff}
+          message={t(isOnline ? 'rider.addressComing' : 'rider.noAddressYet')}
+        />
+      )}
+    </>
+  );
+}
+
+function Door({ order }: Props) {
+  const { t } = useTranslation();
+  const { addressSnapshot: address, customerName, note } = order;
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="heading">{address?.line}</Text>
+        <Text tone="muted" numberOfLines={1}>
+          {customerName}
+        </Text>
+      </Stack>
+      {address?.notes ? <Note text={address.notes} /> : null}
+      {note ? <Note title={t('orderRecord.wholeOrder')} text={note} /> : null}
+      <Fact icon={ShoppingBag} tone="default" label={summariseLines(order, t)} />
+    </>
+  );
+}
+
+/** The customer, or else the kitchen, which has their address. */
+function Contacts({ order }: Props) {
+  const { addressSnapshot: address, customerName, customerPhone, restaurantSnapshot } = order;
+  if (!address) return restaurantSnapshot.phone ? <CallButton {...restaurantSnapshot} /> : null;
+  return (
+    <EvenRow>
+      <CallButton name={customerName} phone={customerPhone} />
+      <NavigateButton to={address} />
+    </EvenRow>
+  );
+}
+
+function RiderAction({ order }: Props) {
   const { t } = useTranslation();
   const { id: riderId, name: riderName } = useUser();
   const button = (label: string, onPress: () => void) => (

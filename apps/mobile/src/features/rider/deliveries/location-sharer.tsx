@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { useUser } from '../../../data/session-state';
 import { i18n } from '../../../i18n';
 import { onForegroundChange } from '../../../platform/foreground';
 import { startSharingLocation, stopSharingLocation } from '../../../platform/location-sharing';
-import { useBoard } from '../../common/order-actions/use-board';
 import { ordersOut } from './report-position';
+import { useDeliveries } from './use-deliveries';
 
 export const useSharing = create<{ state?: 'started' | 'denied' | 'unavailable' }>(() => ({}));
 
@@ -19,9 +18,8 @@ export async function beginSharing(): Promise<void> {
 
 /** Shares the rider's position while one of their orders is out, and at no other time. */
 export function LocationSharer() {
-  const { id: userId } = useUser();
-  const idsOut = useBoard()
-    .data?.out.filter(({ riderId }) => riderId === userId)
+  const idsOut = useDeliveries()
+    .own?.filter(({ status }) => status === 'out')
     .map(({ id }) => id)
     .join();
   const isRiding = ordersOut.use(({ orderIds }) => orderIds.length > 0);

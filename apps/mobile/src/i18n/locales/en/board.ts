@@ -60,6 +60,7 @@ export const board = {
     void: 'Void order',
   },
   actionOn: '{{action}}, order {{number}}',
+  outOfSight: 'You can no longer see this order.',
   overtaken: 'This order changed while you had it open.',
   acceptNumber: 'Accept #{{number}}',
   acceptTitle: 'Accept order {{number}}',

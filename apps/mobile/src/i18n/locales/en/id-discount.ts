@@ -32,6 +32,7 @@ export const idDiscount = {
   shown: 'The ID matches',
   notShown: 'No ID',
   checkAgain: 'They found the ID',
+  nameUnknown: 'The name hasn’t loaded. Check that the ID is of someone at the door.',
   withoutId: 'With no ID the order is at full price, and {{amount}} is due in cash.',
   reportTitle: 'Senior and PWD discounts',
   exportLog: 'Export log',

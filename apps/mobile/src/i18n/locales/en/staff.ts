@@ -2,8 +2,19 @@ export const staff = {
   title: 'Staff',
   invite: 'Invite someone',
   send: 'Send invite',
+  isKitchen: 'Kitchen',
+  isKitchenHint:
+    'Sees every order and its customer, answers orders, pauses and marks dishes sold out',
   isRider: 'Rider',
-  isRiderHint: 'Can take deliveries and share their location',
+  isRiderHint: 'Takes deliveries, and sees a customer only while carrying their order',
+  noJob: 'With both off, they have only their cash and their account.',
+  question: {
+    title: 'Does {{name}} need the kitchen?',
+    message:
+      'This rider can see every customer and answer orders. You can change it later in Staff.',
+    keep: 'Keep kitchen',
+    deliveriesOnly: 'Deliveries only',
+  },
   owner: 'Owner',
   invited: 'Invited',
   expired: 'Invite expired',

@@ -63,6 +63,7 @@ export const board: Translation<typeof english> = {
     void: 'I-void',
   },
   actionOn: '{{action}}, order {{number}}',
+  outOfSight: 'Hindi mo na makikita ang order na ito.',
   overtaken: 'Nagbago ang order na ito habang nakabukas sa iyo.',
   acceptNumber: 'Tanggapin ang #{{number}}',
   acceptTitle: 'Tanggapin ang order {{number}}',

@@ -35,6 +35,7 @@ export const idDiscount: Translation<typeof english> = {
   shown: 'Tugma ang ID',
   notShown: 'Walang ID',
   checkAgain: 'Nahanap na ang ID',
+  nameUnknown: 'Hindi pa na-load ang pangalan. Tiyaking ang may-ari ng ID ay nasa pinto.',
   withoutId: 'Kapag walang ID, buong presyo ang order at {{amount}} ang sisingiling cash.',
   reportTitle: 'Mga senior at PWD discount',
   exportLog: 'I-export ang log',

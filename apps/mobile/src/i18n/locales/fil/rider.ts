@@ -6,6 +6,11 @@ export const rider: Translation<typeof english> = {
   emptyTitle: 'Wala kang delivery ngayon',
   emptyMessage:
     'Dito lalabas ang mga order na ibinigay sa iyo, at ang mga handa na pero wala pang rider.',
+  pickUpAt: 'Kunin sa {{name}}, {{address}}',
+  toArea: 'Papuntang {{area}}',
+  addressOnceTaken: 'Lalabas ang address kapag kinuha mo na ito.',
+  addressComing: 'Kinukuha ang address…',
+  noAddressYet: 'Walang signal, kaya hindi ma-load ang address. Hingin ito sa kusina bago umalis.',
   collect: 'Sisingiling cash',
   collectNothing: 'Bayad na. Walang sisingilin.',
   navigate: 'Direksyon',
@@ -22,6 +27,10 @@ export const rider: Translation<typeof english> = {
     'Hindi makita ang lokasyon mo, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
   noticeTitle: 'Naghahatid ng order',
   couldNotDeliver: 'Hindi naihatid',
+  places: 'Mga pinapasukan mo',
+  noJob: 'In-off ng may-ari ang Kusina at Rider para sa iyo',
+  withdrawnNews_one: 'Hindi na ikaw ang maghahatid ng order {{numbers}}.',
+  withdrawnNews_other: 'Hindi na ikaw ang maghahatid ng order {{numbers}}.',
   assignedNews_one: 'Ikaw ang maghahatid ng order {{numbers}}.',
   assignedNews_other: 'Ikaw ang maghahatid ng order {{numbers}}.',
 };

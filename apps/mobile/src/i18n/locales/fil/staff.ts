@@ -5,8 +5,19 @@ export const staff: Translation<typeof english> = {
   title: 'Staff',
   invite: 'Mag-invite',
   send: 'Ipadala ang invite',
+  isKitchen: 'Kusina',
+  isKitchenHint:
+    'Kita ang lahat ng order at customer, sumasagot ng order, nagpa-pause at nagmamarka ng ubos na',
   isRider: 'Rider',
-  isRiderHint: 'Puwedeng maghatid at magbahagi ng lokasyon niya',
+  isRiderHint: 'Naghahatid, at kita lang ang customer habang dala ang order nito',
+  noJob: 'Kapag parehong naka-off, cash at account lang niya ang mabubuksan niya.',
+  question: {
+    title: 'Kailangan ba ni {{name}} ang kusina?',
+    message:
+      'Kita ng rider na ito ang lahat ng customer at nakakasagot siya ng order. Mababago mo ito sa Staff.',
+    keep: 'Pati kusina',
+    deliveriesOnly: 'Delivery lang',
+  },
   owner: 'May-ari',
   invited: 'Na-invite',
   expired: 'Expired ang invite',

@@ -13,6 +13,7 @@ import type { Services } from '../../../infra/services';
 import { announceRightsChange, type Tx } from '../../../infra/transaction';
 import { mailJob } from '../../notifications';
 import { updateUser } from '../../people';
+import { announceStaffChange } from './members';
 import { findInvite, listMembers, lockInvite, updateMember, upsertMember } from './staff-store';
 
 const INVITE_DAYS = 7;
@@ -83,5 +84,6 @@ export async function acceptInvite(tx: Tx, user: User, inviteToken: string): Pro
   const ownsRestaurant = user.memberships.some(({ isOwner }) => isOwner);
   if (!ownsRestaurant) await updateUser(tx.db, user.id, { role: 'staff' });
   announceRightsChange(tx, user.id);
+  announceStaffChange(tx, member.restaurantId);
   return member;
 }

@@ -3,11 +3,12 @@ import {
   type MemberChanges,
   problem,
   type StaffMember,
+  topics,
   type User,
 } from '@food-delivery/contract';
 import { canRide } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
-import { announceRightsChange, type Tx } from '../../../infra/transaction';
+import { announceRightsChange, publish, type Tx } from '../../../infra/transaction';
 import { findUser, updateUser } from '../../people';
 import {
   deleteMember,
@@ -31,6 +32,10 @@ export async function addOwner(tx: Tx, restaurantId: string, owner: User): Promi
   announceRightsChange(tx, owner.id);
 }
 
+/** After the person's own rights are announced, so that someone who has just left the kitchen does not hear it. */
+export const announceStaffChange = (tx: Tx, restaurantId: string) =>
+  publish(tx, topics.board(restaurantId), { type: 'staff' });
+
 async function stopRiding(tx: Tx, restaurantId: string, riderId: string) {
   for (const follow of tx.followers.riderStopped) await follow(tx, { restaurantId, riderId });
 }
@@ -52,14 +57,18 @@ export async function changeMember(
     if (!canRide(member)) await stopRiding(tx, member.restaurantId, member.userId);
     announceRightsChange(tx, member.userId);
   }
+  announceStaffChange(tx, member.restaurantId);
   return member;
 }
 
 export async function removeMember(tx: Tx, key: MemberKey): Promise<void> {
   const { isOwner, userId, restaurantId } = found(await deleteMember(tx.db, key));
   if (isOwner) throw problem('forbidden');
-  if (!userId) return;
+  if (userId) await letGo(tx, restaurantId, userId);
+  announceStaffChange(tx, restaurantId);
+}
 
+async function letGo(tx: Tx, restaurantId: string, userId: string) {
   await stopRiding(tx, restaurantId, userId);
   const user = await findUser(tx.db, userId);
   if (user?.role === 'staff' && user.memberships.length === 0) {
