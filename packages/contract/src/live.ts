@@ -23,6 +23,7 @@ export const NOTIFICATION_KINDS = [
   'order-delayed',
   'order-cancelled',
   'delivery-assigned',
+  'delivery-withdrawn',
   'auto-paused',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

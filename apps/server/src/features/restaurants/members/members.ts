@@ -58,8 +58,10 @@ export async function changeMember(
 export async function removeMember(tx: Tx, key: MemberKey): Promise<void> {
   const { isOwner, userId, restaurantId } = found(await deleteMember(tx.db, key));
   if (isOwner) throw problem('forbidden');
-  if (!userId) return;
+  if (userId) await letGo(tx, restaurantId, userId);
+}
 
+async function letGo(tx: Tx, restaurantId: string, userId: string) {
   await stopRiding(tx, restaurantId, userId);
   const user = await findUser(tx.db, userId);
   if (user?.role === 'staff' && user.memberships.length === 0) {
