@@ -25,15 +25,31 @@ type TimedOrder = Pick<OrderState, 'fulfilment' | 'timeline' | 'readyBy'> & {
   addressSnapshot: Point | null;
 };
 
-/** When a pickup is ready, or else the rest of the ride, counted from the latest thing known about it. Null until accepted. */
+/** Past this, "any moment now" would be a promise that nobody has made. */
+const GRACE_MINUTES = 5;
+
+/**
+ * When a pickup is ready, or else the rest of the ride, counted from the latest thing known about
+ * it. Null until accepted, and `overdue` once the time that was expected has passed.
+ */
 export function estimatedArrivalAt(
   order: TimedOrder,
   rider: (Point & { at: string }) | null,
-): Date | null {
-  if (order.fulfilment === 'pickup') return order.readyBy === null ? null : new Date(order.readyBy);
-  if (rider && order.addressSnapshot) {
-    return minutesAfter(rider.at, travelMinutes(distanceKm(rider, order.addressSnapshot)));
+  now: Date,
+): Date | 'overdue' | null {
+  const { timeline, readyBy, addressSnapshot: door } = order;
+  const ride = order.fulfilment === 'pickup' ? 0 : travelMinutes(order.distanceKm);
+  if (timeline.out) {
+    const arrival =
+      rider && door
+        ? minutesAfter(rider.at, travelMinutes(distanceKm(rider, door)))
+        : minutesAfter(timeline.out, ride);
+    return now > minutesAfter(arrival.toISOString(), GRACE_MINUTES) ? 'overdue' : arrival;
   }
-  const departure = order.timeline.out ?? order.timeline.ready ?? order.readyBy;
-  return departure ? minutesAfter(departure, travelMinutes(order.distanceKm)) : null;
+
+  const readyAt = timeline.ready ?? readyBy;
+  if (!readyAt) return null;
+  if (now >= minutesAfter(readyAt, ride)) return 'overdue';
+  // Food that has not left yet still has its whole ride ahead.
+  return minutesAfter(now > new Date(readyAt) ? now.toISOString() : readyAt, ride);
 }

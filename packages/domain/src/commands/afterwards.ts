@@ -30,12 +30,13 @@ export const AFTERWARDS_COMMANDS = {
     route: {
       operation: 'rateOrder',
       path: 'rate',
-      summary: 'Rate a delivered order, once. Only the restaurant reads the comment',
+      summary:
+        'Rate a delivered order, once, unless it was voided. Only the restaurant reads the comment',
       body: shape({ stars: integer(1, MAX_STARS), comment: text(500).default('') }),
     },
     from: ['delivered'],
     by: ['customer'],
-    when: ({ rating }) => rating === null,
+    when: (order) => isSale(order) && order.rating === null,
     // A restaurant's own people do not get to raise its average.
     mayBeGivenBy: ({ roles }) => !roles.includes('kitchen') && !roles.includes('rider'),
     change: (_order, { stars, comment }) => ({ rating: { stars, comment } }),

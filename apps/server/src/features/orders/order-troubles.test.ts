@@ -148,6 +148,8 @@ describe('voiding', () => {
     await (await shop.hire()).post(path, input).expect(403);
     expect((await shop.owner.post(path, input).expect(200)).body.status).toBe('delivered');
     await shop.owner.post(path, input).expect(409);
+    await customer.post(`/orders/${ids[1]}/rate`, { stars: 5 }).expect(409);
+    await customer.post(`/orders/${ids[0]}/rate`, { stars: 5 }).expect(200);
 
     expect((await shop.owner.get(`${shop.path}/report`)).body).toMatchObject({
       orderCount: 2,

@@ -1,5 +1,4 @@
 import { isCooking, lacksReceipt } from '@food-delivery/domain';
-import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -23,7 +22,6 @@ export function OrderBadges({ order }: { order: ShownOrder }) {
       {lacksReceipt(order) && (
         <Badge tone="warning" isSolid icon={TriangleAlert} label={t('board.noReceipt')} />
       )}
-      {order.voidedAt && <Badge tone="danger" icon={Ban} label={t('settle.voided')} />}
       {order.cancelReason === 'failed-delivery' && (
         <Badge tone="danger" label={describeAction('failDelivery', order, t)} />
       )}

@@ -8,25 +8,22 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useIsMapDown } from '../../common/map/use-map-status';
 
-/** Past this, "any moment now" would be a promise that nobody has made. */
-const GRACE_MINUTES = 5;
-
 export function ArrivalTime({ order, rider }: { order: Order; rider: RiderLocation | null }) {
   const { t } = useTranslation();
   const now = useNow(10);
   const isMapDown = useIsMapDown();
-  const arrival = estimatedArrivalAt(order, rider);
+  const arrival = estimatedArrivalAt(order, rider, now);
   const isPickup = order.fulfilment === 'pickup';
   if (!arrival || (isPickup ? order.status === 'ready' : isMapDown)) return null;
 
-  const minutes = Math.round((arrival.getTime() - now.getTime()) / 60_000);
-  if (minutes < -GRACE_MINUTES || (minutes <= 0 && order.status !== 'out')) {
+  if (arrival === 'overdue') {
     return (
       <Text variant="strong" tone="warning">
         {t('tracking.arrivalUnknown')}
       </Text>
     );
   }
+  const minutes = Math.round((arrival.getTime() - now.getTime()) / 60_000);
   return (
     <Stack accessible gap="none">
       <Text variant="label" tone="muted">

@@ -19,7 +19,7 @@ export function OrderTimeline({ order }: { order: Order }) {
   const path: OrderStatus[] = isLostSale(order.status)
     ? [...ACTIVE_STATUSES.filter((status) => order.timeline[status]), order.status]
     : stepsOf(order);
-  const steps = path.map((status) => {
+  const steps = path.map((status): TimelineStep => {
     const reachedAt = order.timeline[status];
     return {
       label: describeStatus(status, order.fulfilment),
@@ -27,6 +27,8 @@ export function OrderTimeline({ order }: { order: Order }) {
       time: reachedAt && formatTime(reachedAt),
     };
   });
+  if (order.voidedAt)
+    steps.push({ label: t('settle.voided'), state: 'stopped', time: formatTime(order.voidedAt) });
 
   return (
     <Section title={t('tracking.progress')}>

@@ -20,7 +20,7 @@ import { Card } from '../../../ui/card';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { OrderProgress } from '../../common/order-display/order-progress';
-import { describeStage } from '../../common/order-display/stage-badge';
+import { describeStage, hueOf } from '../../common/order-display/stage-badge';
 import { ArrivalTime } from './arrival-time';
 
 function detailOf(order: Order, t: TFunction): string {
@@ -55,7 +55,7 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
   const isUnderWay = order.closedAt === null && !awaitsPayment(order);
 
   return (
-    <Card status={isUnderWay ? undefined : order.status}>
+    <Card status={isUnderWay ? undefined : hueOf(order)}>
       <Stack gap="xs" aria-live="polite">
         <Text variant={awaitsPayment(order) ? 'title' : 'display'} headingLevel={2}>
           {describeStage(order, t)}

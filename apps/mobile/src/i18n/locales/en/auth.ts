@@ -26,7 +26,7 @@ export const auth = {
     'If you have never confirmed this address, signing in by code removes its password and signs out other devices. You can then set a new password.',
   sendCode: 'Send code',
   resendCode: 'Send a new code',
-  codeSent: 'We sent a six-digit code to {{email}}.',
+  codeSent: 'Look for a six-digit code at {{email}}.',
   codeInTerminal: 'The demo prints it in its terminal.',
   code: 'Code',
   completeTitle: 'A few details',

@@ -25,7 +25,8 @@ export const tracking = {
   },
   cancelsAt: {
     unpaid: 'It is cancelled at {{time}} if it is still unpaid.',
-    claimed: 'With no answer by {{time}}, the order is cancelled and your money is refunded.',
+    claimed:
+      'With no answer by {{time}}, the order is cancelled, and the restaurant will owe you what you sent.',
     placed: 'It is cancelled at {{time}} if there is no answer.',
   },
   voided: 'The restaurant has voided this order.',

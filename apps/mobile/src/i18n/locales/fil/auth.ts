@@ -29,7 +29,7 @@ export const auth: Translation<typeof english> = {
     'Kung hindi mo pa nakukumpirma ang email na ito, maaalis ang password nito at masa-sign out ang ibang device kapag nag-sign in ka gamit ang code. Puwede kang gumawa ng bagong password pagkatapos.',
   sendCode: 'Ipadala ang code',
   resendCode: 'Magpadala ng bagong code',
-  codeSent: 'Nagpadala kami ng 6-digit code sa {{email}}.',
+  codeSent: 'Abangan ang 6-digit code sa {{email}}.',
   codeInTerminal: 'Lalabas ito sa terminal ng demo.',
   code: 'Code',
   completeTitle: 'Ilang detalye na lang',

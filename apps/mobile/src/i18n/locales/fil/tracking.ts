@@ -30,7 +30,7 @@ export const tracking: Translation<typeof english> = {
   cancelsAt: {
     unpaid: 'Makakansela ito nang {{time}} kung hindi pa rin bayad.',
     claimed:
-      'Kung walang sagot pagdating ng {{time}}, makakansela ang order at ire-refund ang pera mo.',
+      'Kung walang sagot pagdating ng {{time}}, makakansela ang order, at kailangang ibalik ng kainan ang ipinadala mo.',
     placed: 'Makakansela ito nang {{time}} kung walang sagot.',
   },
   voided: 'Na-void ng kainan ang order na ito.',
