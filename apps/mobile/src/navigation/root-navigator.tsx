@@ -6,6 +6,7 @@ import { SignUpScreen } from '../features/account/sign-in/sign-up-screen';
 import { LinkScreen } from '../features/customer/restaurant/link-screen';
 import { RestaurantScreen } from '../features/customer/restaurant/restaurant-screen';
 import type { RootParams } from '../shell/routes';
+import { restoringAcrossSignIn } from './across-sign-in';
 import { kitchen, ordering } from './lazy-parts';
 import { OrderingTabs } from './ordering-tabs';
 
@@ -38,7 +39,7 @@ export function RootNavigator() {
   const visit = useSession((state) => state.visit);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator UNSTABLE_router={restoringAcrossSignIn} screenOptions={{ headerShown: false }}>
       {!user && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -11,6 +11,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
+import { useCartBar } from '../../common/cart/use-cart-bar';
 import { EmailField, PasswordField, signInFailures } from '../../common/identity/auth-fields';
 import { AuthLayout } from '../../common/identity/auth-layout';
 import { LanguageSelect } from '../profile/language-select';
@@ -22,13 +23,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const wasForcedOut = useSession((state) => state.wasForcedOut);
   const form = useContractForm(signInInput, { email: '', password: '' }, signInFailures);
   const submit = form.submitWith((body) => signInWith(() => api.signIn({ body })));
+  const cartBar = useCartBar();
 
   return (
     <AuthLayout
-      {...(navigation.canGoBack() && {
-        title: t('auth.signIn'),
-        onBack: () => navigation.goBack(),
-      })}
+      {...(navigation.canGoBack()
+        ? { title: t('auth.signIn'), onBack: () => navigation.goBack() }
+        : { footer: cartBar })}
     >
       {wasForcedOut && <Banner tone="warning" message={t('auth.forcedOut')} />}
       {info?.isDemo && <SampleRoles />}

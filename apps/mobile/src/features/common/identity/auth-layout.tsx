@@ -20,10 +20,11 @@ interface AuthLayoutProps {
   onBack?: () => void;
   /** What this step is for, said on a mat above its form. */
   intro?: { icon: LucideIcon; message: string };
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthLayout({ title, onBack, intro, children }: AuthLayoutProps) {
+export function AuthLayout({ title, onBack, intro, footer, children }: AuthLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const accent = useInk('accent');
@@ -52,7 +53,7 @@ export function AuthLayout({ title, onBack, intro, children }: AuthLayoutProps) 
           </Text>
         </View>
       )}
-      <Screen header={title ? <Header title={title} onBack={onBack} /> : undefined}>
+      <Screen header={title ? <Header title={title} onBack={onBack} /> : undefined} footer={footer}>
         <Stack gap="xl" style={[styles.column, isDesktop && styles.centred]}>
           {!title && brand}
           {intro && (

@@ -3,11 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { QueryView } from '../../../shell/query-view';
 import { EmptyState } from '../../../ui/empty-state';
 import { SkeletonList } from '../../../ui/skeleton';
 import { Stack } from '../../../ui/stack';
+import { space } from '../../../ui/tokens';
 import { useAddresses, useDeliveryAddress } from '../addresses/use-addresses';
+import { ActiveOrders } from './active-orders';
 
 export const PADDED_SKELETON = (
   <Stack padding="lg">
@@ -15,7 +18,7 @@ export const PADDED_SKELETON = (
   </Stack>
 );
 
-/** Gives its children the chosen address, or shows the way to add one. */
+/** Gives its children the chosen address, or shows the way to add one, under any order for pickup. */
 export function AddressGate({ children }: { children: (address: Address) => ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,13 +33,18 @@ export function AddressGate({ children }: { children: (address: Address) => Reac
   return (
     <QueryView query={addresses} skeleton={PADDED_SKELETON}>
       {() => (
-        <EmptyState
-          icon={MapPinPlus}
-          title={t('addresses.add')}
-          message={t('addresses.addMessage')}
-          action={action}
-        />
+        <ScrollView contentContainerStyle={styles.page}>
+          <ActiveOrders />
+          <EmptyState
+            icon={MapPinPlus}
+            title={t('addresses.add')}
+            message={t('addresses.addMessage')}
+            action={action}
+          />
+        </ScrollView>
       )}
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1, paddingHorizontal: space.lg } });

@@ -26,6 +26,8 @@ export function HomeFilters({ restaurants, filter, onChange }: HomeFiltersProps)
   ].sort();
   const sorts = RESTAURANT_SORTS.map((value) => ({ value, label: t(`home.sort.${value}`) }));
 
+  const isChosen = (cuisine: string) => foldText(cuisine) === foldText(filter.cuisine ?? '');
+
   function sortBy(sort: RestaurantSort) {
     setIsSorting(false);
     onChange({ ...filter, sort });
@@ -57,9 +59,9 @@ export function HomeFilters({ restaurants, filter, onChange }: HomeFiltersProps)
             key={cuisine}
             role="checkbox"
             label={cuisine}
-            isSelected={cuisine === filter.cuisine}
+            isSelected={isChosen(cuisine)}
             onPress={() =>
-              onChange({ ...filter, cuisine: cuisine === filter.cuisine ? undefined : cuisine })
+              onChange({ ...filter, cuisine: isChosen(cuisine) ? undefined : cuisine })
             }
           />
         ))}

@@ -3,6 +3,7 @@ import { compareRestaurants, findByWords, hasCuisine, searchedTextOf } from '@fo
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerInfo } from '../../../data/server-info';
@@ -56,16 +57,19 @@ export function HomeScreen() {
 }
 
 /** Names and cuisines are searched on the device, at once and offline. The server's finds follow. */
-function Restaurants({ address, filter, onChange }: FilterProps & { address: Address }) {
+function Restaurants({ address, filter: wanted, onChange }: FilterProps & { address: Address }) {
   const { t } = useTranslation();
   const columns = COLUMNS[useBreakpoint()];
   const fulfilment = cart.use((state) => state.fulfilment);
   const favouriteIds = useFavouriteIds();
   const isDemo = useServerInfo()?.isDemo;
-  const q = filter.q.trim();
+  const q = wanted.q.trim();
   const asked = useSettled(q);
   const all = useNearby(address, { fulfilment });
   const search = useNearby(address, { fulfilment, q: asked });
+  // A cuisine filters only while its chip is there to turn it off.
+  const hasChip = all.data?.some((restaurant) => hasCuisine(restaurant, wanted.cuisine));
+  const filter = hasChip ? wanted : { ...wanted, cuisine: undefined };
 
   const isBrowsing = !q && !filter.cuisine && !filter.isFavourite;
   const isAnswered = asked === q && !search.isPlaceholderData;
@@ -80,6 +84,7 @@ function Restaurants({ address, filter, onChange }: FilterProps & { address: Add
     .sort(compareRestaurants(filter.sort));
 
   function emptyState() {
+    const showAll = { label: t('home.showAll'), onPress: () => onChange(NO_FILTER) };
     if (q && (asked !== q || search.isFetching)) return PADDED_SKELETON;
     if (all.data?.length === 0)
       return (
@@ -89,12 +94,26 @@ function Restaurants({ address, filter, onChange }: FilterProps & { address: Add
           message={t('home.noneMessage')}
         />
       );
+    if (q && !(isAnswered && search.data))
+      return (
+        <EmptyState
+          icon={WifiOff}
+          tone="warning"
+          title={t('home.notSearchedTitle')}
+          message={t('home.notSearchedMessage')}
+          action={
+            search.isPaused
+              ? showAll
+              : { label: t('common.retry'), onPress: () => void search.refetch() }
+          }
+        />
+      );
     return (
       <EmptyState
         icon={filter.isFavourite ? Heart : SearchX}
         title={t('home.noMatchTitle')}
         message={filter.isFavourite ? t('home.favouritesHint') : undefined}
-        action={{ label: t('home.showAll'), onPress: () => onChange(NO_FILTER) }}
+        action={showAll}
       />
     );
   }

@@ -5,6 +5,9 @@ export const home = {
   noneTitle: 'No restaurants deliver here yet.',
   noneMessage: 'Try another address, or check again soon.',
   noMatchTitle: 'Nothing matches',
+  notSearchedTitle: 'Dishes could not be searched',
+  notSearchedMessage:
+    'That needs a connection. Without one, only restaurants’ names and cuisines are searched.',
   showAll: 'Show all',
   open: 'Open',
   closed: 'Closed',

@@ -8,6 +8,9 @@ export const home: Translation<typeof english> = {
   noneTitle: 'Wala pang kainang naghahatid dito.',
   noneMessage: 'Sumubok ng ibang address, o bumalik sa susunod.',
   noMatchTitle: 'Walang nahanap',
+  notSearchedTitle: 'Hindi makapaghanap ng pagkain',
+  notSearchedMessage:
+    'Kailangan nito ng koneksiyon. Kung wala, pangalan at uri lang ng kainan ang nahahanap.',
   showAll: 'Ipakita lahat',
   open: 'Bukas',
   closed: 'Sarado',
