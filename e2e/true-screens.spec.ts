@@ -1,7 +1,9 @@
 import { test } from './support/test';
 import { tapTests } from './true-screens/taps';
+import { checkoutTests } from './true-screens/checkout';
 
 test.use({ serverOptions: { command: 'serve' } });
 test.describe.configure({ mode: 'parallel' });
 
 tapTests();
+checkoutTests();

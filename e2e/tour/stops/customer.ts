@@ -16,6 +16,15 @@ export const customerStops = (({ shop, addressId }, t) => {
     await pressing(add, /^Adobo/, add)(page);
   }
 
+  /** As if the owner had since renamed a dish and raised every price. */
+  const ageCart = (page: Page) =>
+    page.evaluate(`for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
+      const cart = JSON.parse(localStorage[key]);
+      for (const line of cart.lines) line.each -= 2000;
+      cart.lines[0].name = 'Pata';
+      localStorage[key] = JSON.stringify(cart);
+    }`);
+
   return {
     Home: [
       {
@@ -51,6 +60,7 @@ export const customerStops = (({ shop, addressId }, t) => {
           transfer: (page) => choose(page, starting(t('checkout.online'))),
         },
       },
+      { who: 'customer', state: 'changed', before: ageCart, path: '/app/checkout' },
       { who: 'newCustomer', state: 'empty', path: '/app/checkout' },
     ],
     AddressEdit: [

@@ -1,4 +1,5 @@
 export * from './availability';
+export * from './cart-changes';
 export * from './cash';
 export * from './claims';
 export { MAX_STARS, moneyOutcomesOf } from './commands/afterwards';

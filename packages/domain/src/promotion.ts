@@ -2,12 +2,16 @@ import { type Centavos, percentOf } from './money';
 
 export const PROMOTION_TYPES = ['percent', 'fixed', 'freeDelivery'] as const;
 
-export interface PromotionTerms {
+/** What decides how much a promotion takes off. */
+export interface DiscountTerms {
   type: (typeof PROMOTION_TYPES)[number];
   /** A percentage for `percent`, centavos for `fixed`. */
   value: number;
   minSpend: Centavos;
   maxDiscount: Centavos | null;
+}
+
+export interface PromotionTerms extends DiscountTerms {
   startsAt: string;
   endsAt: string;
 }
@@ -49,7 +53,7 @@ export function promotionProblem(
 }
 
 export function discountFor(
-  terms: PromotionTerms,
+  terms: DiscountTerms,
   subtotal: Centavos,
   deliveryFee: Centavos,
 ): Centavos {

@@ -45,6 +45,9 @@ export interface QuoteProblem {
   opensAt?: string;
 }
 
+export const isAboutPromotion = ({ code }: QuoteProblem) =>
+  PROMOTION_PROBLEMS.some((known) => known === code);
+
 export interface QuoteInput {
   restaurant: Point &
     Availability & {
@@ -67,7 +70,7 @@ export interface QuoteInput {
   now: Date;
 }
 
-interface Quote {
+export interface Quote {
   lines: OrderLine[];
   subtotal: Centavos;
   deliveryFee: Centavos;

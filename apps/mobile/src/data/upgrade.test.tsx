@@ -101,6 +101,33 @@ test("0.1.0's cart and checkout in doubt outlast a first start with no network, 
   expect((await customer.api.listMyOrders({ query: {} })).items).toMatchObject([{ total: 29_900 }]);
 });
 
+test("0.1.0's cart keeps its code and a reorder's notes, and names a price that has risen since", async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  await shop.addPromotion();
+  const params = { ...shop.params, itemId: shop.item.id };
+  await shop.owner.api.updateItem({ params, body: { price: 30_000 } });
+  const disk = customerDisk(customer, shop);
+  const cart = {
+    ...kept(disk, ':cart'),
+    inDoubt: null,
+    promo: { restaurantId: shop.id, code: 'SAVE10' },
+    changes: ['Turon is no longer available.'],
+  };
+
+  const { screen, waitFor } = await upgrade(customer, {
+    ...disk,
+    [`user:${customer.id}:cart`]: JSON.stringify(cart),
+  });
+  goOnline();
+  const viewCart = await screen.findByRole('button', { name: /^View cart/ });
+  await waitFor(() => expect(viewCart).not.toHaveStyle({ pointerEvents: 'none' }));
+  testing.fireEvent.press(viewCart);
+
+  await screen.findByText('SAVE10 applied');
+  expect(screen.getByText(/^Adobo was ₱250.00 and is now ₱300.00.\sTuron is no/)).toBeTruthy();
+});
+
 test("0.1.0's queued commands outlast a first start with no network, and are sent in order under their keys", async () => {
   const town = newTown();
   const [shop, customer] = [await town.openShop(), await town.newCustomer()];

@@ -11,7 +11,10 @@ const KitchenDuties = kitchen.component('KitchenDuties', AlarmBanner);
 /** What must go on whichever screen is open, for as long as someone is signed in. */
 export function SignedInDuties() {
   useOrderNotifications();
-  useCheckoutRecovery((orderId) => navigateWhenReady('Tracking', { orderId }));
+  useCheckoutRecovery({
+    onPlaced: (orderId) => navigateWhenReady('Tracking', { orderId }),
+    onRefused: () => navigateWhenReady('Checkout', undefined),
+  });
   const isMember = useWorkplaceIfAny() !== undefined;
 
   return (

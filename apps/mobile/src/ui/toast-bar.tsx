@@ -27,7 +27,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
         {title}
       </Text>
       {action && (
-        <Pressable key={title} onPress={act} style={styles.action}>
+        <Pressable commits={title} onPress={act} style={styles.action}>
           <Text variant="strong" tone="onSolid" style={styles.underlined}>
             {action.label}
           </Text>

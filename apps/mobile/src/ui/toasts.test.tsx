@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { device } from '../../test/device';
-import { phone } from '../../test/phone';
 import '../i18n';
 import { showToast, UNDO_MS } from '../platform/toast';
 import { Sheet } from './sheet';
+import { SETTLE_MS } from './steady-press';
 import { Text } from './text';
 import { Toasts } from './toasts';
 
@@ -42,7 +42,7 @@ test('what an iPhone would cut is drawn whole and announced, once, in front of a
   render(<App isSheetOpen />);
   act(() => void showToast({ title: LONG, kind: 'error' }));
 
-  expect(phone.toasts).toEqual([]);
+  expect(device.toasts()).toEqual([]);
   expect(within(screen.UNSAFE_getByType(Sheet)).getByText(LONG)).toBeTruthy();
   expect(screen.getAllByText(LONG)).toHaveLength(1);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(LONG);
@@ -56,6 +56,7 @@ test('an action outlasts other news, and is taken once', () => {
   const onPress = offerUndo();
   act(() => void showToast({ title: LONG, kind: 'error' }));
 
+  act(() => void jest.advanceTimersByTime(SETTLE_MS));
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);

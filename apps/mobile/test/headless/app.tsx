@@ -34,7 +34,7 @@ function Board({ restaurantId }: { restaurantId: string }) {
 
 function MyOrders() {
   const { data } = useMyOrders();
-  useCheckoutRecovery(() => undefined);
+  useCheckoutRecovery({ onPlaced: () => undefined, onRefused: () => undefined });
   useEffect(() => onShow((shown = data ?? [])), [data]);
   return null;
 }

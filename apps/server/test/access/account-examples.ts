@@ -24,7 +24,7 @@ async function newAddress({ customer }: Cast) {
 export const accountExamples: Examples = {
   ...plain(`getHealth getReadiness getServerInfo getPlaces getPlacesVersion getMapStyle
     getMapCopyright getMe downloadMyData listAddresses listFavourites addFavourite removeFavourite
-    listMyOrders listMyDeliveries`),
+    listMyOrders listMyDeliveries listUsedUpPromotions`),
   getStreetTile: () => ({ params: { version: 'any', z: '14', x: '13704', y: '7517' } }),
   getTomTomTile: () => ({ params: { z: '0', x: '0', y: '0' }, query: { pass: 'made-up' } }),
   listRestaurants: () => ({ query: { ...HOME, q: 'adobo' } }),

@@ -19,7 +19,7 @@ const TABLE: [answers: string, names: string][] = [
   ['401 | ok  ok  | ok  | ok  ok  ok  | ok  | ok  ok  | 401 | 401',
     `getMe updateMe deleteMe setPassword downloadMyData registerDevice listAddresses createAddress
      listFavourites addFavourite removeFavourite quoteCart placeOrder listMyOrders getMapCopyright
-     listMyDeliveries`],
+     listMyDeliveries listUsedUpPromotions`],
   ['401 | ok  404 | 404 | 404 404 404 | 404 | 404 404 | 401 | 401', 'updateAddress deleteAddress'],
   ['401 | ok  403 | 403 | 403 403 403 | 403 | 403 403 | 401 | 401', 'joinStaff'],
   ['401 | 403 403 | 403 | 403 403 403 | 403 | ok  ok  | 401 | 401', 'createRestaurant uploadPhoto'],

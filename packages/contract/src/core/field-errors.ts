@@ -22,6 +22,7 @@ const FIELD_CAUSES = {
   'invalid-percentage': 'must be from 0 to 100, with at most two decimals',
   'invalid-image': 'is not a JPEG, PNG or WebP picture',
   'empty-span': 'must differ from the opening time; all day is 00:00 to 24:00',
+  'zero-cap': 'must be more than zero, or null for no cap',
   'ends-before-start': 'must not be before the start',
   'range-too-long': 'must be at most {limit} days after the start',
   'pick-range': 'asks for more picks than the group allows',

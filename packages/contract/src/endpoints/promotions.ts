@@ -79,6 +79,12 @@ export const promotionInput = shape({
     }
     return isPercentage(value) || createError({ path: 'value', message: 'invalid-percentage' });
   })
+  // Only while it runs, so that one which is stored with such a cap can still be ended.
+  .test(
+    ({ type, maxDiscount, active }, { createError }) =>
+      !(active && type === 'percent' && maxDiscount === 0) ||
+      createError({ path: 'maxDiscount', message: 'zero-cap' }),
+  )
   .test(
     ({ startsAt, endsAt }, { createError }) =>
       !(Date.parse(endsAt) < Date.parse(startsAt)) ||
@@ -94,6 +100,13 @@ export const promotionEndpoints = defineEndpoints({
     access: 'owner',
     query: shape(pageQuery),
     output: page(promotion),
+  },
+  listUsedUpPromotions: {
+    summary: 'The ids of the promotions that the caller has used as often as one customer may',
+    method: 'GET',
+    path: '/me/used-up-promotions',
+    access: 'signed-in',
+    output: page(out.text),
   },
   createPromotion: {
     summary: 'Create a promotion',

@@ -124,6 +124,38 @@ describe('promotions', () => {
     expect(await usedCount()).toBe(1);
   });
 
+  test('a customer is told which promotions they have used up, and a rejection gives one back', async () => {
+    const { shop, customer } = await scene();
+    const once = await shop.addPromotion({ perCustomerLimit: 1 });
+    await shop.addPromotion({ code: 'TWICE', perCustomerLimit: 2 });
+    const usedUpBy = async (person) => (await person.get('/me/used-up-promotions')).body.items;
+
+    const order = await shop.order(customer, { promoCode: 'SAVE10' });
+    await shop.order(customer, { promoCode: 'TWICE' });
+
+    expect(await usedUpBy(customer)).toEqual([once.id]);
+    expect(await usedUpBy(await newCustomer(server))).toEqual([]);
+    await shop.advance(order, 'reject');
+    expect(await usedUpBy(customer)).toEqual([]);
+  });
+
+  test('a cap of zero is refused, and one that is stored is no deal but can be ended', async () => {
+    const { shop, customer } = await scene();
+    const { id } = await shop.addPromotion();
+    const path = `${shop.path}/promotions/${id}`;
+
+    const { body } = await shop.owner.patch(path, { maxDiscount: 0 }).expect(400);
+    expect(body.errors).toMatchObject([{ field: 'maxDiscount', code: 'zero-cap' }]);
+
+    await server.services.db
+      .updateTable('promotions')
+      .set({ maxDiscount: 0 })
+      .where('id', '=', id)
+      .execute();
+    expect((await customer.get(`${shop.path}/menu`)).body.restaurant.deals).toEqual([]);
+    await shop.owner.patch(path, { active: false }).expect(200);
+  });
+
   test("of many checkouts for a code's last use, one gets it", async () => {
     const shop = await openShop(server);
     await shop.addPromotion({ maxUses: 1 });

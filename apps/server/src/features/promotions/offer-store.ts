@@ -13,6 +13,22 @@ const customerUsesLeft = (customerId: string) => sql<number | null>`
       and status not in ('rejected', 'cancelled')
   ) end`;
 
+const usedUpBy = prepare((db, { customerId }: { customerId: string }) =>
+  db
+    .selectFrom('promotions')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      db.selectFrom('orders').select('promoId').where('customerId', '=', customerId),
+    )
+    .where(sql<boolean>`${customerUsesLeft(customerId)} <= 0`),
+);
+
+export async function listUsedUpPromotions(db: Db, customerId: string): Promise<string[]> {
+  return (await usedUpBy.all(db, { customerId })).map(({ id }) => id);
+}
+
 interface OfferQuery {
   restaurantId: string;
   code: string;

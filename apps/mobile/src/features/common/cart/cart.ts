@@ -1,30 +1,32 @@
-import {
-  type IdCard,
-  MAX_CART_LINES,
-  type MenuItem,
-  type OrderRequest,
+import type {
+  FieldError,
+  IdCard,
+  MenuItem,
+  OrderRequest,
+  ProblemCode,
 } from '@food-delivery/contract';
 import {
   type CartLine,
+  type DiscountTerms,
   type Fulfilment,
   type IdPortion,
   MAX_QUANTITY,
+  type PaymentMethod,
   priceLine,
+  type SeenAddress,
+  type SeenCart,
+  type SeenLine,
+  seenLineOf,
 } from '@food-delivery/domain';
 import { createUserStore } from '../../../data/user-store';
-import { i18n } from '../../../i18n';
-import { showToast } from '../../../platform/toast';
-import { confirm } from '../../../ui/confirm';
 
-/** The name and the price of one are as they were when added, to say so if the menu changes. */
-export interface CartEntry extends CartLine {
-  name: string;
-  each: number;
-}
+/** Its names and its price are as the customer last saw them, to say so if the menu changes. */
+export type CartEntry = CartLine & SeenLine;
 
-interface Cart {
+export interface Cart {
   restaurant: { id: string; name: string } | null;
   fulfilment: Fulfilment;
+  paymentMethod: PaymentMethod;
   lines: CartEntry[];
   note: string;
   /** As typed. */
@@ -33,30 +35,56 @@ interface Cart {
   idCard?: IdCard;
   /** By `lineKey`: the portions that the ID's holder will eat. */
   idMarks: Partial<Record<string, Omit<IdPortion, 'lineIndex'>>>;
-  /** What a reorder found different from last time, in words. */
-  changes: string[];
-  /** A deal can be picked before its restaurant's food is, so the code names its own. */
-  promo: { restaurantId: string; code: string } | null;
-  /** A checkout that was sent, and whose outcome is not known yet. */
+  seen: Pick<SeenCart, 'address' | 'deliveryFee' | 'isVatRegistered'>;
+  /** What a reorder could not bring back, in words, until the customer has acknowledged it. */
+  leftOut: string[];
+  /** By restaurant, since a deal can be picked before its food is, or beside another's cart. */
+  promos: Partial<Record<string, SeenCart['promo']>>;
+  /** A checkout that was sent, and whose outcome is not known yet. It locks the cart. */
   inDoubt: { key: string; request: OrderRequest } | null;
+  /** Why the last checkout was not placed, until the customer has read it. */
+  refusal: { code: ProblemCode; fieldError?: FieldError } | null;
 }
 
-/** What belongs to one order, and so starts afresh once that is placed. */
+/** What belongs to one order, and so starts afresh once that is placed or cleared. */
 export const FOR_NEXT_ORDER = {
+  paymentMethod: 'cod',
   note: '',
   changeFor: '',
   idMarks: {},
-  changes: [],
-  promo: null,
+  seen: {},
+  leftOut: [],
   inDoubt: null,
+  refusal: null,
 } satisfies Partial<Cart>;
 
-const EMPTY: Cart = { restaurant: null, fulfilment: 'delivery', lines: [], ...FOR_NEXT_ORDER };
+const EMPTY: Cart = {
+  restaurant: null,
+  fulfilment: 'delivery',
+  lines: [],
+  promos: {},
+  ...FOR_NEXT_ORDER,
+};
+
+interface FirstCart {
+  changes?: string[];
+  promo?: { restaurantId: string; code: string } | null;
+}
+
+/** The first version held one code in all, and a reorder's differences as `changes`. */
+const withCodeByRestaurant = ({ changes = [], promo, ...rest }: FirstCart) => ({
+  ...rest,
+  leftOut: changes,
+  promos: promo ? { [promo.restaurantId]: { code: promo.code } } : {},
+});
 
 export const cart = createUserStore('cart', EMPTY, {
+  migrations: [withCodeByRestaurant],
   // The guest's is the one that they have just been looking at.
-  adoptGuests: (guests, { inDoubt, idCard }) =>
-    guests.lines.length > 0 ? { ...guests, inDoubt, idCard } : {},
+  adoptGuests: (guests, { inDoubt, idCard, promos }) =>
+    guests.lines.length > 0
+      ? { ...guests, inDoubt, idCard, promos: { ...promos, ...guests.promos } }
+      : {},
   // A checkout in doubt stays with the lines that it was made from.
   merge: (own, setAside) => (own.inDoubt ? own : setAside),
 });
@@ -74,45 +102,6 @@ export function mergeLines(entries: CartEntry[]): CartEntry[] {
   return [...byKey.values()].filter(({ qty }) => qty > 0);
 }
 
-export function confirmClearing(message: string): Promise<boolean> {
-  const { t } = i18n;
-  return confirm({
-    title: t('cart.clearTitle'),
-    message,
-    confirmLabel: t('cart.clear'),
-    cancelLabel: t('cart.keep'),
-    isDestructive: true,
-  });
-}
-
-/** False when nothing was added, because the customer kept another restaurant's cart or it is full. */
-export async function addToCart(
-  { id, name }: { id: string; name: string },
-  entry: CartEntry,
-): Promise<boolean> {
-  const { restaurant, lines } = cart.read();
-  if (restaurant && restaurant.id !== id && lines.length > 0) {
-    if (!(await confirmClearing(i18n.t('cart.clearMessage', { current: restaurant.name }))))
-      return false;
-    cart.update(() => ({ lines: [], note: '', idMarks: {} }));
-  }
-
-  const merged = mergeLines([...cart.read().lines, entry]);
-  if (merged.length > MAX_CART_LINES) {
-    showToast({ kind: 'error', title: i18n.t('cart.full', { count: MAX_CART_LINES }) });
-    return false;
-  }
-  cart.update(() => ({ restaurant: { id, name }, lines: merged, changes: [] }));
-  return true;
-}
-
-/** A quantity of zero removes the line. */
-export function replaceLine(old: CartLine, entry: CartEntry): void {
-  cart.update(({ lines }) => ({
-    lines: mergeLines(lines.map((line) => (lineKey(line) === lineKey(old) ? entry : line))),
-  }));
-}
-
 export function idPortionsOf({ lines, idMarks }: Pick<Cart, 'lines' | 'idMarks'>): IdPortion[] {
   return lines.flatMap((line, lineIndex) => {
     const mark = idMarks[lineKey(line)];
@@ -120,13 +109,31 @@ export function idPortionsOf({ lines, idMarks }: Pick<Cart, 'lines' | 'idMarks'>
   });
 }
 
-export function setPromoCode(restaurantId: string, code: string | null): void {
-  cart.update(() => ({ promo: code ? { restaurantId, code } : null }));
+export const seenPromoOf = (promotion: DiscountTerms & { code: string }) => {
+  const { code, type, value, minSpend, maxDiscount } = promotion;
+  return { code, terms: { type, value, minSpend, maxDiscount } };
+};
+
+/** Null takes the restaurant's code out. */
+export function setPromo(
+  restaurantId: string,
+  promotion: (DiscountTerms & { code: string }) | null,
+): void {
+  const promo = promotion ? seenPromoOf(promotion) : undefined;
+  cart.update(({ promos }) => ({ promos: { ...promos, [restaurantId]: promo } }));
 }
 
 export const usePromoCode = (restaurantId: string) =>
-  cart.use(({ promo }) => (promo?.restaurantId === restaurantId ? promo.code : null));
+  cart.use(({ promos }) => promos[restaurantId]?.code ?? null);
+
+export const seenAddressOf = (address: SeenAddress | null | undefined) =>
+  address ? { line: address.line, lat: address.lat, lng: address.lng } : undefined;
+
+/** An address that the customer picks is no news to them at checkout. */
+export function seeAddress(address: SeenAddress | undefined): void {
+  cart.update(({ seen }) => ({ seen: { ...seen, address: seenAddressOf(address) } }));
+}
 
 export function entryOf(line: CartLine, item: MenuItem): CartEntry {
-  return { ...line, name: item.name, each: priceLine({ ...line, qty: 1 }, item).lineTotal };
+  return { ...line, ...seenLineOf(priceLine({ ...line, qty: 1 }, item)) };
 }

@@ -1,4 +1,4 @@
-import type { Order } from '@food-delivery/contract';
+import type { OrderLine } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMoney } from '../../../shell/use-money';
@@ -8,8 +8,10 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/tokens';
 import { LineDetails } from './line-details';
 
+type ShownLine = Omit<OrderLine, 'options'> & { options: { name: string }[] };
+
 /** What was ordered, with the names and prices that it had then. */
-export function OrderLines({ order }: { order: Pick<Order, 'lines'> }) {
+export function OrderLines({ order }: { order: { lines: ShownLine[] } }) {
   const { t } = useTranslation();
   const money = useMoney();
 

@@ -1,4 +1,4 @@
-import type { PromotionTerms } from '@food-delivery/domain';
+import type { DiscountTerms } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../../shell/use-money';
 
@@ -7,7 +7,7 @@ export function useDealWording() {
   const { t } = useTranslation();
   const money = useMoney();
 
-  return ({ type, value, minSpend, maxDiscount }: Omit<PromotionTerms, 'startsAt' | 'endsAt'>) => {
+  return ({ type, value, minSpend, maxDiscount }: DiscountTerms) => {
     const headlines = {
       percent: () => t('deals.percent', { percent: value }),
       fixed: () => t('deals.fixed', { amount: money(value) }),
@@ -17,7 +17,7 @@ export function useDealWording() {
       minSpend > 0 ? t('deals.minSpend', { amount: money(minSpend) }) : t('deals.anyOrder');
     const cap =
       type === 'percent' && maxDiscount !== null
-        ? [t('deals.cap', { amount: money(maxDiscount) })]
+        ? [t(maxDiscount > 0 ? 'deals.cap' : 'deals.zeroCap', { amount: money(maxDiscount) })]
         : [];
     return { headline: headlines[type](), terms: [spend, ...cap].join(', ') };
   };

@@ -4,6 +4,7 @@ import { api } from '../../../data/api';
 import { queryClient } from '../../../data/query-client';
 import { useIsSignedIn } from '../../../data/session-state';
 import { createUserStore } from '../../../data/user-store';
+import { seeAddress } from '../../common/cart/cart';
 
 const addressesQuery = queryOptions({
   queryKey: ['addresses'],
@@ -14,7 +15,10 @@ const choice = createUserStore<{ addressId?: string }>('address', {});
 
 export const useAddresses = () => useQuery({ ...addressesQuery, enabled: useIsSignedIn() });
 
-export const chooseAddress = (addressId: string) => choice.update(() => ({ addressId }));
+export function chooseAddress(addressId: string): void {
+  choice.update(() => ({ addressId }));
+  seeAddress(queryClient.getQueryData(addressesQuery.queryKey)?.find(({ id }) => id === addressId));
+}
 
 /** Where the customer is ordering to: the address they chose, or else their newest. */
 export function useDeliveryAddress(): Address | undefined {

@@ -20,8 +20,9 @@ import { QuantityStepper } from '../../../ui/quantity-stepper';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { type CartEntry, replaceLine } from '../../common/cart/cart';
+import type { CartEntry } from '../../common/cart/cart';
 import { DishSheet } from '../../common/cart/dish-sheet';
+import { removeLine, replaceLine } from '../../common/cart/edit-cart';
 import { LineDetails } from '../../common/order-display/line-details';
 
 interface CartLineProps {
@@ -35,7 +36,8 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
   const { t } = useTranslation();
   const money = useMoney();
   const [isEditing, setIsEditing] = useState(false);
-  const { name, qty, each, note } = entry;
+  const { qty, each, note } = entry;
+  const name = !problem && priced ? priced.name : entry.name;
   const isGone = problem?.code === 'item-unavailable';
   const total = priced?.lineTotal ?? 0;
   const options = priced?.options.map((option) => option.name).join(', ');
@@ -46,7 +48,8 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
       ? t('checkout.choiceSoldOut', { name: choice.name })
       : t('checkout.optionsChanged');
   }
-  const setQty = (next: number) => replaceLine(entry, { ...entry, qty: next });
+  const setQty = (next: number) =>
+    next === 0 ? removeLine(entry) : replaceLine(entry, { ...entry, qty: next });
 
   return (
     <Stack gap="sm" role="group" aria-label={name}>
@@ -88,8 +91,7 @@ export function CartLine({ entry, item, priced, problem }: CartLineProps) {
           editing={entry}
           onClose={() => setIsEditing(false)}
           onDone={(edited) => {
-            setIsEditing(false);
-            replaceLine(entry, edited);
+            if (replaceLine(entry, edited)) setIsEditing(false);
           }}
         />
       )}

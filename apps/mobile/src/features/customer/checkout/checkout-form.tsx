@@ -1,9 +1,7 @@
 import { MAX_NOTE_LENGTH, type Menu } from '@food-delivery/contract';
-import type { PaymentMethod } from '@food-delivery/domain';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../../shell/offline-banner';
-import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { Columns } from '../../../ui/columns';
 import { Screen } from '../../../ui/screen';
@@ -25,21 +23,12 @@ import { useCartQuote } from './use-cart-quote';
 
 export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }) {
   const { t } = useTranslation();
-
-  const { note, changes } = cart.use();
-
-  const { onlinePayment } = menu.restaurant;
-  const [chosenMethod, setPaymentMethod] = useState<PaymentMethod>('cod');
-  const paymentMethod = onlinePayment ? chosenMethod : 'cod';
-  const quote = useCartQuote(menu, paymentMethod);
-
+  const note = cart.use((state) => state.note);
+  const quote = useCartQuote(menu);
   const isPickup = quote.request.fulfilment === 'pickup';
 
   const order = (
     <>
-      {changes.length > 0 && (
-        <Banner tone="warning" title={t('history.changedTitle')} message={changes.join('\n')} />
-      )}
       {menu.restaurant.offersPickup && <FulfilmentChoice />}
       {isPickup ? (
         <PickupPlace place={menu.restaurant} />
@@ -65,9 +54,9 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
       </Section>
       <Section title={t('checkout.payment')}>
         <PaymentChoice
-          value={paymentMethod}
-          onChange={setPaymentMethod}
-          provider={onlinePayment}
+          value={quote.quoted.paymentMethod}
+          onChange={(paymentMethod) => cart.update(() => ({ paymentMethod }))}
+          provider={menu.restaurant.onlinePayment}
           isPickup={isPickup}
           total={quote.priced.total}
         />
@@ -92,7 +81,7 @@ export function CheckoutForm({ menu, header }: { menu: Menu; header: ReactNode }
       width="wide"
       header={header}
       banner={<OfflineBanner />}
-      footer={<PlaceOrderFooter quote={quote} paymentMethod={paymentMethod} />}
+      footer={<PlaceOrderFooter quote={quote} />}
     >
       <Columns main={order} side={payment} />
     </Screen>

@@ -12,6 +12,8 @@ import { cart } from '../../common/cart/cart';
 import { CompleteProfileScreen } from '../../common/identity/complete-profile-screen';
 import { CheckoutForm } from './checkout-form';
 import { GuestCheckout } from './guest-checkout';
+import { RefusalNotice } from './refusal-notice';
+import { SendingOrder } from './sending-order';
 
 /** It exists for guests too, so it is still here, with their cart, once they have signed in. */
 export function CheckoutScreen() {
@@ -27,11 +29,14 @@ function Checkout({ isGuest }: { isGuest: boolean }) {
     lines.length > 0 ? restaurant?.id : undefined,
   );
   const query = useQuery({ ...menuQuery(restaurantId ?? ''), enabled: restaurantId !== undefined });
+  const inDoubt = cart.use((state) => state.inDoubt);
   const title = t('checkout.title');
 
+  if (inDoubt) return <SendingOrder request={inDoubt.request} onBack={goBack} />;
   if (!restaurantId) {
     return (
       <Screen header={<Header title={title} onBack={goBack} />}>
+        <RefusalNotice />
         <EmptyState
           icon={ShoppingBag}
           title={t('checkout.emptyTitle')}

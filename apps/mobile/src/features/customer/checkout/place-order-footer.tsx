@@ -1,13 +1,12 @@
-import { isProblem, isRefusal, type OrderRequest } from '@food-delivery/contract';
-import { awaitsPayment, type PaymentMethod } from '@food-delivery/domain';
+import { isRefusal, type OrderRequest } from '@food-delivery/contract';
+import { awaitsPayment } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../data/connection';
-import { menuQuery } from '../../../data/menu';
-import { queryClient } from '../../../data/query-client';
 import { FormError } from '../../../forms/form-error';
-import { describeError, describeFieldError } from '../../../i18n/describe-error';
+import { describeError } from '../../../i18n/describe-error';
+import { navigateWhenReady } from '../../../shell/navigation-ref';
 import { toastError } from '../../../shell/toast-error';
 import { useCurrency, useMoney } from '../../../shell/use-money';
 import { Banner } from '../../../ui/banner';
@@ -16,25 +15,23 @@ import { Text } from '../../../ui/text';
 import { useIsWide } from '../../../ui/use-breakpoint';
 import { cart } from '../../common/cart/cart';
 import { openInvoice } from '../payment/open-invoice';
+import { ChangesNotice } from './changes-notice';
 import { CheckoutBlock } from './checkout-block';
 import { readChangeFor } from './payment-choice';
-import { CHECKOUT_KEY, sendCheckout } from './send-checkout';
+import { RefusalNotice } from './refusal-notice';
+import { FIRST_TRY_KEY, sendCheckout } from './send-checkout';
+import { useCartChanges } from './use-cart-changes';
 import type { CartQuote } from './use-cart-quote';
 
-export function PlaceOrderFooter({
-  quote,
-  paymentMethod,
-}: {
-  quote: CartQuote;
-  paymentMethod: PaymentMethod;
-}) {
+export function PlaceOrderFooter({ quote }: { quote: CartQuote }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
   const isOnline = useIsOnline();
   const isWide = useIsWide();
-  const isInDoubt = cart.use((state) => state.inDoubt !== null);
+  const unseen = useCartChanges(quote);
   const { request, priced, blocks, promoProblem, validUntil } = quote;
+  const { paymentMethod } = quote.quoted;
   const isPickup = request.fulfilment === 'pickup';
 
   const typedChange = cart.use((state) => state.changeFor);
@@ -44,8 +41,10 @@ export function PlaceOrderFooter({
     useCurrency(),
   );
 
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationKey: CHECKOUT_KEY,
+  const { mutate } = useMutation({
+    mutationKey: FIRST_TRY_KEY,
+    // It outlives this footer, and at 0 the cache would try to sweep it on every tick until it ends.
+    gcTime: 1000,
     mutationFn: (order: OrderRequest) => sendCheckout(order),
     onSuccess(placed) {
       if (!placed) return;
@@ -61,10 +60,9 @@ export function PlaceOrderFooter({
       });
       if (invoice && !isTransferDue) openInvoice(order.id, invoice).catch(toastError);
     },
-    async onError(failure) {
-      if (!isRefusal(failure)) return;
-      void queryClient.invalidateQueries(menuQuery(request.restaurantId));
-      await quote.refetch();
+    onError(error) {
+      // The customer may have left while it was being sent.
+      if (isRefusal(error)) navigateWhenReady('Checkout', undefined);
     },
   });
 
@@ -82,39 +80,28 @@ export function PlaceOrderFooter({
     });
   }
 
-  function failure() {
-    if (change.error) return t('checkout.checkChange');
-    if (isProblem(error, 'total-changed')) {
-      return t('checkout.totalChanged', {
-        from: money(variables?.expectedTotal ?? 0),
-        to: money(error.document.total ?? 0),
-      });
-    }
-    // A refusal for something in the cart shows through the fresh quote, and goes when that is mended.
-    if (isRefusal(error) && !error.document.problems) {
-      const [fieldError] = error.document.errors ?? [];
-      return fieldError ? describeFieldError(fieldError) : describeError(error);
-    }
-    return undefined;
-  }
-
+  const isHeldUp = blocks.length > 0 || unseen.isAnyUnseen;
   return (
     <>
-      {isInDoubt && !isPending && (
-        <Banner tone="warning" title={t('checkout.unsureTitle')} message={t('checkout.unsure')} />
-      )}
-      {!isInDoubt && !isOnline && <Banner tone="neutral" message={t('checkout.offline')} />}
+      {!isOnline && <Banner tone="neutral" message={t('checkout.offline')} />}
+      <RefusalNotice isExplained={isHeldUp} />
       <CheckoutBlock quote={quote} />
-      <FormError message={failure()} />
-      {quote.error && isOnline && !failure() && (
+      <FormError message={change.error && t('checkout.checkChange')} />
+      {quote.error && isOnline && (
         <Banner
           tone="danger"
           message={describeError(quote.error)}
           action={{ label: t('common.retry'), onPress: () => void quote.refetch() }}
         />
       )}
-      {/* On a phone the choice itself is a long scroll away. */}
-      {!isWide && (
+      {unseen.isAnyUnseen && <ChangesNotice {...unseen} />}
+      {/* On a phone the code and the choice themselves are a long scroll away. */}
+      {promoProblem && !unseen.isAnyUnseen && (
+        <Text variant="label" tone="warning" align="center">
+          {t('checkout.withoutCode', { code: request.promoCode ?? '' })}
+        </Text>
+      )}
+      {!isWide && !unseen.isAnyUnseen && (
         <Text variant="small" tone="muted" align="center">
           {t(`checkout.paying.${paymentMethod === 'cod' && isPickup ? 'pickup' : paymentMethod}`)}
         </Text>
@@ -123,8 +110,7 @@ export function PlaceOrderFooter({
         size="large"
         label={t('checkout.place')}
         trailing={money(priced.total)}
-        isLoading={isPending || isInDoubt}
-        isDisabled={!isOnline || !validUntil || blocks.length > 0 || change.error !== undefined}
+        isDisabled={!isOnline || !validUntil || isHeldUp || change.error !== undefined}
         onPress={place}
       />
     </>

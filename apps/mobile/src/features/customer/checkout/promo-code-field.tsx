@@ -1,4 +1,4 @@
-import { normalisePromoCode, type QuoteProblem } from '@food-delivery/domain';
+import { isAboutPromotion, normalisePromoCode, type QuoteProblem } from '@food-delivery/domain';
 import { useMutation } from '@tanstack/react-query';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useState } from 'react';
@@ -13,10 +13,11 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { setPromoCode } from '../../common/cart/cart';
-import { type CartQuote, isAboutPromotion } from './use-cart-quote';
+import { setPromo } from '../../common/cart/cart';
+import type { CartQuote } from './use-cart-quote';
 
-export function PromoCodeField({ quote: { request, promoProblem, priced } }: { quote: CartQuote }) {
+export function PromoCodeField({ quote }: { quote: CartQuote }) {
+  const { request, promoProblem, priced, promotion } = quote;
   const { t } = useTranslation();
   const money = useMoney();
   const [typed, setTyped] = useState('');
@@ -25,9 +26,11 @@ export function PromoCodeField({ quote: { request, promoProblem, priced } }: { q
   // A code joins the cart only once it has been seen to work, so a refused one changes nothing.
   const trial = useMutation({
     async mutationFn(code: string) {
-      const { problems } = await api.quoteCart({ body: { ...request, promoCode: code } });
+      const { problems, promotion } = await api.quoteCart({
+        body: { ...request, promoCode: code },
+      });
       const refusal = problems.find(isAboutPromotion) ?? null;
-      if (!refusal) setPromoCode(restaurantId, code);
+      if (!refusal) setPromo(restaurantId, promotion);
       return refusal;
     },
   });
@@ -42,8 +45,12 @@ export function PromoCodeField({ quote: { request, promoProblem, priced } }: { q
   if (promoCode) {
     const action = {
       label: t('checkout.removeCode'),
-      onPress: () => setPromoCode(restaurantId, null),
+      onPress: () => setPromo(restaurantId, null),
     };
+    if (!promoProblem && priced.discount === 0) {
+      const key = promotion ? 'checkout.codeSavesNothing' : 'checkout.codeUnchecked';
+      return <Banner icon={TicketPercent} message={t(key, { code: promoCode })} action={action} />;
+    }
     if (priced.idSaving && !promoProblem)
       return (
         <Banner

@@ -1,30 +1,24 @@
 import type { Menu, QuoteRequest } from '@food-delivery/contract';
-import {
-  type PaymentMethod,
-  PROMOTION_PROBLEMS,
-  quote,
-  type QuoteProblem,
-} from '@food-delivery/domain';
+import { isAboutPromotion, quote, type QuotedCart } from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { dishesOf } from '../../../data/menu';
 import { serverNow } from '../../../data/server-time';
 import { cart, idPortionsOf, usePromoCode } from '../../common/cart/cart';
-import { useDeliveryAddress } from '../addresses/use-addresses';
+import { useAddresses, useDeliveryAddress } from '../addresses/use-addresses';
 
 const REFRESH_MS = 30_000;
-
-export const isAboutPromotion = ({ code }: QuoteProblem) =>
-  PROMOTION_PROBLEMS.some((known) => known === code);
 
 export type CartQuote = ReturnType<typeof useCartQuote>;
 
 /** An edit is priced at once on the device, with the same function; the server's answer follows. */
-export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
+export function useCartQuote(menu: Menu) {
   const { restaurant } = menu;
   const address = useDeliveryAddress();
-  const { lines: entries, idMarks, fulfilment: wanted } = cart.use();
-  const fulfilment = restaurant.offersPickup ? wanted : 'delivery';
+  const hasNoAddress = useAddresses().data?.length === 0;
+  const { lines: entries, idMarks, ...wanted } = cart.use();
+  const fulfilment = restaurant.offersPickup ? wanted.fulfilment : 'delivery';
+  const paymentMethod = restaurant.onlinePayment ? wanted.paymentMethod : 'cod';
   const idPortions = idPortionsOf({ lines: entries, idMarks });
   const promoCode = usePromoCode(restaurant.id);
   const lines = entries.map(({ itemId, qty, choiceIds, note }) => ({
@@ -68,13 +62,26 @@ export function useCartQuote(menu: Menu, paymentMethod: PaymentMethod) {
           now: serverNow(),
         });
 
+  const quoted: QuotedCart = {
+    quote: priced,
+    fulfilment,
+    paymentMethod,
+    address: hasNoAddress ? null : address,
+    isVatRegistered: restaurant.isVatRegistered,
+    idPortions,
+    promotion,
+  };
+
   return {
     request,
     priced,
+    quoted,
+    promotion,
     /** A code that does not apply is left off the order, and blocks nothing. */
     promoProblem: priced.problems.find(isAboutPromotion),
     blocks: priced.problems.filter((problem) => !isAboutPromotion(problem)),
-    validUntil: data?.validUntil,
+    /** None until the server has priced the cart, and its code if that is new. */
+    validUntil: isPlaceholderData && promoCode && !promotion ? undefined : data?.validUntil,
     error,
     refetch,
   };

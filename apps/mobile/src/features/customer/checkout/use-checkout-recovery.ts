@@ -4,15 +4,20 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../data/connection';
 import { showToast } from '../../../platform/toast';
-import { toastError } from '../../../shell/toast-error';
 import { cart } from '../../common/cart/cart';
 import { CHECKOUT_KEY, sendCheckout } from './send-checkout';
 
 const FIRST_RESEND_MS = 500;
 const RESEND_MS = 4_000;
 
+interface Outcomes {
+  onPlaced: (orderId: string) => void;
+  /** The cart holds the reason, for checkout to show. */
+  onRefused: () => void;
+}
+
 /** Keeps asking after a checkout that got no answer, on any screen and after a restart. */
-export function useCheckoutRecovery(onPlaced: (orderId: string) => void): void {
+export function useCheckoutRecovery({ onPlaced, onRefused }: Outcomes): void {
   const { t } = useTranslation();
   const isInDoubt = cart.use((state) => state.inDoubt !== null);
   const isOnline = useIsOnline();
@@ -26,7 +31,7 @@ export function useCheckoutRecovery(onPlaced: (orderId: string) => void): void {
       onPlaced(placed.order.id);
     },
     onError(error) {
-      if (isRefusal(error)) toastError(error);
+      if (isRefusal(error)) onRefused();
     },
   });
 

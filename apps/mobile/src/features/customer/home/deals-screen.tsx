@@ -20,9 +20,10 @@ import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { useIsWide } from '../../../ui/use-breakpoint';
-import { setPromoCode } from '../../common/cart/cart';
+import { setPromo } from '../../common/cart/cart';
 import { OpenState } from '../../common/restaurant/open-state';
 import { useDealWording } from '../../common/restaurant/use-deal-wording';
+import { useUsableDeals, useUsedUpPromotions } from '../restaurant/use-usable-deals';
 import { AddressGate, PADDED_SKELETON } from './address-gate';
 import { useNearby } from './use-nearby';
 
@@ -44,12 +45,18 @@ export function DealsScreen() {
 function Deals({ address }: { address: Address }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const nearby = useNearby(address);
+  const usedUp = useUsedUpPromotions();
+  const usable = useUsableDeals();
   return (
-    <QueryView query={useNearby(address)} skeleton={PADDED_SKELETON}>
+    <QueryView
+      query={usedUp.data ? nearby : { ...usedUp, data: undefined }}
+      skeleton={PADDED_SKELETON}
+    >
       {(restaurants) => (
         <LongList
           items={restaurants.flatMap((restaurant) =>
-            restaurant.deals.map((deal) => ({ restaurant, deal })),
+            usable(restaurant.deals).map((deal) => ({ restaurant, deal })),
           )}
           keyOf={({ deal }) => deal.id}
           columns={isWide ? 2 : 1}
@@ -75,7 +82,7 @@ function DealCard({ restaurant, deal }: { restaurant: NearbyRestaurant; deal: De
   const { id: restaurantId, name, logoUrl, isOpen } = restaurant;
 
   function take() {
-    setPromoCode(restaurantId, deal.code);
+    setPromo(restaurantId, deal);
     navigation.navigate('Restaurant', { restaurantId });
   }
 

@@ -18,6 +18,7 @@ import { AverageRating } from '../../common/restaurant/rating-views';
 import { useDealWording } from '../../common/restaurant/use-deal-wording';
 import { DeliveryFacts } from '../restaurant/delivery-facts';
 import { FavouriteButton } from '../restaurant/favourite-button';
+import { useUsableDeals } from '../restaurant/use-usable-deals';
 
 export const RestaurantCard = memo(function RestaurantCard({
   restaurant,
@@ -27,16 +28,8 @@ export const RestaurantCard = memo(function RestaurantCard({
   const navigation = useNavigation();
   const money = useMoney();
   const wording = useDealWording();
-  const {
-    id,
-    name,
-    cuisine,
-    coverUrl,
-    logoUrl,
-    isOpen,
-    distanceKm,
-    deals: [deal],
-  } = restaurant;
+  const { id, name, cuisine, coverUrl, logoUrl, isOpen, distanceKm } = restaurant;
+  const [deal] = useUsableDeals()(restaurant.deals);
 
   return (
     <View style={styles.grows}>

@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { areChoicesValid, isOrderable, soldOutChoices } from '@food-delivery/domain';
+import { areChoicesValid, isOrderable, seenLineOf, soldOutChoices } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,13 @@ import { dishesOf, menuQuery } from '../../../data/menu';
 import { queryClient } from '../../../data/query-client';
 import { showToast } from '../../../platform/toast';
 import { toastError } from '../../../shell/toast-error';
-import { useMoney } from '../../../shell/use-money';
-import { cart, type CartEntry, confirmClearing, entryOf, mergeLines } from '../../common/cart/cart';
+import { type CartEntry, seenAddressOf } from '../../common/cart/cart';
+import { replaceCart } from '../../common/cart/edit-cart';
 
-/** Fills the cart from today's menu at today's prices, and names whatever differs. */
+/** Fills the cart with the order as it was, so that checkout names whatever differs today. */
 export function useReorder(order: Order) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const money = useMoney();
 
   async function reorder() {
     const menu = await queryClient.query({
@@ -23,44 +22,37 @@ export function useReorder(order: Order) {
     });
     const dishes = new Map(dishesOf(menu).map((item) => [item.id, item]));
     const lines: CartEntry[] = [];
-    const changes: string[] = [];
+    const leftOut: string[] = [];
 
-    for (const { itemId, name, qty, options, note, lineTotal } of order.lines) {
+    for (const line of order.lines) {
+      const { itemId, name, qty, options, note } = line;
       const item = dishes.get(itemId);
       const choiceIds = options.map(({ choiceId }) => choiceId);
-      if (!item || !isOrderable(item)) changes.push(t('history.gone', { name }));
+      if (!item || !isOrderable(item)) leftOut.push(t('history.gone', { name }));
       else if (!areChoicesValid(item.optionGroups, choiceIds))
-        changes.push(t('history.optionsChanged', { name }));
+        leftOut.push(t('history.optionsChanged', { name }));
       else if (soldOutChoices(item.optionGroups, choiceIds).length > 0)
-        changes.push(t('history.choiceSoldOut', { name }));
-      else {
-        const entry = entryOf({ itemId, qty, choiceIds, note }, item);
-        lines.push(entry);
-        if (entry.each * qty !== lineTotal)
-          changes.push(
-            t('history.repriced', { name, from: money(lineTotal / qty), to: money(entry.each) }),
-          );
-      }
+        leftOut.push(t('history.choiceSoldOut', { name }));
+      else lines.push({ itemId, qty, choiceIds, note, ...seenLineOf(line) });
     }
+    if (order.idDiscount) leftOut.push(t('history.idDiscountLeftOut'));
 
     const { id, name } = menu.restaurant;
     if (lines.length === 0) {
       showToast({ kind: 'info', title: t('history.nothingLeft') });
       navigation.navigate('Restaurant', { restaurantId: id });
-    } else if (
-      cart.read().lines.length === 0 ||
-      (await confirmClearing(t('history.replaceMessage')))
-    ) {
-      cart.update(() => ({
-        restaurant: { id, name },
-        fulfilment: order.fulfilment,
-        lines: mergeLines(lines),
-        note: '',
-        changes,
-        idMarks: {},
-      }));
-      navigation.navigate('Checkout');
+      return;
     }
+    const { fulfilment, note, deliveryFee, addressSnapshot } = order;
+    const isFilled = await replaceCart(t('history.replaceMessage'), {
+      restaurant: { id, name },
+      fulfilment,
+      lines,
+      note,
+      leftOut,
+      seen: fulfilment === 'pickup' ? {} : { deliveryFee, address: seenAddressOf(addressSnapshot) },
+    });
+    if (isFilled) navigation.navigate('Checkout');
   }
   return useMutation({ mutationFn: reorder, onError: toastError });
 }

@@ -8,7 +8,7 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { makeStyles } from '../../../ui/theme';
 import { radius, space, stroke } from '../../../ui/tokens';
-import { setPromoCode, usePromoCode } from '../../common/cart/cart';
+import { setPromo, usePromoCode } from '../../common/cart/cart';
 import { useDealWording } from '../../common/restaurant/use-deal-wording';
 
 interface DealTicketProps {
@@ -25,7 +25,7 @@ export function DealTicket({ restaurantId, deal }: DealTicketProps) {
   return (
     <Pressable
       commits={deal.code}
-      onPress={() => setPromoCode(restaurantId, deal.code)}
+      onPress={() => setPromo(restaurantId, deal)}
       style={styles.ticket}
     >
       <Icon icon={isUsed ? CircleCheck : TicketPercent} tone="success" />

@@ -12,9 +12,10 @@ import type { ScreenProps } from '../../../shell/routes';
 import { useGoBack } from '../../../shell/use-go-back';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { addToCart } from '../../common/cart/cart';
 import { DishSheet } from '../../common/cart/dish-sheet';
+import { addToCart } from '../../common/cart/edit-cart';
 import { useCartBar } from '../../common/cart/use-cart-bar';
+import { useDeliveryAddress } from '../addresses/use-addresses';
 import { FavouriteButton } from './favourite-button';
 import { MenuList } from './menu-list';
 
@@ -52,6 +53,7 @@ export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
 /** Holds the open dish apart from the screen, so that a tap draws the sheet and nothing else. */
 const Dishes = memo(function Dishes({ menu }: { menu: Menu }) {
   const [openId, setOpenId] = useState(takeEarlyTap);
+  const address = useDeliveryAddress();
   const openDish = dishesOf(menu).find(({ id }) => id === openId);
   const close = () => setOpenId(undefined);
 
@@ -63,7 +65,7 @@ const Dishes = memo(function Dishes({ menu }: { menu: Menu }) {
           item={openDish}
           onClose={close}
           onDone={(entry) =>
-            void addToCart(menu.restaurant, entry).then((isAdded) => isAdded && close())
+            void addToCart(menu.restaurant, entry, address).then((isAdded) => isAdded && close())
           }
         />
       )}

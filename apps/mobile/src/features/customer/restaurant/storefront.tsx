@@ -25,6 +25,7 @@ import { AverageRating } from '../../common/restaurant/rating-views';
 import { useDeliveryAddress } from '../addresses/use-addresses';
 import { DealTicket } from './deal-ticket';
 import { DeliveryFacts } from './delivery-facts';
+import { useUsableDeals } from './use-usable-deals';
 
 /** The top of a menu: who this is, whether they can deliver, and their deals. */
 export function Storefront({ restaurant }: { restaurant: Restaurant }) {
@@ -34,7 +35,8 @@ export function Storefront({ restaurant }: { restaurant: Restaurant }) {
   const address = useDeliveryAddress();
   const isPickup = cart.use(({ fulfilment }) => fulfilment === 'pickup') && restaurant.offersPickup;
   const [isShowingHours, setIsShowingHours] = useState(false);
-  const { id, name, coverUrl, logoUrl, minOrder, deals, offersPickup } = restaurant;
+  const { id, name, coverUrl, logoUrl, minOrder, offersPickup } = restaurant;
+  const deals = useUsableDeals()(restaurant.deals);
   const isWide = useIsWide();
 
   return (

@@ -5,5 +5,9 @@ export const cart = {
   clearMessage: 'It has items from {{current}}. An order can come from only one restaurant.',
   clear: 'Clear cart',
   keep: 'Keep cart',
+  removed: '{{name}} removed',
+  locked: 'Your order is still being sent. The cart is locked until we have the answer.',
+  notPlaced: 'Your order was not placed',
+  tooMany: 'A cart holds at most {{count}} of one item',
   full: 'A cart holds at most {{count}} different items',
 } as const;

@@ -5,6 +5,7 @@ export const deals = {
   freeDelivery: 'Free delivery',
   minSpend: 'Spend {{amount}} or more',
   cap: 'save up to {{amount}}',
+  zeroCap: 'but its cap of {{amount}} takes nothing off',
   anyOrder: 'On any order',
   until: 'Until {{date}}',
   use: 'Use',

@@ -21,6 +21,7 @@ const field = {
   'invalid-percentage': 'Enter a percentage up to 100',
   'invalid-image': 'Choose a JPEG, PNG or WebP picture',
   'empty-span': 'Closing time must differ from opening time',
+  'zero-cap': 'Enter more than zero, or leave this empty for no limit',
   'ends-before-start': 'The end can’t be before the start',
   'range-too-long': 'Choose at most {{limit}} days',
   'pick-range': 'That is more than customers can pick here',
@@ -60,7 +61,7 @@ const problem = {
   'id-unchecked': 'Check the customer’s ID first.',
   'total-changed': 'The total has changed. Check it, then place your order again.',
   'checkout-expired':
-    'Your order didn’t reach the restaurant, and was not placed. Your cart is still here.',
+    'It took too long to get through, so it never reached the restaurant. Your cart is still here.',
   'orders-active': 'You can delete your account once your orders in progress have ended.',
   'cash-changed': 'The amount has changed since you opened this. Count it again.',
   'cash-held': 'You can delete your account once you have handed over the cash you hold.',

@@ -9,5 +9,9 @@ export const cart: Translation<typeof english> = {
     'May laman itong galing sa {{current}}. Isang kainan lang ang puwede sa bawat order.',
   clear: 'Alisin ang laman',
   keep: 'Huwag alisin',
+  removed: 'Inalis ang {{name}}',
+  locked: 'Ipinapadala pa ang order mo. Naka-lock ang cart hangga’t wala pang sagot.',
+  notPlaced: 'Hindi pumasok ang order mo',
+  tooMany: 'Hanggang {{count}} lang ng isang item ang kasya sa cart',
   full: 'Hanggang {{count}} magkakaibang item lang ang kasya sa cart',
 };

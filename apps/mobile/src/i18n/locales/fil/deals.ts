@@ -8,6 +8,7 @@ export const deals: Translation<typeof english> = {
   freeDelivery: 'Libreng delivery',
   minSpend: 'Sa order na {{amount}} pataas',
   cap: 'tipid hanggang {{amount}}',
+  zeroCap: 'pero walang mababawas dahil {{amount}} ang limit nito',
   anyOrder: 'Sa kahit anong order',
   until: 'Hanggang {{date}}',
   use: 'Gamitin',

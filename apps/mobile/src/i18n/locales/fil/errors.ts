@@ -23,6 +23,7 @@ export const errors: Translation<typeof english> = {
     'invalid-percentage': 'Maglagay ng porsiyentong hanggang 100',
     'invalid-image': 'Pumili ng litratong JPEG, PNG o WebP',
     'empty-span': 'Dapat magkaiba ang oras ng bukas at sara',
+    'zero-cap': 'Maglagay ng higit sa zero, o iwang blangko kung walang limit',
     'ends-before-start': 'Hindi puwedeng mauna ang katapusan sa simula',
     'range-too-long': 'Hanggang {{limit}} araw lang ang piliin',
     'pick-range': 'Sobra iyan sa puwedeng piliin ng customer dito',
@@ -62,7 +63,7 @@ export const errors: Translation<typeof english> = {
     'id-unchecked': 'I-check muna ang ID ng customer.',
     'total-changed': 'Nagbago ang total. I-check ito, saka umorder ulit.',
     'checkout-expired':
-      'Hindi nakarating sa kainan ang order mo, kaya hindi ito natuloy. Nandito pa rin ang cart mo.',
+      'Masyadong natagalan ang pagpapadala, kaya hindi ito nakarating sa kainan. Nandito pa rin ang cart mo.',
     'orders-active': 'Mabubura mo ang account mo kapag tapos na ang mga kasalukuyan mong order.',
     'cash-changed': 'Nagbago ang halaga mula nang buksan mo ito. Bilangin ulit.',
     'cash-held': 'Mabubura mo ang account mo kapag na-remit mo na ang hawak mong cash.',

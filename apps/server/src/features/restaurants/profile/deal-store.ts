@@ -28,6 +28,7 @@ const usableDeals = prepare(
       )
       .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
       .where((row) => row.and({ active: true, listed: true }))
+      .where(sql<boolean>`(type <> 'percent' or max_discount is distinct from 0)`)
       .where('endsAt', '>=', now)
       .where(sql<boolean>`coalesce(${usesLeft}, 1) > 0`);
     return db
