@@ -7,6 +7,7 @@ import { SignUpScreen } from '../features/account/sign-in/sign-up-screen';
 import { LinkScreen } from '../features/customer/restaurant/link-screen';
 import { RestaurantScreen } from '../features/customer/restaurant/restaurant-screen';
 import type { RootParams } from '../shell/routes';
+import { restoringAcrossSignIn } from './across-sign-in';
 import { kitchen, ordering } from './lazy-parts';
 import { OrderingTabs } from './ordering-tabs';
 
@@ -40,7 +41,7 @@ export function RootNavigator() {
   const workplace = useWorkplaceIfAny();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator UNSTABLE_router={restoringAcrossSignIn} screenOptions={{ headerShown: false }}>
       {!user && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />

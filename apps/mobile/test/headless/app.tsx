@@ -42,7 +42,7 @@ function Deliveries() {
 
 function MyOrders() {
   const { data } = useMyOrders();
-  useCheckoutRecovery(() => undefined);
+  useCheckoutRecovery({ onPlaced: () => undefined, onRefused: () => undefined });
   useShow('mine', data, data);
   return null;
 }
