@@ -46,6 +46,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ObjectExpression:has(> Property[key.name='queryFn']):not(:has(> Property[key.name='meta']))",
+          message: 'A query says what can change it, in `meta.dependsOn`.',
+        },
+        {
+          selector: "Property[key.name='refetchInterval']",
+          message: 'No screen polls. Name what the query depends on, in `meta.dependsOn`.',
+        },
+      ],
+    },
+  },
+  {
     // The import rules cannot see a query built on a connection that was passed in.
     files: ['apps/server/src/**/*.ts'],
     ignores: ['**/*-store.ts', '**/*.test.ts', 'apps/server/src/infra/**', '**/migrations/**'],

@@ -43,3 +43,4 @@ export * from './endpoints/system';
 export * from './endpoints/transfers';
 export * from './live';
 export * from './notice-wording';
+export * from './stock-change';

@@ -4,6 +4,7 @@ import type { InferType } from 'yup';
 import type { ProblemCode } from './core/problems';
 import type { HintType } from './core/subjects';
 import type { RiderLocation } from './endpoints/delivery';
+import type { StockChange } from './stock-change';
 
 export const LIVE_PATH = '/live';
 
@@ -42,16 +43,6 @@ export interface OrderNotice {
   status: OrderStatus;
   fulfilment: Fulfilment;
   restaurantName: string;
-}
-
-/** A dish or a choice sold out or came back. It applies only to a menu whose version is `from`. */
-export interface StockChange {
-  from: string;
-  to: string;
-  itemId: string;
-  choiceId?: string;
-  available: boolean;
-  soldOutUntil: string | null;
 }
 
 /** What a public topic adds to its messages, so that its listeners do not all ask at once. */

@@ -3,12 +3,14 @@ import {
   createClient,
   type Endpoint,
   endpoints,
+  hintsOf,
   isProblem,
   problem,
   Unreachable,
 } from '@food-delivery/contract';
 import { sendOnce, setOnline, useConnection } from './connection';
-import { currentUserId } from './session-state';
+import { followOwnWrite } from './freshness';
+import { currentUserId, useSession } from './session-state';
 import { accessToken, discardAccessToken } from './tokens';
 
 const BACKOFF_MS = [300, 900, 2_700];
@@ -51,6 +53,8 @@ async function call(endpoint: Endpoint, input: CallInput): Promise<unknown> {
       const reply = await attempt(endpoint, input);
       setOnline(true);
       assertSamePerson();
+      const { user } = useSession.getState();
+      followOwnWrite(hintsOf(endpoint.touches ?? [], input.params?.restaurantId, user));
       return reply;
     } catch (error) {
       // The server did nothing with it, so any request can be repeated. Phones must not return together.

@@ -1,11 +1,11 @@
-import { everyPage, type Order } from '@food-delivery/contract';
+import { everyPage, type Order, subjects } from '@food-delivery/contract';
 import { isCarriedBy } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { reloadOrder } from './fetch-order';
 import { cachedOrders, forgetOrder, orderKeys, withLaterNews } from './order-cache';
 import { isIn, keepNewer } from './order-lists';
-import { useLivePolling } from './orders';
+import { followedOrders } from './orders';
 import { queryClient } from './query-client';
 import { useUser } from './session-state';
 import { isMyDelivery } from './sight';
@@ -44,13 +44,13 @@ async function fetchDeliveries(userId: string): Promise<Order[]> {
 /** What the person carries or may take at all their restaurants, as the server has it. */
 export function useDeliveryOrders() {
   const { id: userId } = useUser();
+  const offers = useRidingPlaces().map(({ restaurantId }) => subjects.offers(restaurantId));
   return useQuery({
-    ...useLivePolling(),
     // A rider with a maps app in front must still hear of a cancellation.
-    refetchIntervalInBackground: true,
+    meta: followedOrders([subjects.ownOrders(userId), ...offers], 'ringing'),
     queryKey: orderKeys.deliveries,
     queryFn: () => fetchDeliveries(userId),
     structuralSharing: (known, heard) => keepNewer(known as Order[] | undefined, heard as Order[]),
-    enabled: useRidingPlaces().length > 0,
+    enabled: offers.length > 0,
   });
 }

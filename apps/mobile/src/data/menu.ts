@@ -1,13 +1,39 @@
-import type { Menu, Restaurant } from '@food-delivery/contract';
+import {
+  type LiveEvent,
+  type Menu,
+  type Restaurant,
+  subjects,
+  withStock,
+} from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
 import { queryClient } from './query-client';
 
+const menuKey = (restaurantId: string) => ['menu', restaurantId];
+
+/** Everything that can change a menu, and so the price of a cart. */
+export const menuSubjects = (restaurantId: string) =>
+  [subjects.storefront, subjects.menu, subjects.stock].map((subject) => subject(restaurantId));
+
+/** A dish that sells out costs no request, unless this copy has missed something or is changing. */
+function applyStock(queryKey: string[], event: LiveEvent): boolean {
+  const isChanging =
+    queryClient.isFetching({ queryKey }) + queryClient.isMutating({ mutationKey: queryKey }) > 0;
+  const menu = queryClient.getQueryData<Menu>(queryKey);
+  const changed = event.type === 'stock' && menu && !isChanging && withStock(menu, event);
+  if (changed) queryClient.setQueryData(queryKey, changed);
+  return Boolean(changed);
+}
+
 /** A restaurant with its menu: the same query for its customers and its staff. */
 export const menuQuery = (restaurantId: string) =>
   queryOptions({
-    queryKey: ['menu', restaurantId],
+    queryKey: menuKey(restaurantId),
     queryFn: () => api.getMenu({ params: { restaurantId } }),
+    meta: {
+      dependsOn: menuSubjects(restaurantId),
+      absorb: (event) => applyStock(menuKey(restaurantId), event),
+    },
   });
 
 export function storeRestaurant(restaurant: Restaurant): void {

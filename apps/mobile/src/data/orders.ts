@@ -1,34 +1,58 @@
-import { everyPage, type Order, type OrderFilter, problem } from '@food-delivery/contract';
+import {
+  everyPage,
+  type LiveEvent,
+  type Order,
+  type OrderFilter,
+  problem,
+  type Subject,
+  subjects,
+} from '@food-delivery/contract';
+import { isActive } from '@food-delivery/domain';
 import { keepPreviousData, notifyManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { api } from './api';
-import { useConnection } from './connection';
-import { fetchOrder } from './fetch-order';
+import { fetchOrder, followOrder } from './fetch-order';
 import { findOrder, orderKeys, withLaterNews } from './order-cache';
 import { keepNewer, newer } from './order-lists';
 import { queryClient } from './query-client';
+import type { QueryMeta } from './query-meta';
+import { useUser } from './session-state';
 import { isMine, isOnBoardOf } from './sight';
+import { useKitchens } from './workplace';
 
-const POLL_MS = 4_000;
-/** Even a healthy socket is not trusted for longer than this. */
-const SAFETY_POLL_MS = 60_000;
 const BOARD_PAGE_SIZE = 200;
 const HISTORY_PAGE_SIZE = 20;
 
-/** Query options for whatever the live channel keeps fresh. */
-export function useLivePolling() {
-  const isLive = useConnection((state) => state.isLive);
-  return { refetchInterval: isLive ? SAFETY_POLL_MS : POLL_MS };
-}
+/** For a list that the order cache keeps current event by event, so that only a gap refetches it. */
+export const followedOrders = (dependsOn: Subject[], urgency: QueryMeta['urgency']): QueryMeta => ({
+  dependsOn,
+  urgency,
+  absorb: () => true,
+});
+
+/** For sums, which an order changes only once it has ended. */
+export const isOrderInProgress = (event: LiveEvent) =>
+  event.type === 'order' && isActive(event.status);
 
 export function useOrder(orderId: string) {
+  const boards = useKitchens().map(({ restaurantId }) => subjects.orders(restaurantId));
+  const own = subjects.ownOrders(useUser().id);
   return useQuery({
-    ...useLivePolling(),
     queryKey: orderKeys.one(orderId),
     async queryFn() {
       const order = await fetchOrder(orderId);
       if (!order) throw problem('not-found');
       return order;
+    },
+    meta: {
+      dependsOn: [own, ...boards],
+      urgency: 'watched',
+      // It may be on the board of a restaurant other than the one that the app shows.
+      absorb(event) {
+        if (event.type === 'order' && event.orderId === orderId)
+          followOrder(orderId, event.version);
+        return true;
+      },
     },
     initialData: () => findOrder(orderId),
     structuralSharing: (known, heard) => newer(known as Order | undefined, heard as Order),
@@ -47,9 +71,8 @@ export function useBoardOrders(restaurantId: string) {
   const fetchPage = (cursor?: string) =>
     api.listBoardOrders({ params: { restaurantId }, query: { cursor, limit: BOARD_PAGE_SIZE } });
   return useQuery({
-    ...useLivePolling(),
     // A board in a tab behind another must still ring.
-    refetchIntervalInBackground: true,
+    meta: followedOrders([subjects.orders(restaurantId), subjects.day(restaurantId)], 'ringing'),
     queryKey: orderKeys.board(restaurantId),
     async queryFn() {
       const fetching = everyPage(fetchPage).then((items) => ({ items }));
@@ -62,7 +85,7 @@ export function useBoardOrders(restaurantId: string) {
 /** The customer's own orders, newest first. */
 export function useMyOrders() {
   return useInfiniteQuery({
-    ...useLivePolling(),
+    meta: followedOrders([subjects.ownOrders(useUser().id)], 'watched'),
     queryKey: orderKeys.mine,
     queryFn: ({ pageParam: cursor }: { pageParam: string | null }) => {
       const fetching = api.listMyOrders({
@@ -76,7 +99,7 @@ export function useMyOrders() {
   });
 }
 
-/** A restaurant's orders of any date. What is shown follows live changes, but is not filtered again. */
+/** A restaurant's orders of any date. Any change to an order may add it to those found. */
 export function useOrderSearch(restaurantId: string, filter: OrderFilter, { enabled = true } = {}) {
   return useInfiniteQuery({
     queryKey: [...orderKeys.searches, restaurantId, filter],
@@ -91,7 +114,7 @@ export function useOrderSearch(restaurantId: string, filter: OrderFilter, { enab
     placeholderData: keepPreviousData,
     enabled,
     gcTime: 0,
-    meta: { isTransient: true },
+    meta: { dependsOn: [subjects.orders(restaurantId)], isTransient: true },
   });
 }
 

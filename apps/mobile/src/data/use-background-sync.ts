@@ -1,22 +1,18 @@
 import { type ServerMessage, topics } from '@food-delivery/contract';
-import { isActive } from '@food-delivery/domain';
 import { focusManager, useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onConnectivityChange } from '../platform/connectivity';
 import { onForegroundChange } from '../platform/foreground';
-import { reloadCash } from './cash';
 import { sendQueuedCommands } from './command-queue';
 import { checkConnection, onBackOnline, useConnection } from './connection';
 import { followOrder } from './fetch-order';
-import { reloadKitchen } from './kitchen';
-import { openLiveConnection, useLiveTopic } from './live';
-import { narrowOrders, orderKeys } from './order-cache';
-import { refetchAfresh } from './query-client';
+import { holdRefetchesFor, keepQueriesFresh } from './freshness';
+import { openLiveConnection, useLiveTopic, wantedTopics } from './live';
+import { narrowOrders } from './order-cache';
 import { watchForRefusals } from './rights';
 import { loadServerInfo } from './server-info';
 import { reloadUser } from './session';
 import { useSession } from './session-state';
-import { reloadStaff } from './staff';
 import { finishSignOut } from './tokens';
 import { useRidingPlaces, useWorkplaceIfAny } from './workplace';
 
@@ -38,6 +34,7 @@ function watchConnection() {
   }, RETRY_MS);
   const stops = [
     () => clearInterval(timer),
+    keepQueriesFresh(),
     watchForRefusals(),
     onBackOnline(catchUp),
     onConnectivityChange(checkConnection),
@@ -47,29 +44,39 @@ function watchConnection() {
   return () => stops.forEach((stop) => stop());
 }
 
-function stayLive() {
-  let close = openLiveConnection();
+/** Someone signed out has a socket only while a menu is on screen. */
+function stayLive(isSignedIn: boolean) {
+  let close: (() => void) | undefined;
+  function hangUp() {
+    close?.();
+    close = undefined;
+  }
+  function connectIfWanted() {
+    if (isSignedIn || wantedTopics.getState().count > 0) close ??= openLiveConnection(isSignedIn);
+    else hangUp();
+  }
   // A new socket skips what is left of the old one's wait before its next try.
   function hurry() {
     if (useConnection.getState().isLive) return;
-    close();
-    close = openLiveConnection();
+    hangUp();
+    connectIfWanted();
   }
-  const stops = [() => close(), onBackOnline(hurry), onForegroundChange(hurry)];
-  sendQueuedCommands();
+  const stops = [
+    hangUp,
+    wantedTopics.subscribe(connectIfWanted),
+    onBackOnline(hurry),
+    onForegroundChange(hurry),
+  ];
+  connectIfWanted();
+  if (isSignedIn) sendQueuedCommands();
   return () => stops.forEach((stop) => stop());
 }
 
+/** An order is kept in several lists, so its news is followed here, once for them all. */
 function followNews(message: ServerMessage) {
   if (message.type === 'order') followOrder(message.orderId, message.version);
-  if (message.type === 'money' || (message.type === 'order' && !isActive(message.status)))
-    void reloadCash();
-}
-
-/** Rights first, so that nothing is asked for that the person may no longer see. */
-async function reloadOwn() {
-  await reloadUser().catch(() => undefined);
-  await Promise.all([refetchAfresh(orderKeys.all), reloadCash()]);
+  // The person's memberships carry their restaurants' names.
+  if (message.type === 'account' || message.type === 'staff') quietly(reloadUser());
 }
 
 /** Keeps the session, the cache and the queue in step with the server. Mounted once. */
@@ -83,26 +90,17 @@ export function useBackgroundSync(): void {
   const isRestoring = useIsRestoring();
 
   useEffect(() => watchConnection(), []);
-  useEffect(() => (userId ? stayLive() : undefined), [userId]);
+  useEffect(() => stayLive(userId !== undefined), [userId]);
   useEffect(() => {
     // Another tab may have saved the cache before it learnt that a right had ended.
     if (!isRestoring) narrowOrders();
   }, [isRestoring]);
 
   useLiveTopic(userId && topics.user(userId), (message) => {
-    // The server subscribes a socket anew whenever the person's rights change.
-    if (message.type === 'subscribed') void reloadOwn();
+    // The server subscribes a socket anew whenever the person's rights change. Rights come first,
+    // so that nothing is asked for that they may no longer see.
+    if (message.type === 'subscribed') quietly(holdRefetchesFor(reloadUser()));
     followNews(message);
   });
-  useLiveTopic(restaurantId && topics.board(restaurantId), (message) => {
-    if (!restaurantId) return;
-    if (message.type === 'subscribed') void refetchAfresh(orderKeys.board(restaurantId));
-    if (message.type === 'subscribed' || message.type === 'staff') void reloadStaff();
-    if (message.type === 'kitchen') reloadKitchen(restaurantId);
-    followNews(message);
-  });
-  useLiveTopic(offers, (message) => {
-    if (message.type === 'subscribed') void refetchAfresh(orderKeys.deliveries);
-    followNews(message);
-  });
+  useLiveTopic([...(restaurantId ? [topics.board(restaurantId)] : []), ...offers], followNews);
 }

@@ -9,10 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../data/session-state';
 import { useWorkplaceIfAny } from '../data/workplace';
 import { useBoard } from '../features/common/order-actions/use-board';
-import {
-  useUnsettledCount,
-  useUnsettledWatch,
-} from '../features/common/order-actions/use-unsettled';
+import { useUnsettledCount } from '../features/common/order-actions/use-unsettled';
 import { BoardScreen } from '../features/kitchen/board/board-screen';
 import { MoreScreen } from '../features/kitchen/more/more-screen';
 import { ChecklistNotice } from '../features/owner/getting-started/checklist-notice';
@@ -63,7 +60,6 @@ type BarProps = BottomTabBarProps & { ownCount: number; newCount?: number; unset
 function KitchenTabBar(props: BarProps) {
   const board = useBoard().data;
   const newCount = board && board.new.length + board.payments.length;
-  useUnsettledWatch();
   return <CountedTabBar {...props} newCount={newCount} unsettled={useUnsettledCount()} />;
 }
 

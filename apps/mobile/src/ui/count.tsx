@@ -5,12 +5,19 @@ import { radius, space } from './tokens';
 
 const largestShown = 99;
 
-export function Count({ value, tone = 'accent' }: { value: number; tone?: 'accent' | 'neutral' }) {
+interface CountProps {
+  value: number;
+  /** There are more than have been counted. */
+  hasMore?: boolean;
+  tone?: 'accent' | 'neutral';
+}
+
+export function Count({ value, hasMore = false, tone = 'accent' }: CountProps) {
   const { tones } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].solid }]}>
       <Text variant="caption" tone="onSolid" isTabular maxFontSizeMultiplier={1.4}>
-        {value > largestShown ? `${largestShown}+` : value}
+        {hasMore || value > largestShown ? `${Math.min(value, largestShown)}+` : value}
       </Text>
     </View>
   );

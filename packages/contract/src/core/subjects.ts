@@ -43,10 +43,13 @@ const described = {
   stock: subject('stock', topics.restaurant),
 };
 
+/** No event tells of this one. The kitchen's `changesAt` does. */
+const day = subject('day', topics.board);
+
 const hinted = { ...ofRestaurant, ...ofPerson, ...ofTown };
 
 /** What writes touch and queries depend on. */
-export const subjects = { ...hinted, ...described };
+export const subjects = { ...hinted, ...described, day };
 
 export type SubjectName = keyof typeof subjects;
 export type RestaurantSubjectName = keyof typeof ofRestaurant;

@@ -113,7 +113,7 @@ export const restaurantEndpoints = defineEndpoints({
     summary: "Change a restaurant's profile or hours",
     method: 'PATCH',
     path: '/restaurants/:restaurantId',
-    touches: ['kitchen', 'storefront'],
+    touches: ['kitchen', 'storefront', 'staff'],
     access: 'owner',
     body: shape({ ...restaurantFields, isPaused: flag() }).partial(),
     output: restaurant,

@@ -48,6 +48,7 @@ export async function bundleApp(pace: number): Promise<Launch> {
     window: {},
     setTimeout: hurried(setTimeout, pace),
     setInterval: hurried(setInterval, pace),
+    performance: { now: () => performance.now() * pace },
   };
   const names = ['module', 'handset', 'fetch', 'WebSocket', ...Object.keys(globals)];
   const run = compileFunction(outputFiles.map(({ text }) => text).join(''), names, {

@@ -34,7 +34,7 @@ export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
     queryKey: ['invite', params.inviteToken],
     queryFn: () => api.getInvite({ params }),
     gcTime: 0,
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
   if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
 

@@ -1,10 +1,10 @@
-import type { CashHolder, Membership } from '@food-delivery/contract';
+import { type CashHolder, type Membership, subjects } from '@food-delivery/contract';
 import { sumOf } from '@food-delivery/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { cashHoldersQuery } from '../../../data/cash';
-import { useLivePolling } from '../../../data/orders';
+import { isOrderInProgress } from '../../../data/orders';
 import { useUser } from '../../../data/session-state';
 import { useWorkplace, useWorkplaceIfAny } from '../../../data/workplace';
 import type { QueryState } from '../../../shell/query-view';
@@ -20,12 +20,9 @@ export interface RestaurantCash {
 export function useCash(): QueryState<RestaurantCash[]> {
   const { id: userId, memberships } = useUser();
   const workplaceId = useWorkplaceIfAny()?.restaurantId;
-  const options = { ...useLivePolling(), enabled: useIsFocused() };
+  const enabled = useIsFocused();
   const queries = useQueries({
-    queries: memberships.map(({ restaurantId }) => ({
-      ...cashHoldersQuery(restaurantId),
-      ...options,
-    })),
+    queries: memberships.map((place) => ({ ...cashHoldersQuery(place, userId), enabled })),
   });
 
   const cash = memberships.map((place, index) => {
@@ -65,6 +62,10 @@ export function useHandovers() {
         params: { restaurantId },
         query: { cursor: cursor ?? undefined, limit: 10 },
       }),
+    meta: {
+      dependsOn: [subjects.money(restaurantId), subjects.orders(restaurantId)],
+      absorb: isOrderInProgress,
+    },
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),

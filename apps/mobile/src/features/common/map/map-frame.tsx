@@ -53,7 +53,7 @@ function Copyright() {
   const query = useQuery({
     queryKey: ['map-copyright'],
     queryFn: () => api.getMapCopyright(),
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
   return <QueryView query={query}>{(text) => <Text variant="small">{text}</Text>}</QueryView>;
 }

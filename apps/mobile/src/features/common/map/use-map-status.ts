@@ -37,9 +37,10 @@ export function useMapStyle() {
     queryKey: ['map-style', scheme],
     queryFn: () => fetchStyle(scheme),
     staleTime: RETRY_MS,
+    // eslint-disable-next-line no-restricted-syntax -- it tries a refusal again, and follows no data
     refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
     // It can hold a pass for tiles, which is not written to the device.
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
   const isDown = hasFailed || data === null;
   return {

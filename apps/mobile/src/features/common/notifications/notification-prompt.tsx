@@ -33,7 +33,7 @@ export function NotificationPrompt({ isAtWork = false }) {
     staleTime: Infinity,
     // The answer can be changed in the device's settings.
     refetchOnWindowFocus: 'always',
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
   const canPush = useServerInfo()?.canPush ?? false;
   useEffect(() => {

@@ -3,6 +3,7 @@ import { canCommand, isRestaurantsView, kitchenMinutes } from '@food-delivery/do
 import { useQuery } from '@tanstack/react-query';
 import Bike from 'lucide-react-native/icons/bike';
 import { useTranslation } from 'react-i18next';
+import { kitchenQuery } from '../../../data/kitchen';
 import { menuQuery } from '../../../data/menu';
 import { useCachedOrder } from '../../../data/orders';
 import { useWithPending } from '../../../data/pending-orders';
@@ -26,6 +27,8 @@ const FALLBACK_PREP_MINUTES = 20;
 /** Loads the riders and the usual prep time ahead, so that both questions can be asked offline. */
 export function useKitchenSheetsAhead(restaurantId: string): void {
   useQuery({ ...menuQuery(restaurantId), notifyOnChangeProps: [] });
+  // Its `changesAt` ends the day on whichever screen is open.
+  useQuery({ ...kitchenQuery(restaurantId), notifyOnChangeProps: [] });
   useQuery({ ...ridersQuery(restaurantId), notifyOnChangeProps: [] });
 }
 

@@ -1,10 +1,7 @@
-import { everyPage, topics } from '@food-delivery/contract';
+import { everyPage, subjects } from '@food-delivery/contract';
 import { needsDecision } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { api } from '../../../data/api';
-import { useLiveTopic } from '../../../data/live';
-import { orderKeys } from '../../../data/order-cache';
 import { useOrderSearch } from '../../../data/orders';
 import { useWithPending } from '../../../data/pending-orders';
 import { refetchAfresh } from '../../../data/query-client';
@@ -26,7 +23,10 @@ export function useUnsettled() {
         api.listClaimsToSettle({ params: { restaurantId }, query: { cursor } }),
       ),
     enabled: isOwner,
-    meta: { isTransient: true },
+    meta: {
+      dependsOn: [subjects.orders(restaurantId), subjects.money(restaurantId)],
+      isTransient: true,
+    },
   });
   return { orders, claims, undecided: orders.data?.map(withPending).filter(needsDecision) ?? [] };
 }
@@ -34,22 +34,4 @@ export function useUnsettled() {
 export function useUnsettledCount(): number {
   const { claims, undecided } = useUnsettled();
   return undecided.length + (claims.data?.length ?? 0);
-}
-
-const GATHER_MS = 2_000;
-
-/** Any change to an order may add to the list, so a rush's changes are gathered into one reload. */
-export function useUnsettledWatch(): void {
-  const { restaurantId, isOwner } = useWorkplace();
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  useLiveTopic(isOwner ? topics.board(restaurantId) : undefined, (message) => {
-    if (message.type !== 'order' && message.type !== 'money') return;
-    timer.current ??= setTimeout(() => {
-      timer.current = undefined;
-      void reloadClaims(restaurantId);
-      void refetchAfresh([...orderKeys.searches, restaurantId, { needs: 'decision' }]);
-    }, GATHER_MS);
-  });
-  useEffect(() => () => clearTimeout(timer.current), []);
 }

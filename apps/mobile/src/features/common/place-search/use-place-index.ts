@@ -40,6 +40,6 @@ export function usePlaceIndex() {
     queryKey: [KEY],
     queryFn: loadIndex,
     networkMode: 'always',
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
 }

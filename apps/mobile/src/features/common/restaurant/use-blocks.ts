@@ -1,7 +1,6 @@
-import { everyPage } from '@food-delivery/contract';
+import { everyPage, subjects } from '@food-delivery/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { refetchAfresh } from '../../../data/query-client';
 import { useWorkplace } from '../../../data/workplace';
 import { toastError } from '../../../shell/toast-error';
 
@@ -12,12 +11,11 @@ export function useBlocks(customerId?: string) {
     queryKey: ['blocks', restaurantId, customerId],
     queryFn: () => everyPage((cursor) => api.listBlocks({ params, query: { customerId, cursor } })),
     enabled: isOwner,
-    meta: { isTransient: true },
+    meta: { dependsOn: [subjects.blocks(restaurantId)], isTransient: true },
   });
   const { mutate } = useMutation({
     mutationFn: (send: () => Promise<unknown>) => send(),
     onError: toastError,
-    onSettled: () => refetchAfresh(['blocks']),
   });
 
   return {

@@ -1,4 +1,10 @@
-import type { AvailabilityInput, Menu, MenuCategory, MenuItem } from '@food-delivery/contract';
+import {
+  type AvailabilityInput,
+  type Menu,
+  type MenuCategory,
+  type MenuItem,
+  withAvailability,
+} from '@food-delivery/contract';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { menuQuery } from '../../../data/menu';
@@ -20,17 +26,6 @@ export function moved<Item>(items: Item[], from: number, step: number): Item[] {
     ...items.slice(from, from + 1),
     ...rest.slice(from + step),
   ];
-}
-
-function withAvailability(item: MenuItem, { available, choiceId }: AvailabilityInput): MenuItem {
-  if (!choiceId) return { ...item, available };
-  const optionGroups = item.optionGroups.map((group) => ({
-    ...group,
-    choices: group.choices.map((choice) =>
-      choice.id === choiceId ? { ...choice, available } : choice,
-    ),
-  }));
-  return { ...item, optionGroups };
 }
 
 const idsOf = (things: { id: string }[]) => ({ ids: things.map(({ id }) => id) });
@@ -64,12 +59,7 @@ export function useMenuEdits(restaurantId: string) {
     setAvailability: ({ id: itemId }: MenuItem, body: AvailabilityInput) =>
       mutate({
         show: (all) =>
-          all.map((category) => ({
-            ...category,
-            items: category.items.map((item) =>
-              item.id === itemId ? withAvailability(item, body) : item,
-            ),
-          })),
+          withAvailability(all, { itemId, choiceId: body.choiceId }, { available: body.available }),
         send: () => api.setItemAvailability({ params: { restaurantId, itemId }, body }),
       }),
     sortCategories: (categories: MenuCategory[]) =>

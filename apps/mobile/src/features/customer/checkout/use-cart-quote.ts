@@ -2,7 +2,7 @@ import type { Menu, QuoteRequest } from '@food-delivery/contract';
 import { isAboutPromotion, quote, type QuotedCart } from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { dishesOf } from '../../../data/menu';
+import { dishesOf, menuSubjects } from '../../../data/menu';
 import { serverNow } from '../../../data/server-time';
 import { cart, idPortionsOf, usePromoCode } from '../../common/cart/cart';
 import { useAddresses, useDeliveryAddress } from '../addresses/use-addresses';
@@ -41,9 +41,14 @@ export function useCartQuote(menu: Menu) {
     queryKey: ['quote', request, address],
     queryFn: () => api.quoteCart({ body: request }),
     placeholderData: keepPreviousData,
-    refetchInterval: REFRESH_MS,
     gcTime: 0,
-    meta: { isTransient: true },
+    meta: {
+      dependsOn: menuSubjects(restaurant.id),
+      absorb: (event) =>
+        event.type === 'stock' && lines.every(({ itemId }) => itemId !== event.itemId),
+      maxAgeMs: REFRESH_MS,
+      isTransient: true,
+    },
   });
 
   const promotion = promoCode && data?.promotion?.code === promoCode ? data.promotion : null;

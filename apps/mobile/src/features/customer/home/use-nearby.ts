@@ -1,10 +1,10 @@
-import { everyPage } from '@food-delivery/contract';
+import { everyPage, subjects } from '@food-delivery/contract';
 import type { Fulfilment, Point } from '@food-delivery/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 
-const REFRESH_MS = 60_000;
+const SEARCH_KEPT_MS = 60_000;
 
 /** With `q`, the server also looks through the menus, which the device does not have. */
 export function useNearby(
@@ -18,11 +18,10 @@ export function useNearby(
         api.listRestaurants({ query: { lat, lng, fulfilment, q, cursor, limit: 200 } }),
       ),
     enabled: useIsFocused() && q !== '',
-    refetchInterval: REFRESH_MS,
-    ...(q !== undefined && {
-      gcTime: REFRESH_MS,
-      meta: { isTransient: true },
-      placeholderData: keepPreviousData,
-    }),
+    meta: {
+      dependsOn: [subjects.anyStorefront(), ...(q ? [subjects.anyMenu()] : [])],
+      isTransient: q !== undefined,
+    },
+    ...(q !== undefined && { gcTime: SEARCH_KEPT_MS, placeholderData: keepPreviousData }),
   });
 }

@@ -1,15 +1,19 @@
-import type { Order } from '@food-delivery/contract';
+import { type Order, subjects } from '@food-delivery/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
+import { useUser } from '../../../data/session-state';
 
 /** Keyed by the order's version, which every change to a claim raises. */
-export function useTransfer({ id: orderId, version, paymentProvider }: Order) {
+export function useTransfer({ id: orderId, restaurantId, version, paymentProvider }: Order) {
   return useQuery({
     queryKey: ['transfer', orderId, version],
     queryFn: () => api.getTransfer({ params: { orderId } }),
     enabled: paymentProvider === 'transfer',
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { isTransient: true },
+    meta: {
+      dependsOn: [subjects.storefront(restaurantId), subjects.ownMoney(useUser().id)],
+      isTransient: true,
+    },
   });
 }

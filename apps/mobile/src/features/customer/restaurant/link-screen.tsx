@@ -36,6 +36,7 @@ export function LinkScreen({ route: { params } }: ScreenProps<'Link'>) {
       return menu && keep(menu);
     },
     staleTime: Infinity,
+    meta: { dependsOn: [] },
   });
 
   if (!query.data)

@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { lacksReceipt } from '@food-delivery/domain';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { useOrderSearch } from '../../../data/orders';
 import { useWorkplace } from '../../../data/workplace';
 import { Count } from '../../../ui/count';
 import { ListCard } from '../../../ui/list-card';
@@ -15,7 +17,9 @@ import { useUnsettledCount } from '../../common/order-actions/use-unsettled';
 export function ClosingUp() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isOwner } = useWorkplace();
+  const { restaurantId, isOwner } = useWorkplace();
+  const receipts = useOrderSearch(restaurantId, { needs: 'receipt' }, { enabled: useIsFocused() });
+  const toIssue = receipts.data?.filter(lacksReceipt).length ?? 0;
   const unsettled = useUnsettledCount();
 
   return (
@@ -33,6 +37,7 @@ export function ClosingUp() {
         <ListRow
           icon={ReceiptText}
           title={t('receipts.title')}
+          trailing={toIssue > 0 && <Count value={toIssue} hasMore={receipts.hasNextPage} />}
           onPress={() => navigation.navigate('Receipts')}
         />
         <ListRow

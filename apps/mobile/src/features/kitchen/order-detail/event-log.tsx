@@ -14,7 +14,7 @@ export function EventLog({ order: { id: orderId, version, fulfilment } }: { orde
     queryFn: () => api.listOrderEvents({ params: { orderId } }),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { isTransient: true },
+    meta: { dependsOn: [], isTransient: true },
   });
   if (!data) return null;
 

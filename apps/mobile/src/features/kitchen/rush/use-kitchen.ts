@@ -1,7 +1,7 @@
 import type { BusyInput, Kitchen, PauseInput } from '@food-delivery/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { kitchenQuery, reloadKitchen } from '../../../data/kitchen';
+import { kitchenQuery } from '../../../data/kitchen';
 import { queryClient } from '../../../data/query-client';
 import { useWorkplace } from '../../../data/workplace';
 import { toastError } from '../../../shell/toast-error';
@@ -14,7 +14,6 @@ export function useKitchen(onChanged?: () => void) {
     mutationFn: (send: () => Promise<Kitchen>) => send(),
     onSuccess(kitchen) {
       queryClient.setQueryData(query.queryKey, kitchen);
-      reloadKitchen(restaurantId);
       onChanged?.();
     },
     onError: toastError,

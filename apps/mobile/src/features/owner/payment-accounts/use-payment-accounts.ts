@@ -1,3 +1,4 @@
+import { subjects } from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 
@@ -5,4 +6,5 @@ export const paymentAccountsQuery = (restaurantId: string) =>
   queryOptions({
     queryKey: ['payment-accounts', restaurantId],
     queryFn: () => api.getPaymentAccounts({ params: { restaurantId } }),
+    meta: { dependsOn: [subjects.paymentAccounts(restaurantId)] },
   });

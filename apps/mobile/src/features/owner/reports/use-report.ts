@@ -1,25 +1,21 @@
-import { type ReportQuery, topics } from '@food-delivery/contract';
+import { type ReportQuery, subjects } from '@food-delivery/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { useLiveTopic } from '../../../data/live';
-import { refetchAfresh } from '../../../data/query-client';
+import { isOrderInProgress } from '../../../data/orders';
 import { shareCsv } from '../../../shell/share-csv';
 import { toastError } from '../../../shell/toast-error';
 import type { DateRange } from '../../../ui/range-calendar';
 
-/** Fetched again whenever the tab comes into view, and as deliveries and receipts come in. */
 export function useReport(restaurantId: string, range: ReportQuery) {
-  const isFocused = useIsFocused();
-  const queryKey = ['report', restaurantId, range];
-
-  useLiveTopic(isFocused ? topics.board(restaurantId) : undefined, (message) => {
-    if (message.type === 'order' && message.status === 'delivered') void refetchAfresh(queryKey);
-  });
   return useQuery({
-    queryKey,
+    queryKey: ['report', restaurantId, range],
     queryFn: () => api.getReport({ params: { restaurantId }, query: range }),
-    enabled: isFocused,
+    enabled: useIsFocused(),
+    meta: {
+      dependsOn: [subjects.orders, subjects.money, subjects.day].map((of) => of(restaurantId)),
+      absorb: isOrderInProgress,
+    },
   });
 }
 

@@ -1,0 +1,77 @@
+import { subjects } from '@food-delivery/contract';
+import { screen } from '@testing-library/react-native';
+import { newTown, openApp, see, until } from '../../test/app';
+import { device } from '../../test/device';
+import { cutSockets, PhoneWebSocket } from '../../test/network';
+import { serverUrl } from '../platform/server-url';
+import { useConnection } from './connection';
+import { isHearing } from './live';
+import { queryClient } from './query-client';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function openMenuSignedOut() {
+  const shop = await newTown().openShop();
+  await openApp();
+  await see('New here? Create an account');
+  device.openLink(`${serverUrl}/r/${shop.slug}`);
+  await see('Adobo');
+  await until(() => expect(isHearing(subjects.menu(shop.id).topic)).toBe(true));
+  await until(() => expect(queryClient.isFetching()).toBe(0));
+
+  const requests = jest.spyOn(globalThis, 'fetch');
+  const sellOut = (available: boolean) =>
+    shop.owner.api.setItemAvailability({
+      params: { ...shop.params, itemId: shop.item.id },
+      body: { available },
+    });
+  const menuRequests = () =>
+    requests.mock.calls.filter(([url]) => (url as string).endsWith('/menu'));
+  return { shop, sellOut, menuRequests };
+}
+
+test('a dish sells out on an open menu with no request, unless the menu has missed a change', async () => {
+  const { shop, sellOut, menuRequests } = await openMenuSignedOut();
+
+  await sellOut(false);
+  await see('Unavailable');
+  expect(menuRequests()).toHaveLength(0);
+
+  queryClient.setQueryData(['menu', shop.id], (menu: object) => ({ ...menu, menuVersion: 'old' }));
+  await sellOut(true);
+  await until(() => expect(screen.queryByText('Unavailable')).toBeNull());
+  expect(menuRequests()).toHaveLength(1);
+});
+
+test('a burst of edits costs an open menu a few requests, and it ends on the last', async () => {
+  const { shop, menuRequests } = await openMenuSignedOut();
+  const params = { ...shop.params, itemId: shop.item.id };
+
+  const startedAt = performance.now();
+  for (let edit = 1; edit <= 20; edit += 1)
+    await shop.owner.api.updateItem({ params, body: { name: `Adobo ${edit}` } });
+
+  await see('Adobo 20');
+  expect(menuRequests().length).toBeLessThanOrEqual(1 + (performance.now() - startedAt) / 1_500);
+});
+
+test('a menu whose socket is turned away still follows, by polling', async () => {
+  const { sellOut } = await openMenuSignedOut();
+  const sending = jest.spyOn(PhoneWebSocket.prototype, 'send').mockImplementation(function (
+    this: PhoneWebSocket,
+  ) {
+    setTimeout(() =>
+      this.emit('message', JSON.stringify({ type: 'error', code: 'limit-reached' }), false),
+    );
+  });
+  cutSockets();
+  await until(() => expect(sending).toHaveBeenCalled());
+
+  await sellOut(false);
+  const later = performance.now() + 10_000;
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+  jest.replaceProperty(globalThis, 'performance', { now: () => later } as Performance);
+
+  await see('Unavailable');
+  expect(useConnection.getState().isLive).toBe(false);
+});
