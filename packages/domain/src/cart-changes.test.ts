@@ -19,7 +19,7 @@ const SEEN: SeenCart = {
 };
 
 /** One Adobo with egg, priced by the real quote after these changes to the world. */
-function quoted({ dish = {}, shop = {}, offer = undefined, qty = 1, ...rest }) {
+function quoted({ dish = {}, shop = {}, qty = 1, ...rest }) {
   const choices = { fulfilment: 'delivery', paymentMethod: 'cod', idPortions: [], ...rest };
   const restaurant = {
     ...{ ...here, radiusKm: 5, deliveryFee: 4900, minOrder: 0, maxCashOrder: null },
@@ -27,7 +27,7 @@ function quoted({ dish = {}, shop = {}, offer = undefined, qty = 1, ...rest }) {
   };
   const running = { startsAt: '2020-01-01', endsAt: '2099-01-01', active: true };
   const uses = { usesLeft: null, customerUsesLeft: null };
-  const promotion = offer ? { ...tenPercent, ...running, ...uses, ...offer } : null;
+  const promotion = rest.offer ? { ...tenPercent, ...running, ...uses, ...rest.offer } : null;
   const adobo = { id: 'a', name: 'Adobo', price: 25_000, available: true };
   const now = { address: home, promotion, ...choices };
   return {

@@ -125,7 +125,7 @@ test("0.1.0's cart keeps its code and a reorder's notes, and names a price that 
   testing.fireEvent.press(viewCart);
 
   await screen.findByText('SAVE10 applied');
-  expect(screen.getByText(/^Adobo was ₱250.00 and is now ₱300.00.\sTuron is no/)).toBeTruthy();
+  expect(screen.getByText(/Adobo was ₱250.00 and is now ₱300.00.\s• Turon is no/)).toBeTruthy();
 });
 
 test("0.1.0's queued commands outlast a first start with no network, and are sent in order under their keys", async () => {

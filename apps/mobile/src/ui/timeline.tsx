@@ -17,29 +17,37 @@ export interface TimelineStep {
 }
 
 export function Timeline({ steps }: { steps: readonly TimelineStep[] }) {
+  // Steps that led to a stop are not drawn in the colour of success.
+  const isInVain = steps.some(({ state }) => state === 'stopped');
   return (
     <View role="list">
       {steps.map((step, index) => (
-        <Step key={index} {...step} isLast={index === steps.length - 1} />
+        <Step key={index} {...step} isInVain={isInVain} isLast={index === steps.length - 1} />
       ))}
     </View>
   );
 }
 
-function Step({ label, state, time, detail, isLast }: TimelineStep & { isLast: boolean }) {
+interface StepProps extends TimelineStep {
+  isInVain: boolean;
+  isLast: boolean;
+}
+
+function Step({ label, state, time, detail, isInVain, isLast }: StepProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const spoken = [label, t(`common.step.${state}`), time, detail].filter(Boolean).join(', ');
+  const fill = styles[state === 'done' && isInVain ? 'inVain' : state];
   const isLatest = state === 'current' || state === 'stopped';
 
   return (
     <Row accessible role="listitem" aria-label={spoken} gap="md" align="stretch">
       <Stack gap="none" align="center">
-        <View style={[styles.node, styles[state]]}>
+        <View style={[styles.node, fill]}>
           {state === 'done' && <Icon icon={Check} size="sm" tone="onSolid" />}
           {state === 'stopped' && <Icon icon={X} size="sm" tone="onSolid" />}
         </View>
-        {!isLast && <View style={[styles.thread, state === 'done' && styles.done]} />}
+        {!isLast && <View style={[styles.thread, state === 'done' && fill]} />}
       </Stack>
       <Stack gap="none" fills style={!isLast && styles.spaced}>
         <Row justify="space-between" align="baseline">
@@ -72,6 +80,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radius.full,
   },
   done: { backgroundColor: tones.success.solid },
+  inVain: { backgroundColor: tones.neutral.solid },
   stopped: { backgroundColor: tones.danger.solid },
   current: {
     borderWidth: stroke.bar + stroke.thin,

@@ -56,7 +56,7 @@ test('an action outlasts other news, and is taken once', () => {
   const onPress = offerUndo();
   act(() => void showToast({ title: LONG, kind: 'error' }));
 
-  act(() => void jest.advanceTimersByTime(SETTLE_MS));
+  act(() => jest.advanceTimersByTime(SETTLE_MS));
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
@@ -67,8 +67,8 @@ test('an action is offered for a few seconds only', () => {
   render(<App />);
   offerUndo();
 
-  act(() => void jest.advanceTimersByTime(UNDO_MS - 1));
+  act(() => jest.advanceTimersByTime(UNDO_MS - 1));
   expect(screen.getByText('Removed')).toBeTruthy();
-  act(() => void jest.advanceTimersByTime(1));
+  act(() => jest.advanceTimersByTime(1));
   expect(screen.queryByText('Removed')).toBeNull();
 });

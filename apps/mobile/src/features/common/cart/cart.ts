@@ -19,6 +19,7 @@ import {
   seenLineOf,
 } from '@food-delivery/domain';
 import { createUserStore } from '../../../data/user-store';
+import { i18n } from '../../../i18n';
 
 /** Its names and its price are as the customer last saw them, to say so if the menu changes. */
 export type CartEntry = CartLine & SeenLine;
@@ -36,7 +37,7 @@ export interface Cart {
   /** By `lineKey`: the portions that the ID's holder will eat. */
   idMarks: Partial<Record<string, Omit<IdPortion, 'lineIndex'>>>;
   seen: Pick<SeenCart, 'address' | 'deliveryFee' | 'isVatRegistered'>;
-  /** What a reorder could not bring back, in words, until the customer has acknowledged it. */
+  /** What a reorder or a sign-in could not bring along, in words, until the customer has acknowledged it. */
   leftOut: string[];
   /** By restaurant, since a deal can be picked before its food is, or beside another's cart. */
   promos: Partial<Record<string, SeenCart['promo']>>;
@@ -78,13 +79,18 @@ const withCodeByRestaurant = ({ changes = [], promo, ...rest }: FirstCart) => ({
   promos: promo ? { [promo.restaurantId]: { code: promo.code } } : {},
 });
 
+/** The guest's cart is the one that they have just been looking at, so it wins. */
+function adoptGuests(guests: Cart, own: Cart): Partial<Cart> {
+  if (guests.lines.length === 0) return {};
+  const { restaurant, lines, inDoubt, idCard, promos } = own;
+  const isReplaced = restaurant && lines.length > 0 && !inDoubt;
+  const leftOut = isReplaced ? [i18n.t('cart.replaced', { name: restaurant.name })] : [];
+  return { ...guests, inDoubt, idCard, leftOut, promos: { ...promos, ...guests.promos } };
+}
+
 export const cart = createUserStore('cart', EMPTY, {
   migrations: [withCodeByRestaurant],
-  // The guest's is the one that they have just been looking at.
-  adoptGuests: (guests, { inDoubt, idCard, promos }) =>
-    guests.lines.length > 0
-      ? { ...guests, inDoubt, idCard, promos: { ...promos, ...guests.promos } }
-      : {},
+  adoptGuests,
   // A checkout in doubt stays with the lines that it was made from.
   merge: (own, setAside) => (own.inDoubt ? own : setAside),
 });

@@ -1,7 +1,7 @@
 import { MAX_CART_LINES, type Restaurant } from '@food-delivery/contract';
 import { MAX_QUANTITY, type SeenAddress, sumOf } from '@food-delivery/domain';
 import { i18n } from '../../../i18n';
-import { showToast } from '../../../platform/toast';
+import { showToast, type Toast } from '../../../platform/toast';
 import { confirm } from '../../../ui/confirm';
 import {
   type Cart,
@@ -19,7 +19,23 @@ function refuse(title: string): false {
   return false;
 }
 
-const isUnlocked = () => cart.read().inDoubt === null || refuse(i18n.t('cart.locked'));
+/** Takes the toast away as soon as it is no longer true of the cart. */
+function showWhile(isTrue: (now: Cart) => boolean, toast: Toast) {
+  const withdraw = showToast(toast);
+  const stop = cart.use.subscribe((now) => {
+    if (isTrue(now)) return;
+    withdraw();
+    stop();
+  });
+}
+
+const isLocked = ({ inDoubt }: Cart) => inDoubt !== null;
+
+function isUnlocked(): boolean {
+  if (!isLocked(cart.read())) return true;
+  showWhile(isLocked, { kind: 'error', title: i18n.t('cart.locked') });
+  return false;
+}
 
 const countOf = (lines: CartEntry[]) => sumOf(lines.map(({ qty }) => qty));
 
@@ -92,15 +108,10 @@ export function removeLine(entry: CartEntry): void {
       idMarks: { ...idMarks, [key]: marked[key] },
     });
   }
-  const withdraw = showToast({
+  // The dish must not join an order that has been sent, or another restaurant's cart.
+  showWhile((now) => !isLocked(now) && now.restaurant?.id === restaurant?.id, {
     kind: 'info',
     title: i18n.t('cart.removed', { name: entry.name }),
     action: { label: i18n.t('common.undo'), onPress: putBack },
-  });
-  // The dish must not join an order that has been sent, or another restaurant's cart.
-  const stop = cart.use.subscribe((now) => {
-    if (!now.inDoubt && now.restaurant?.id === restaurant?.id) return;
-    withdraw();
-    stop();
   });
 }

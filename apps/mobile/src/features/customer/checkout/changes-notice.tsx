@@ -49,7 +49,8 @@ export function ChangesNotice({ changes, leftOut, acknowledge }: CartChanges) {
     }
   }
   // Two lines of one dish, with different notes, change alike.
-  const message = [...new Set([...changes.map(describe), ...leftOut])].join('\n');
+  const sentences = [...new Set([...changes.map(describe), ...leftOut])];
+  const message = sentences.map((each) => (sentences.length > 1 ? `• ${each}` : each)).join('\n');
   useAnnouncement(message);
 
   return (

@@ -175,7 +175,7 @@ test("a reorder uses today's prices and names what changed", async () => {
   await openTab('Orders');
   await press('Reorder from Sample Kitchen');
 
-  expect(await see(/A was ₱100.00 and is now ₱120.00.\s+B is no longer available/)).toBeVisible();
+  expect(await see(/A was ₱100.00 and is now ₱120.00.\s+• B is no longer available/)).toBeVisible();
   expect(await total('₱169.00')).toBeVisible();
 });
 

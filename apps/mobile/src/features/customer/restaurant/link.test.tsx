@@ -1,6 +1,17 @@
+import { act } from '@testing-library/react-native';
 import { PASSWORD } from '../../../../../../packages/contract/test/town';
-import { fill, newTown, openApp, openTab, press, see, until } from '../../../../test/app';
+import {
+  addToCart,
+  fill,
+  newTown,
+  openApp,
+  openTab,
+  press,
+  see,
+  until,
+} from '../../../../test/app';
 import { device } from '../../../../test/device';
+import { setUser } from '../../../data/session-state';
 import { applyLanguage, chooseLanguage } from '../../../i18n/language';
 import { serverUrl } from '../../../platform/server-url';
 
@@ -28,6 +39,27 @@ test('a link opens the menu for a guest, who signs in at checkout and keeps the 
       { fulfilment: 'pickup' },
     ]),
   );
+});
+
+test('a guest is told when their cart takes the place of the one that their account held', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  await openApp(customer);
+  await addToCart(shop.name, 'Adobo');
+  await see(/^View cart/);
+  act(() => setUser(null, { wasForcedOut: true }));
+  await see('New here? Create an account');
+
+  device.openLink(`${serverUrl}/r/${shop.slug}`);
+  await press(/^Adobo/);
+  await press(/^Add to cart/);
+  await press(/^View cart/);
+  await press('I already have an account');
+  await fill('Email', customer.email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+
+  expect(await see(/^This cart has taken the place of your earlier one/)).toBeVisible();
 });
 
 test('a phone set to Tagalog gets Filipino', async () => {

@@ -54,13 +54,15 @@ export function RestaurantMenu({ restaurantId }: { restaurantId: string }) {
 const Dishes = memo(function Dishes({ menu }: { menu: Menu }) {
   const [openId, setOpenId] = useState(takeEarlyTap);
   const address = useDeliveryAddress();
+  // The outcome of a checkout can open another screen, which a sheet would lie over.
+  const isFocused = useIsFocused();
   const openDish = dishesOf(menu).find(({ id }) => id === openId);
   const close = () => setOpenId(undefined);
 
   return (
     <>
       <MenuList menu={menu} onOpen={setOpenId} />
-      {openDish && (
+      {openDish && isFocused && (
         <DishSheet
           item={openDish}
           onClose={close}

@@ -15,6 +15,7 @@ import { NextActions, useNextActions } from '../../common/order-actions/next-act
 import { IdClaim } from '../../common/order-display/id-claim';
 import { OrderBadges } from '../../common/order-display/order-badges';
 import { PaymentState } from '../../common/order-display/payment-state';
+import { hueOf } from '../../common/order-display/stage-badge';
 import { ClaimFacts } from './claim-facts';
 import { LateFrame, OrderClock } from './order-clock';
 import { TicketLines } from './ticket-lines';
@@ -28,7 +29,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
   const { id: orderId, number, status, customerName, riderName, closedAt, readyBy, claim } = order;
 
   return (
-    <Card status={status} padding="md" aria-label={t('board.order', { number })}>
+    <Card status={hueOf(order)} padding="md" aria-label={t('board.order', { number })}>
       <Pressable
         key={`open ${orderId}`}
         aria-label={t('board.openOrder', { number })}

@@ -31,6 +31,7 @@ import { OrderBadges } from '../../common/order-display/order-badges';
 import { OrderLines } from '../../common/order-display/order-lines';
 import { OrderTotals } from '../../common/order-display/order-totals';
 import { PaymentState } from '../../common/order-display/payment-state';
+import { hueOf } from '../../common/order-display/stage-badge';
 import { GivenRating } from '../../common/restaurant/rating-views';
 import { ClaimFacts } from '../board/claim-facts';
 import { OrderClock } from '../board/order-clock';
@@ -67,7 +68,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
 
   const record = (
     <>
-      <Card status={order.status} gap="lg">
+      <Card status={hueOf(order)} gap="lg">
         <Row justify="space-between" wraps>
           <OrderBadges order={order} />
           <OrderClock order={order} />

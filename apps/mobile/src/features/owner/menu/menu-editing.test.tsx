@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fill, newTown, openApp, openTab, press, see, until } from '../../../../test/app';
+import { fill, newTown, openApp, openTab, press, see } from '../../../../test/app';
 import { device } from '../../../../test/device';
 
 const ONE_PIXEL_PNG =

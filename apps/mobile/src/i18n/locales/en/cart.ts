@@ -5,6 +5,7 @@ export const cart = {
   clearMessage: 'It has items from {{current}}. An order can come from only one restaurant.',
   clear: 'Clear cart',
   keep: 'Keep cart',
+  replaced: 'This cart has taken the place of your earlier one from {{name}}.',
   removed: '{{name}} removed',
   locked: 'Your order is still being sent. The cart is locked until we have the answer.',
   notPlaced: 'Your order was not placed',

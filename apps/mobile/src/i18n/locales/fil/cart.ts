@@ -9,6 +9,7 @@ export const cart: Translation<typeof english> = {
     'May laman itong galing sa {{current}}. Isang kainan lang ang puwede sa bawat order.',
   clear: 'Alisin ang laman',
   keep: 'Huwag alisin',
+  replaced: 'Napalitan ng cart na ito ang nauna mong cart sa {{name}}.',
   removed: 'Inalis ang {{name}}',
   locked: 'Ipinapadala pa ang order mo. Naka-lock ang cart hangga’t wala pang sagot.',
   notPlaced: 'Hindi pumasok ang order mo',
