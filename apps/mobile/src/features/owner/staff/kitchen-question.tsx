@@ -8,7 +8,6 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EvenRow } from '../../../ui/even-row';
 import { Stack } from '../../../ui/stack';
-import { ignoreDoubleTap } from '../../../ui/tap-shield';
 import { Text } from '../../../ui/text';
 import { useMemberSwitches } from './use-member-switches';
 
@@ -34,10 +33,7 @@ function Question({ member }: { member: StaffMember }) {
       label={t(isKitchen ? 'staff.question.keep' : 'staff.question.deliveriesOnly')}
       isLoading={isPending && variables.isKitchen === isKitchen}
       isDisabled={isPending}
-      onPress={() => {
-        ignoreDoubleTap();
-        mutate({ isKitchen });
-      }}
+      onPress={() => mutate({ isKitchen })}
     />
   );
 
