@@ -1,4 +1,5 @@
 import { test } from './support/test';
+import { formTests } from './true-screens/forms';
 import { tapTests } from './true-screens/taps';
 import { checkoutTests } from './true-screens/checkout';
 
@@ -7,3 +8,4 @@ test.describe.configure({ mode: 'parallel' });
 
 tapTests();
 checkoutTests();
+formTests();

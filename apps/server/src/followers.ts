@@ -1,6 +1,7 @@
 import { followRiderPosition, freeDeliveries } from './features/delivery';
 import { followCash, followClaims, followRefunds } from './features/money';
 import {
+  followPhone,
   notifyOfChange,
   notifyOfNewOrder,
   publishChange,
@@ -25,5 +26,6 @@ export const followers: Followers = {
     notifyOfChange,
     publishChange,
   ],
+  phoneChanged: [followPhone],
   riderStopped: [freeDeliveries],
 };

@@ -7,8 +7,8 @@ import {
   deleteExpiredResetLinks,
   forgetExpiredSessions,
 } from './features/people';
-import { HOUR } from './infra/clock';
-import { forgetOldOutcomes } from './infra/idempotency';
+import { HOUR, MINUTE } from './infra/clock';
+import { forgetOldOutcomes, forgetSignedOutOutcomes } from './infra/idempotency';
 import { outsideChangeRunner } from './infra/live/outside-changes';
 import { forgetFailedJobs } from './infra/outbox/outbox-store';
 import { forgetOldTries } from './infra/rate-limit';
@@ -27,6 +27,12 @@ const tidyUp: Routine = {
   },
 };
 
+const signedOutKeys: Routine = {
+  name: 'signed-out-keys',
+  everySeconds: MINUTE,
+  run: forgetSignedOutOutcomes,
+};
+
 /** All of the server's background work. */
 export const routines = [
   expiryRoutine,
@@ -37,5 +43,6 @@ export const routines = [
   mailRunner,
   outsideChangeRunner,
   tidyUp,
+  signedOutKeys,
   photoCleanUp,
 ];

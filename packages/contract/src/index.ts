@@ -6,6 +6,7 @@ export { DIRECTION_OVERRIDES, isId } from '@food-delivery/domain/fields';
 export type { Page } from './core/outputs';
 export * from './core/problems';
 export * from './core/reply-shape';
+export { asInput, assertAsSeen, hasParts, isSameValue } from './core/seen';
 export * from './core/subjects';
 export * from './core/topics';
 export * from './endpoints/accounts';

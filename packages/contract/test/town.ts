@@ -25,19 +25,22 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
   const home = { lat: centre.lat + 0.001, lng: centre.lng + 0.001 };
 
   const clientFor = (token?: string) =>
-    createClient(endpoints, async (endpoint, input) => {
-      const response = await send(serverUrl + pathOf(endpoint, input), {
-        method: endpoint.method,
-        headers: {
-          ...(!endpoint.upload && { 'content-type': 'application/json' }),
-          authorization: `Bearer ${token ?? ''}`,
-        },
-        body: endpoint.upload ? (input.body as FormData) : JSON.stringify(input.body),
-      });
-      const text = await response.text();
-      if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path}: ${text}`);
-      return endpoint.output ? JSON.parse(text) : text;
-    });
+    createClient<typeof endpoints, { idempotencyKey?: string }>(
+      endpoints,
+      async (endpoint, input) => {
+        const response = await send(serverUrl + pathOf(endpoint, input), {
+          method: endpoint.method,
+          headers: {
+            ...(!endpoint.upload && { 'content-type': 'application/json' }),
+            authorization: `Bearer ${token ?? ''}`,
+          },
+          body: endpoint.upload ? (input.body as FormData) : JSON.stringify(input.body),
+        });
+        const text = await response.text();
+        if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path}: ${text}`);
+        return endpoint.output ? JSON.parse(text) : text;
+      },
+    );
 
   async function signUp(role: 'customer' | 'owner' = 'customer', name = 'Sample Customer') {
     const email = `${unique()}@example.test`;
@@ -102,7 +105,10 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       });
     }
 
-    async function hire({ isRider = false, isKitchen = !isRider } = {}) {
+    async function hire({
+      isRider = false,
+      isKitchen = !isRider,
+    }: { isRider?: boolean; isKitchen?: boolean } = {}) {
       const person = await signUp('customer', isRider ? 'Sample Rider' : 'Sample Cook');
       const invite = await owner.api.inviteStaff({
         params,

@@ -44,7 +44,7 @@ const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(tim
 const dayOf = (date: string) => Date.parse(date) / MINUTE_MS / DAY;
 
 /** Where special dates overlap, the shorter stretch is the more particular one and wins. */
-function spansStartingOn({ hours, specialHours }: Schedule, day: number) {
+function spansStartingOn({ hours, specialHours }: Omit<Schedule, 'timezone'>, day: number) {
   const [special] = specialHours
     .filter(({ from, to }) => dayOf(from) <= day && day <= dayOf(to))
     .sort((a, b) => dayOf(a.to) - dayOf(a.from) - (dayOf(b.to) - dayOf(b.from)));
@@ -133,6 +133,16 @@ export function nextMidnight(timezone: string, now: Date): Date {
   const instant = Math.floor(now.getTime() / MINUTE_MS);
   const today = Math.floor((instant + offsetAt(timezone, instant)) / DAY);
   return instantOnWall(timezone, (today + 1) * DAY);
+}
+
+/** `02:00`, if the hours of the day before a date run until then on it. */
+export function closingAfterMidnight(
+  schedule: Omit<Schedule, 'timezone'>,
+  date: string,
+): string | null {
+  const day = dayOf(date);
+  const end = Math.max(...spansStartingOn(schedule, day - 1).map((span) => span.end));
+  return end > day * DAY ? new Date(end * MINUTE_MS).toISOString().slice(11, 16) : null;
 }
 
 /** Keeps a date for a day after it ends in UTC, by when it has ended everywhere. */

@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../data/connection';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
-import { FormError } from './form-error';
+import { FormNotice } from './form-notice';
+import type { ChangeNotice } from './use-newer-values';
 
 /** The key of a mutation, such as a photo's upload, that a form must wait for before it is saved. */
 export const FILLING_FORM = ['filling-form'];
 
 interface FormFooterProps {
-  form: { formError: string | undefined; hasFieldErrors: boolean; isSubmitting: boolean };
-  /** Said in place of the general notice, for a field that cannot take the focus. */
+  form: {
+    formError: string | undefined;
+    hasFieldErrors: boolean;
+    isSubmitting: boolean;
+    changeNotice?: ChangeNotice;
+  };
+  /** Said in place of the general notice that a field is wrong. */
   fieldNotice?: string;
   label: string;
   onPress: () => void;
@@ -19,7 +25,7 @@ interface FormFooterProps {
 
 /** A long form's button. It also says that something is wrong, as the field may be out of view. */
 export function FormFooter({
-  form: { formError, hasFieldErrors, isSubmitting },
+  form: { formError, hasFieldErrors, isSubmitting, changeNotice },
   fieldNotice,
   label,
   onPress,
@@ -32,8 +38,9 @@ export function FormFooter({
       {!isOnline && !formError && (
         <Banner tone="warning" icon={WifiOff} message={t('errors.offlineForm')} />
       )}
-      <FormError
-        message={hasFieldErrors ? (fieldNotice ?? t('errors.problem.invalid-input')) : formError}
+      <FormNotice
+        changeNotice={changeNotice}
+        error={hasFieldErrors ? (fieldNotice ?? t('errors.problem.invalid-input')) : formError}
       />
       <Button
         label={label}

@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useCurrency } from '../shell/use-money';
 import { TextField } from '../ui/text-field';
+import { errorOf } from './error-of';
+import { useFieldSpot } from './field-spot';
 import type { FormFieldProps } from './form-text-field';
+
+type NumberFieldProps<Values extends FieldValues> = FormFieldProps<Values> & {
+  /** What an empty box means, where that is not null. */
+  whenEmpty?: number;
+};
 
 interface Notation {
   write: (value: number) => string;
@@ -16,34 +23,34 @@ function NumericField<Values extends FieldValues>({
   name,
   write,
   read,
+  whenEmpty,
   ...props
-}: FormFieldProps<Values> & Notation) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+}: NumberFieldProps<Values> & Notation) {
+  const controller = useController({ control, name });
+  const { ref, value, onChange, onBlur } = controller.field;
   const [typed, setTyped] = useState<string>();
-  const valueOf = (text: string) => (text.trim() === '' ? null : (read(text) ?? NaN));
+  const valueOf = (text: string) =>
+    text.trim() === '' ? (whenEmpty ?? null) : (read(text) ?? NaN);
   const stored = typeof value === 'number' ? write(value) : '';
 
   return (
     <TextField
       inputMode="decimal"
       {...props}
-      ref={ref}
+      ref={useFieldSpot(ref)}
       value={typed !== undefined && Object.is(valueOf(typed), value) ? typed : stored}
       onChangeText={(text) => {
         setTyped(text);
         onChange(valueOf(text));
       }}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={errorOf(controller, (newer: number) => `${props.prefix ?? ''}${write(newer)}`)}
     />
   );
 }
 
 /** Takes an amount as people type it, and gives the form centavos. */
-export function FormMoneyField<Values extends FieldValues>(props: FormFieldProps<Values>) {
+export function FormMoneyField<Values extends FieldValues>(props: NumberFieldProps<Values>) {
   const currency = useCurrency();
   return (
     <NumericField
@@ -61,6 +68,6 @@ function readNumber(text: string): number | null {
   return hundredths === null ? null : hundredths / 100;
 }
 
-export function FormNumberField<Values extends FieldValues>(props: FormFieldProps<Values>) {
+export function FormNumberField<Values extends FieldValues>(props: NumberFieldProps<Values>) {
   return <NumericField {...props} write={String} read={readNumber} />;
 }

@@ -1,5 +1,7 @@
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../ui/text-field';
+import { errorOf } from './error-of';
+import { useFieldSpot } from './field-spot';
 
 export interface FormFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
@@ -15,18 +17,16 @@ export function FormTextField<Values extends FieldValues>({
   name,
   ...props
 }: FormFieldProps<Values>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+  const controller = useController({ control, name });
+  const { ref, value, onChange, onBlur } = controller.field;
   return (
     <TextField
       {...props}
-      ref={ref}
+      ref={useFieldSpot(ref)}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={errorOf(controller, String)}
     />
   );
 }

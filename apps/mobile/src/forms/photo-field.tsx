@@ -13,6 +13,7 @@ import { Field } from '../ui/field';
 import { IconButton } from '../ui/icon-button';
 import { Picture } from '../ui/picture';
 import { Row } from '../ui/row';
+import { FieldSpot } from './field-spot';
 import { FILLING_FORM } from './form-footer';
 
 const SIZES = {
@@ -31,7 +32,8 @@ interface PhotoFieldProps {
 export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
+    fieldState,
   } = useController<Record<string, string | null>>({ name });
 
   const {
@@ -51,27 +53,32 @@ export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
   const action = t(value ? 'photos.replace' : 'photos.add');
 
   return (
-    <Field label={label} error={error ? describeError(error) : (refusal ?? undefined)}>
-      <Row wraps>
-        {value ? (
-          <Picture uri={pictureUri(value)} name={label} size="md" isWhole={shape === 'whole'} />
-        ) : null}
-        <Button
-          variant="secondary"
-          icon={ImagePlus}
-          label={action}
-          aria-label={t('photos.named', { action, label })}
-          isLoading={isPending}
-          onPress={() => mutate()}
-        />
-        {value && (
-          <IconButton
-            icon={Trash}
-            label={t('common.removeNamed', { label })}
-            onPress={() => onChange(null)}
+    <FieldSpot fieldRef={ref}>
+      <Field
+        label={label}
+        error={error ? describeError(error) : (refusal ?? fieldState.error?.message)}
+      >
+        <Row wraps>
+          {value ? (
+            <Picture uri={pictureUri(value)} name={label} size="md" isWhole={shape === 'whole'} />
+          ) : null}
+          <Button
+            variant="secondary"
+            icon={ImagePlus}
+            label={action}
+            aria-label={t('photos.named', { action, label })}
+            isLoading={isPending}
+            onPress={() => mutate()}
           />
-        )}
-      </Row>
-    </Field>
+          {value && (
+            <IconButton
+              icon={Trash}
+              label={t('common.removeNamed', { label })}
+              onPress={() => onChange(null)}
+            />
+          )}
+        </Row>
+      </Field>
+    </FieldSpot>
   );
 }

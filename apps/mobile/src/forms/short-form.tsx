@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../ui/button';
 import { Stack } from '../ui/stack';
-import { FormError } from './form-error';
+import { FormNotice } from './form-notice';
+import type { ChangeNotice } from './use-newer-values';
 
 interface ShortFormProps<Values extends FieldValues> {
-  form: UseFormReturn<Values> & { formError: string | undefined; isSubmitting: boolean };
+  form: UseFormReturn<Values> & {
+    formError: string | undefined;
+    isSubmitting: boolean;
+    changeNotice?: ChangeNotice;
+  };
   label: string;
   onSubmit: () => void;
   isDestructive?: boolean;
@@ -24,7 +29,7 @@ export function ShortForm<Values extends FieldValues>({
     <FormProvider {...form}>
       <Stack gap="lg">
         {children}
-        <FormError message={form.formError} />
+        <FormNotice changeNotice={form.changeNotice} error={form.formError} />
         <Button
           size="large"
           variant={isDestructive ? 'danger' : 'primary'}

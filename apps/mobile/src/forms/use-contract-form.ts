@@ -70,14 +70,3 @@ export function useContractForm<Schema extends AnyObjectSchema>(
     formError: errors.root?.message,
   };
 }
-
-/** Only what this person changed, so that a form left open does not undo another device's edit. */
-export function changedFields<Values extends object>(
-  values: Values,
-  before: object | undefined,
-): Partial<Values> {
-  const changed = Object.entries(values).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(get(before, name)),
-  );
-  return Object.fromEntries(changed) as Partial<Values>;
-}

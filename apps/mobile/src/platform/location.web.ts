@@ -1,4 +1,4 @@
-import { type Fix, type NoFix, toFix } from './fix';
+import { type MeasuredFix, type NoFix, toMeasuredFix } from './fix';
 import { geolocationFailure } from './geolocation-failure';
 import type * as Native from './location';
 import { withTimeLimit } from './time-limit';
@@ -9,9 +9,9 @@ const PROMPT_AND_FIX_TIME_LIMIT_MS = 20_000;
 export const currentPosition: typeof Native.currentPosition = () =>
   withTimeLimit(
     PROMPT_AND_FIX_TIME_LIMIT_MS,
-    new Promise<Fix | NoFix>((resolve) => {
+    new Promise<MeasuredFix | NoFix>((resolve) => {
       navigator.geolocation.getCurrentPosition(
-        (position) => resolve(toFix(position)),
+        (position) => resolve(toMeasuredFix(position)),
         (error) => resolve(geolocationFailure(error)),
         { enableHighAccuracy: true },
       );

@@ -1,7 +1,8 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, type ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollArea } from './scroll-area';
 import { makeStyles, useInk } from './theme';
 import { ScreenToasts } from './toasts';
 import { contentWidth, space, stroke } from './tokens';
@@ -61,10 +62,9 @@ export function Screen({
       {isFixed ? (
         <View style={[column, styles.fill]}>{children}</View>
       ) : (
-        <ScrollView
+        <ScrollArea
           ref={scrollRef}
           tabIndex={isTextOnly ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
           refreshControl={
             onRefresh && (
@@ -78,7 +78,7 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       )}
       <ScreenToasts />
       <View style={[footer ? styles.footerBar : null, { paddingBottom: bottomInset }]}>

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { DialogHost } from './dialog-host';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Row } from './row';
+import { ScrollArea } from './scroll-area';
 import { Stack } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -50,13 +51,9 @@ export function Sheet({ title, isOpen, onClose, children, footer, isTextOnly }: 
         </Stack>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView
-        tabIndex={isTextOnly ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
+      <ScrollArea tabIndex={isTextOnly ? 0 : undefined} contentContainerStyle={styles.body}>
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <DialogHost isInSheet />
     </Overlay>

@@ -1,6 +1,6 @@
 import { isRefusal, Problem, problem, type ProblemDocument } from '@food-delivery/contract';
 import type { Insertable } from 'kysely';
-import { DAY, secondsAfter } from './clock';
+import { DAY, MINUTE, secondsAfter } from './clock';
 import { type Db, isDuplicate, type Tables } from './db/database';
 import { prepare } from './db/prepare';
 import type { Services } from './services';
@@ -8,6 +8,11 @@ import { transact, type Tx } from './transaction';
 
 /** Longer than a phone plausibly stays offline with a checkout in doubt. */
 const KEPT_SECONDS = 30 * DAY;
+
+const SIGNED_OUT_KEPT_SECONDS = 10 * MINUTE;
+
+/** Stands for the caller of a request that needs no account. */
+export const SIGNED_OUT = '00000000-0000-0000-0000-000000000000';
 
 export interface Idempotency {
   userId: string;
@@ -46,6 +51,7 @@ export async function transactOnce<Result extends { id: string }>(
 ): Promise<Result> {
   if (!idempotency) return transact(services, work);
   const { userId, key, fingerprint } = idempotency;
+  if (userId === SIGNED_OUT) await forgetSignedOutOutcomes(services);
   try {
     return await transact(services, async (tx) => {
       const result = await work(tx);
@@ -80,16 +86,33 @@ async function firstResultId({ db }: Services, { userId, key, isRepeatOf }: Idem
     .where((row) => row.and({ userId, key }))
     .$narrowType<{ resultId: string }>()
     .executeTakeFirstOrThrow();
-  if (!isRepeatOf(first.fingerprint)) throw problem('idempotency-key-reused');
+  if (!isRepeatOf(first.fingerprint)) {
+    // With the id, a caller who has corrected a mistake since can change what was made.
+    const isTheirs = !first.refusal && userId !== SIGNED_OUT;
+    throw problem('idempotency-key-reused', isTheirs ? { resultId: first.resultId } : {});
+  }
   if (first.refusal) throw new Problem(first.refusal);
   return first.resultId;
 }
 
 export async function forgetOutcomesOf(db: Db, userId: string): Promise<void> {
-  await db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where((row) =>
+      row.or([row.and({ userId }), row.and({ userId: SIGNED_OUT, resultId: userId })]),
+    )
+    .execute();
 }
 
-export async function forgetOldOutcomes({ db, clock }: Services): Promise<void> {
-  const cutoff = secondsAfter(clock.now(), -KEPT_SECONDS);
-  await db.deleteFrom('idempotencyKeys').where('createdAt', '<', cutoff.toISOString()).execute();
+const olderThan = ({ db, clock }: Services, seconds: number) =>
+  db
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<', secondsAfter(clock.now(), -seconds).toISOString());
+
+export async function forgetOldOutcomes(services: Services): Promise<void> {
+  await olderThan(services, KEPT_SECONDS).execute();
+}
+
+export async function forgetSignedOutOutcomes(services: Services): Promise<void> {
+  await olderThan(services, SIGNED_OUT_KEPT_SECONDS).where('userId', '=', SIGNED_OUT).execute();
 }

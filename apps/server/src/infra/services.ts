@@ -46,6 +46,7 @@ type Follower<Change> = (tx: Tx, change: Change) => Promise<void> | void;
 export interface Followers {
   orderPlaced: Follower<StoredOrder>[];
   orderChanged: Follower<OrderChange>[];
+  phoneChanged: Follower<{ id: string; name: string; phone: string }>[];
   /** Someone was removed from a restaurant, or is no longer a rider there. */
   riderStopped: Follower<{ restaurantId: string; riderId: string }>[];
 }

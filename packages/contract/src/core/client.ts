@@ -12,32 +12,37 @@ export interface CallInput {
   idempotencyKey?: string;
 }
 
-type InputOf<E extends Endpoint> = ([keyof ParamsOf<E>] extends [never]
+/** The app must give a key wherever one is taken. Other callers may leave it out. */
+interface Keyed {
+  idempotencyKey: string;
+}
+
+type InputOf<E extends Endpoint, Key> = ([keyof ParamsOf<E>] extends [never]
   ? unknown
   : { params: ParamsOf<E> }) &
   (E extends { query: unknown } ? { query: QueryOf<E> } : unknown) &
   (E extends { body: unknown } ? { body: BodyOf<E> } : unknown) &
   (E extends { upload: true } ? { body: FormData } : unknown) &
-  (E extends { idempotent: true } ? { idempotencyKey: string } : unknown);
+  (E extends { idempotent: true } ? Key : unknown);
 
 type ReplyOf<E extends Endpoint> = E extends { mediaType: string } ? string : OutputOf<E>;
 
-export type Client<Group extends Endpoints> = {
+export type Client<Group extends Endpoints, Key = Keyed> = {
   [Name in keyof Group]: (
-    ...input: unknown extends InputOf<Group[Name]> ? [] : [InputOf<Group[Name]>]
+    ...input: unknown extends InputOf<Group[Name], Key> ? [] : [InputOf<Group[Name], Key>]
   ) => Promise<ReplyOf<Group[Name]>>;
 };
 
 /** One typed function for each endpoint, all going through `call`. */
-export function createClient<Group extends Endpoints>(
+export function createClient<Group extends Endpoints, Key = Keyed>(
   group: Group,
   call: (endpoint: Endpoint, input: CallInput) => Promise<unknown>,
-): Client<Group> {
+): Client<Group, Key> {
   const functions = Object.entries(group).map(([name, endpoint]) => [
     name,
     (input: CallInput = {}) => call(endpoint, input),
   ]);
-  return Object.fromEntries(functions) as Client<Group>;
+  return Object.fromEntries(functions) as Client<Group, Key>;
 }
 
 export function pathOf(endpoint: Endpoint, { params = {}, query = {} }: CallInput): string {

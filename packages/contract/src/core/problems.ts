@@ -18,6 +18,7 @@ const PROBLEMS = {
   'invite-invalid': [404, 'This invite was used, was withdrawn or has expired'],
   'reset-link-invalid': [404, 'This link was used, was replaced or has expired'],
   'email-taken': [409, 'An account with this email already exists'],
+  'changed-meanwhile': [409, 'This has changed since it was read; `current` says how'],
   'order-conflict': [409, 'The order has changed, and this no longer applies'],
   'order-expired': [409, 'The time to accept this order has run out'],
   'rider-taken': [409, 'Another rider has this order'],
@@ -79,6 +80,12 @@ interface ProblemExtras {
   problems?: QuoteProblem[];
   /** The server's total, with `total-changed`. */
   total?: number;
+  /** The stored values that differ from `seen`, with `changed-meanwhile`. */
+  current?: Record<string, unknown>;
+  /** What the key's first request made or changed, with `idempotency-key-reused`. */
+  resultId?: string;
+  /** Where a used or expired invite was from, with `invite-invalid`. */
+  restaurantId?: string;
   limit?: number;
   retryAfterSeconds?: number;
 }

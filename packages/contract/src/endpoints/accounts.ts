@@ -2,6 +2,7 @@ import { label, oneOf, point, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
+import { changesTo } from '../core/seen';
 
 const membership = shape({
   restaurantId: out.text,
@@ -64,7 +65,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/me',
     touches: ['account', 'staff', 'money'],
     access: 'signed-in',
-    body: profileInput.partial(),
+    body: changesTo(profileFields),
     output: user,
   },
   listAddresses: {
@@ -80,6 +81,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/addresses',
     touches: ['addresses'],
     access: 'signed-in',
+    idempotent: true,
     body: addressInput,
     output: address,
     status: 201,
@@ -90,7 +92,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/addresses/:addressId',
     touches: ['addresses'],
     access: 'signed-in',
-    body: shape(addressFields).partial(),
+    body: changesTo(addressFields),
     output: address,
   },
   deleteAddress: {

@@ -23,6 +23,7 @@ export const password = rawText(200).min(1, 'required');
 export const newPassword = rawText(200).min(8, 'too-short');
 
 export const signUpInput = shape({ ...profileFields, email: email(), password: newPassword });
+export type SignUpInput = InferType<typeof signUpInput>;
 export const signInInput = shape({ email: email(), password });
 
 const refreshInput = shape({ refreshToken: rawText(200).optional() });
@@ -34,6 +35,7 @@ export const authEndpoints = defineEndpoints({
     path: '/auth/signUp',
     touches: [],
     access: 'anyone',
+    idempotent: true,
     body: signUpInput,
     output: session,
     status: 201,

@@ -12,6 +12,7 @@ import {
 } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { out } from '../core/outputs';
+import { changesTo } from '../core/seen';
 
 export const MAX_GROUPS = 12;
 export const MAX_CHOICES = 50;
@@ -89,5 +90,5 @@ export const availabilityInput = shape({
 });
 export type AvailabilityInput = InferType<typeof availabilityInput>;
 
-export const itemChanges = shape(itemFields).partial();
+export const itemChanges = changesTo(itemFields);
 export type ItemChanges = InferType<typeof itemChanges>;

@@ -2,6 +2,7 @@ import { id, label, list, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out } from '../core/outputs';
+import { changesTo } from '../core/seen';
 import { availabilityInput, itemChanges, itemInput, menuItem } from './menu-item';
 import { restaurant } from './restaurants';
 
@@ -29,7 +30,8 @@ const menu = shape({
 export type Menu = InferType<typeof menu>;
 export type MenuCategory = Menu['categories'][number];
 
-export const categoryInput = shape({ name: label(60) });
+const categoryName = { name: label(60) };
+export const categoryInput = shape(categoryName);
 
 export const menuEndpoints = defineEndpoints({
   getMenu: {
@@ -52,6 +54,7 @@ export const menuEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/categories',
     touches: ['menu'],
     access: 'owner',
+    idempotent: true,
     body: categoryInput,
     output: category,
     status: 201,
@@ -62,7 +65,7 @@ export const menuEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/categories/:categoryId',
     touches: ['menu'],
     access: 'owner',
-    body: categoryInput,
+    body: changesTo(categoryName),
     output: category,
   },
   deleteCategory: {
@@ -95,6 +98,7 @@ export const menuEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/items',
     touches: ['menu'],
     access: 'owner',
+    idempotent: true,
     body: itemInput,
     output: menuItem,
     status: 201,

@@ -2,6 +2,7 @@ import { label, list, oneOf, photoUrl, shape } from '@food-delivery/domain/field
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out } from '../core/outputs';
+import { seenOf } from '../core/seen';
 import { proofInput } from './credentials';
 
 export const ACCOUNT_KINDS = ['wallet', 'bank'] as const;
@@ -34,9 +35,8 @@ export const paymentAccountInput = moneyAccountInput.shape({
   qrUrl: photoUrl().default(null),
 });
 
-export const paymentAccountsInput = proofInput.shape({
-  accounts: list(paymentAccountInput, MAX_PAYMENT_ACCOUNTS),
-});
+const accounts = list(paymentAccountInput, MAX_PAYMENT_ACCOUNTS);
+export const paymentAccountsInput = proofInput.shape({ accounts, seen: seenOf({ accounts }) });
 export type PaymentAccountsInput = InferType<typeof paymentAccountsInput>;
 
 const waysToBePaid = shape({

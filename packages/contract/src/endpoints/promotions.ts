@@ -14,6 +14,7 @@ import {
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
+import { changesTo } from '../core/seen';
 
 export const promotionTerms = {
   code: out.text,
@@ -36,11 +37,18 @@ const promotion = shape({
   /** Whether it shows in Deals and on Home. An unlisted code works all the same. */
   listed: out.flag,
   active: out.flag,
+  /** Not active, but only for a while: its owner has not ended it. */
+  isPaused: out.flag,
 });
 export type Promotion = InferType<typeof promotion>;
 
 /** A listed promotion as customers see it. */
-export const deal = shape({ id: out.text, ...promotionTerms });
+export const deal = shape({
+  id: out.text,
+  ...promotionTerms,
+  /** The date of `endsAt` at the restaurant. */
+  lastDay: out.text,
+});
 export type Deal = InferType<typeof deal>;
 
 const promotionFields = {
@@ -92,6 +100,9 @@ export const promotionInput = shape({
   );
 export type PromotionInput = InferType<typeof promotionInput>;
 
+const promotionChanges = changesTo(promotionFields).shape({ isPaused: flag().optional() });
+export type PromotionChanges = InferType<typeof promotionChanges>;
+
 export const promotionEndpoints = defineEndpoints({
   listPromotions: {
     summary: "A restaurant's promotions, newest first",
@@ -114,17 +125,19 @@ export const promotionEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/promotions',
     touches: ['promotions', 'storefront'],
     access: 'owner',
+    idempotent: true,
     body: promotionInput,
     output: promotion,
     status: 201,
   },
   updatePromotion: {
-    summary: 'Change a promotion, or end it with `active: false`',
+    summary:
+      'Change a promotion, end it with `active: false`, or pause and resume it with `isPaused`',
     method: 'PATCH',
     path: '/restaurants/:restaurantId/promotions/:promotionId',
     touches: ['promotions', 'storefront'],
     access: 'owner',
-    body: shape(promotionFields).partial(),
+    body: promotionChanges,
     output: promotion,
   },
 });

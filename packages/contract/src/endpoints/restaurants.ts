@@ -3,6 +3,7 @@ import { decimal, flag, label, money, photoUrl, point, shape } from '@food-deliv
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out } from '../core/outputs';
+import { changesTo } from '../core/seen';
 import { hours, specialHours } from './hours';
 import { deal } from './promotions';
 
@@ -91,6 +92,9 @@ export const restaurantInput = shape({
 });
 export type RestaurantInput = InferType<typeof restaurantInput>;
 
+const restaurantChanges = changesTo(restaurantFields).shape({ isPaused: flag().optional() });
+export type RestaurantChanges = InferType<typeof restaurantChanges>;
+
 export const restaurantEndpoints = defineEndpoints({
   getRestaurant: {
     summary: 'One restaurant',
@@ -105,6 +109,7 @@ export const restaurantEndpoints = defineEndpoints({
     path: '/restaurants',
     touches: ['anyStorefront'],
     access: 'signed-in',
+    idempotent: true,
     body: restaurantInput,
     output: restaurant,
     status: 201,
@@ -115,7 +120,7 @@ export const restaurantEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId',
     touches: ['kitchen', 'storefront', 'staff'],
     access: 'owner',
-    body: shape({ ...restaurantFields, isPaused: flag() }).partial(),
+    body: restaurantChanges,
     output: restaurant,
   },
 });

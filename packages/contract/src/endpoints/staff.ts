@@ -35,6 +35,7 @@ export const inviteInput = shape({
   ({ isKitchen, isRider }, { createError }) =>
     isKitchen !== false || isRider || createError({ path: 'isKitchen', message: 'no-job' }),
 );
+export type InviteInput = InferType<typeof inviteInput>;
 
 const memberChanges = shape({ isKitchen: flag(), isRider: flag() }).partial();
 export type MemberChanges = InferType<typeof memberChanges>;
@@ -60,6 +61,7 @@ export const staffEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/staff',
     touches: ['staff'],
     access: 'owner',
+    idempotent: true,
     body: inviteInput,
     output: shape({ ...memberFields, inviteToken: out.text, inviteUrl: out.text }),
     status: 201,
@@ -85,7 +87,12 @@ export const staffEndpoints = defineEndpoints({
     method: 'GET',
     path: '/staff/invites/:inviteToken',
     access: 'anyone',
-    output: shape({ restaurantName: out.text, isKitchen: out.flag, isRider: out.flag }),
+    output: shape({
+      restaurantId: out.text,
+      restaurantName: out.text,
+      isKitchen: out.flag,
+      isRider: out.flag,
+    }),
   },
   joinStaff: {
     summary: 'Take up an invite, signed in with the invited address',
@@ -93,6 +100,7 @@ export const staffEndpoints = defineEndpoints({
     path: '/staff/join',
     touches: ['account'],
     access: 'signed-in',
+    idempotent: true,
     body: shape({ inviteToken: label(100) }),
     output: staffMember,
   },

@@ -3,6 +3,7 @@ import { id, label, oneOf, pageQuery, shape, tidied } from '@food-delivery/domai
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
+import { seenOf } from '../core/seen';
 import { order } from './order';
 import { commandEndpoint } from './order-commands';
 import { moneyAccount, moneyAccountInput, paymentAccount } from './payment-accounts';
@@ -40,6 +41,10 @@ export const claimInput = shape({ reference: reference(), accountId: id().option
 export type ClaimInput = InferType<typeof claimInput>;
 
 export const refundInput = shape({ refundReference: reference() });
+const refundTargetFields = { refundAccount: moneyAccountInput.nullable() };
+export const refundTarget = shape(refundTargetFields);
+const refundRecord = refundInput.shape({ seen: seenOf(refundTargetFields) });
+export type RefundRecord = InferType<typeof refundRecord>;
 
 export const transferEndpoints = defineEndpoints({
   getTransfer: {
@@ -85,7 +90,7 @@ export const transferEndpoints = defineEndpoints({
     path: '/restaurants/:restaurantId/claims/:claimId/refund',
     touches: ['money', 'orders', 'ownOrders'],
     access: 'owner',
-    body: refundInput,
+    body: refundRecord,
     output: claim,
   },
   recordNoMoney: {

@@ -1,5 +1,12 @@
 import { flag, integer, oneOf, shape, text } from '../fields';
-import { IN_HAND, isSale, MONEY_OUTCOMES, type MoneyOutcome, type OrderState } from '../order';
+import {
+  ACTIVE_STATUSES,
+  IN_HAND,
+  isSale,
+  MONEY_OUTCOMES,
+  type MoneyOutcome,
+  type OrderState,
+} from '../order';
 import { defineCommand } from './define-command';
 import { reasonInput } from './kitchen';
 
@@ -24,6 +31,12 @@ export const AFTERWARDS_COMMANDS = {
     from: [...IN_HAND, 'delivered'],
     by: ['kitchen'],
     change: (_order, { receiptIssued, receiptNumber }) => ({ receiptIssued, receiptNumber }),
+  }),
+
+  changePhone: defineCommand({
+    from: ['unpaid', 'claimed', ...ACTIVE_STATUSES],
+    by: ['customer'],
+    change: (_order, { phone }: { phone: string }) => ({ customerPhone: phone }),
   }),
 
   rate: defineCommand({

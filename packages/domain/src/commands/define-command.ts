@@ -2,7 +2,7 @@ import type { AnyObjectSchema, InferType } from 'yup';
 import type { OrderStage, OrderState, OrderStatus } from '../order';
 import type { Actor, ActorRole } from '../permissions';
 
-export type StateChanges = Partial<OrderState>;
+export type StateChanges = Partial<OrderState & { customerPhone: string }>;
 
 export type OrderRefusal =
   'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken' | 'id-unchecked';

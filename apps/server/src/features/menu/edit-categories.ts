@@ -1,4 +1,12 @@
-import { invalidField, MAX_CATEGORIES, problem } from '@food-delivery/contract';
+import {
+  assertAsSeen,
+  type BodyOf,
+  categoryInput,
+  invalidField,
+  MAX_CATEGORIES,
+  type menuEndpoints,
+  problem,
+} from '@food-delivery/contract';
 import { blameDuplicateOn } from '../../infra/db/database';
 import { found } from '../../infra/http/found';
 import type { Tx } from '../../infra/transaction';
@@ -21,8 +29,16 @@ export async function createCategory({ db }: Tx, restaurantId: string, name: str
   return insertCategory(db, { restaurantId, name, sortOrder }).catch(blameDuplicateOn('name'));
 }
 
-export async function renameCategory({ db }: Tx, key: MenuKey, name: string) {
-  return found(await updateCategoryName(db, key, name).catch(blameDuplicateOn('name')));
+export async function renameCategory(
+  { db }: Tx,
+  key: MenuKey,
+  edit: BodyOf<typeof menuEndpoints.renameCategory>,
+) {
+  const stored = found(await findCategory(db, key));
+  assertAsSeen(categoryInput, stored, edit);
+  return found(
+    await updateCategoryName(db, key, edit.name ?? stored.name).catch(blameDuplicateOn('name')),
+  );
 }
 
 export async function deleteCategory({ db }: Tx, key: MenuKey, moveTo: string | undefined) {

@@ -1,6 +1,8 @@
 import {
+  assertAsSeen,
   invalidField,
   type ItemChanges,
+  itemInput,
   type ItemInput,
   MAX_ITEMS,
   problem,
@@ -13,6 +15,7 @@ import { findCategory, type MenuKey } from './category-store';
 import { countItems, findItems, insertItem, updateItem } from './item-store';
 import { assertChoicesFit } from './menu-size-store';
 import { resolveOptionGroups } from './option-groups';
+import { itemAt } from './sold-out';
 
 export async function createItem(
   tx: Tx,
@@ -34,9 +37,14 @@ export async function createItem(
   return created;
 }
 
-export async function changeItem(tx: Tx, key: MenuKey, changes: ItemChanges): Promise<StoredItem> {
+export async function changeItem(
+  tx: Tx,
+  key: MenuKey,
+  { seen, ...changes }: ItemChanges,
+): Promise<StoredItem> {
   const [row] = await findItems(tx.db, key.restaurantId, [key.id]);
   const stored = found(row);
+  assertAsSeen(itemInput, itemAt(stored, tx.now), { ...changes, seen });
   const optionGroups = resolveOptionGroups(
     changes.optionGroups ?? stored.optionGroups,
     stored.optionGroups,

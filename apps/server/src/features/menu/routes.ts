@@ -1,10 +1,12 @@
 import { menuEndpoints } from '@food-delivery/contract';
 import { found } from '../../infra/http/found';
 import { implement } from '../../infra/http/routes';
+import { transactOnce } from '../../infra/idempotency';
 import { shareReads } from '../../infra/share-reads';
 import type { Services } from '../../infra/services';
 import { transact, type Tx } from '../../infra/transaction';
 import { findRestaurant, findRestaurantBySlug, lockMenu } from '../restaurants';
+import { findCategory } from './category-store';
 import {
   createCategory,
   deleteCategory,
@@ -13,21 +15,22 @@ import {
   sortItems,
 } from './edit-categories';
 import { changeItem, createItem } from './edit-items';
-import { updateItem } from './item-store';
+import { findItems, updateItem } from './item-store';
 import { reusableMenu } from './read-menu';
 import { itemAt, setAvailability } from './sold-out';
 
+type Edit<Result> = (tx: Tx) => Promise<Result>;
+
 /** Edits to one menu take turns, so that no dish lands in a category that is being deleted. */
-function editMenu<Result>(
-  services: Services,
-  restaurantId: string,
-  edit: (tx: Tx) => Promise<Result>,
-) {
-  return transact(services, async (tx) => {
+const inTurn =
+  <Result>(restaurantId: string, edit: Edit<Result>) =>
+  async (tx: Tx) => {
     found(await lockMenu(tx.db, restaurantId));
     return edit(tx);
-  });
-}
+  };
+
+const editMenu = <Result>(services: Services, restaurantId: string, edit: Edit<Result>) =>
+  transact(services, inTurn(restaurantId, edit));
 
 const shareMenuRead = shareReads<Awaited<ReturnType<typeof reusableMenu>>>();
 
@@ -43,11 +46,14 @@ export const menuRoutes = implement(menuEndpoints, {
       found(await findRestaurantBySlug(services.db, params.slug.toLowerCase())),
     ),
 
-  createCategory: ({ params: { restaurantId }, body }, services) =>
-    editMenu(services, restaurantId, (tx) => createCategory(tx, restaurantId, body.name)),
+  createCategory: ({ params: { restaurantId }, body, idempotency }, services) =>
+    transactOnce(services, idempotency, {
+      work: inTurn(restaurantId, (tx) => createCategory(tx, restaurantId, body.name)),
+      recall: async (id) => found(await findCategory(services.db, { restaurantId, id })),
+    }),
 
   renameCategory: ({ params: { restaurantId, categoryId: id }, body }, services) =>
-    editMenu(services, restaurantId, (tx) => renameCategory(tx, { restaurantId, id }, body.name)),
+    editMenu(services, restaurantId, (tx) => renameCategory(tx, { restaurantId, id }, body)),
 
   deleteCategory: ({ params: { restaurantId, categoryId: id }, query }, services) =>
     editMenu(services, restaurantId, (tx) =>
@@ -60,10 +66,13 @@ export const menuRoutes = implement(menuEndpoints, {
   sortItems: ({ params: { restaurantId, categoryId: id }, body }, services) =>
     editMenu(services, restaurantId, (tx) => sortItems(tx, { restaurantId, id }, body.ids)),
 
-  createItem: ({ params: { restaurantId }, body }, services) =>
-    editMenu(services, restaurantId, async (tx) =>
-      itemAt(await createItem(tx, restaurantId, body), tx.now),
-    ),
+  async createItem({ params: { restaurantId }, body, idempotency }, services) {
+    const item = await transactOnce(services, idempotency, {
+      work: inTurn(restaurantId, (tx) => createItem(tx, restaurantId, body)),
+      recall: async (id) => found((await findItems(services.db, restaurantId, [id]))[0]),
+    });
+    return itemAt(item, services.clock.now());
+  },
 
   updateItem: ({ params: { restaurantId, itemId: id }, body }, services) =>
     editMenu(services, restaurantId, async (tx) =>

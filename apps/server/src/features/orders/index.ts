@@ -1,6 +1,7 @@
 export { anonymiseOrders, listUnsettledOrders } from './anonymise-store';
 export { commandRoutes } from './command-routes';
 export { expiryRoutine } from './expire-orders';
+export { followPhone } from './follow-phone';
 export { withOrder, writeOrderOnce } from './give-command';
 export {
   countWaitingOrders,

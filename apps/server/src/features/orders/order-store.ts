@@ -12,6 +12,17 @@ const lockById = prepare((db, { id }: { id: string }) =>
 export const lockOrder = (db: Db, id: string): Promise<StoredOrder | undefined> =>
   lockById.first(db, { id });
 
+export function lockOpenOrdersOf(db: Db, customerId: string): Promise<StoredOrder[]> {
+  return db
+    .selectFrom('orders')
+    .selectAll()
+    .where('customerId', '=', customerId)
+    .where('closedAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 /** Skips an order that someone is answering right now, or that another instance is expiring. */
 export function lockOverdueOrder(db: Db, now: Date): Promise<StoredOrder | undefined> {
   return db

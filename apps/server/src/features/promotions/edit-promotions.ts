@@ -1,7 +1,9 @@
 import {
+  assertAsSeen,
   check,
   problem,
   type Promotion,
+  type PromotionChanges,
   type PromotionInput,
   promotionInput,
 } from '@food-delivery/contract';
@@ -12,6 +14,7 @@ import {
   countPromotions,
   insertPromotion,
   lockPromotion,
+  type PromotionKey,
   updatePromotion,
 } from './promotion-store';
 
@@ -29,12 +32,23 @@ export async function createPromotion(
 
 export async function changePromotion(
   tx: Tx,
-  key: { restaurantId: string; id: string },
-  changes: Partial<PromotionInput>,
+  key: PromotionKey,
+  { seen, isPaused: pauses, ...changes }: PromotionChanges,
 ): Promise<Promotion> {
-  // Some rules span fields, so the promotion is checked whole, as it would be stored.
   const stored = found(await lockPromotion(tx.db, key));
+  assertAsSeen(promotionInput, stored, { ...changes, seen });
+  // Some rules span fields, so the promotion is checked whole, as it would be stored.
   const checked = check(promotionInput, { ...stored, ...changes });
   if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
-  return updatePromotion(tx.db, key.id, checked.value).catch(blameDuplicateOn('code'));
+  const state = stateAfter(stored, changes.active, pauses);
+  return updatePromotion(tx.db, key.id, { ...checked.value, ...state }).catch(
+    blameDuplicateOn('code'),
+  );
+}
+
+/** `active` starts or ends a promotion. A pause does not revive one that has been ended. */
+function stateAfter(stored: Promotion, active: boolean | undefined, pauses: boolean | undefined) {
+  const isEnded = !(active ?? (stored.active || stored.isPaused));
+  const isPaused = !isEnded && (pauses ?? (active === undefined && stored.isPaused));
+  return { active: !isEnded && !isPaused, isPaused };
 }

@@ -18,14 +18,21 @@ export function listPromotions(
     .execute();
 }
 
-export function lockPromotion(db: Db, key: { restaurantId: string; id: string }) {
-  return db
+export interface PromotionKey {
+  restaurantId: string;
+  id: string;
+}
+
+const selectByKey = (db: Db, key: PromotionKey) =>
+  db
     .selectFrom('promotions')
     .selectAll()
-    .where((row) => row.and(key))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
+    .where((row) => row.and(key));
+
+export const findPromotion = (db: Db, key: PromotionKey) => selectByKey(db, key).executeTakeFirst();
+
+export const lockPromotion = (db: Db, key: PromotionKey) =>
+  selectByKey(db, key).forNoKeyUpdate().executeTakeFirst();
 
 export function insertPromotion(
   db: Db,
@@ -40,7 +47,11 @@ export function insertPromotion(
     .executeTakeFirstOrThrow();
 }
 
-export function updatePromotion(db: Db, id: string, input: PromotionInput): Promise<Promotion> {
+export function updatePromotion(
+  db: Db,
+  id: string,
+  input: PromotionInput & { isPaused: boolean },
+): Promise<Promotion> {
   return db
     .updateTable('promotions')
     .set(input)

@@ -4,11 +4,13 @@ import type { Db } from './database';
 import { describeFailure } from './describe-failure';
 import { firstRelease } from './migrations/first-release';
 import { keysAndMembers } from './migrations/keys-and-members';
+import { pausedPromotions } from './migrations/paused-promotions';
 
 /** The SQL of each migration. One that has been released is never edited: add the next instead. */
 export const MIGRATIONS: Record<string, string> = {
   '0001-first-release': firstRelease,
   '0002-keys-and-members': keysAndMembers,
+  '0003-paused-promotions': pausedPromotions,
 };
 
 const fromSql = (statements: string): Migration => ({

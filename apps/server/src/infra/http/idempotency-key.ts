@@ -1,7 +1,7 @@
-import { invalidField } from '@food-delivery/contract';
+import { hasParts, invalidField } from '@food-delivery/contract';
 import type { FastifyRequest } from 'fastify';
 import { sha256 } from '../digest';
-import type { Idempotency } from '../idempotency';
+import { type Idempotency, SIGNED_OUT } from '../idempotency';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -11,7 +11,7 @@ const shortHash = (text: string) => Buffer.from(sha256(text), 'hex').subarray(0,
 /** The request's `Idempotency-Key`, if it has one. `body` is its checked input. */
 export function idempotencyOf(
   request: FastifyRequest,
-  userId: string,
+  userId: string | undefined,
   body: unknown,
 ): Idempotency | undefined {
   const key = request.headers['idempotency-key'];
@@ -19,15 +19,21 @@ export function idempotencyOf(
   if (key.length > MAX_KEY_LENGTH)
     throw invalidField('Idempotency-Key', 'too-long', MAX_KEY_LENGTH);
 
-  const hashOf = (sent: unknown) => shortHash(JSON.stringify([request.url, partSent(body, sent)]));
+  const compared = withoutPassword(body);
+  const hashOf = (sent: unknown) =>
+    shortHash(JSON.stringify([request.url, partSent(compared, sent)]));
   const fingerprint = hashOf(request.body ?? {});
   // The keys that 0.1.0 stored were hashed with the defaults filled in.
   const isRepeatOf = (stored: Buffer) => stored.equals(fingerprint) || stored.equals(hashOf(body));
-  return { userId, key: shortHash(key), fingerprint, isRepeatOf };
+  return { userId: userId ?? SIGNED_OUT, key: shortHash(key), fingerprint, isRepeatOf };
 }
 
-const hasParts = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null;
+/** A fast hash of a password is as good as the password. Whoever answers a repeat checks it anew. */
+function withoutPassword(body: unknown): unknown {
+  if (!hasParts(body)) return body;
+  const { password, ...rest } = body;
+  return rest;
+}
 
 /**
  * A checked value without the defaults that checking added, so that a field which a later release

@@ -56,8 +56,7 @@ export function registerRoutes(
         assertIdsWellFormed(params);
         const query = parse(endpoint.query, request.query);
         const body = parse(endpoint.body, request.body ?? {});
-        const idempotency =
-          caller && endpoint.idempotent && idempotencyOf(request, caller.id, body);
+        const idempotency = endpoint.idempotent && idempotencyOf(request, caller?.id, body);
 
         reply.header('cache-control', 'no-store');
         const call = { params, query, body, caller, idempotency, request, reply };

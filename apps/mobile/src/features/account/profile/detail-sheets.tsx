@@ -5,6 +5,7 @@ import { reloadUser } from '../../../data/session';
 import { setUser, useUser } from '../../../data/session-state';
 import { ShortForm } from '../../../forms/short-form';
 import { useContractForm } from '../../../forms/use-contract-form';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { showToast } from '../../../platform/toast';
 import { Sheet } from '../../../ui/sheet';
 import { ContactFields } from '../../common/identity/auth-fields';
@@ -14,10 +15,12 @@ const contactInput = profileInput.pick(['name', 'phone']);
 
 export function ContactSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { name, phone } = useUser();
-  const form = useContractForm(contactInput, { name, phone });
-  const submit = form.submitWith(async (body) => {
-    setUser(await api.updateMe({ body }));
+  const form = useRecordForm(contactInput, {
+    stored: useUser(),
+    update: (_id, body) => api.updateMe({ body }),
+  });
+  const submit = form.saveThen((user) => {
+    setUser(user);
     onClose();
   });
 

@@ -1,4 +1,4 @@
-import { isProblem } from '@food-delivery/contract';
+import { isProblem, type Membership, membershipOf } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Bike from 'lucide-react-native/icons/bike';
@@ -9,6 +9,7 @@ import { reloadUser, signOut } from '../../../data/session';
 import { useSession } from '../../../data/session-state';
 import { chooseWorkplace } from '../../../data/workplace';
 import { FormError } from '../../../forms/form-error';
+import { useCreateOnce } from '../../../forms/use-create-once';
 import { describeError } from '../../../i18n/describe-error';
 import { openKitchen } from '../../../shell/navigation-ref';
 import { QueryView } from '../../../shell/query-view';
@@ -37,6 +38,10 @@ export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
     meta: { dependsOn: [], isTransient: true },
   });
   if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
+
+  const { restaurantId } = (isProblem(query.error) ? query.error.document : query.data) ?? {};
+  const membership = user && membershipOf(user, restaurantId);
+  if (membership) return <AlreadyMember membership={membership} email={user.email} />;
 
   return (
     <AuthLayout>
@@ -72,9 +77,15 @@ export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
 function Accept({ inviteToken, email }: { inviteToken: string; email: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const createOnce = useCreateOnce<{ inviteToken: string }>();
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      const { restaurantId, isKitchen } = await api.joinStaff({ body: { inviteToken } });
+      const { restaurantId, isKitchen } = await createOnce(
+        { inviteToken },
+        {
+          create: (body, idempotencyKey) => api.joinStaff({ body, idempotencyKey }),
+        },
+      );
       if (isKitchen) chooseWorkplace(restaurantId);
       await reloadUser();
       openKitchen();
@@ -116,6 +127,26 @@ function SignInFirst() {
         onPress={() => navigation.navigate('SignIn')}
       />
     </>
+  );
+}
+
+function AlreadyMember({ membership, email }: { membership: Membership; email: string }) {
+  const { t } = useTranslation();
+  const { restaurantId, restaurantName, isKitchen } = membership;
+
+  function open() {
+    if (isKitchen) chooseWorkplace(restaurantId);
+    openKitchen();
+  }
+
+  return (
+    <AuthLayout>
+      <Section title={t('join.memberTitle', { name: restaurantName })}>
+        <Text>{t('join.signedIn', { email })}</Text>
+        <Button size="large" label={t('join.openApp')} onPress={open} />
+        <Button variant="quiet" label={t('profile.signOut')} onPress={signOut} />
+      </Section>
+    </AuthLayout>
   );
 }
 

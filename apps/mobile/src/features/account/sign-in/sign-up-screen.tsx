@@ -1,7 +1,5 @@
 import { signUpInput } from '@food-delivery/contract';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../data/api';
-import { signInWith } from '../../../data/session';
 import { ShortForm } from '../../../forms/short-form';
 import { useContractForm } from '../../../forms/use-contract-form';
 import type { ScreenProps } from '../../../shell/routes';
@@ -15,6 +13,7 @@ import {
   signInFailures,
 } from '../../common/identity/auth-fields';
 import { AuthLayout } from '../../common/identity/auth-layout';
+import { useSignUp } from './use-sign-up';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
     { role: 'customer', name: '', phone: '', email: '', password: '' },
     signInFailures,
   );
-  const submit = form.submitWith((body) => signInWith(() => api.signUp({ body })));
+  const submit = form.submitWith(useSignUp());
 
   return (
     <AuthLayout title={t('auth.signUp')} onBack={goBack}>

@@ -1,4 +1,4 @@
-import { type CashHolder, handoverInput } from '@food-delivery/contract';
+import { type CashHolder, handoverInput, type HandoverInput } from '@food-delivery/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -8,7 +8,7 @@ import { FormMoneyField } from '../../../forms/form-number-field';
 import { FormTextField } from '../../../forms/form-text-field';
 import { ShortForm } from '../../../forms/short-form';
 import { useContractForm } from '../../../forms/use-contract-form';
-import { randomId } from '../../../platform/random-id';
+import { useCreateOnce } from '../../../forms/use-create-once';
 import { showToast } from '../../../platform/toast';
 import { useMoney } from '../../../shell/use-money';
 import { AmountRow } from '../../../ui/amount-row';
@@ -22,14 +22,16 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
   const money = useMoney();
   const { restaurantId } = useWorkplace();
   const form = useContractForm(countInput, { received: holder.amount, note: '' });
+  const createOnce = useCreateOnce<HandoverInput>();
   const received = useWatch({ control: form.control, name: 'received' });
   const shortfall = holder.amount - received;
 
   const submit = form.submitWith(async (count) => {
     const body = { ...count, holderId: holder.userId, expected: holder.amount };
-    await api
-      .confirmHandover({ params: { restaurantId }, body, idempotencyKey: randomId() })
-      .finally(() => void reloadCash());
+    await createOnce(body, {
+      create: (sent, idempotencyKey) =>
+        api.confirmHandover({ params: { restaurantId }, body: sent, idempotencyKey }),
+    }).finally(() => void reloadCash());
     showToast({ kind: 'done', title: t('cash.recorded') });
     onClose();
   });

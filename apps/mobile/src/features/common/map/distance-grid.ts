@@ -46,3 +46,7 @@ export function withDistanceGrid(
     ],
   };
 }
+
+/** `250 m`, or `1.2 km`. */
+export const formatMetres = (metres: number) =>
+  metres < 1000 ? `${Math.round(metres)} m` : `${Math.round(metres / 100) / 10} km`;

@@ -14,6 +14,7 @@ import { MapMarker } from './map-marker';
 import { TownMap } from './town-map';
 
 const STREET_ZOOM = 16;
+const NEIGHBOURHOOD_ZOOM = 14;
 const ZOOM_RANGE = [3, 19] as const;
 /** A phone's map is half a tile tall, and one tile spans the world at zoom 0. */
 const DEGREES_AT_ZOOM_0 = 180;
@@ -21,6 +22,8 @@ const DEGREES_AT_ZOOM_0 = 180;
 interface PinMapProps {
   mapStyle: MapStyle;
   value: Point | null;
+  /** Where to look while there is no pin. */
+  around?: Point;
   onChange: (point: Point) => void;
   radiusKm?: number;
 }
@@ -32,12 +35,12 @@ const viewOf = ({ lat, lng }: Point, zoom: number) => ({
 const isSameSpot = (a: Point | null, b: Point | null) => a?.lat === b?.lat && a?.lng === b?.lng;
 
 /** The pin stays in the middle and the map moves under it, so a thumb never hides the spot. */
-export function PinMap({ mapStyle, value, onChange, radiusKm }: PinMapProps) {
+export function PinMap({ mapStyle, value, around, onChange, radiusKm }: PinMapProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const accent = useInk('accent');
   const [townLng = 0, townLat = 0] = mapStyle.center ?? [];
-  const middle = value ?? { lat: townLat, lng: townLng };
+  const middle = value ?? around ?? { lat: townLat, lng: townLng };
   const [camera, setCamera] = useState(() =>
     viewOf(middle, value ? STREET_ZOOM : (mapStyle.zoom ?? STREET_ZOOM)),
   );
@@ -47,6 +50,12 @@ export function PinMap({ mapStyle, value, onChange, radiusKm }: PinMapProps) {
   if (!isSameSpot(value, pinned)) {
     setPinned(value);
     setCamera(viewOf(middle, STREET_ZOOM));
+  }
+
+  const [shownAround, setShownAround] = useState<Point>();
+  if (around !== shownAround) {
+    setShownAround(around);
+    if (around && !value) setCamera(viewOf(around, NEIGHBOURHOOD_ZOOM));
   }
 
   const { lat, lng } = middle;

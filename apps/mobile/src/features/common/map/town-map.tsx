@@ -6,7 +6,7 @@ import type { MapCanvasProps } from '../../../platform/map-props';
 import { Text } from '../../../ui/text';
 import { makeStyles, useTheme } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
-import { hasNoStreets, squareKmFor, withDistanceGrid } from './distance-grid';
+import { formatMetres, hasNoStreets, squareKmFor, withDistanceGrid } from './distance-grid';
 import { reportMapFailure } from './use-map-status';
 
 interface TownMapProps extends Omit<MapCanvasProps, 'onFailure'> {
@@ -31,7 +31,7 @@ export function TownMap({ mapStyle, middle: { lat, lng }, degrees, ...canvas }: 
       <MapCanvas {...canvas} mapStyle={drawnStyle} onFailure={reportMapFailure} />
       {km !== undefined && (
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} style={styles.scale}>
-          {t('map.noStreets', { side: km < 1 ? `${km * 1000} m` : `${km} km` })}
+          {t('map.noStreets', { side: formatMetres(km * 1000) })}
         </Text>
       )}
     </>

@@ -1,11 +1,12 @@
-import { type Address, addressInput } from '@food-delivery/contract';
+import { type Address, addressInput, type AddressInput } from '@food-delivery/contract';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { FormFooter } from '../../../forms/form-footer';
 import { FormTextField } from '../../../forms/form-text-field';
-import { useContractForm } from '../../../forms/use-contract-form';
 import { useLeaveGuard } from '../../../forms/use-leave-guard';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { LoadingScreen } from '../../../shell/loading-screen';
 import { pickFrom } from '../../../shell/query-view';
 import type { ScreenProps } from '../../../shell/routes';
@@ -19,6 +20,11 @@ import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { FormPinPicker } from '../../common/map/form-pin-picker';
 import { chooseAddress, updateAddresses, useAddresses } from './use-addresses';
+
+const BLANK = { line: '', notes: '', lat: undefined, lng: undefined };
+
+/** `12` or `12B` before the first comma. A `5th Avenue`, or a `Barangay 12` further on, is no door. */
+const HOUSE_NUMBER = /^[^,]*\d[a-z]?\b/i;
 
 export function AddressEditScreen({ route }: ScreenProps<'AddressEdit'>) {
   const { t } = useTranslation();
@@ -40,26 +46,35 @@ export function AddressEditScreen({ route }: ScreenProps<'AddressEdit'>) {
 function AddressForm({ address, isFirst }: { address: Address | undefined; isFirst: boolean }) {
   const { t } = useTranslation();
   const goBack = useGoBack('Ordering');
-  const form = useContractForm(
-    addressInput,
-    address ?? { label: isFirst ? t('addresses.defaultLabel') : '', line: '', notes: '' },
-  );
-  const { control, formState } = form;
-  const markSaved = useLeaveGuard(
-    Boolean(formState.dirtyFields.line ?? formState.dirtyFields.notes),
-  );
+  const form = useRecordForm(addressInput, {
+    stored: address,
+    blank: { ...BLANK, label: isFirst ? t('addresses.defaultLabel') : '' },
+    create: (body, idempotencyKey) => api.createAddress({ body, idempotencyKey }),
+    update: (addressId, body) => api.updateAddress({ params: { addressId }, body }),
+  });
+  const { control } = form;
+  const markSaved = useLeaveGuard(form.isDirty);
+  const [wasAsked, setWasAsked] = useState(false);
 
-  const save = form.submitWith(async (body) => {
-    const saved = await (address
-      ? api.updateAddress({ params: { addressId: address.id }, body })
-      : api.createAddress({ body }));
+  /** Many homes have no number, so this asks once and does not insist. */
+  function isFindable({ line, notes }: AddressInput) {
+    if (wasAsked || notes || line === address?.line || HOUSE_NUMBER.test(line)) return true;
+    setWasAsked(true);
+    form.setError('notes', { message: t('addresses.doorNeeded') }, { shouldFocus: true });
+    return false;
+  }
+
+  function leaveWith(saved: Address) {
     if (!address) chooseAddress(saved.id);
     markSaved();
     goBack();
     updateAddresses((all) =>
-      address ? all.map((other) => (other.id === saved.id ? saved : other)) : [saved, ...all],
+      all.some(({ id }) => id === saved.id)
+        ? all.map((other) => (other.id === saved.id ? saved : other))
+        : [saved, ...all],
     );
-  });
+  }
+  const save = form.saveThen(leaveWith, { isReady: isFindable });
 
   async function remove({ id, label }: Address) {
     const title = t('addresses.deleteTitle', { label });

@@ -110,7 +110,7 @@ function DealCard({ restaurant, deal }: { restaurant: NearbyRestaurant; deal: De
             {!isOpen && <OpenState restaurant={restaurant} />}
           </Row>
           <Text variant="small" tone="muted">
-            {t('deals.until', { date: formatDate(deal.endsAt) })}
+            {t('deals.until', { date: formatDate(deal.lastDay) })}
           </Text>
         </Stack>
         <Button

@@ -1,8 +1,7 @@
-import { claimInput, type Order } from '@food-delivery/contract';
+import { claimInput, type ClaimInput, type Order } from '@food-delivery/contract';
 import { stageOf } from '@food-delivery/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { storeOrder } from '../../../data/order-cache';
@@ -11,8 +10,8 @@ import { useServerInfo } from '../../../data/server-info';
 import { FormFooter } from '../../../forms/form-footer';
 import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';
+import { useCreateOnce } from '../../../forms/use-create-once';
 import { formatTime } from '../../../i18n/format-time';
-import { randomId } from '../../../platform/random-id';
 import { LoadingScreen } from '../../../shell/loading-screen';
 import { OfflineBanner } from '../../../shell/offline-banner';
 import { QueryView } from '../../../shell/query-view';
@@ -24,6 +23,7 @@ import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { PayeeCard } from './payee-card';
+import { useChosenAccount } from './use-chosen-account';
 import { useTransfer } from './use-transfer';
 
 export function PayScreen({ route }: ScreenProps<'Pay'>) {
@@ -41,16 +41,24 @@ export function PayScreen({ route }: ScreenProps<'Pay'>) {
 function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
   const { t } = useTranslation();
   const query = useTransfer(order);
-  const [chosenId, setChosenId] = useState<string>();
   const accounts = query.data?.accounts ?? [];
-  const account = accounts.find(({ id }) => id === chosenId) ?? accounts[0];
+  const { account, replaced, choose } = useChosenAccount(accounts);
   const isAwaited = stageOf(order) === 'unpaid';
   const form = useContractForm(claimInput, { reference: '' });
 
+  const createOnce = useCreateOnce<ClaimInput>();
+
   const submit = form.submitWith(async ({ reference }) => {
-    const body = { reference, accountId: account?.id ?? chosenId };
+    // The money may have gone to an account that has been replaced, so its successor is not named.
+    const accountId = (replaced ?? account)?.id;
     storeOrder(
-      await api.claimPayment({ params: { orderId: order.id }, idempotencyKey: randomId(), body }),
+      await createOnce(
+        { reference, accountId },
+        {
+          create: (body, idempotencyKey) =>
+            api.claimPayment({ params: { orderId: order.id }, idempotencyKey, body }),
+        },
+      ),
     );
     onDone();
   });
@@ -82,6 +90,13 @@ function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
         <>
           <OfflineBanner />
           <PayNotice order={order} />
+          {isAwaited && replaced && (
+            <Banner
+              tone="warning"
+              title={t('transfer.accountReplaced')}
+              message={t('transfer.accountWas', replaced)}
+            />
+          )}
         </>
       }
       footer={<FormFooter form={form} label={t('transfer.submit')} onPress={submit} />}
@@ -98,7 +113,7 @@ function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
                         key={id}
                         label={provider}
                         isSelected={id === account.id}
-                        onPress={() => setChosenId(id)}
+                        onPress={() => choose(id)}
                       />
                     ))}
                   </ChipRow>

@@ -4,6 +4,7 @@ import { api } from '../../../data/api';
 import { storeOrder } from '../../../data/order-cache';
 import { useServerInfo } from '../../../data/server-info';
 import { useWorkplace } from '../../../data/workplace';
+import { randomId } from '../../../platform/random-id';
 import { toastError } from '../../../shell/toast-error';
 import { Button } from '../../../ui/button';
 
@@ -12,7 +13,7 @@ export function SampleOrderButton({ onSent }: { onSent?: () => void }) {
   const { t } = useTranslation();
   const { restaurantId } = useWorkplace();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => api.sendSampleOrder({ params: { restaurantId } }),
+    mutationFn: () => api.sendSampleOrder({ params: { restaurantId }, idempotencyKey: randomId() }),
     onSuccess: (order) => storeOrder(order),
     onError: toastError,
   });

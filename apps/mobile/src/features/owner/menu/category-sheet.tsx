@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { FormTextField } from '../../../forms/form-text-field';
 import { ShortForm } from '../../../forms/short-form';
-import { useContractForm } from '../../../forms/use-contract-form';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { toastError } from '../../../shell/toast-error';
 import { Button } from '../../../ui/button';
 import { Field } from '../../../ui/field';
@@ -25,11 +25,15 @@ interface CategorySheetProps {
 export function CategorySheet({ restaurantId, category, categories, onClose }: CategorySheetProps) {
   const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const form = useContractForm(categoryInput, { name: category?.name ?? '' });
-  const save = form.submitWith(async (body) => {
-    await (category
-      ? api.renameCategory({ params: { restaurantId, categoryId: category.id }, body })
-      : api.createCategory({ params: { restaurantId }, body }));
+  const form = useRecordForm(categoryInput, {
+    stored: category,
+    blank: { name: '' },
+    create: (body, idempotencyKey) =>
+      api.createCategory({ params: { restaurantId }, body, idempotencyKey }),
+    update: (categoryId, body) =>
+      api.renameCategory({ params: { restaurantId, categoryId }, body }),
+  });
+  const save = form.saveThen(async () => {
     await reloadMenu(restaurantId);
     onClose();
   });

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { dishesOf, menuQuery } from '../../../data/menu';
 import { useWorkplace } from '../../../data/workplace';
+import { FieldSpot } from '../../../forms/field-spot';
 import { FormFooter } from '../../../forms/form-footer';
 import { FormMoneyField } from '../../../forms/form-number-field';
 import { FormSwitch } from '../../../forms/form-switch';
 import { FormTextField } from '../../../forms/form-text-field';
 import { PhotoField } from '../../../forms/photo-field';
-import { changedFields, useContractForm } from '../../../forms/use-contract-form';
 import { useLeaveGuard } from '../../../forms/use-leave-guard';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { showToast } from '../../../platform/toast';
 import { OwnerScreen } from '../../../shell/owner-screen';
 import { pickFrom } from '../../../shell/query-view';
@@ -61,10 +62,15 @@ function ItemForm({
 }: ItemFormProps) {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const saved = item?.priceNeeded ? { ...item, price: undefined } : item;
-  const form = useContractForm(itemInput, saved ?? { ...BLANK, categoryId });
-  const markSaved = useLeaveGuard(form.isDirty);
   const restaurantId = restaurant.id;
+  const form = useRecordForm(itemInput, {
+    stored: item?.priceNeeded ? { ...item, price: undefined } : item,
+    blank: { ...BLANK, categoryId },
+    create: (body, idempotencyKey) =>
+      api.createItem({ params: { restaurantId }, body, idempotencyKey }),
+    update: (itemId, body) => api.updateItem({ params: { restaurantId, itemId }, body }),
+  });
+  const markSaved = useLeaveGuard(form.isDirty);
 
   function leave() {
     markSaved();
@@ -72,15 +78,9 @@ function ItemForm({
     void reloadMenu(restaurantId);
   }
 
-  const save = form.submitWith(async (body) => {
-    if (item)
-      await api.updateItem({
-        params: { restaurantId, itemId: item.id },
-        body: changedFields(body, form.formState.defaultValues),
-      });
-    else await api.createItem({ params: { restaurantId }, body });
+  const save = form.saveThen(({ name }) => {
     // The dish may be far down the menu that comes next.
-    showToast({ kind: 'done', title: t('menu.dishSaved', { name: body.name }) });
+    showToast({ kind: 'done', title: t('menu.dishSaved', { name }) });
     leave();
   });
 
@@ -107,14 +107,16 @@ function ItemForm({
       <Controller
         control={form.control}
         name="categoryId"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <Select
-            label={t('menu.category')}
-            options={categories.map(({ id, name }) => ({ value: id, label: name }))}
-            value={value}
-            onChange={onChange}
-            error={error?.message}
-          />
+        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+          <FieldSpot fieldRef={ref}>
+            <Select
+              label={t('menu.category')}
+              options={categories.map(({ id, name }) => ({ value: id, label: name }))}
+              value={value}
+              onChange={onChange}
+              error={error?.message}
+            />
+          </FieldSpot>
         )}
       />
       <PhotoField name="photoUrl" label={t('menu.photo')} />

@@ -1,14 +1,28 @@
-import { type ItemInput, MAX_CHOICES, MAX_GROUPS } from '@food-delivery/contract';
+import {
+  type ItemInput,
+  MAX_CHOICES,
+  MAX_GROUPS,
+  type OptionGroupInput,
+} from '@food-delivery/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import {
+  type FieldError as FieldErrorState,
+  useFieldArray,
+  useFormContext,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { errorOf } from '../../../forms/error-of';
 import { FormMoneyField, FormNumberField } from '../../../forms/form-number-field';
 import { FormTextField } from '../../../forms/form-text-field';
+import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
+import { FieldError } from '../../../ui/field-error';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { Section } from '../../../ui/section';
@@ -30,6 +44,7 @@ export function OptionGroupsField() {
 
   return (
     <Section title={t('menu.options')} subtitle={t('menu.optionsHint')}>
+      <NewerOptions />
       {fields.map(({ key, name }, index) => (
         <GroupFields key={key} index={index}>
           <Button variant="quiet" label={t('menu.removeGroup')} onPress={() => remove(index)} />
@@ -51,6 +66,21 @@ export function OptionGroupsField() {
       )}
     </Section>
   );
+}
+
+/** The options as they are stored, once someone else has added, removed or moved some too. */
+function NewerOptions() {
+  const money = useMoney();
+  const name = 'optionGroups';
+  const formState = useFormState<ItemInput>({ name });
+  const error = formState.errors[name] as FieldErrorState | undefined;
+  const describe = ({ name: group, choices }: OptionGroupInput) =>
+    `${group} (${choices.map((choice) => `${choice.name} ${money(choice.priceDelta)}`).join(', ')})`;
+  const message = errorOf(
+    { field: { name }, fieldState: { error }, formState },
+    (groups: OptionGroupInput[]) => groups.map(describe).join('; '),
+  );
+  return <FieldError message={message} />;
 }
 
 function GroupFields({ index, children }: { index: number; children: ReactNode }) {
@@ -97,6 +127,7 @@ function GroupFields({ index, children }: { index: number; children: ReactNode }
                 name={`${path}.choices.${at}.priceDelta`}
                 label={t('menu.priceDelta')}
                 inputMode="text"
+                whenEmpty={0}
               />
             </Stack>
             <IconButton

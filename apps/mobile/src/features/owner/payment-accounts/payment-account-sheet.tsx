@@ -1,9 +1,13 @@
 import {
   ACCOUNT_KINDS,
+  asInput,
+  isSameValue,
   type PaymentAccount,
   paymentAccountInput,
+  type PaymentAccountsInput,
   proofInput,
 } from '@food-delivery/contract';
+import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -39,23 +43,40 @@ const provenAccount = paymentAccountInput.concat(proofInput);
 export function PaymentAccountSheet({
   account,
   isRemoval = false,
-  accounts,
   onClose,
-}: AccountEdit & { accounts: PaymentAccount[]; onClose: () => void }) {
+}: AccountEdit & { onClose: () => void }) {
   const { t } = useTranslation();
   const { restaurantId } = useWorkplace();
   const form = useContractForm(provenAccount, { ...(account ?? BLANK), ...blankProof(useUser()) });
 
+  const query = paymentAccountsQuery(restaurantId);
+  // This account as it was opened and as each try has sent it, since a try may have arrived unanswered.
+  const [versions, setVersions] = useState<object[]>(account ? [account] : []);
+  const [mustStillBeThere, setMustStillBeThere] = useState(account !== undefined);
+  const isThisOne = (other: PaymentAccount) =>
+    versions.some((version) =>
+      isSameValue(asInput(paymentAccountInput, version), asInput(paymentAccountInput, other)),
+    );
+
   const submit = form.submitWith(async ({ password, code, ...edited }) => {
-    const replacement = isRemoval ? [] : [edited];
-    const next = account
-      ? accounts.flatMap((other) => (other.id === account.id ? replacement : other))
-      : [...accounts, edited];
+    const { accounts } = await api.getPaymentAccounts({ params: { restaurantId } });
+    const place = accounts.findIndex(isThisOne);
+    if (place === -1 && mustStillBeThere) {
+      setMustStillBeThere(false);
+      void queryClient.invalidateQueries(query);
+      form.setError('root', {
+        message: t(isRemoval ? 'paymentAccounts.alreadyGone' : 'paymentAccounts.changed'),
+      });
+      return;
+    }
+    const next: PaymentAccountsInput['accounts'] = accounts.filter((_, at) => at !== place);
+    if (!isRemoval) next.splice(place === -1 ? next.length : place, 0, edited);
+    setVersions([...versions, edited]);
     const saved = await api.setPaymentAccounts({
       params: { restaurantId },
-      body: { password, code, accounts: next },
+      body: { password, code, accounts: next, seen: { accounts } },
     });
-    queryClient.setQueryData(paymentAccountsQuery(restaurantId).queryKey, saved);
+    queryClient.setQueryData(query.queryKey, saved);
     onClose();
   });
 

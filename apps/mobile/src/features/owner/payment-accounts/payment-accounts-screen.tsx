@@ -96,13 +96,7 @@ export function PaymentAccountsScreen() {
               ))}
             </ListCard>
           )}
-          {editing && (
-            <PaymentAccountSheet
-              {...editing}
-              accounts={accounts}
-              onClose={() => setEditing(undefined)}
-            />
-          )}
+          {editing && <PaymentAccountSheet {...editing} onClose={() => setEditing(undefined)} />}
         </Screen>
       )}
     </OwnerScreen>

@@ -1,4 +1,9 @@
-import { type Promotion, promotionInput, type Restaurant } from '@food-delivery/contract';
+import {
+  type Promotion,
+  promotionInput,
+  type PromotionInput,
+  type Restaurant,
+} from '@food-delivery/contract';
 import { useQuery } from '@tanstack/react-query';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +12,8 @@ import { menuQuery } from '../../../data/menu';
 import { serverNow } from '../../../data/server-time';
 import { useWorkplace } from '../../../data/workplace';
 import { FormFooter } from '../../../forms/form-footer';
-import { changedFields, useContractForm } from '../../../forms/use-contract-form';
 import { useLeaveGuard } from '../../../forms/use-leave-guard';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { OwnerScreen } from '../../../shell/owner-screen';
 import { pickFrom } from '../../../shell/query-view';
 import type { ScreenProps } from '../../../shell/routes';
@@ -18,7 +23,10 @@ import { Button } from '../../../ui/button';
 import { confirm } from '../../../ui/confirm';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
-import { PromotionFields, wholeDays } from './promotion-fields';
+import { Stack } from '../../../ui/stack';
+import { wholeDays } from '../../common/restaurant/restaurant-days';
+import { PromotionFields } from './promotion-fields';
+import { hasRunOut, stateOf } from './promotion-state';
 import { reloadPromotions, usePromotions } from './use-promotions';
 
 const TWO_WEEKS_MS = 13 * 24 * 60 * 60 * 1000;
@@ -76,7 +84,14 @@ function PromotionForm({
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
   const { id: restaurantId, timezone } = restaurant;
-  const form = useContractForm(promotionInput, promotion ?? blankPromotion(timezone));
+  const form = useRecordForm(promotionInput, {
+    stored: promotion,
+    blank: blankPromotion(timezone),
+    create: (body, idempotencyKey) =>
+      api.createPromotion({ params: { restaurantId }, body, idempotencyKey }),
+    update: (promotionId, body) =>
+      api.updatePromotion({ params: { restaurantId, promotionId }, body }),
+  });
   const markSaved = useLeaveGuard(form.isDirty);
 
   function leave() {
@@ -85,34 +100,35 @@ function PromotionForm({
     void reloadPromotions();
   }
 
-  const save = form.submitWith(async (body) => {
-    if (promotion)
-      await api.updatePromotion({
-        params: { restaurantId, promotionId: promotion.id },
-        body: changedFields(body, form.formState.defaultValues),
-      });
-    else await api.createPromotion({ params: { restaurantId }, body });
-    leave();
-  });
+  /** Starting a promotion that nobody could use would only look as if it had worked. */
+  function canRun(values: PromotionInput) {
+    const used = promotion?.usedCount ?? 0;
+    const refuse = (name: 'endsAt' | 'maxUses', message: string) =>
+      form.setError(name, { message }, { shouldFocus: true });
+    if (hasRunOut(values)) refuse('endsAt', t('promotions.datesPassed'));
+    else if (values.maxUses !== null && values.maxUses <= used)
+      refuse('maxUses', t('promotions.usesSpent', { count: used }));
+    else return true;
+    return false;
+  }
 
-  async function toggle({ id: promotionId, code, active }: Promotion) {
-    const question = {
+  const save = form.saveThen(leave);
+  const pause = form.saveThen(leave, { extra: { isPaused: true } });
+  const start = form.saveThen(leave, { extra: { active: true }, isReady: canRun });
+
+  async function end({ id: promotionId, code }: Promotion) {
+    const isSure = await confirm({
       title: t('promotions.endTitle', { code }),
-      message: t('promotions.endMessage'),
-    };
-    if (
-      active &&
-      !(await confirm({
-        ...question,
-        confirmLabel: t('promotions.endConfirm'),
-        isDestructive: true,
-      }))
-    )
-      return;
-    await api.updatePromotion({ params: { restaurantId, promotionId }, body: { active: !active } });
+      message: t(form.isDirty ? 'promotions.endMessageUnsaved' : 'promotions.endMessage'),
+      confirmLabel: t('promotions.endConfirm'),
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await api.updatePromotion({ params: { restaurantId, promotionId }, body: { active: false } });
     leave();
   }
 
+  const state = promotion && stateOf(promotion);
   return (
     <Screen
       header={<Header title={title} onBack={goBack} />}
@@ -121,12 +137,22 @@ function PromotionForm({
       <FormProvider {...form}>
         <PromotionFields timezone={timezone} />
       </FormProvider>
-      {promotion && (
-        <Button
-          variant="secondary"
-          label={t(promotion.active ? 'promotions.end' : 'promotions.restart')}
-          onPress={() => void toggle(promotion).catch(toastError)}
-        />
+      {state === 'ended' && (
+        <Button variant="secondary" label={t('promotions.restart')} onPress={start} />
+      )}
+      {promotion && state !== 'ended' && (
+        <Stack gap="sm">
+          <Button
+            variant="secondary"
+            label={t(state === 'paused' ? 'promotions.resume' : 'promotions.pause')}
+            onPress={state === 'paused' ? start : pause}
+          />
+          <Button
+            variant="quiet"
+            label={t('promotions.end')}
+            onPress={() => void end(promotion).catch(toastError)}
+          />
+        </Stack>
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import type { PromotionInput } from '@food-delivery/contract';
-import { plainDate, PROMOTION_TYPES } from '@food-delivery/domain';
-import { DateTime } from 'luxon';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { PROMOTION_TYPES } from '@food-delivery/domain';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldSpot } from '../../../forms/field-spot';
 import { FormMoneyField, FormNumberField } from '../../../forms/form-number-field';
 import { FormSwitch } from '../../../forms/form-switch';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -11,26 +11,12 @@ import { Field } from '../../../ui/field';
 import { RadioGroup } from '../../../ui/radio-group';
 import type { DateRange } from '../../../ui/range-calendar';
 import { Stack } from '../../../ui/stack';
-
-/** A phone that does not know the restaurant's zone is most likely in it. */
-function inZone(time: string, zone: string): DateTime {
-  const there = DateTime.fromISO(time, { zone });
-  return there.isValid ? there : DateTime.fromISO(time);
-}
-
-/** From the first moment of one day to the last of another, on the restaurant's clock. */
-export function wholeDays({ from, to }: DateRange, zone: string) {
-  return {
-    startsAt: inZone(from, zone).startOf('day').toJSDate().toISOString(),
-    endsAt: inZone(to, zone).endOf('day').toJSDate().toISOString(),
-  };
-}
+import { daysOf, wholeDays } from '../../common/restaurant/restaurant-days';
 
 export function PromotionFields({ timezone }: { timezone: string }) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<PromotionInput>();
-  const [type, startsAt, endsAt] = useWatch({ control, name: ['type', 'startsAt', 'endsAt'] });
-  const dayOf = (time: string) => plainDate(inZone(time, timezone));
+  const type = useWatch({ control, name: 'type' });
 
   // A percentage must never be read as centavos, or the other way round.
   function setType(next: PromotionInput['type']) {
@@ -38,12 +24,6 @@ export function PromotionFields({ timezone }: { timezone: string }) {
     setValue('type', next, { shouldDirty: true });
     setValue('value', 0);
     setValue('maxDiscount', null);
-  }
-
-  function setDates(range: DateRange) {
-    const times = wholeDays(range, timezone);
-    setValue('startsAt', times.startsAt, { shouldDirty: true });
-    setValue('endsAt', times.endsAt, { shouldDirty: true });
   }
 
   return (
@@ -76,12 +56,8 @@ export function PromotionFields({ timezone }: { timezone: string }) {
           />
         </>
       )}
-      <FormMoneyField name="minSpend" label={t('promotions.minSpend')} />
-      <DateRangeField
-        label={t('promotions.dates')}
-        value={{ from: dayOf(startsAt), to: dayOf(endsAt) }}
-        onChange={setDates}
-      />
+      <FormMoneyField name="minSpend" label={t('promotions.minSpend')} whenEmpty={0} />
+      <DatesField timezone={timezone} />
       <FormNumberField
         name="maxUses"
         label={t('promotions.maxUses')}
@@ -96,5 +72,28 @@ export function PromotionFields({ timezone }: { timezone: string }) {
       />
       <FormSwitch name="listed" label={t('promotions.listed')} hint={t('promotions.listedHint')} />
     </Stack>
+  );
+}
+
+function DatesField({ timezone }: { timezone: string }) {
+  const { t } = useTranslation();
+  const start = useController<PromotionInput, 'startsAt'>({ name: 'startsAt' });
+  const end = useController<PromotionInput, 'endsAt'>({ name: 'endsAt' });
+
+  function setDates(range: DateRange) {
+    const { startsAt, endsAt } = wholeDays(range, timezone);
+    start.field.onChange(startsAt);
+    end.field.onChange(endsAt);
+  }
+
+  return (
+    <FieldSpot fieldRef={end.field.ref}>
+      <DateRangeField
+        label={t('promotions.dates')}
+        value={daysOf({ startsAt: start.field.value, endsAt: end.field.value }, timezone)}
+        onChange={setDates}
+        error={(end.fieldState.error ?? start.fieldState.error)?.message}
+      />
+    </FieldSpot>
   );
 }

@@ -1,8 +1,9 @@
 import type { Promotion } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import { useTranslation } from 'react-i18next';
-import { serverNow } from '../../../data/server-time';
+import { menuQuery } from '../../../data/menu';
 import { useWorkplace } from '../../../data/workplace';
 import { formatDateRange } from '../../../i18n/format-time';
 import { OfflineBanner } from '../../../shell/offline-banner';
@@ -17,28 +18,25 @@ import { LongList } from '../../../ui/long-list';
 import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { daysOf } from '../../common/restaurant/restaurant-days';
 import { useDealWording } from '../../common/restaurant/use-deal-wording';
+import { stateOf } from './promotion-state';
 import { usePromotions } from './use-promotions';
 
 const TONES = {
   running: 'success',
   scheduled: 'info',
+  paused: 'warning',
   usedUp: 'warning',
   ended: 'neutral',
 } as const;
-
-function stateOf({ active, startsAt, endsAt, maxUses, usedCount }: Promotion): keyof typeof TONES {
-  const now = serverNow();
-  if (!active || now > new Date(endsAt)) return 'ended';
-  if (maxUses !== null && usedCount >= maxUses) return 'usedUp';
-  return now < new Date(startsAt) ? 'scheduled' : 'running';
-}
 
 export function PromotionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack('Kitchen');
   const { restaurantId, isOwner } = useWorkplace();
+  const timezone = useQuery(menuQuery(restaurantId)).data?.restaurant.timezone;
   const add = (
     <Button
       size="large"
@@ -67,7 +65,7 @@ export function PromotionsScreen() {
               />
             }
           >
-            {(promotion) => <PromotionCard promotion={promotion} />}
+            {(promotion) => <PromotionCard promotion={promotion} timezone={timezone} />}
           </LongList>
         )}
       </QueryView>
@@ -75,18 +73,17 @@ export function PromotionsScreen() {
   );
 }
 
-function PromotionCard({ promotion }: { promotion: Promotion }) {
+function PromotionCard({
+  promotion,
+  timezone,
+}: {
+  promotion: Promotion;
+  timezone: string | undefined;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { headline, terms } = useDealWording()(promotion);
-  const {
-    id: promotionId,
-    code,
-    usedCount: count,
-    maxUses: max,
-    startsAt: from,
-    endsAt: to,
-  } = promotion;
+  const { id: promotionId, code, usedCount: count, maxUses: max } = promotion;
   const state = stateOf(promotion);
   const uses =
     max === null ? t('promotions.used', { count }) : t('promotions.usedOf', { count, max });
@@ -99,7 +96,9 @@ function PromotionCard({ promotion }: { promotion: Promotion }) {
         {!promotion.listed && <Badge label={t('promotions.unlisted')} />}
       </Row>
       <Text>{`${headline} · ${terms}`}</Text>
-      <Text variant="small" tone="muted">{`${formatDateRange({ from, to })} · ${uses}`}</Text>
+      <Text variant="small" tone="muted">
+        {timezone ? `${formatDateRange(daysOf(promotion, timezone))} · ${uses}` : uses}
+      </Text>
     </Card>
   );
 }

@@ -93,7 +93,7 @@ function OrderRules({ children }: { children: ReactNode }) {
             <FormMoneyField name="deliveryFee" label={t('setup.fee')} />
           </Stack>
           <Stack fills>
-            <FormMoneyField name="minOrder" label={t('setup.minOrder')} />
+            <FormMoneyField name="minOrder" label={t('setup.minOrder')} whenEmpty={0} />
           </Stack>
         </Row>
         <FormNumberField name="prepMinutes" label={t('setup.prepMinutes')} inputMode="numeric" />

@@ -9,8 +9,8 @@ import { useWorkplace } from '../../../data/workplace';
 import { FormFooter } from '../../../forms/form-footer';
 import { FormMoneyField } from '../../../forms/form-number-field';
 import { FormTextField } from '../../../forms/form-text-field';
-import { changedFields, useContractForm } from '../../../forms/use-contract-form';
 import { useLeaveGuard } from '../../../forms/use-leave-guard';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { formatDate } from '../../../i18n/format-time';
 import { showToast } from '../../../platform/toast';
 import { OwnerScreen } from '../../../shell/owner-screen';
@@ -34,13 +34,15 @@ export function SettingsScreen() {
 function SettingsForm({ restaurant }: { restaurant: Restaurant }) {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
-  const form = useContractForm(restaurantInput, { ...restaurant, posNoticeAccepted: true });
+  const form = useRecordForm(restaurantInput, {
+    stored: { ...restaurant, posNoticeAccepted: true },
+    update: (restaurantId, body) => api.updateRestaurant({ params: { restaurantId }, body }),
+  });
   const markSaved = useLeaveGuard(form.isDirty);
 
-  const save = form.submitWith(async (values) => {
-    const body = changedFields(values, form.formState.defaultValues);
-    storeRestaurant(await api.updateRestaurant({ params: { restaurantId: restaurant.id }, body }));
-    if (body.name) await reloadUser();
+  const save = form.saveThen(async (saved) => {
+    storeRestaurant(saved);
+    if (saved.name !== restaurant.name) await reloadUser();
     showToast({ kind: 'done', title: t('setup.saved') });
     markSaved();
     goBack();

@@ -1,6 +1,6 @@
 import { restaurantInput, type RestaurantInput } from '@food-delivery/contract';
 import { everyDay } from '@food-delivery/domain';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -8,8 +8,10 @@ import { reloadUser } from '../../../data/session';
 import { useUser } from '../../../data/session-state';
 import { createUserStore } from '../../../data/user-store';
 import { chooseWorkplace } from '../../../data/workplace';
+import { FieldSpot } from '../../../forms/field-spot';
 import { FormFooter } from '../../../forms/form-footer';
-import { useContractForm } from '../../../forms/use-contract-form';
+import type { Tries, TryKeeper } from '../../../forms/use-create-once';
+import { useRecordForm } from '../../../forms/use-record-form';
 import { openKitchen } from '../../../shell/navigation-ref';
 import { useGoBack } from '../../../shell/use-go-back';
 import { Card } from '../../../ui/card';
@@ -37,35 +39,46 @@ const BLANK = {
 };
 
 /** The form is long, so it outlives a reload or a phone call. */
-const draft = createUserStore<{ typed?: Partial<RestaurantInput> }>('setup-draft', {});
+const draft = createUserStore<{ typed?: Partial<RestaurantInput>; tries?: Tries<RestaurantInput> }>(
+  'setup-draft',
+  {},
+);
+
+/** So does a Finish that got no answer. */
+const draftTries: TryKeeper<RestaurantInput> = {
+  read: () => draft.read().tries,
+  write: (tries) => draft.update((kept) => ({ ...kept, tries })),
+};
 
 export function SetupScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Ordering');
   const { role, phone } = useUser();
-  const [defaults] = useState(() => ({ ...BLANK, phone, ...draft.read().typed }));
-  const form = useContractForm(restaurantInput, defaults);
+  const form = useRecordForm(restaurantInput, {
+    blank: { ...BLANK, phone, ...draft.read().typed },
+    async create(body, idempotencyKey) {
+      if (role !== 'owner') await api.updateMe({ body: { role: 'owner' } });
+      return api.createRestaurant({ body, idempotencyKey });
+    },
+    update: (restaurantId, body) => api.updateRestaurant({ params: { restaurantId }, body }),
+    tries: draftTries,
+  });
   const { subscribe } = form;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => draft.update(() => ({ typed: values })),
+        callback: ({ values }) => draft.update((kept) => ({ ...kept, typed: values })),
       }),
     [subscribe],
   );
 
   const isOnlyUnticked = Object.keys(form.formState.errors).join() === 'posNoticeAccepted';
 
-  const finish = form.submitWith(async (body) => {
-    if (role !== 'owner') await api.updateMe({ body: { role: 'owner' } });
-    // An earlier try may have worked although its reply was lost.
-    const made = (await api.getMe()).memberships.find(
-      ({ isOwner, restaurantName }) => isOwner && restaurantName === body.name,
-    );
-    chooseWorkplace(made?.restaurantId ?? (await api.createRestaurant({ body })).id);
+  const finish = form.saveThen(async ({ id }) => {
+    chooseWorkplace(id);
     await reloadUser();
-    draft.update(() => ({ typed: undefined }));
+    draft.update(() => ({ typed: undefined, tries: undefined }));
     openKitchen();
   });
 
@@ -94,18 +107,20 @@ export function SetupScreen() {
 function Acknowledgment() {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController<RestaurantInput, 'posNoticeAccepted'>({ name: 'posNoticeAccepted' });
   return (
     <Section title={t('setup.notice')}>
       <Card padding="md">
-        <Checkbox
-          label={t('setup.acknowledgment')}
-          isChecked={value}
-          onChange={onChange}
-          error={fieldState.error?.message}
-        />
+        <FieldSpot fieldRef={ref}>
+          <Checkbox
+            label={t('setup.acknowledgment')}
+            isChecked={value}
+            onChange={onChange}
+            error={fieldState.error?.message}
+          />
+        </FieldSpot>
       </Card>
     </Section>
   );

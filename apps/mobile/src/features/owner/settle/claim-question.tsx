@@ -1,11 +1,19 @@
-import { type ClaimToSettle, refundInput } from '@food-delivery/contract';
+import {
+  type ClaimToSettle,
+  isProblem,
+  isSameValue,
+  type MoneyAccount,
+  refundInput,
+} from '@food-delivery/contract';
 import { formatAmount, isUnsettled } from '@food-delivery/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { FormTextField } from '../../../forms/form-text-field';
 import { ShortForm } from '../../../forms/short-form';
 import { useContractForm } from '../../../forms/use-contract-form';
+import { describeError } from '../../../i18n/describe-error';
 import { CallButton } from '../../../shell/call-button';
 import { CopyRow } from '../../../shell/copy-row';
 import { toastError } from '../../../shell/toast-error';
@@ -86,11 +94,24 @@ export function RefundSheet({ claim, onClose }: { claim: ClaimToSettle; onClose:
     refundAccount,
     order: { restaurantId, number },
   } = claim;
-  const form = useContractForm(refundInput, { refundReference: '' });
-  const submit = form.submitWith(async (body) => {
-    await api
-      .recordRefund({ params: { restaurantId, claimId }, body })
-      .finally(() => reloadClaims(restaurantId));
+  const [opened] = useState(refundAccount);
+  // The money may have left before a correction showed, so the first record after one is refused.
+  const [seen, setSeen] = useState(refundAccount);
+  const describeFailure = (error: unknown) =>
+    isProblem(error, 'changed-meanwhile') ? t('settle.notRecorded') : describeError(error);
+  const form = useContractForm(refundInput, { refundReference: '' }, { describeFailure });
+  const submit = form.submitWith(async (typed) => {
+    const body = { ...typed, seen: { refundAccount: seen } };
+    try {
+      await api.recordRefund({ params: { restaurantId, claimId }, body });
+    } catch (error) {
+      if (isProblem(error, 'changed-meanwhile')) {
+        setSeen(error.document.current?.refundAccount as MoneyAccount | null);
+      }
+      throw error;
+    } finally {
+      await reloadClaims(restaurantId);
+    }
     onClose();
   });
 
@@ -106,6 +127,13 @@ export function RefundSheet({ claim, onClose }: { claim: ClaimToSettle; onClose:
         value={money(amount)}
         copied={formatAmount(amount)}
       />
+      {!isSameValue(opened, refundAccount) && (
+        <Banner
+          tone="warning"
+          title={t('settle.accountCorrected')}
+          message={opened ? t('settle.accountWas', opened) : t('settle.accountGiven')}
+        />
+      )}
       {refundAccount && <AccountRows account={refundAccount} />}
       <ShortForm form={form} label={t('settle.markRefunded')} onSubmit={submit}>
         <FormTextField

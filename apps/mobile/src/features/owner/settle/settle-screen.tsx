@@ -57,7 +57,12 @@ export function SettleScreen() {
               </Card>
             )}
           </LongList>
-          {refunding && <RefundSheet claim={refunding} onClose={() => setRefunding(undefined)} />}
+          {refunding && (
+            <RefundSheet
+              claim={loaded.find(({ id }) => id === refunding.id) ?? refunding}
+              onClose={() => setRefunding(undefined)}
+            />
+          )}
         </Screen>
       )}
     </OwnerScreen>

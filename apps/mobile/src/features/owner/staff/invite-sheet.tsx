@@ -1,4 +1,4 @@
-import { inviteInput } from '@food-delivery/contract';
+import { inviteInput, type InviteInput, isProblem } from '@food-delivery/contract';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,8 @@ import { FormSwitch } from '../../../forms/form-switch';
 import { FormTextField } from '../../../forms/form-text-field';
 import { ShortForm } from '../../../forms/short-form';
 import { useContractForm } from '../../../forms/use-contract-form';
+import { useCreateOnce } from '../../../forms/use-create-once';
+import { randomId } from '../../../platform/random-id';
 import { shareLink } from '../../../platform/share';
 import { showToast } from '../../../platform/toast';
 import { toastError } from '../../../shell/toast-error';
@@ -30,8 +32,23 @@ export function InviteSheet({ defaults, onClose }: { defaults: Invitation; onClo
   const canSendMail = useServerInfo()?.canSendMail;
   const [invite, setInvite] = useState<{ invitedEmail: string; inviteUrl: string }>();
   const form = useContractForm(inviteInput, defaults);
+  const createOnce = useCreateOnce<InviteInput>();
+  const create = (body: InviteInput, idempotencyKey: string) =>
+    api.inviteStaff({ params: { restaurantId }, body, idempotencyKey });
+
+  /** A second invite replaces one to the same address. One to a mistyped address is withdrawn. */
+  async function correct(staffId: string, body: InviteInput) {
+    const corrected = await create(body, randomId());
+    if (corrected.id !== staffId) {
+      await api.removeStaff({ params: { restaurantId, staffId } }).catch((error: unknown) => {
+        if (!isProblem(error, 'not-found')) throw error;
+      });
+    }
+    return corrected;
+  }
+
   const send = form.submitWith(async (body) => {
-    setInvite(await api.inviteStaff({ params: { restaurantId }, body }));
+    setInvite(await createOnce(body, { create, correct }));
     await reloadStaff();
   });
 

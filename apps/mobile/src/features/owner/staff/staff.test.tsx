@@ -69,6 +69,20 @@ test("an invite's page names the restaurant and what it allows, and says when it
   expect(screen.queryByText('Create account')).toBeNull();
 });
 
+test('a member who opens their used link is told that they have joined', async () => {
+  const town = newTown();
+  const [shop, person] = [await town.openShop(), await town.signUp()];
+  const body = { email: person.email, isRider: false };
+  const { inviteToken } = await shop.owner.api.inviteStaff({ params: shop.params, body });
+  await person.api.joinStaff({ body: { inviteToken } });
+  await openApp(person);
+  await screen.findByRole('tab', { name: 'Menu' });
+
+  device.openLink(`fooddelivery://app/join/${inviteToken}`);
+
+  expect(await see('You are already on the team at Sample Kitchen')).toBeVisible();
+});
+
 test('the owner is asked about each rider who kept the kitchen, never over a ringing order', async () => {
   const town = newTown();
   const shop = await town.openShop();

@@ -13,6 +13,8 @@ export const addresses = {
   lineHint: 'House or unit number, street and barangay',
   notes: 'Notes for the rider',
   notesHint: 'A landmark, the gate’s colour, where to knock',
+  doorNeeded:
+    'How will the rider find your door? Add a house number to the address, or a landmark here. Save again to go without.',
   save: 'Save address',
   delete: 'Delete address',
   deleteTitle: 'Delete {{label}}?',

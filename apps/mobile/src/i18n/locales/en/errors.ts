@@ -55,6 +55,7 @@ const problem = {
   'reset-link-invalid': 'This link was used, was replaced or has expired. Ask for a new one.',
   'invite-invalid': 'This invite was used, was withdrawn or has expired. Ask for a new one.',
   'email-taken': 'There is already an account with this email.',
+  'changed-meanwhile': 'Not saved, because this has just been changed. Check it and try again.',
   'order-conflict': 'The order had already changed.',
   'order-expired': 'The time to accept this order ran out.',
   'rider-taken': 'Another rider has this order.',
@@ -71,7 +72,8 @@ const problem = {
   'category-not-empty': 'Choose where this category’s dishes go.',
   'too-large': 'That is too large to send.',
   'unsupported-media-type': 'That kind of file isn’t accepted.',
-  'idempotency-key-reused': 'That was already sent. Please try again.',
+  'idempotency-key-reused':
+    'Your first try did arrive, so it stands as you sent it. This change was not saved.',
   'limit-reached': 'You can’t add any more of these.',
   'price-needed': 'This dish needs a price before it can be switched on.',
   'file-unreadable': 'This file can’t be read. Save it as CSV or .xlsx, without a password.',
@@ -124,5 +126,13 @@ export const errors = {
     'This hasn’t been loaded on this device yet. It will appear once you’re back online.',
   refused: 'Not available',
   leave: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
+  changed: {
+    field: 'Changed since you opened this',
+    to: 'Changed since you opened this, to: {{value}}',
+    toNothing: 'Emptied since you opened this',
+    clash: 'Not saved: something you edited has changed meanwhile. Save again to keep yours.',
+    merged: 'Not saved yet: a newer change has been added to this form. Check it and save again.',
+    takeNewer: 'Use the newer',
+  },
   offlineForm: 'You’re offline. Saving needs a connection.',
 } as const;

@@ -5,6 +5,7 @@ export const join = {
     'You take deliveries, and see a customer only while you carry their order. Your location is shared while you ride.',
   signedOut: 'Continue with the email address that the invite was sent to.',
   signedIn: 'You are signed in as {{email}}.',
+  memberTitle: 'You are already on the team at {{name}}',
   spentTitle: 'This link no longer works',
   spent:
     'The invite was used, was withdrawn or has expired. If you have joined already, you don’t need it. Otherwise ask the owner for a new one.',

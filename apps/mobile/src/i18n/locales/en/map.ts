@@ -18,6 +18,12 @@ export const map = {
   useLocation: 'Use my location',
   denied: 'Location is turned off for this app. Search for a place instead.',
   noPosition: 'Your location couldn’t be found. Search for a place instead.',
+  tooRough:
+    'Your device only knows where you are to within {{distance}}, so no pin was set. Search for a place or move the map.',
+  tooRoughToMove:
+    'Your device only knows where you are to within {{distance}}, so the pin was not moved.',
+  lineDiffers: 'The pin is now at {{place}}, which the address below doesn’t name.',
+  usePlace: 'Use this place',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
 } as const;

@@ -39,6 +39,7 @@ export const orderDetail = {
     oweRefund: 'Refund became due',
     completeRefund: 'Refunded',
     claimPayment: 'Transfer claimed',
+    changePhone: 'Customer’s phone number changed',
     claimLate: 'Transfer claimed too late',
     confirmClaim: 'Transfer received',
     refuseClaim: 'Transfer not received',

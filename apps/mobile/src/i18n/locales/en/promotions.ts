@@ -4,7 +4,13 @@ export const promotions = {
   edit: 'Edit promotion',
   emptyTitle: 'No promotions yet',
   emptyMessage: 'A promotion shows on your card and in Deals for everyone nearby.',
-  state: { running: 'Running', scheduled: 'Scheduled', usedUp: 'Used up', ended: 'Ended' },
+  state: {
+    running: 'Running',
+    scheduled: 'Scheduled',
+    paused: 'Paused',
+    usedUp: 'Used up',
+    ended: 'Ended',
+  },
   unlisted: 'Unlisted',
   used: 'Used {{count}}',
   usedOf: 'Used {{count}} of {{max}}',
@@ -24,6 +30,12 @@ export const promotions = {
   end: 'End promotion',
   endTitle: 'End {{code}} now?',
   endMessage: 'Orders that already have its discount keep it.',
+  endMessageUnsaved:
+    'Orders that already have its discount keep it. What you typed here is not saved.',
   endConfirm: 'End it',
+  pause: 'Pause',
+  resume: 'Resume',
+  datesPassed: 'These dates have passed. Choose new ones.',
+  usesSpent: 'Uses so far: {{count}}. Allow more than that, or leave this empty.',
   restart: 'Start it again',
 } as const;

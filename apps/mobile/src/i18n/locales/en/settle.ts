@@ -31,6 +31,12 @@ export const settle = {
   recordRefund: 'Record refund',
   noMoney: 'No money arrived',
   refundTitle: 'Refund for order {{number}}',
+  accountCorrected: 'The customer has changed where the refund goes',
+  accountWas:
+    'It was {{provider}} {{accountNumber}}. If you have already sent it there, call them first.',
+  accountGiven: 'If you have already sent it somewhere else, call them first.',
+  notRecorded:
+    'Not recorded, because the account has changed. Check that you sent it to the new one.',
   refundSteps: 'Send it from your wallet or bank, then enter that transfer’s reference number.',
   refundReference: 'Refund’s reference number',
   markRefunded: 'Mark as refunded',

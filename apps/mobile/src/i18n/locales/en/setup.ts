@@ -33,6 +33,7 @@ export const setup = {
   saved: 'Saved',
   specialHours: 'Holidays and special hours',
   specialHoursHint: 'On these dates they replace your weekly hours',
+  nightBefore: 'The night before runs into this date: you stay open until {{time}}.',
   addSpecialHours: 'Add dates',
   maxCashOrder: 'Largest cash order',
   vat: 'VAT-registered',

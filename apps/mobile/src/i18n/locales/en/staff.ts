@@ -21,7 +21,7 @@ export const staff = {
   linkTitle: 'Invite ready',
   linkMessage: 'Send this link to {{email}}. It works once, for that address.',
   link: 'Invite link',
-  mailed: 'We have mailed it too.',
+  mailed: 'We’ll try to mail it too, but mail can be slow or fail.',
   share: 'Share link',
   shareMessage: 'Join {{name}} on Food Delivery',
   copied: 'Link copied',

@@ -24,6 +24,9 @@ export const transfer = {
   sendNothing: 'Don’t send any money now',
   notAwaited:
     'This order is no longer waiting for payment. If you already sent it, enter the reference number to get it back.',
+  accountReplaced: 'The restaurant has changed its account',
+  accountWas:
+    'Send nothing to {{provider}} {{accountNumber}}. If you already have, enter that reference number.',
   alreadySent: 'Already sent the money?',
   sentAnother: 'Report another transfer',
   cashTitle: 'Pay cash instead?',

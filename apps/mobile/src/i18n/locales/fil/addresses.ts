@@ -16,6 +16,8 @@ export const addresses: Translation<typeof english> = {
   lineHint: 'Numero ng bahay o unit, kalye at barangay',
   notes: 'Bilin sa rider',
   notesHint: 'Landmark, kulay ng gate, kung saan kakatok',
+  doorNeeded:
+    'Paano makikita ng rider ang bahay mo? Lagyan ng numero ng bahay ang address, o ng palatandaan dito. I-save ulit kung wala.',
   save: 'I-save ang address',
   delete: 'Burahin ang address',
   deleteTitle: 'Burahin ang {{label}}?',

@@ -57,6 +57,7 @@ export const errors: Translation<typeof english> = {
     'reset-link-invalid': 'Nagamit, napalitan o expired na ang link na ito. Humingi ng bago.',
     'invite-invalid': 'Nagamit, binawi o expired na ang invite na ito. Humingi ng bago.',
     'email-taken': 'May account na ang email na ito.',
+    'changed-meanwhile': 'Hindi na-save dahil kababago lang nito. Tingnan ito at subukan ulit.',
     'order-conflict': 'Nagbago na pala ang order.',
     'order-expired': 'Naubos na ang oras para tanggapin ang order na ito.',
     'rider-taken': 'Nasa ibang rider na ang order na ito.',
@@ -73,7 +74,8 @@ export const errors: Translation<typeof english> = {
     'category-not-empty': 'Piliin kung saan ililipat ang mga item ng kategoryang ito.',
     'too-large': 'Masyadong malaki iyan para ipadala.',
     'unsupported-media-type': 'Hindi tinatanggap ang ganyang file.',
-    'idempotency-key-reused': 'Naipadala na iyan. Subukan ulit.',
+    'idempotency-key-reused':
+      'Dumating pala ang una mong padala, kaya iyon ang nakatala. Hindi na-save ang pagbabagong ito.',
     'limit-reached': 'Hindi ka na makakapagdagdag nito.',
     'price-needed': 'Kailangan ng presyo ang item na ito bago ma-on.',
     'file-unreadable': 'Hindi mabasa ang file. I-save ito bilang CSV o .xlsx na walang password.',
@@ -126,5 +128,14 @@ export const errors: Translation<typeof english> = {
   offlineAndEmpty: 'Hindi pa ito nalo-load sa device na ito. Lalabas ito kapag online ka na ulit.',
   refused: 'Hindi available',
   leave: { title: 'Itapon ang mga binago mo?', confirm: 'Itapon', cancel: 'Ituloy ang pag-edit' },
+  changed: {
+    field: 'Nabago ito mula nang buksan mo',
+    to: 'Nabago mula nang buksan mo, at ito na ngayon: {{value}}',
+    toNothing: 'Binura ang laman nito mula nang buksan mo',
+    clash:
+      'Hindi na-save: may nagbago rin sa in-edit mo. I-save ulit para ang sa iyo ang manatili.',
+    merged: 'Hindi pa na-save: may mas bagong pagbabagong naidagdag dito. Tingnan at i-save ulit.',
+    takeNewer: 'Gamitin ang mas bago',
+  },
   offlineForm: 'Offline ka. Kailangan ng koneksyon para mag-save.',
 };

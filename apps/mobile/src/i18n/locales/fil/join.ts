@@ -9,6 +9,7 @@ export const join: Translation<typeof english> = {
     'Maghahatid ka, at kita mo lang ang customer habang dala mo ang order niya. Ibinabahagi ang lokasyon mo habang nasa biyahe.',
   signedOut: 'Magpatuloy gamit ang email na pinadalhan ng invite.',
   signedIn: 'Naka-sign in ka bilang {{email}}.',
+  memberTitle: 'Kasali ka na sa team ng {{name}}',
   spentTitle: 'Hindi na gumagana ang link na ito',
   spent:
     'Nagamit, binawi o expired na ang invite. Kung nakasali ka na, hindi mo na ito kailangan. Kung hindi pa, humingi ng bago sa may-ari.',

@@ -22,6 +22,12 @@ export const map: Translation<typeof english> = {
   useLocation: 'Gamitin ang lokasyon ko',
   denied: 'Naka-off ang lokasyon para sa app na ito. Maghanap na lang ng lugar.',
   noPosition: 'Hindi makita ang lokasyon mo. Maghanap na lang ng lugar.',
+  tooRough:
+    'Hanggang {{distance}} ang puwedeng mali ng lokasyon mo, kaya walang inilagay na pin. Maghanap ng lugar o igalaw ang mapa.',
+  tooRoughToMove:
+    'Hanggang {{distance}} ang puwedeng mali ng lokasyon mo, kaya hindi inilipat ang pin.',
+  lineDiffers: 'Nasa {{place}} na ang pin, pero iba ang nakasulat sa address sa ibaba.',
+  usePlace: 'Gamitin ito',
   zoomIn: 'I-zoom in',
   zoomOut: 'I-zoom out',
 };

@@ -42,6 +42,7 @@ export const orderDetail: Translation<typeof english> = {
     oweRefund: 'Kailangan nang i-refund',
     completeRefund: 'Na-refund na',
     claimPayment: 'Ini-report ang padala',
+    changePhone: 'Pinalitan ang numero ng customer',
     claimLate: 'Huli nang ini-report ang padala',
     confirmClaim: 'Natanggap ang padala',
     refuseClaim: 'Hindi natanggap ang padala',

@@ -16,6 +16,9 @@ export const paymentAccounts: Translation<typeof english> = {
   approvedMessage: 'Tutunog ang bawat isa sa “Mga order”, para ma-check mo sa wallet mo.',
   testServer:
     'Test na bayad ang gamit ng server na ito, kaya walang totoong pera. Hindi ipinapakita sa mga customer ang mga account na ito.',
+  changed:
+    'Hindi na-save: binago o inalis na ang account na ito. I-save ulit para idagdag ang sa iyo.',
+  alreadyGone: 'Binago o inalis na ang account na ito. Isara ito para makita ang listahan.',
   proof:
     'Dito nakasalalay kung saan mapupunta ang pera ng mga customer mo, kaya kumpirmahing ikaw ito.',
   passwordNeeded: 'Ilagay ang sarili mong password sa dulo ng form na ito.',

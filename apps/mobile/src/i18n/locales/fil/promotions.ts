@@ -7,7 +7,13 @@ export const promotions: Translation<typeof english> = {
   edit: 'I-edit ang promo',
   emptyTitle: 'Wala pang promo',
   emptyMessage: 'Lalabas ang promo sa card mo at sa “Mga promo” ng lahat ng nasa malapit.',
-  state: { running: 'Aktibo', scheduled: 'Nakatakda', usedUp: 'Ubos na', ended: 'Tapos na' },
+  state: {
+    running: 'Aktibo',
+    scheduled: 'Nakatakda',
+    paused: 'Naka-pause',
+    usedUp: 'Ubos na',
+    ended: 'Tapos na',
+  },
   unlisted: 'Nakatago',
   used: 'Nagamit: {{count}}',
   usedOf: 'Nagamit: {{count}} sa {{max}}',
@@ -31,6 +37,12 @@ export const promotions: Translation<typeof english> = {
   end: 'Tapusin ang promo',
   endTitle: 'Tapusin na ang {{code}}?',
   endMessage: 'Hindi mawawala ang discount sa mga order na gumamit na nito.',
+  endMessageUnsaved:
+    'Mananatili ang diskuwento sa mga order na mayroon na nito. Hindi mase-save ang tinype mo rito.',
   endConfirm: 'Tapusin',
+  pause: 'I-pause',
+  resume: 'Ituloy',
+  datesPassed: 'Lumipas na ang mga petsang ito. Pumili ng bago.',
+  usesSpent: 'Nagamit na: {{count}}. Gawing mas mataas dito, o iwanang blangko.',
   restart: 'Simulan ulit',
 };

@@ -35,6 +35,11 @@ export const settle: Translation<typeof english> = {
   recordRefund: 'Itala ang refund',
   noMoney: 'Walang dumating',
   refundTitle: 'Refund para sa order {{number}}',
+  accountCorrected: 'Pinalitan ng customer kung saan ipapadala ang refund',
+  accountWas:
+    'Dati itong {{provider}} {{accountNumber}}. Kung naipadala mo na roon, tawagan muna siya.',
+  accountGiven: 'Kung naipadala mo na sa iba, tawagan muna siya.',
+  notRecorded: 'Hindi naitala dahil nagbago ang account. Tiyaking sa bago mo ito ipinadala.',
   refundSteps:
     'Ipadala ito mula sa wallet o bangko mo, saka ilagay ang reference number ng padalang iyon.',
   refundReference: 'Reference number ng refund',

@@ -36,6 +36,7 @@ export const setup: Translation<typeof english> = {
   saved: 'Na-save na',
   specialHours: 'Mga holiday at espesyal na oras',
   specialHoursHint: 'Sa mga petsang ito, ito ang masusunod sa halip na ang lingguhang oras mo',
+  nightBefore: 'Umaabot sa petsang ito ang gabi bago nito: bukas ka pa hanggang {{time}}.',
   addSpecialHours: 'Dagdag petsa',
   maxCashOrder: 'Maximum na cash order',
   vat: 'VAT-registered',

@@ -25,7 +25,7 @@ export const staff: Translation<typeof english> = {
   linkMessage:
     'Ipadala ang link na ito sa {{email}}. Isang beses lang ito gagana, at para lang sa email na iyon.',
   link: 'Invite link',
-  mailed: 'Ipinadala rin namin ito sa email.',
+  mailed: 'Susubukan din namin itong i-email, pero puwedeng matagalan o hindi dumating.',
   share: 'I-share ang link',
   shareMessage: 'Sumali sa {{name}} sa Food Delivery',
   copied: 'Nakopya ang link',

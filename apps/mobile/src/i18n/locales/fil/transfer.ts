@@ -28,6 +28,9 @@ export const transfer: Translation<typeof english> = {
   sendNothing: 'Huwag nang magpadala ng pera',
   notAwaited:
     'Hindi na naghihintay ng bayad ang order na ito. Kung nakapagpadala ka na, ilagay ang reference number para maibalik ito sa iyo.',
+  accountReplaced: 'Pinalitan ng restaurant ang account nito',
+  accountWas:
+    'Huwag nang magpadala sa {{provider}} {{accountNumber}}. Kung nakapagpadala ka na, ilagay ang reference number niyon.',
   alreadySent: 'Nakapagpadala ka na?',
   sentAnother: 'I-report ang isa pang padala',
   cashTitle: 'Cash na lang ang ibabayad?',

@@ -60,7 +60,7 @@ export const transferRoutes = implement(transferEndpoints, {
   },
 
   recordRefund: ({ params: { restaurantId, claimId: id }, caller, body }, services) =>
-    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, body.refundReference)),
+    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, body)),
 
   recordNoMoney: ({ params: { restaurantId, claimId: id }, caller }, services) =>
     transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, null)),

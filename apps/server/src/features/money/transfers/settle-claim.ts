@@ -1,4 +1,10 @@
-import { type Claim, problem } from '@food-delivery/contract';
+import {
+  assertAsSeen,
+  type Claim,
+  problem,
+  type RefundRecord,
+  refundTarget,
+} from '@food-delivery/contract';
 import { type ClaimEvent, claimRule, refundStatusOf } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Caller } from '../../../infra/http/routes';
@@ -15,16 +21,19 @@ interface ClaimKey {
   id: string;
 }
 
-/** The owner's last word on a claim: its refund's reference, or null if no money arrived. */
+/** The owner's last word on a claim: its refund, or null if no money arrived. */
 export async function settleClaim(
   tx: Tx,
   key: ClaimKey,
   owner: Caller,
-  refundReference: string | null,
+  refund: RefundRecord | null,
 ): Promise<Claim> {
   const { db } = tx;
   const order = found(await lockOrder(db, found(await findClaim(db, key)).orderId));
   const { id } = key;
+  // Read again under the order's lock, which a customer's correction takes too.
+  assertAsSeen(refundTarget, found(await findClaim(db, key)), { seen: refund?.seen });
+  const refundReference = refund?.refundReference ?? null;
   const event = refundReference === null ? 'recordNoMoney' : 'recordRefund';
 
   const [settled] = await moveClaims(db, { id }, event, { refundReference: refundReference ?? '' });

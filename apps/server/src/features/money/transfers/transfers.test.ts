@@ -235,6 +235,11 @@ describe('payments to settle', () => {
 
     const refund = (refundReference: string) =>
       shop.owner.put(`${shop.path}/claims/${claim.id}/refund`, { refundReference });
+    const stale = { refundReference: '9999', seen: { refundAccount: null } };
+    const { body } = await shop.owner
+      .put(`${shop.path}/claims/${claim.id}/refund`, stale)
+      .expect(409);
+    expect(body.current).toEqual({ refundAccount: REFUND_TO });
     await refund('9999').expect(200);
     await refund('9999').expect(200);
     await refund('8888').expect(409);

@@ -2,7 +2,7 @@ import type { Address, AddressInput } from '@food-delivery/contract';
 import type { Db } from '../../../infra/db/database';
 import { prepare } from '../../../infra/db/prepare';
 
-interface AddressKey {
+export interface AddressKey {
   userId: string;
   id: string;
 }

@@ -1,4 +1,5 @@
-import { type authEndpoints, type BodyOf, problem } from '@food-delivery/contract';
+import { type authEndpoints, type BodyOf, isProblem, problem } from '@food-delivery/contract';
+import { type Idempotency, transactOnce } from '../../../infra/idempotency';
 import { normalisePhone } from '../../../infra/phone';
 import { forgiveTries, spendTry } from '../../../infra/rate-limit';
 import type { Services } from '../../../infra/services';
@@ -6,18 +7,31 @@ import { transact } from '../../../infra/transaction';
 import { findCredentials, insertUser, lockUser } from '../accounts/user-store';
 import { PASSWORD_TRIES } from './limits';
 import { hashPassword, isPasswordRight } from './passwords';
-import { startSession } from './sessions';
+import { type IssuedSession, startSession } from './sessions';
 
 export async function signUp(
   services: Services,
   { password, ...profile }: BodyOf<typeof authEndpoints.signUp>,
-) {
-  const phone = normalisePhone(profile.phone, services.installation);
+  idempotency: Idempotency | undefined,
+): Promise<IssuedSession> {
+  /** The key alone opens nothing: a repeat signs in as anyone would, with the password. */
+  async function recall(id: string) {
+    try {
+      return { id, ...(await signIn(services, { email: profile.email, password })) };
+    } catch (error) {
+      throw isProblem(error, 'wrong-credentials') ? problem('idempotency-key-reused') : error;
+    }
+  }
+
   const passwordHash = await hashPassword(password);
-  return transact(services, async (tx) => {
-    const user = await insertUser(tx.db, { ...profile, phone, passwordHash, createdAt: tx.now });
-    if (!user) throw problem('email-taken', { errors: [{ field: 'email', code: 'taken' }] });
-    return startSession(tx, user.id);
+  return transactOnce(services, idempotency, {
+    async work(tx) {
+      const phone = normalisePhone(profile.phone, tx.installation);
+      const user = await insertUser(tx.db, { ...profile, phone, passwordHash, createdAt: tx.now });
+      if (!user) throw problem('email-taken', { errors: [{ field: 'email', code: 'taken' }] });
+      return { id: user.id, ...(await startSession(tx, user.id)) };
+    },
+    recall,
   });
 }
 

@@ -9,7 +9,11 @@ import { endSession, refreshSession } from './sessions';
 export const authRoutes = implement(authEndpoints, {
   async signUp(call, services) {
     await spendTry(services, TRIES_PER_IP, call.request.ip);
-    return handOverSession(call, await signUp(services, call.body), services.config);
+    return handOverSession(
+      call,
+      await signUp(services, call.body, call.idempotency),
+      services.config,
+    );
   },
 
   async signIn(call, services) {

@@ -1,13 +1,15 @@
 import { staffEndpoints } from '@food-delivery/contract';
 import { canRide } from '@food-delivery/domain';
 import { DAY } from '../../../infra/clock';
+import { found } from '../../../infra/http/found';
 import { onlyPage } from '../../../infra/http/paging';
 import { implement } from '../../../infra/http/routes';
+import { transactOnce } from '../../../infra/idempotency';
 import { spendTry } from '../../../infra/rate-limit';
 import { transact } from '../../../infra/transaction';
-import { acceptInvite, describeInvite, invite } from './invites';
+import { acceptInvite, describeInvite, invite, recallInvite } from './invites';
 import { changeMember, removeMember } from './members';
-import { listMembers } from './staff-store';
+import { findMember, listMembers } from './staff-store';
 
 /** An invite mails an address of the owner's choosing, which must not become a way to send spam. */
 const INVITES = { name: 'invite', max: 200, windowSeconds: DAY };
@@ -20,9 +22,12 @@ export const staffRoutes = implement(staffEndpoints, {
     return onlyPage(riders.flatMap(({ userId, ...rest }) => (userId ? { ...rest, userId } : [])));
   },
 
-  async inviteStaff({ caller, params, body }, services) {
+  async inviteStaff({ caller, params: { restaurantId }, body, idempotency }, services) {
     await spendTry(services, INVITES, caller.id);
-    return transact(services, (tx) => invite(tx, caller, { ...params, ...body }));
+    return transactOnce(services, idempotency, {
+      work: (tx) => invite(tx, caller, { restaurantId, ...body }),
+      recall: (id) => recallInvite(services, { restaurantId, id }),
+    });
   },
 
   updateStaff: ({ params: { restaurantId, staffId }, body }, services) =>
@@ -33,6 +38,9 @@ export const staffRoutes = implement(staffEndpoints, {
 
   getInvite: ({ params }, services) => describeInvite(services, params.inviteToken),
 
-  joinStaff: ({ caller, body }, services) =>
-    transact(services, (tx) => acceptInvite(tx, caller, body.inviteToken)),
+  joinStaff: ({ caller, body, idempotency }, services) =>
+    transactOnce(services, idempotency, {
+      work: (tx) => acceptInvite(tx, caller, body.inviteToken),
+      recall: async (id) => found(await findMember(services.db, { id })),
+    }),
 });

@@ -49,16 +49,13 @@ export function upsertMember(db: Db, row: Insertable<Row>): Promise<StaffMember 
     .executeTakeFirst();
 }
 
-const openInvite = (db: Db, inviteHash: string, now: Date) =>
-  db
+/** Open or not. A used invite has no `inviteExpiresAt`. */
+export function findInvite(db: Db, inviteHash: string) {
+  return db
     .selectFrom('staffMembers')
-    .where('inviteHash', '=', inviteHash)
-    .where('inviteExpiresAt', '>', now.toISOString());
-
-export function findInvite(db: Db, inviteHash: string, now: Date) {
-  return openInvite(db, inviteHash, now)
     .innerJoin('restaurants', 'restaurants.id', 'restaurantId')
-    .select(['name as restaurantName', 'isKitchen', 'isRider'])
+    .select(['restaurantId', 'name as restaurantName', 'isKitchen', 'isRider', 'inviteExpiresAt'])
+    .where('inviteHash', '=', inviteHash)
     .executeTakeFirst();
 }
 
@@ -67,16 +64,30 @@ export function lockInvite(
   inviteHash: string,
   now: Date,
 ): Promise<StaffMember | undefined> {
-  return openInvite(db, inviteHash, now).select(member).forUpdate().executeTakeFirst();
-}
-
-export function lockMember(db: Db, key: MemberKey): Promise<StaffMember | undefined> {
   return db
     .selectFrom('staffMembers')
     .select(member)
-    .where((row) => row.and(key))
-    .forNoKeyUpdate()
+    .where('inviteHash', '=', inviteHash)
+    .where('inviteExpiresAt', '>', now.toISOString())
+    .forUpdate()
     .executeTakeFirst();
+}
+
+const selectMember = (db: Db, key: Partial<MemberKey>) =>
+  db
+    .selectFrom('staffMembers')
+    .select(member)
+    .where((row) => row.and(key));
+
+export function findMember(
+  db: Db,
+  key: MemberKey | { id: string },
+): Promise<StaffMember | undefined> {
+  return selectMember(db, key).executeTakeFirst();
+}
+
+export function lockMember(db: Db, key: MemberKey): Promise<StaffMember | undefined> {
+  return selectMember(db, key).forNoKeyUpdate().executeTakeFirst();
 }
 
 export function updateMember(db: Db, { restaurantId, id }: MemberKey, changes: Updateable<Row>) {

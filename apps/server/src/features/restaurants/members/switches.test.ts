@@ -23,7 +23,7 @@ test.each([
   expect(body).toMatchObject({ ...given, isKitchenUnconfirmed: false });
   await server.anonymous
     .get(`/staff/invites/${body.inviteToken}`)
-    .expect(200, { restaurantName: 'Sample Kitchen', ...given });
+    .expect(200, { restaurantId: shop.id, restaurantName: 'Sample Kitchen', ...given });
   const mail = server.mail.find(({ to }) => to === email)?.body ?? '';
   expect(mail.includes('you see every order')).toBe(given.isKitchen);
   expect(mail.includes('while you carry their order')).toBe(given.isRider);

@@ -1,4 +1,4 @@
-import type { Promotion } from '@food-delivery/contract';
+import type { Deal, Promotion } from '@food-delivery/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../../infra/db/database';
 import { prepare } from '../../../infra/db/prepare';
@@ -14,6 +14,11 @@ export const usesLeft = sql<number | null>`case when max_uses is not null then
 
 /** They go to everyone who sees the restaurant in a list. */
 const DEALS_SHOWN = 50;
+
+const lastDay = sql<string>`to_char(
+  ends_at at time zone (select timezone from restaurants where id = usable.restaurant_id),
+  'YYYY-MM-DD'
+)`;
 
 const usableDeals = prepare(
   (db, { restaurantIds, now }: { restaurantIds: string[]; now: string }) => {
@@ -34,12 +39,17 @@ const usableDeals = prepare(
     return db
       .selectFrom(usable.as('usable'))
       .selectAll()
+      .select(lastDay.as('lastDay'))
       .where('place', '<=', DEALS_SHOWN)
       .orderBy('createdAt', 'desc');
   },
 );
 
 /** The listed promotions that a customer could use now or later, newest first. */
-export function listDeals(db: Db, restaurantIds: string[], now: Date): Promise<Promotion[]> {
+export function listDeals(
+  db: Db,
+  restaurantIds: string[],
+  now: Date,
+): Promise<(Promotion & Deal)[]> {
   return usableDeals.all(db, { restaurantIds, now: now.toISOString() });
 }

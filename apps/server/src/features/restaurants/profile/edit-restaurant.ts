@@ -1,4 +1,12 @@
-import { invalidField, problem, type RestaurantInput, type User } from '@food-delivery/contract';
+import {
+  assertAsSeen,
+  invalidField,
+  problem,
+  type RestaurantChanges,
+  restaurantInput,
+  type RestaurantInput,
+  type User,
+} from '@food-delivery/contract';
 import type { Point } from '@food-delivery/domain';
 import timezoneAt from '@photostructure/tz-lookup';
 import { IANAZone } from 'luxon';
@@ -42,17 +50,21 @@ export async function registerRestaurant(
   return restaurant;
 }
 
-type Changes = Partial<Omit<RestaurantInput, 'posNoticeAccepted'> & { isPaused: boolean }>;
-
-export async function changeRestaurant(tx: Tx, id: string, { isPaused, ...changes }: Changes) {
+export async function changeRestaurant(
+  tx: Tx,
+  id: string,
+  { isPaused, seen, ...changes }: RestaurantChanges,
+) {
   if (isPaused !== undefined) await setPause(tx, id, { isPaused });
   const stored = found(await lockRestaurant(tx.db, id));
+  const phone = changes.phone && normalisePhone(changes.phone, tx.installation);
+  assertAsSeen(restaurantInput, stored, { ...changes, phone, seen });
   // The zone follows the pin, unless the owner has chosen another.
   const followsPin = stored.timezone === timezoneOf(stored);
   const impliedZone = followsPin ? timezoneOf({ ...stored, ...changes }) : stored.timezone;
   return updateRestaurant(tx.db, id, {
     ...changes,
-    phone: changes.phone && normalisePhone(changes.phone, tx.installation),
+    phone,
     timezone: await checkTimezone(tx, changes.timezone ?? impliedZone),
   });
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { MoneyAccount, PaymentAccountsInput, User } from '@food-delivery/contract';
+import {
+  assertAsSeen,
+  type MoneyAccount,
+  paymentAccountsInput,
+  type PaymentAccountsInput,
+  type User,
+} from '@food-delivery/contract';
 import type { PaymentProviderName } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { PaymentProvider } from '../../../infra/payment-provider';
@@ -24,9 +30,10 @@ export async function setPaymentAccounts(
   tx: Tx,
   restaurantId: string,
   owner: User,
-  inputs: PaymentAccountsInput['accounts'],
+  { accounts: inputs, seen }: PaymentAccountsInput,
 ): Promise<RestaurantRow> {
   const { name, paymentAccounts: stored } = found(await lockRestaurant(tx.db, restaurantId));
+  assertAsSeen(paymentAccountsInput, { accounts: stored }, { accounts: inputs, seen });
   // An unchanged account keeps its id, since a customer may be paying to it right now.
   const unclaimed = new Map(stored.map((account) => [describeAccount(account), account.id]));
   const accounts = inputs.map((input) => {

@@ -6,6 +6,7 @@ import {
 import { DAY } from '../../../infra/clock';
 import { found } from '../../../infra/http/found';
 import { implement } from '../../../infra/http/routes';
+import { transactOnce } from '../../../infra/idempotency';
 import { spendTry } from '../../../infra/rate-limit';
 import { transact } from '../../../infra/transaction';
 import { withProof } from '../../people';
@@ -19,10 +20,13 @@ export const restaurantRoutes = implement(restaurantEndpoints, {
   getRestaurant: async ({ params }, services) =>
     viewRestaurant(services, found(await findRestaurant(services.db, params.restaurantId))),
 
-  createRestaurant: ({ caller, body }, services) =>
-    transact(services, async (tx) =>
-      viewRestaurant(tx, await registerRestaurant(tx, caller, body)),
-    ),
+  async createRestaurant({ caller, body, idempotency }, services) {
+    const restaurant = await transactOnce(services, idempotency, {
+      work: (tx) => registerRestaurant(tx, caller, body),
+      recall: async (id) => found(await findRestaurant(services.db, id)),
+    });
+    return viewRestaurant(services, restaurant);
+  },
 
   updateRestaurant: ({ params, body }, services) =>
     transact(services, async (tx) =>
@@ -53,7 +57,7 @@ export const paymentAccountRoutes = implement(paymentAccountEndpoints, {
   async setPaymentAccounts({ caller, params, body }, services) {
     await spendTry(services, ACCOUNT_CHANGES, caller.id);
     return withProof(services, caller, body, async (tx) =>
-      viewPaymentAccounts(await setPaymentAccounts(tx, params.restaurantId, caller, body.accounts)),
+      viewPaymentAccounts(await setPaymentAccounts(tx, params.restaurantId, caller, body)),
     );
   },
 });

@@ -1,4 +1,4 @@
-import type { Promotion, Restaurant } from '@food-delivery/contract';
+import type { Deal, Restaurant } from '@food-delivery/contract';
 import {
   type Availability,
   availabilityAt,
@@ -20,8 +20,8 @@ export function ratingOf({ starTotal, ratingCount }: RestaurantRow): number | nu
 }
 
 /** Of a restaurant's deals, those that have started, and when the clock next changes its storefront. */
-export function timelyPartsOf(row: RestaurantRow, deals: Promotion[], now: Date) {
-  const hasStarted = ({ startsAt }: Promotion) => new Date(startsAt) <= now;
+export function timelyPartsOf(row: RestaurantRow, deals: Deal[], now: Date) {
+  const hasStarted = ({ startsAt }: Deal) => new Date(startsAt) <= now;
   return {
     deals: deals.filter(hasStarted),
     changesAt: earliestOf([

@@ -74,6 +74,7 @@ export interface RestaurantTables {
     startsAt: Timestamp;
     endsAt: Timestamp;
     usedCount: Generated<number>;
+    isPaused: Generated<boolean>;
     createdAt: Timestamp;
   };
 }
