@@ -31,6 +31,9 @@ const server = (engine, otherEngine) => ({
 /** @type {import('jest').Config} */
 export default {
   testTimeout: 60_000,
+  // Any limit makes Jest use a worker even on one core. It can end a worker that a failed test has
+  // left with something open, where it would itself wait for ever.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...node,
