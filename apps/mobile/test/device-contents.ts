@@ -3,7 +3,7 @@ import { storage } from '../src/platform/storage';
 
 export const onDisk = () => JSON.stringify(storage.keys().map((key) => storage.get(key)));
 
-export const inMemory = () =>
+const inMemory = () =>
   JSON.stringify(
     queryClient
       .getQueryCache()

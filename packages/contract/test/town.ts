@@ -102,7 +102,10 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
       });
     }
 
-    async function hire({ isRider = false, isKitchen = !isRider } = {}) {
+    async function hire({
+      isRider = false,
+      isKitchen,
+    }: Partial<Record<'isRider' | 'isKitchen', boolean>> = {}) {
       const person = await signUp('customer', isRider ? 'Sample Rider' : 'Sample Cook');
       const invite = await owner.api.inviteStaff({
         params,

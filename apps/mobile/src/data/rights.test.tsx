@@ -2,12 +2,22 @@ import { screen } from '@testing-library/react-native';
 import { newTown, openApp, openTab, press, restartApp, see, until } from '../../test/app';
 import { device } from '../../test/device';
 import { keptOf, onDisk } from '../../test/device-contents';
+import { PhoneWebSocket } from '../../test/network';
 
 const ADDRESS = '12 Sampaguita Street';
 const DETAILS = ['Sample Customer', ADDRESS, 'Ring twice'];
 
 const tabs = () => screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
 const isSaved = (text: string) => until(() => expect(onDisk()).toContain(text));
+
+class BlockedSocket extends PhoneWebSocket {
+  constructor(url: string) {
+    super(url);
+    this.terminate();
+  }
+}
+
+afterEach(() => void Object.assign(globalThis, { WebSocket: PhoneWebSocket }));
 
 async function scene({ isRider = false } = {}) {
   const town = newTown();
@@ -86,6 +96,18 @@ test('a removal while the app was closed takes effect at its next start', async 
   device.goOnline();
 
   await see('Second Kitchen');
+  await expectNoCustomerLeft();
+});
+
+test('on a network that lets no socket through, a refusal shows that Kitchen has ended', async () => {
+  const { cook, set } = await scene({ isRider: true });
+  Object.assign(globalThis, { WebSocket: BlockedSocket });
+  await openApp(cook);
+  await isSaved(ADDRESS);
+
+  await set({ isKitchen: false });
+
+  await until(() => expect(tabs()).toEqual(['Deliveries', 'More']));
   await expectNoCustomerLeft();
 });
 

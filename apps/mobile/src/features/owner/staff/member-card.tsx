@@ -81,7 +81,7 @@ function MemberSwitch({ member, name }: { member: StaffMember; name: 'isKitchen'
   return (
     <SwitchRow
       label={t(`staff.${name}`)}
-      hint={t(`staff.${name}Hint`)}
+      hint={t(member.isOwner ? 'staff.ownerRidesHint' : `staff.${name}Hint`)}
       isChecked={isPending ? variables[name] === true : member[name]}
       onChange={(isOn) => mutate({ [name]: isOn })}
     />

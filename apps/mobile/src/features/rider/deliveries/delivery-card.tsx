@@ -67,6 +67,8 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: Props) {
           onPress={() => askAbout(order, 'failDelivery')}
         />
       )}
+      {/* On the road the bag is packed, and the cash and the button come first. */}
+      {status === 'out' && <Dishes order={order} />}
     </Card>
   );
 });
@@ -120,9 +122,15 @@ function Door({ order }: Props) {
       </Stack>
       {address?.notes ? <Note text={address.notes} /> : null}
       {note ? <Note title={t('orderRecord.wholeOrder')} text={note} /> : null}
-      <Fact icon={ShoppingBag} tone="default" label={summariseLines(order, t)} />
+      {order.status !== 'out' && <Dishes order={order} />}
     </>
   );
+}
+
+function Dishes({ order }: Props) {
+  const { t } = useTranslation();
+  if (order.lines.length === 0) return null;
+  return <Fact icon={ShoppingBag} tone="default" label={summariseLines(order, t)} />;
 }
 
 /** The customer, or else the kitchen, which has their address. */

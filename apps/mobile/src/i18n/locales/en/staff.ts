@@ -7,6 +7,7 @@ export const staff = {
     'Sees every order and its customer, answers orders, pauses and marks dishes sold out',
   isRider: 'Rider',
   isRiderHint: 'Takes deliveries, and sees a customer only while carrying their order',
+  ownerRidesHint: 'Keeps Deliveries among your tabs',
   noJob: 'With both off, they have only their cash and their account.',
   question: {
     title: 'Does {{name}} need the kitchen?',
