@@ -4,7 +4,14 @@ import { callPhone } from '../platform/call-phone';
 import { showToast } from '../platform/toast';
 import { Button } from '../ui/button';
 
-export function CallButton({ name, phone }: { name: string; phone: string }) {
+interface CallButtonProps {
+  name: string;
+  phone: string;
+  /** For where it is not plain who would answer. */
+  label?: string;
+}
+
+export function CallButton({ name, phone, label }: CallButtonProps) {
   const { t } = useTranslation();
 
   async function call() {
@@ -14,8 +21,8 @@ export function CallButton({ name, phone }: { name: string; phone: string }) {
 
   return (
     <Button
-      label={t('common.call')}
-      aria-label={t('common.callNamed', { name })}
+      label={label ?? t('common.call')}
+      aria-label={label ?? t('common.callNamed', { name })}
       icon={Phone}
       variant="secondary"
       onPress={() => void call()}

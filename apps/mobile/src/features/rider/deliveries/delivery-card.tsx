@@ -135,8 +135,12 @@ function Dishes({ order }: Props) {
 
 /** The customer, or else the kitchen, which has their address. */
 function Contacts({ order }: Props) {
+  const { t } = useTranslation();
   const { addressSnapshot: address, customerName, customerPhone, restaurantSnapshot } = order;
-  if (!address) return restaurantSnapshot.phone ? <CallButton {...restaurantSnapshot} /> : null;
+  if (!address) {
+    const { name, phone } = restaurantSnapshot;
+    return phone ? <CallButton name={name} phone={phone} label={t('rider.callKitchen')} /> : null;
+  }
   return (
     <EvenRow>
       <CallButton name={customerName} phone={customerPhone} />

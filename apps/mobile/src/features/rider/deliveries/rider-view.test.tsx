@@ -87,6 +87,8 @@ test('an order taken with no signal has no address, and is still delivered', asy
 
   await press('Take this order, order 1');
   expect(await see(/Get it from the kitchen before you leave/)).toBeVisible();
+  await press('Call the kitchen');
+  await until(() => expect(device.openedUrls().join()).toMatch(/^tel:.*4567$/));
   await press('Start delivery, order 1');
   await press('Check ID, order 1');
   await see(/^The name hasn’t loaded/);

@@ -7,6 +7,7 @@ export const rider = {
   addressOnceTaken: 'The address shows once you take it.',
   addressComing: 'Getting the address…',
   noAddressYet: 'With no signal, the address can’t load. Get it from the kitchen before you leave.',
+  callKitchen: 'Call the kitchen',
   collect: 'Collect in cash',
   collectNothing: 'Paid. Collect nothing.',
   navigate: 'Navigate',

@@ -11,6 +11,7 @@ export const rider: Translation<typeof english> = {
   addressOnceTaken: 'Lalabas ang address kapag kinuha mo na ito.',
   addressComing: 'Kinukuha ang address…',
   noAddressYet: 'Walang signal, kaya hindi ma-load ang address. Hingin ito sa kusina bago umalis.',
+  callKitchen: 'Tawagan ang kusina',
   collect: 'Sisingiling cash',
   collectNothing: 'Bayad na. Walang sisingilin.',
   navigate: 'Direksyon',
