@@ -5,6 +5,7 @@ export * from './claims';
 export { MAX_STARS, moneyOutcomesOf } from './commands/afterwards';
 export type { BodyOfRoute, CommandRoute, Occasion, StateChanges } from './commands/define-command';
 export { MAX_PREP_MINUTES, prepMinutes, reasonInput } from './commands/kitchen';
+export type { Sight } from './commands/sight';
 export * from './distance';
 export * from './eta';
 export * from './hours';

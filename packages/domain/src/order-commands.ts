@@ -3,6 +3,7 @@ import type { CommandRoute, CommandRule, Occasion, OrderRefusal } from './comman
 import { KITCHEN_COMMANDS } from './commands/kitchen';
 import { PAYMENT_COMMANDS } from './commands/payment';
 import { ROAD_COMMANDS } from './commands/road';
+import type { Sight } from './commands/sight';
 import { type OrderState, stageOf } from './order';
 import type { Actor } from './permissions';
 
@@ -19,7 +20,7 @@ type InputOf<Rule> = Rule extends CommandRule<infer Input> ? Input : never;
 
 export type OrderCommandType = keyof Table;
 export type OrderCommand<Type extends OrderCommandType = OrderCommandType> = {
-  [Each in Type]: { type: Each } & InputOf<Table[Each]>;
+  [Each in Type]: { type: Each; saw?: Sight } & InputOf<Table[Each]>;
 }[Type];
 
 export type RouteOf<Type extends OrderCommandType> = Table[Type]['route'];
@@ -65,5 +66,21 @@ export function refusalOf(
     type === 'deliver' &&
     canCommand(order, 'checkId', occasion.actor);
   if (isIdInTheWay) return 'id-unchecked';
-  return refusal ?? ruleOf(type).refuse?.(order, command, occasion) ?? null;
+  return (
+    refusal ??
+    ruleOf(type).refuse?.(order, command, occasion) ??
+    (isOutdated(order, command) ? 'order-changed' : null)
+  );
+}
+
+/** What a command should carry from the order on its maker's screen. */
+export const sightOf = (order: OrderState, type: OrderCommandType): Sight =>
+  ruleOf(type).dependsOn?.(order) ?? {};
+
+/** Whether something that the command depends on is no longer as its maker saw it. */
+export function isOutdated(order: OrderState, { type, saw = {} }: OrderCommand): boolean {
+  const seen: Record<string, unknown> = saw;
+  return Object.entries(sightOf(order, type)).some(
+    ([fact, now]) => seen[fact] !== undefined && seen[fact] !== now,
+  );
 }

@@ -1,5 +1,5 @@
 import type { Order, ProblemCode } from '@food-delivery/contract';
-import type { RoutedCommand } from '@food-delivery/domain';
+import { type RoutedCommand, sightOf } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
@@ -9,7 +9,7 @@ import { reloadCash } from './cash';
 import { useConnection } from './connection';
 import { catchUpOn } from './fetch-order';
 import { storeOrder } from './order-cache';
-import { type QueuedCommand, replayCommands } from './replay-commands';
+import { isHeld, type QueuedCommand, replayCommands } from './replay-commands';
 import { serverNow } from './server-time';
 import { createUserStore } from './user-store';
 
@@ -39,12 +39,44 @@ const queue = createUserStore('commands', EMPTY, {
 export const usePendingCommands = () => queue.use((state) => state.pending);
 export const useDroppedCommands = () => queue.use((state) => state.dropped);
 
-/** Online or not, a command is stored first and sent second, so the offline path runs every day. */
-export function giveCommand({ id, number }: Order, command: RoutedCommand): void {
+/**
+ * Online or not, a command is stored first and sent second, so the offline path runs every day. It
+ * carries what this order shows, unless it says what was seen earlier. Returns the command's key.
+ */
+export function giveCommand(order: Order, given: RoutedCommand, { holdMs = 0 } = {}): string {
   const queuedAt = serverNow().toISOString();
-  const queued = { key: randomId(), orderId: id, orderNumber: number, command, queuedAt };
+  const queued: QueuedCommand = {
+    key: randomId(),
+    orderId: order.id,
+    orderNumber: order.number,
+    command: { ...given, saw: { at: queuedAt, ...(given.saw ?? sightOf(order, given.type)) } },
+    queuedAt,
+    ...(holdMs > 0 && { hold: { from: Date.now(), to: Date.now() + holdMs } }),
+  };
+  // The step before this one must go first, and so can no longer be undone.
+  endHolds(({ orderId }) => orderId === order.id);
   queue.update(({ pending }) => ({ pending: [...pending, queued] }));
   sendQueuedCommands();
+  return queued.key;
+}
+
+function endHolds(isEnded: (queued: QueuedCommand) => boolean) {
+  if (!queue.read().pending.some((queued) => queued.hold && isEnded(queued))) return;
+  queue.update(({ pending }) => ({
+    pending: pending.map((queued) => (isEnded(queued) ? { ...queued, hold: undefined } : queued)),
+  }));
+}
+
+export function releaseCommand(key: string): void {
+  endHolds((queued) => queued.key === key);
+  sendQueuedCommands();
+}
+
+/** False once its hold has ended, since it may then have reached the server. */
+export function withdrawCommand(key: string): boolean {
+  const held = queue.read().pending.find((queued) => queued.key === key && isHeld(queued));
+  if (held) remove(held);
+  return held !== undefined;
 }
 
 export function dismissDropped(key: string): void {
@@ -61,6 +93,12 @@ function drop(queued: QueuedCommand, code: ProblemCode) {
   const isFollowUp = queue.read().dropped.some(isSameOrder);
   if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
   remove(queued);
+  // Marking out rested on that choice of rider, and would send another one off with the food.
+  if (code === 'order-changed' && queued.command.type === 'assign')
+    queue
+      .read()
+      .pending.filter((later) => isSameOrder(later) && later.command.type === 'dispatch')
+      .forEach(remove);
   catchUpOn(queued.orderId);
   // The server notes the cash of a Delivered that it refuses.
   if (queued.command.type === 'deliver') void reloadCash();

@@ -1,5 +1,11 @@
 import type { Order } from '@food-delivery/contract';
-import { canCommand, changesOf, minutesAfter, USUAL_WAIT_SECONDS } from '@food-delivery/domain';
+import {
+  canCommand,
+  changesOf,
+  isOutdated,
+  minutesAfter,
+  USUAL_WAIT_SECONDS,
+} from '@food-delivery/domain';
 import { useCallback } from 'react';
 import { usePendingCommands } from './command-queue';
 import { useUser } from './session-state';
@@ -20,7 +26,7 @@ export function useWithPending(): (order: Order) => ShownOrder {
         .filter(({ orderId }) => orderId === order.id)
         .reduce<ShownOrder>((shown, { command, queuedAt }) => {
           const actor = actorOf(shown, user);
-          if (!canCommand(shown, command.type, actor)) return shown;
+          if (!canCommand(shown, command.type, actor) || isOutdated(shown, command)) return shown;
           // Only for the moment before the server gives the real deadline.
           const deadline = minutesAfter(queuedAt, USUAL_WAIT_SECONDS / 60).toISOString();
           const changes = changesOf(shown, command, { actor, at: queuedAt, deadline });

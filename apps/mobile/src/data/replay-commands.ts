@@ -16,7 +16,13 @@ export interface QueuedCommand {
   orderNumber: string;
   command: RoutedCommand;
   queuedAt: string;
+  /** While it can be undone: the span, on the device's clock, in which it is not sent. */
+  hold?: { from: number; to: number };
 }
+
+/** A clock that is set back ends the hold too. */
+export const isHeld = ({ hold }: QueuedCommand) =>
+  hold !== undefined && hold.from <= Date.now() && Date.now() < hold.to;
 
 interface Queue {
   list: () => QueuedCommand[];
@@ -29,8 +35,9 @@ interface Queue {
  * reached or is too busy. A command that the server fails on holds up its own order and no other.
  */
 export async function replayCommands(client: CommandClient, queue: Queue): Promise<void> {
-  const heldOrders = new Set<string>();
-  const next = () => queue.list().find(({ orderId }) => !heldOrders.has(orderId));
+  const failedOrders = new Set<string>();
+  const next = () =>
+    queue.list().find((queued) => !isHeld(queued) && !failedOrders.has(queued.orderId));
 
   for (let queued = next(); queued; queued = next()) {
     try {
@@ -38,7 +45,7 @@ export async function replayCommands(client: CommandClient, queue: Queue): Promi
     } catch (error) {
       if (error instanceof Unreachable || isProblem(error, 'overloaded')) return;
       if (isRefusal(error)) queue.onRefused(queued, error);
-      else heldOrders.add(queued.orderId);
+      else failedOrders.add(queued.orderId);
     }
   }
 }

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { showSystemToast, type ToastKind } from './system-toast';
 
 /** How long a toast offers its action. */
-export const UNDO_MS = 6000;
+export const UNDO_MS = 5000;
 
 export interface Toast {
   title: string;

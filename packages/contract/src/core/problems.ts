@@ -20,6 +20,7 @@ const PROBLEMS = {
   'email-taken': [409, 'An account with this email already exists'],
   'changed-meanwhile': [409, 'This has changed since it was read; `current` says how'],
   'order-conflict': [409, 'The order has changed, and this no longer applies'],
+  'order-changed': [409, "The order's rider or promised time is not what you saw"],
   'order-expired': [409, 'The time to accept this order has run out'],
   'rider-taken': [409, 'Another rider has this order'],
   'id-unchecked': [409, 'Say first whether the senior or PWD ID was shown'],

@@ -1,11 +1,17 @@
 import type { AnyObjectSchema, InferType } from 'yup';
 import type { OrderStage, OrderState, OrderStatus } from '../order';
 import type { Actor, ActorRole } from '../permissions';
+import type { Sight } from './sight';
 
 export type StateChanges = Partial<OrderState & { customerPhone: string }>;
 
 export type OrderRefusal =
-  'forbidden' | 'order-conflict' | 'order-expired' | 'rider-taken' | 'id-unchecked';
+  | 'forbidden'
+  | 'order-conflict'
+  | 'order-changed'
+  | 'order-expired'
+  | 'rider-taken'
+  | 'id-unchecked';
 
 /** Who gives a command, and when. Times are ISO 8601. */
 export interface Occasion {
@@ -23,6 +29,8 @@ export interface CommandRule<Input> {
   /** What must also be true of the order, and of who asks, for the command to be offered. */
   when?: (order: OrderState) => boolean;
   mayBeGivenBy?: (actor: Actor, order: OrderState) => boolean;
+  /** The facts on which the decision rests. It is refused if its maker saw others. */
+  dependsOn?: (order: OrderState) => Omit<Sight, 'at'>;
   /** A last check, for what depends on the input or the time. */
   refuse?: (order: OrderState, input: Input, occasion: Occasion) => OrderRefusal | null;
   /** What changes besides the status. */

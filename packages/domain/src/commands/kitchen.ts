@@ -9,6 +9,7 @@ import {
   type OrderState,
 } from '../order';
 import { defineCommand } from './define-command';
+import { decidedAt, saw } from './sight';
 
 export const MAX_PREP_MINUTES = 240;
 export const prepMinutes = integer(1, MAX_PREP_MINUTES);
@@ -23,16 +24,19 @@ export const KITCHEN_COMMANDS = {
       operation: 'acceptOrder',
       path: 'accept',
       summary: 'Accept, with a prep time',
-      body: shape({ prepMinutes }),
+      body: shape({ prepMinutes, saw }),
     },
     from: ['placed'],
     to: 'accepted',
     by: ['kitchen'],
     refuse: (order, _input, { at }) => (isOverdue(order, at) ? 'order-expired' : null),
-    change: (_order, { prepMinutes: minutes }, { at }) => ({
-      prepMinutes: minutes,
-      readyBy: minutesAfter(at, minutes).toISOString(),
-    }),
+    change({ submittedAt }, input, { at }) {
+      const start = decidedAt(input.saw, { from: submittedAt ?? at, to: at });
+      return {
+        prepMinutes: input.prepMinutes,
+        readyBy: minutesAfter(start, input.prepMinutes).toISOString(),
+      };
+    },
   }),
 
   reject: defineCommand({
@@ -67,13 +71,14 @@ export const KITCHEN_COMMANDS = {
       operation: 'delayOrder',
       path: 'delay',
       summary: 'Promise the food for later',
-      body: shape({ minutes: integer(1, 60) }),
+      body: shape({ minutes: integer(1, 60), saw }),
     },
     from: COOKING,
     by: ['kitchen'],
-    change({ readyBy, delayMinutes }, { minutes }, { at }) {
-      // Five more minutes on an order that is late already are five minutes from now.
-      const from = readyBy !== null && readyBy > at ? readyBy : at;
+    dependsOn: ({ delayMinutes }) => ({ delayMinutes }),
+    change({ readyBy, delayMinutes }, { minutes, saw: seen }, { at }) {
+      // Five more minutes on an order that is late already are five minutes from the tap.
+      const from = decidedAt(seen, { from: readyBy ?? at, to: at });
       return {
         readyBy: minutesAfter(from, minutes).toISOString(),
         delayMinutes: delayMinutes + minutes,
@@ -87,11 +92,12 @@ export const KITCHEN_COMMANDS = {
       operation: 'cancelOrder',
       path: 'cancel',
       summary: 'Cancel: the customer before acceptance, or the kitchen after it with a `reason`',
-      body: reasonInput.partial(),
+      body: reasonInput.partial().shape({ saw }),
     },
     from: IN_HAND,
     to: 'cancelled',
     by: ['kitchen'],
+    dependsOn: ({ riderId, status }) => ({ riderId, hasLeft: status === 'out' }),
     change: (_order, { reason }: { reason: string }) => ({
       cancelReason: 'restaurant',
       cancelNote: reason,

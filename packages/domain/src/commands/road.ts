@@ -5,6 +5,7 @@ import { awaitsIdCheck, HANDOVER, IN_HAND, isAtHandover, type OrderState } from 
 import type { Actor } from '../permissions';
 import { defineCommand } from './define-command';
 import { reasonInput } from './kitchen';
+import { saw } from './sight';
 
 const KITCHEN_OR_RIDER = ['kitchen', 'rider'] as const;
 
@@ -28,11 +29,16 @@ export const ROAD_COMMANDS = {
       operation: 'assignOrder',
       path: 'assign',
       summary: 'Give the order to a rider, or take it as one',
-      body: shape({ riderId: id() }),
+      body: shape({ riderId: id(), saw }),
     },
     from: IN_HAND,
     by: KITCHEN_OR_RIDER,
     when: isDelivery,
+    // Food that went out with no rider named is taken from nobody.
+    dependsOn: ({ riderId, status }) => ({
+      riderId,
+      hasLeft: status === 'out' && riderId !== null,
+    }),
     refuse(order, { riderId }: { riderId: string; riderName: string }, { actor }) {
       if (riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
       return actor.roles.includes('kitchen') ? null : 'forbidden';

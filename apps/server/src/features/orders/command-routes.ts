@@ -40,16 +40,16 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
   // One route serves both sides: a customer takes an order back, and a kitchen calls one off.
   callOff: (call, services) =>
     withOrder(call, services, (tx, order, actor) => {
-      const { reason } = call.body;
+      const { reason, saw } = call.body;
       if (!canCommand(order, 'callOff', actor) && !(reason && !actor.roles.includes('customer')))
         return commandOrder(tx, order, { type: 'cancel' }, actor);
       if (!reason) throw invalidField('reason', 'required');
-      return commandOrder(tx, order, { type: 'callOff', reason }, actor);
+      return commandOrder(tx, order, { type: 'callOff', reason, saw }, actor);
     }),
 
   assign: (call, services) =>
     writeOrderOnce(call, services, async (tx) => {
-      const { riderId } = call.body;
+      const { riderId, saw } = call.body;
       // Membership before order, as when someone is removed, so that the two cannot deadlock.
       const rider = await holdMember(tx.db, call.params.orderId, riderId);
       const { order, actor } = await lockAsParty(tx, call);
@@ -57,7 +57,12 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
       const isTaking = riderId === actor.id && actor.roles.includes('rider');
       if (!isTaking && !actor.roles.includes('kitchen')) throw problem('forbidden');
       if (!rider || !canRide(rider)) throw invalidField('riderId', 'unknown');
-      return commandOrder(tx, order, { type: 'assign', riderId, riderName: rider.name }, actor);
+      return commandOrder(
+        tx,
+        order,
+        { type: 'assign', riderId, riderName: rider.name, saw },
+        actor,
+      );
     }),
 
   // A Delivered that comes too late is refused, but the rider still has the customer's money.

@@ -45,6 +45,7 @@ export function NextActions({ order, actions, hasMore = false }: NextActionsProp
   function press(type: Action) {
     if (type === 'accept' || type === 'reject' || type === 'assign' || type === 'checkId')
       askAbout(order, type);
+    else if (type === 'dispatch' && order.riderId === null) askAbout(order, type);
     else if (type === 'confirmClaim' || type === 'refuseClaim') answerClaim(order, type);
     else act(order, { type });
   }

@@ -1,7 +1,6 @@
 import type { Order } from '@food-delivery/contract';
 import { canCommand, isRestaurantsView, kitchenMinutes } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
-import Bike from 'lucide-react-native/icons/bike';
 import { useTranslation } from 'react-i18next';
 import { kitchenQuery } from '../../../data/kitchen';
 import { menuQuery } from '../../../data/menu';
@@ -10,16 +9,14 @@ import { useWithPending } from '../../../data/pending-orders';
 import { useUser } from '../../../data/session-state';
 import { actorOf } from '../../../data/sight';
 import { ridersQuery } from '../../../data/staff';
-import { QueryView } from '../../../shell/query-view';
-import { ListCard } from '../../../ui/list-card';
-import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
 import { IdCheckSheet } from './id-check-sheet';
-import { act, closeOrderSheet, type Question, useOrderSheet } from './order-sheet';
+import { closeOrderSheet, type Question, useOrderSheet } from './order-sheet';
 import { OtherActions } from './other-actions';
 import { OvertakenSheet } from './overtaken-sheet';
 import { ReasonSheet } from './reason-sheet';
+import { RiderSheet } from './rider-sheet';
 import { VoidSheet } from './void-sheet';
 
 const FALLBACK_PREP_MINUTES = 20;
@@ -55,7 +52,8 @@ function OrderSheet({ kind, orderId, number }: Question) {
     case 'accept':
       return <AcceptAsUsual order={order} />;
     case 'assign':
-      return <RiderSheet order={order} />;
+    case 'dispatch':
+      return <RiderSheet order={order} isLeaving={kind === 'dispatch'} />;
     case 'checkId':
       return <IdCheckSheet order={order} />;
     case 'void':
@@ -75,32 +73,4 @@ function AcceptAsUsual({ order }: { order: Order }) {
   const { data: menu } = useQuery({ ...menuQuery(order.restaurantId), refetchOnMount: false });
   const usualMinutes = menu ? kitchenMinutes(menu.restaurant) : FALLBACK_PREP_MINUTES;
   return <AcceptSheet order={order} usualMinutes={usualMinutes} />;
-}
-
-function RiderSheet({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const riders = useQuery(ridersQuery(order.restaurantId));
-  return (
-    <Sheet title={t('board.riderTitle', { number: order.number })} isOpen onClose={closeOrderSheet}>
-      <QueryView query={riders}>
-        {(loaded) => (
-          <ListCard>
-            {[...loaded]
-              .sort((a, b) => Number(a.isOwner) - Number(b.isOwner))
-              .map(({ userId: riderId, name: riderName, isOwner }) => (
-                <ListRow
-                  key={riderId}
-                  icon={Bike}
-                  isCommitting
-                  tone={riderId === order.riderId ? 'success' : 'neutral'}
-                  title={riderName}
-                  subtitle={isOwner ? t('board.owner') : undefined}
-                  onPress={() => act(order, { type: 'assign', riderId, riderName })}
-                />
-              ))}
-          </ListCard>
-        )}
-      </QueryView>
-    </Sheet>
-  );
 }

@@ -1,16 +1,28 @@
 import type { Order } from '@food-delivery/contract';
-import type { RoutedCommand } from '@food-delivery/domain';
+import { type RoutedCommand, type Sight, sightOf } from '@food-delivery/domain';
 import { create } from 'zustand';
 import { giveCommand } from '../../../data/command-queue';
 import { onAccountChange } from '../../../data/session-state';
+import { giveWithUndo } from '../../../data/undo';
+import { i18n } from '../../../i18n';
 
 export type SheetKind =
-  'accept' | 'reject' | 'assign' | 'callOff' | 'failDelivery' | 'void' | 'checkId' | 'more';
+  | 'accept'
+  | 'reject'
+  | 'assign'
+  | 'dispatch'
+  | 'callOff'
+  | 'failDelivery'
+  | 'void'
+  | 'checkId'
+  | 'more';
 
 export interface Question {
   kind: SheetKind;
   orderId: string;
   number: string;
+  /** The order as it was when the question was opened, since the sheet covers later changes. */
+  saw?: Sight;
 }
 
 /** Held apart from the cards, which move and are recycled while a question about one is open. */
@@ -19,12 +31,18 @@ export const useOrderSheet = create<{ open?: Question }>(() => ({}));
 export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined });
 onAccountChange(closeOrderSheet);
 
-export const askAbout = ({ id: orderId, number }: Order, kind: SheetKind) =>
-  useOrderSheet.setState({ open: { kind, orderId, number } });
+export function askAbout(order: Order, kind: SheetKind): void {
+  const saw = kind === 'callOff' ? sightOf(order, kind) : undefined;
+  useOrderSheet.setState({ open: { kind, orderId: order.id, number: order.number, saw } });
+}
 
-export function act(order: Order, command: RoutedCommand): void {
+export function act(order: Order, given: RoutedCommand): void {
+  const command = { ...given, saw: useOrderSheet.getState().open?.saw };
   closeOrderSheet();
-  giveCommand(order, command);
+  const { type } = command;
+  if (type === 'deliver' || type === 'callOff')
+    giveWithUndo(order, command, i18n.t(`board.undoable.${type}`, { number: order.number }));
+  else giveCommand(order, command);
 }
 
 export function answerClaim(order: Order, type: 'confirmClaim' | 'refuseClaim'): void {

@@ -28,7 +28,7 @@ export const board = {
   receiptsInShort: 'Always issue an official receipt or registered invoice.',
   reconnecting: 'Reconnecting…',
   reconnectingMessage:
-    'New orders can’t reach this device. Your changes are saved here and sent in order.',
+    'New orders can’t reach this device. Your steps on orders are saved and sent later.',
 
   soundOff: 'Sound is off, so new orders won’t ring.',
   soundOn: 'Turn on sound',
@@ -87,6 +87,14 @@ export const board = {
     accident: 'A breakdown or accident',
   },
 
+  carrierTitle: 'Who carries order {{number}}?',
+  otherCarrier: 'Someone else',
+  otherCarrierHint: 'No rider will see it. Whoever marks it delivered holds its cash.',
+  undoable: {
+    deliver: 'Order {{number}} is marked as handed over.',
+    callOff: 'Order {{number}} is being cancelled.',
+  },
+  tooLateToUndo: 'That can no longer be undone.',
   riderTitle: 'Rider for order {{number}}',
   owner: 'Owner',
   ringing_one: '{{count}} new order is waiting',

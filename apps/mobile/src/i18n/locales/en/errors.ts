@@ -57,6 +57,7 @@ const problem = {
   'email-taken': 'There is already an account with this email.',
   'changed-meanwhile': 'Not saved, because this has just been changed. Check it and try again.',
   'order-conflict': 'The order had already changed.',
+  'order-changed': 'Its rider or its time had changed meanwhile. Look at the order again.',
   'order-expired': 'The time to accept this order ran out.',
   'rider-taken': 'Another rider has this order.',
   'id-unchecked': 'Check the customer’s ID first.',

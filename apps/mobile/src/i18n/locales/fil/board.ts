@@ -31,7 +31,7 @@ export const board: Translation<typeof english> = {
   receiptsInShort: 'Mag-isyu ng official receipt o rehistradong invoice.',
   reconnecting: 'Kumokonekta ulit…',
   reconnectingMessage:
-    'Hindi makapasok ang mga bagong order sa device na ito. Naka-save dito ang mga binago mo at ipapadala nang sunod-sunod.',
+    'Hindi makapasok ang mga bagong order sa device na ito. Naka-save dito ang mga hakbang sa order at ipapadala mamaya.',
 
   soundOff: 'Naka-off ang tunog, kaya hindi tutunog ang mga bagong order.',
   soundOn: 'I-on ang tunog',
@@ -90,6 +90,14 @@ export const board: Translation<typeof english> = {
     accident: 'Nasiraan o naaksidente',
   },
 
+  carrierTitle: 'Sino ang magdadala ng order {{number}}?',
+  otherCarrier: 'Ibang tao',
+  otherCarrierHint: 'Walang rider na makakakita nito. Nasa magmamarka na naihatid ang cash nito.',
+  undoable: {
+    deliver: 'Minarkahang naibigay ang order {{number}}.',
+    callOff: 'Kinakansela ang order {{number}}.',
+  },
+  tooLateToUndo: 'Hindi na ito mababawi.',
   riderTitle: 'Rider ng order {{number}}',
   owner: 'May-ari',
   ringing_one: '{{count}} bagong order ang naghihintay',

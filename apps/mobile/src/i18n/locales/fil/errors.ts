@@ -59,6 +59,7 @@ export const errors: Translation<typeof english> = {
     'email-taken': 'May account na ang email na ito.',
     'changed-meanwhile': 'Hindi na-save dahil kababago lang nito. Tingnan ito at subukan ulit.',
     'order-conflict': 'Nagbago na pala ang order.',
+    'order-changed': 'Nagbago na ang rider o ang oras nito. Tingnan ulit ang order.',
     'order-expired': 'Naubos na ang oras para tanggapin ang order na ito.',
     'rider-taken': 'Nasa ibang rider na ang order na ito.',
     'id-unchecked': 'I-check muna ang ID ng customer.',
