@@ -40,3 +40,13 @@ export function openKitchen(): void {
   const stop = navigationRef.addListener('state', openIfThere);
   openIfThere();
 }
+
+function openOrderId() {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return route?.name === 'OrderDetail'
+    ? (route.params as RootParams['OrderDetail']).orderId
+    : undefined;
+}
+
+/** The order whose own screen the kitchen has open. */
+export const useOpenOrderId = () => useSyncExternalStore(onRouteChange, openOrderId);

@@ -59,6 +59,21 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
       line(dish.note, 'note'),
   );
 
+  /** What to do at the door or, on a reprint, what was done. */
+  function cashLines() {
+    const cash = cashDue(order);
+    if (isLostSale(order.status)) return [];
+    if (order.closedAt)
+      return cash > 0 ? [amount(t('orderRecord.payment.collected'), cash, 'strong')] : [];
+    return [
+      cash > 0
+        ? amount(t('rider.collect'), cash, 'strong')
+        : line(t('rider.collectNothing'), 'strong'),
+      amount(t('ticket.change'), changeDue(order)),
+      line(awaitsIdCheck(order) ? t('board.action.checkId') : '', 'note'),
+    ];
+  }
+
   const body = [
     section(
       `<h1>${title}</h1>`,
@@ -81,12 +96,8 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
     section(
       ...totalsOf(order, t).map(({ label, value }) => amount(label, value)),
       amount(t('orderRecord.total'), order.total, 'strong'),
-      cashDue(order) > 0
-        ? amount(t('rider.collect'), cashDue(order), 'strong')
-        : line(t('rider.collectNothing'), 'strong'),
-      amount(t('ticket.change'), changeDue(order)),
+      ...cashLines(),
       line(isTestPayment(order) ? t('orderRecord.payment.test') : '', 'note'),
-      line(awaitsIdCheck(order) ? t('board.action.checkId') : '', 'note'),
     ),
     line(t('ticket.notice'), 'centre strong notice'),
   ];

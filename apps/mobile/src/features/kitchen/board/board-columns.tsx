@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
@@ -13,11 +13,10 @@ import { makeStyles } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { useBreakpoint } from '../../../ui/use-breakpoint';
 import { type Board, COLUMNS } from '../../common/order-actions/use-board';
+import { chooseSection, type Section, useChosenSection } from './chosen-section';
 import { NewOrders } from './new-orders';
 import { OrderCard } from './order-card';
 import { SampleOrderButton } from './sample-order-button';
-
-type Section = keyof Board;
 
 const isUrgent = (section: Section, orders: ShownOrder[]) =>
   (section === 'new' || section === 'payments') && orders.length > 0;
@@ -79,7 +78,8 @@ function Segments({ board }: { board: Board }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const columns = useBreakpoint() === 'phone' ? 1 : 3;
-  const [chosen, setChosen] = useState<Section>('new');
+  const { chosen } = useChosenSection();
+  useEffect(() => () => chooseSection('new'), []);
   const sections: Section[] = board.payments.length > 0 ? ['payments', ...COLUMNS] : [...COLUMNS];
   // With no new order to look at, the payment that is ringing takes its place.
   const wanted = chosen === 'new' && board.new.length === 0 ? 'payments' : chosen;
@@ -98,7 +98,7 @@ function Segments({ board }: { board: Board }) {
           label={t('board.columns')}
           options={options}
           value={shown}
-          onChange={setChosen}
+          onChange={chooseSection}
         />
         {shown === 'payments' && (
           <Text variant="heading" headingLevel={2}>

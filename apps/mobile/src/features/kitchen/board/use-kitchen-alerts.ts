@@ -1,13 +1,13 @@
-import type { Order } from '@food-delivery/contract';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startRinging, stopRinging } from '../../../platform/sound';
-import { navigateWhenReady, useScreenName } from '../../../shell/navigation-ref';
+import { navigateWhenReady, useOpenOrderId, useScreenName } from '../../../shell/navigation-ref';
 import { useNow } from '../../../shell/use-now';
 import type { Alert } from '../../common/notifications/alert-bar';
 import { useBoard } from '../../common/order-actions/use-board';
+import { chooseSection } from './chosen-section';
 import { useCancellations } from './use-cancellations';
 
 /** The ringing follows from the board itself, so it stops on every device when the last is answered. */
@@ -16,12 +16,15 @@ export function useKitchenAlerts(): Alert[] {
   const now = useNow(5).toISOString();
   const board = useBoard().data;
 
-  const countWaiting = (orders: Order[] = []) =>
-    orders.filter(({ expiresAt }) => (expiresAt ?? '') > now).length;
-  const [count, claimCount] = [countWaiting(board?.new), countWaiting(board?.payments)];
+  const waiting = [...(board?.new ?? []), ...(board?.payments ?? [])].filter(
+    ({ expiresAt }) => (expiresAt ?? '') > now,
+  );
+  const openOrderId = useOpenOrderId();
+  const unseen = waiting.filter(({ id }) => id !== openOrderId);
+  const count = unseen.filter(({ claim }) => !claim).length;
   const screen = useScreenName();
   const { numbers, dismiss } = useCancellations(board, screen === 'Deliveries');
-  const isRinging = count + claimCount > 0;
+  const isRinging = waiting.length > 0;
 
   useEffect(() => {
     if (!isRinging) return;
@@ -30,16 +33,21 @@ export function useKitchenAlerts(): Alert[] {
   }, [isRinging]);
 
   const alerts: Alert[] = [];
-  if (isRinging && screen !== 'Board' && screen !== 'OrderDetail') {
+  if (unseen.length > 0 && screen !== 'Board') {
     alerts.push({
       kind: 'ringing',
       tone: 'danger',
       icon: BellRing,
       message:
-        count > 0 ? t('board.ringing', { count }) : t('board.claimsRinging', { count: claimCount }),
+        count > 0
+          ? t('board.ringing', { count })
+          : t('board.claimsRinging', { count: unseen.length }),
       action: {
         label: t('board.view'),
-        onPress: () => navigateWhenReady('Kitchen', { screen: 'Board' }),
+        onPress() {
+          chooseSection('new');
+          navigateWhenReady('Kitchen', { screen: 'Board' });
+        },
       },
     });
   }

@@ -4,12 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { confirm } from '../../../ui/confirm';
+import { Text } from '../../../ui/text';
 import { useBlocks } from '../../common/restaurant/use-blocks';
 
-/** Shows only to the owner. */
 export function BlockButton({ order, customerId }: { order: Order; customerId: string }) {
   const { t } = useTranslation();
   const { query, block, unblock } = useBlocks(customerId);
+  if (order.view !== 'owner')
+    return (
+      <Text variant="small" tone="muted">
+        {t('blocks.ownerOnly')}
+      </Text>
+    );
   if (!query.data) return null;
 
   if (query.data.length > 0) {

@@ -2,6 +2,7 @@ import type { Order } from '@food-delivery/contract';
 import { cashDue, changeDue } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../../shell/use-money';
+import { Banner } from '../../../ui/banner';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
@@ -13,6 +14,8 @@ export function CashAtDoor({ order }: { order: Order }) {
   const styles = useStyles();
   const money = useMoney();
   const change = changeDue(order);
+  // With no ID the price rises, past what the customer said that they would have.
+  const short = order.changeFor === null ? 0 : cashDue(order) - order.changeFor;
 
   if (cashDue(order) === 0)
     return (
@@ -30,7 +33,13 @@ export function CashAtDoor({ order }: { order: Order }) {
           {money(cashDue(order))}
         </Text>
       </Stack>
-      {change !== null && (
+      {short > 0 && (
+        <Banner
+          tone="warning"
+          message={t('rider.short', { amount: money(order.changeFor ?? 0), short: money(short) })}
+        />
+      )}
+      {change !== null && short <= 0 && (
         <Row accessible justify="space-between" wraps>
           <Text variant="label" tone="muted">
             {t('orderRecord.changeFor', { amount: money(order.changeFor ?? 0) })}

@@ -4,6 +4,7 @@ export const blocks = {
   message:
     'They can’t order from your restaurant until you unblock them. Orders they have already placed go on.',
   confirm: 'Block',
+  ownerOnly: 'Only the owner can block a customer.',
   isBlocked: 'This customer is blocked.',
   unblock: 'Unblock',
   unblockNamed: 'Unblock {{name}}',

@@ -9,6 +9,7 @@ export const rider = {
   noAddressYet: 'With no signal, the address can’t load. Get it from the kitchen before you leave.',
   callKitchen: 'Call the kitchen',
   collect: 'Collect in cash',
+  short: 'The customer said they would pay with {{amount}}. That is {{short}} short.',
   collectNothing: 'Paid. Collect nothing.',
   navigate: 'Navigate',
   cannotNavigate: 'No maps app could be opened',

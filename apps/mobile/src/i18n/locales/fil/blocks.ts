@@ -7,6 +7,7 @@ export const blocks: Translation<typeof english> = {
   message:
     'Hindi siya makakaorder sa kainan mo hangga’t hindi mo siya ina-unblock. Tuloy pa rin ang mga na-order na niya.',
   confirm: 'I-block',
+  ownerOnly: 'Ang may-ari lang ang puwedeng mag-block ng customer.',
   isBlocked: 'Naka-block ang customer na ito.',
   unblock: 'I-unblock',
   unblockNamed: 'I-unblock si {{name}}',

@@ -13,6 +13,7 @@ export const rider: Translation<typeof english> = {
   noAddressYet: 'Walang signal, kaya hindi ma-load ang address. Hingin ito sa kusina bago umalis.',
   callKitchen: 'Tawagan ang kusina',
   collect: 'Sisingiling cash',
+  short: '{{amount}} ang sinabing ibabayad ng customer. Kulang ito ng {{short}}.',
   collectNothing: 'Bayad na. Walang sisingilin.',
   navigate: 'Direksyon',
   cannotNavigate: 'Walang mabuksang app ng mapa',

@@ -1,0 +1,69 @@
+import { button, card, press, text } from '../support/actions';
+import { expect, test } from '../support/test';
+
+export function queueTests() {
+  test('an offline "Cancel: no rider" is dropped, with a notice, once a rider has left with the food', async ({
+    town,
+    openAs,
+  }) => {
+    const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+    const rider = await shop.hire({ isRider: true });
+    const params = {
+      orderId: (await shop.advance(await shop.order(customer), 'accept', 'ready')).id,
+    };
+    const { page, expectError } = await openAs(shop.owner, 'tablet');
+    await expect(card(page, 'Ready')).toBeVisible();
+    expectError('offline');
+    expectError({ status: 409, path: /cancel$/ });
+    await press(page, 'More for order 1');
+    await press(page, 'Cancel order');
+
+    await page.context().setOffline(true);
+    await press(page, /^No rider/);
+    await press(page, 'Cancel the order');
+    await rider.api.dispatchOrder({ params, idempotencyKey: '' });
+    await page.context().setOffline(false);
+
+    await expect(text(page, /^Its rider or its time had changed/)).toBeVisible({ timeout: 30_000 });
+    await expect(card(page, 'Out')).toBeVisible();
+  });
+
+  test('a Delivered that is undone never reaches the server, and one that is left does', async ({
+    town,
+    openAs,
+  }) => {
+    const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+    const order = await shop.advance(await shop.order(customer), 'accept', 'ready', 'dispatch');
+    const steps = async () =>
+      (await shop.owner.api.listOrderEvents({ params: { orderId: order.id } })).items
+        .map(({ type }) => type)
+        .slice(-2);
+    const { page } = await openAs(shop.owner, 'tablet');
+
+    await press(page, 'Mark delivered, order 1');
+    await press(page, 'Undo');
+    await expect(card(page, 'Out')).toBeVisible();
+    expect(await steps()).toEqual(['ready', 'dispatch']);
+
+    await press(page, 'Mark delivered, order 1');
+    await page.reload();
+    await expect.poll(steps, { timeout: 30_000 }).toEqual(['dispatch', 'deliver']);
+  });
+
+  test("an order's screen tells of another that is ringing, and View opens the New column", async ({
+    town,
+    openAs,
+  }) => {
+    const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+    await shop.advance(await shop.order(customer), 'accept');
+    const { page } = await openAs(await shop.hire(), 'phone');
+    await page.getByRole('tab', { name: /^Preparing/ }).click();
+    await press(page, 'Open order 1');
+    await expect(text(page, 'Only the owner can block a customer.')).toBeVisible();
+
+    await shop.order(customer);
+    await press(page, 'View');
+
+    await expect(button(page, 'Accept, order 2')).toBeVisible();
+  });
+}
