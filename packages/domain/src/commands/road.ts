@@ -33,8 +33,8 @@ export const ROAD_COMMANDS = {
     from: IN_HAND,
     by: KITCHEN_OR_RIDER,
     when: isDelivery,
-    refuse(order, { riderId }: { riderId: string; riderName: string }, { actor }) {
-      if (riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
+    refuse(order, input: { riderId: string; riderName: string }, { actor }) {
+      if (input.riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
       return actor.roles.includes('kitchen') ? null : 'forbidden';
     },
     change: (_order, { riderId, riderName }) => ({ riderId, riderName }),
