@@ -39,8 +39,8 @@ export const ROAD_COMMANDS = {
       riderId,
       hasLeft: status === 'out' && riderId !== null,
     }),
-    refuse(order, { riderId }: { riderId: string; riderName: string }, { actor }) {
-      if (riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
+    refuse(order, input: { riderId: string; riderName: string }, { actor }) {
+      if (input.riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
       return actor.roles.includes('kitchen') ? null : 'forbidden';
     },
     change: (_order, { riderId, riderName }) => ({ riderId, riderName }),
