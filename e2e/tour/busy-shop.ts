@@ -32,9 +32,13 @@ export async function openBusyShop(town: Town) {
     ],
   });
   await shop.addItem({ name: 'Halo-Halo', price: 9500, available: false });
-  await shop.addPromotion({ code: 'BARANGAY-FIESTA-2027', minSpend: 50_000, maxDiscount: 10_000 });
+  const promotion = await shop.addPromotion({
+    code: 'BARANGAY-FIESTA-2027',
+    minSpend: 50_000,
+    maxDiscount: 10_000,
+  });
   await shop.addWallet();
-  return { ...shop, platter };
+  return { ...shop, platter, promotion };
 }
 
 export type BusyShop = Awaited<ReturnType<typeof openBusyShop>>;

@@ -78,6 +78,9 @@ export async function setScene(server: RunningServer) {
   await owner.api.deleteCategory({ params: { ...params, categoryId: category.id }, query: {} });
 
   return {
+    town,
+    customer,
+    rider,
     shop,
     emptyShop,
     orders,
