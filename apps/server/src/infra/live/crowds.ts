@@ -11,9 +11,9 @@ const MAX_WAITING_MESSAGES = 10;
 /** Stands in for messages that were missed or dropped: a listener refetches after it. */
 const GAP = JSON.stringify({ type: 'subscribed', quietMs: 0 });
 
-/** Holds the refetches that one topic causes on an instance to 1,000 menus or 250 lists a second. */
+/** Holds the refetches that one topic causes on an instance to 333 menus or 200 lists a second. */
 const spreadMsOf = (topic: string, listeners: number) =>
-  listeners * (topic === topics.town() || topic === topics.dishes() ? 4 : 1);
+  listeners * (topic === topics.town() || topic === topics.dishes() ? 5 : 3);
 
 /** The listeners of the public topics, who are too many to be told all at once or to ask all at once. */
 export function createCrowds() {
