@@ -100,6 +100,51 @@ function lostReplyTests() {
     const { user } = await town.anonymous.signIn({ body: { email, password: PASSWORD } });
     expect(user.name).toBe('Ana');
   });
+
+  test('a sign-up or an invite at a mistyped address leaves nothing there once it is corrected', async ({
+    town,
+    openApp,
+    openAs,
+  }) => {
+    const { owner, params } = await town.openShop();
+    const email = `${crypto.randomUUID()}@example.test`;
+    const typo = `x${email}`;
+    const [person, inviter] = await Promise.all([openApp('phone'), openAs(owner, 'phone')]);
+    await person.page.goto('/app/sign-up');
+    await fill(person.page, {
+      Name: 'Ana',
+      Phone: '0917 123 4567',
+      Email: typo,
+      Password: PASSWORD,
+    });
+    await inviter.page.goto('/app/kitchen/staff');
+    await press(inviter.page, 'Invite someone');
+    await fill(inviter.page, { Email: `y${email}` });
+    await Promise.all([
+      pressAndLoseReply(person, 'Create account', '/auth/signUp'),
+      pressAndLoseReply(inviter, 'Send invite', '/staff'),
+    ]);
+
+    for (const [who, save] of [
+      [person, 'Create account'],
+      [inviter, 'Send invite'],
+    ] as const) {
+      who.expectError({ status: 422, path: /signUp|staff/ });
+      await fill(who.page, { Email: email });
+      await press(who.page, save);
+    }
+
+    await expect(button(person.page, 'Add an address')).toBeVisible();
+    await expect(text(inviter.page, /^Send this link/)).toBeVisible();
+    const signIn = (address: string) =>
+      town.anonymous.signIn({ body: { email: address, password: PASSWORD } });
+    await signIn(email);
+    await expect(signIn(typo)).rejects.toThrow('wrong-credentials');
+    expect((await owner.api.listStaff({ params })).items).toMatchObject([
+      { isOwner: true },
+      { invitedEmail: email },
+    ]);
+  });
 }
 
 function newerChangeTests() {

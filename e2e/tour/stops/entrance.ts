@@ -54,6 +54,7 @@ export const entranceStops = (({ shop, emptyShop, inviteToken, mail }, t) => {
     ResetLink: [{ who: 'guest', path: '/app/reset/any-token' }],
     Join: [
       { who: 'guest', path: `/app/join/${inviteToken}` },
+      { who: 'owner', state: 'member', path: `/app/join/${inviteToken}` },
       {
         who: 'guest',
         state: 'used',

@@ -1,6 +1,6 @@
 import { restaurantInput, type RestaurantInput } from '@food-delivery/contract';
 import { everyDay } from '@food-delivery/domain';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -12,6 +12,7 @@ import { FieldSpot } from '../../../forms/field-spot';
 import { FormFooter } from '../../../forms/form-footer';
 import type { Tries, TryKeeper } from '../../../forms/use-create-once';
 import { useRecordForm } from '../../../forms/use-record-form';
+import { showToast } from '../../../platform/toast';
 import { openKitchen } from '../../../shell/navigation-ref';
 import { useGoBack } from '../../../shell/use-go-back';
 import { Card } from '../../../ui/card';
@@ -50,10 +51,27 @@ const draftTries: TryKeeper<RestaurantInput> = {
   write: (tries) => draft.update((kept) => ({ ...kept, tries })),
 };
 
+function openNew(restaurantId: string) {
+  chooseWorkplace(restaurantId);
+  draft.update(() => ({ typed: undefined, tries: undefined }));
+  openKitchen();
+}
+
 export function SetupScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Ordering');
-  const { role, phone } = useUser();
+  const { role, phone, memberships } = useUser();
+
+  // Left as it is, such a draft would turn the owner's next restaurant into a correction of this one.
+  const finishIfMade = useEffectEvent(() => {
+    const names = draft.read().tries?.sent.map(({ name }) => name) ?? [];
+    const made = memberships.find((one) => one.isOwner && names.includes(one.restaurantName));
+    if (!made) return;
+    showToast({ kind: 'done', title: t('setup.alreadyMade', { name: made.restaurantName }) });
+    openNew(made.restaurantId);
+  });
+  useEffect(() => finishIfMade(), []);
+
   const form = useRecordForm(restaurantInput, {
     blank: { ...BLANK, phone, ...draft.read().typed },
     async create(body, idempotencyKey) {
@@ -76,10 +94,8 @@ export function SetupScreen() {
   const isOnlyUnticked = Object.keys(form.formState.errors).join() === 'posNoticeAccepted';
 
   const finish = form.saveThen(async ({ id }) => {
-    chooseWorkplace(id);
     await reloadUser();
-    draft.update(() => ({ typed: undefined, tries: undefined }));
-    openKitchen();
+    openNew(id);
   });
 
   return (

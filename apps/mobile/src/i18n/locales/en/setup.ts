@@ -34,6 +34,7 @@ export const setup = {
   specialHours: 'Holidays and special hours',
   specialHoursHint: 'On these dates they replace your weekly hours',
   nightBefore: 'The night before runs into this date: you stay open until {{time}}.',
+  alreadyMade: '{{name}} is set up',
   addSpecialHours: 'Add dates',
   maxCashOrder: 'Largest cash order',
   vat: 'VAT-registered',

@@ -37,6 +37,7 @@ export const setup: Translation<typeof english> = {
   specialHours: 'Mga holiday at espesyal na oras',
   specialHoursHint: 'Sa mga petsang ito, ito ang masusunod sa halip na ang lingguhang oras mo',
   nightBefore: 'Umaabot sa petsang ito ang gabi bago nito: bukas ka pa hanggang {{time}}.',
+  alreadyMade: 'Naka-set up na ang {{name}}',
   addSpecialHours: 'Dagdag petsa',
   maxCashOrder: 'Maximum na cash order',
   vat: 'VAT-registered',
