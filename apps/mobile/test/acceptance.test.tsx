@@ -112,7 +112,6 @@ test('8. a dish that sells out in the cart blocks checkout, and is flagged', asy
 
   const params = { ...shop.params, itemId: shop.item.id };
   await shop.owner.api.setItemAvailability({ params, body: { available: false } });
-  await press(/^Place order/);
 
   expect(
     await within(screen.getByLabelText('Adobo')).findByText('No longer available'),

@@ -53,9 +53,8 @@ test('a restaurant that closed meanwhile blocks the order, says when it opens, a
   await until(async () => expect(await total('₱299.00')).toBeEnabled());
   const opening = DateTime.now().setZone('Asia/Manila').plus({ hours: 3 }).startOf('hour');
   const hours = everyDay([{ open: opening.toFormat('HH:mm'), close: opening.toFormat('HH:30') }]);
-  await shop.owner.api.updateRestaurant({ params: shop.params, body: { hours } });
 
-  await press(/^Place order/);
+  await shop.owner.api.updateRestaurant({ params: shop.params, body: { hours } });
 
   expect(await see(new RegExp(`closed. It opens .*${opening.toFormat('h:mm a')}`))).toBeVisible();
   expect(await total('₱299.00')).toBeDisabled();
@@ -97,6 +96,27 @@ test('a fee that rose is named and not charged, until the customer accepts it', 
   await press(/^Place order/);
   await screen.findByRole('heading', { name: 'Placed' });
   expect(await myOrders()).toMatchObject([{ total: 30_900 }]);
+});
+
+test('a price that rises while the order is being sent is named, and nothing is placed', async () => {
+  const { shop, customer, myOrders } = await scene();
+  await openApp(customer);
+  await checkOut(shop.name);
+  const params = { ...shop.params, itemId: shop.item.id };
+  const phoneFetch = globalThis.fetch;
+  const sends = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+    if (init?.headers?.['idempotency-key'])
+      await shop.owner.api.updateItem({ params, body: { price: 30_000 } });
+    return phoneFetch(url, init);
+  });
+
+  await press(/^Place order/);
+
+  expect(await see('Adobo was ₱250.00 and is now ₱300.00.')).toBeVisible();
+  sends.mockRestore();
+  expect(await see('Your order was not placed')).toBeVisible();
+  expect(await total('₱349.00')).toBeDisabled();
+  expect(await myOrders()).toEqual([]);
 });
 
 test('a senior discount follows its dish through a new note, a removal and an Undo', async () => {

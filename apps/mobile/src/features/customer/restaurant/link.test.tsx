@@ -17,13 +17,7 @@ import { serverUrl } from '../../../platform/server-url';
 
 afterEach(() => chooseLanguage('en'));
 
-test('a link opens the menu for a guest, who signs in at checkout and keeps the cart', async () => {
-  const town = newTown();
-  const [shop, customer] = [await town.openShop({ offersPickup: true }), await town.newCustomer()];
-  await openApp();
-  await see('New here? Create an account');
-
-  device.openLink(`${serverUrl}/r/${shop.slug}?fbclid=1`);
+async function fillCartAndSignIn(customer) {
   await press(/^Adobo/);
   await press(/^Add to cart/);
   await press(/^View cart/);
@@ -31,6 +25,16 @@ test('a link opens the menu for a guest, who signs in at checkout and keeps the 
   await fill('Email', customer.email);
   await fill('Password', PASSWORD);
   await press('Sign in');
+}
+
+test('a link opens the menu for a guest, who signs in at checkout and keeps the cart', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop({ offersPickup: true }), await town.newCustomer()];
+  await openApp();
+  await see('New here? Create an account');
+
+  device.openLink(`${serverUrl}/r/${shop.slug}?fbclid=1`);
+  await fillCartAndSignIn(customer);
   await openTab('Pickup');
   await press(/^Place order ₱250\.00/);
 
@@ -51,13 +55,7 @@ test('a guest is told when their cart takes the place of the one that their acco
   await see('New here? Create an account');
 
   device.openLink(`${serverUrl}/r/${shop.slug}`);
-  await press(/^Adobo/);
-  await press(/^Add to cart/);
-  await press(/^View cart/);
-  await press('I already have an account');
-  await fill('Email', customer.email);
-  await fill('Password', PASSWORD);
-  await press('Sign in');
+  await fillCartAndSignIn(customer);
 
   expect(await see(/^This cart has taken the place of your earlier one/)).toBeVisible();
 });
