@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { FieldError } from '../ui/field-error';
 import { SwitchRow } from '../ui/switch';
+import { FieldSpot } from './field-spot';
 
 interface FormSwitchProps {
   name: string;
@@ -12,6 +13,7 @@ interface FormSwitchProps {
 /** A yes-or-no field of the surrounding form. */
 export function FormSwitch({ name, onChange, ...row }: FormSwitchProps) {
   const { field, fieldState } = useController<Record<string, boolean>>({ name });
+  const { ref } = field;
 
   function change(isChecked: boolean) {
     field.onChange(isChecked);
@@ -21,9 +23,9 @@ export function FormSwitch({ name, onChange, ...row }: FormSwitchProps) {
   }
 
   return (
-    <>
+    <FieldSpot fieldRef={ref}>
       <SwitchRow {...row} isChecked={field.value} onChange={change} />
       <FieldError message={fieldState.error?.message} />
-    </>
+    </FieldSpot>
   );
 }

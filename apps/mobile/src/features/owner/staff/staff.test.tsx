@@ -11,8 +11,12 @@ async function openStaff() {
   return { shop, members: async () => (await shop.owner.api.listStaff(shop)).items };
 }
 
-const flip = async (name: RegExp) =>
-  userEvent.press((await screen.findAllByRole('switch', { name })).at(-1) ?? screen.root);
+/** A switch ignores a press just after it has appeared or changed. */
+async function flip(name: RegExp, place: ReturnType<typeof within> = screen) {
+  const control = (await place.findAllByRole('switch', { name })).at(-1) ?? screen.root;
+  await until(() => expect(control).not.toHaveStyle({ pointerEvents: 'none' }));
+  await userEvent.press(control);
+}
 
 test('an invite to a rider starts with Kitchen off, and one with neither switch is refused', async () => {
   const { members } = await openStaff();
@@ -40,9 +44,9 @@ test("someone who joins appears at once, and their card's switches are saved", a
   await shop.hire();
   const card = within(await screen.findByLabelText('Sample Cook'));
 
-  await userEvent.press(card.getByRole('switch', { name: /^Kitchen/ }));
+  await flip(/^Kitchen/, card);
   await see(/^With both off/);
-  await userEvent.press(card.getByRole('switch', { name: /^Rider/ }));
+  await flip(/^Rider/, card);
 
   await until(async () =>
     expect((await members()).at(-1)).toMatchObject({ isKitchen: false, isRider: true }),
