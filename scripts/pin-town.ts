@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { constants, copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import pg from 'pg';
+import { connect } from '../apps/server/src/infra/db/connect';
 import { startMailServer } from '../apps/server/test/mail-server';
 import { releaseFile } from '../apps/server/test/releases';
 import { runScript } from './lib/run-script';
@@ -24,8 +24,8 @@ async function leaveJobs(server: RunningServer, databaseUrl: string, town: PastT
   const mail = await startMailServer();
   const settings = { PAYMENTS: 'test', PAYMENT_WEBHOOK_TOKEN: 'token', SMTP_URL: mail.url };
   await server.restart({ settings });
-  const database = new pg.Pool({ connectionString: databaseUrl });
-  await database.query(HOLD_JOBS).finally(() => database.end());
+  const { pool, close } = await connect({ databaseUrl, dataDir: server.dataDir });
+  await pool.query(HOLD_JOBS).finally(close);
 
   const asProvider = town.callers.callWith({ 'x-callback-token': settings.PAYMENT_WEBHOOK_TOKEN });
   const pay: Step = async (order) => {

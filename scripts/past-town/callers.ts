@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { PASSWORD } from '../../packages/contract/test/town';
 
 /** A request with an Idempotency-Key, exactly as it was sent, and its outcome. */
-export interface KeyedRequest {
+interface KeyedRequest {
   by: string;
   key: string;
   path: string;

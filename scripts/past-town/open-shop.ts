@@ -1,5 +1,5 @@
-import { ALL_DAY, everyDay } from '@food-delivery/domain';
 import { PASSWORD } from '../../packages/contract/test/town';
+import { ALL_DAY, everyDay } from '../../packages/domain/src';
 import type { Callers } from './callers';
 
 export const SHOP_NAME = 'Sample Kitchen';

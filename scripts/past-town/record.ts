@@ -1,5 +1,5 @@
-import { DateTime } from 'luxon';
 import type { PastTown } from '.';
+import { localDateAt, minutesAfter } from '../../packages/domain/src';
 
 /** Where each order and its money stand. */
 const ORDER_FIELDS = [
@@ -13,8 +13,9 @@ export type TownRecord = Awaited<ReturnType<typeof recordOf>>;
 /** What the town's people hold outside the database, and what the release told them. */
 export async function recordOf({ callers, shop, orders }: PastTown) {
   const { owner, customer } = shop.people;
-  const now = DateTime.now().setZone('Asia/Manila');
-  const days = `from=${now.minus({ days: 1 }).toFormat('yyyy-MM-dd')}&to=${now.toFormat('yyyy-MM-dd')}`;
+  const now = new Date();
+  const dayOf = (hoursAgo: number) => localDateAt(minutesAfter(now, -60 * hoursAgo), 'Asia/Manila');
+  const days = `from=${dayOf(24)}&to=${dayOf(0)}`;
 
   const figures: Record<string, object | string> = {};
   for (const page of [`report?${days}`, `report.csv?${days}`, 'cash', 'handovers'])
