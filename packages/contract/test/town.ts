@@ -30,6 +30,7 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
         method: endpoint.method,
         headers: {
           ...(!endpoint.upload && { 'content-type': 'application/json' }),
+          ...(input.idempotencyKey && { 'idempotency-key': input.idempotencyKey }),
           authorization: `Bearer ${token ?? ''}`,
         },
         body: endpoint.upload ? (input.body as FormData) : JSON.stringify(input.body),
