@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   addToCart,
   button,
@@ -9,18 +8,11 @@ import {
   press,
   signIn,
   text,
+  whenKeptForOffline,
 } from './support/actions';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
-
-const whenKeptForOffline = (page: Page, words: string) =>
-  expect
-    .poll(
-      () => page.evaluate(`navigator.serviceWorker.controller && localStorage['query-cache']`),
-      { timeout: 30_000 },
-    )
-    .toEqual(expect.stringContaining(words));
 
 test('the app reopens with no network, shows what it last loaded, and holds checkout', async ({
   town,

@@ -72,3 +72,11 @@ export const notificationsShown = (page: Page) =>
   page.evaluate<string[]>(
     'navigator.serviceWorker.ready.then((worker) => worker.getNotifications()).then((all) => all.map(({ title }) => title))',
   );
+
+export const whenKeptForOffline = (page: Page, words: string) =>
+  expect
+    .poll(
+      () => page.evaluate(`navigator.serviceWorker.controller && localStorage['query-cache']`),
+      { timeout: 30_000 },
+    )
+    .toEqual(expect.stringContaining(words));

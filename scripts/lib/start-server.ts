@@ -23,7 +23,7 @@ interface StartOptions extends Pick<ServerOptions, 'settings' | 'cli'> {
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
-const BUILT_CLI = path.join(ROOT, 'dist/cli.mjs');
+export const BUILT_CLI = path.join(ROOT, 'dist/cli.mjs');
 const POLL_MS = 20;
 const MAX_POLLS = 6_000;
 
