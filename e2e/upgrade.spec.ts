@@ -57,6 +57,17 @@ async function isOfferedInstead(page: Page, stillOn = 'one') {
   expect(await buildOf(page)).toBe(stillOn);
 }
 
+/** Playwright's own scripts count as a touch, and its browser lets any page play. */
+const silenceAfterReload = (page: Page) =>
+  page.addInitScript(`
+    Object.defineProperty(navigator.userActivation, 'hasBeenActive', { value: false });
+    let isTouched = false;
+    addEventListener('pointerdown', () => (isTouched = true), true);
+    const playFreely = HTMLMediaElement.prototype.play;
+    HTMLMediaElement.prototype.play = function () {
+      return isTouched ? playFreely.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
+    };`);
+
 const comeToFront = (page: Page) =>
   page.evaluate(`document.dispatchEvent(new Event('visibilitychange'))`);
 
@@ -142,20 +153,33 @@ test("a kitchen's tab goes on ringing, is offered the update, and then says that
   await shop.order(await town.newCustomer());
   await leaveUntil(page, () => isRinging(page));
 
-  // Playwright's own scripts count as a touch, and its browser lets any page play.
-  await page.addInitScript(`
-    Object.defineProperty(navigator.userActivation, 'hasBeenActive', { value: false });
-    let isTouched = false;
-    addEventListener('pointerdown', () => (isTouched = true), true);
-    const playFreely = HTMLMediaElement.prototype.play;
-    HTMLMediaElement.prototype.play = function () {
-      return isTouched ? playFreely.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
-    };`);
+  await silenceAfterReload(page);
   await press(page, 'Update');
   await expect.poll(() => buildOf(page)).toBe('two');
   await expect(text(page, SOUND_OFF)).toBeVisible();
   await press(page, 'Turn on sound');
   await expect.poll(() => isRinging(page)).toBe(true);
+});
+
+test("a rider's tab is never reloaded for them, and says that it is silent after Update", async ({
+  town,
+  openAs,
+  install,
+}) => {
+  const shop = await town.openShop();
+  const rider = await shop.hire({ isRider: true });
+  const page = await withClock(await openAs(rider, 'phone', NO_WORKER));
+  await openTab(page, 'More');
+  await press(page, 'Order food');
+  await install('two');
+  await comeToFront(page);
+
+  await isOfferedInstead(page);
+  await silenceAfterReload(page);
+  await press(page, 'Update');
+
+  await expect(text(page, SOUND_OFF)).toBeVisible();
+  expect(await buildOf(page)).toBe('two');
 });
 
 test('servers that disagree about the build do not keep a tab reloading', async ({

@@ -14,6 +14,9 @@ function usePlacesWhere(isWanted: (membership: Membership) => boolean): Membersh
   return useSession(useShallow(({ user }) => user?.memberships.filter(isWanted) ?? []));
 }
 
+/** Whether the person works anywhere, in a kitchen or on the road. */
+export const useIsMember = () => useSession(({ user }) => Boolean(user?.memberships.length));
+
 export const useKitchens = () => usePlacesWhere(({ isKitchen }) => isKitchen);
 
 /** Where the person can be given a delivery. Deliveries shows them all at once. */

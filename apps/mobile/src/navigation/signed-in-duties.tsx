@@ -1,4 +1,4 @@
-import { useUser } from '../data/session-state';
+import { useIsMember } from '../data/workplace';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
 import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
 import { useCheckoutRecovery } from '../features/customer/checkout/use-checkout-recovery';
@@ -12,7 +12,7 @@ const WorkDuties = kitchen.component('WorkDuties', AlarmBanner);
 export function SignedInDuties() {
   useOrderNotifications();
   useCheckoutRecovery((orderId) => navigateWhenReady('Tracking', { orderId }));
-  const isMember = useUser().memberships.length > 0;
+  const isMember = useIsMember();
 
   return (
     <>

@@ -3,7 +3,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWorkplaceIfAny } from '../data/workplace';
+import { useIsMember, useKitchens } from '../data/workplace';
 import { cart } from '../features/common/cart/cart';
 import { confirmDiscarding } from '../forms/use-leave-guard';
 import { hasMovedHere } from '../platform/builds';
@@ -43,12 +43,13 @@ async function update() {
 export function UpdateNotice() {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const workplace = useWorkplaceIfAny();
-  const { isOverdue } = useNewBuild(() => !workplace && isAtRest());
+  const isMember = useIsMember();
+  const isKitchen = useKitchens().length > 0;
+  const { isOverdue } = useNewBuild(() => !isMember && isAtRest());
   const isMuted = useSyncExternalStore(onSoundBlockedChange, isSoundBlocked);
   // The board says so itself.
   const isOffBoard = (useScreenName() ?? 'Board') !== 'Board';
-  const wasSilenced = workplace !== undefined && isMuted && isOffBoard && hasMovedHere();
+  const wasSilenced = isMember && isMuted && isOffBoard && hasMovedHere();
   if (!isOverdue && !wasSilenced) return null;
 
   return (
@@ -57,7 +58,7 @@ export function UpdateNotice() {
         <Banner
           tone="danger"
           icon={VolumeOff}
-          message={t('board.soundOff')}
+          message={t(isKitchen ? 'board.soundOff' : 'rider.soundOff')}
           action={{ label: t('board.soundOn'), onPress: unblockSound }}
         />
       ) : (

@@ -73,3 +73,16 @@ test('a kitchen whose app is too old hears it, stays signed in and keeps its que
   await press('Retry');
   await until(async () => expect(await status()).toBe('ready'));
 });
+
+test('a rider with no kitchen hears that their app is too old', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  await shop.advance(await shop.order(customer), 'accept', 'ready');
+  await openApp(await shop.hire({ isRider: true }));
+  beTooOldFrom(/\/assign$/);
+
+  await press('Take this order, order 1');
+
+  await see(TOLD);
+  await until(() => expect(device.chimes()).toBe(1));
+});

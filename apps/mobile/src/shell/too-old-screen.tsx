@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../data/api';
 import { checkConnection } from '../data/connection';
-import { useWorkplaceIfAny } from '../data/workplace';
+import { useIsMember, useKitchens } from '../data/workplace';
 import { playOnce } from '../platform/sound';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
@@ -17,12 +17,13 @@ const ASK_AGAIN_MS = 30_000;
 export function TooOldScreen() {
   const { t } = useTranslation();
   const { isAvailable } = useNewBuild(() => true);
-  const isKitchen = useWorkplaceIfAny()?.isKitchen;
+  const isMember = useIsMember();
+  const isKitchen = useKitchens().length > 0;
 
   // No order or delivery will be announced here, and whoever waits for one may not be looking.
   useEffect(() => {
-    if (isKitchen !== undefined) playOnce(isKitchen ? 'ring' : 'notice');
-  }, [isKitchen]);
+    if (isMember) playOnce(isKitchen ? 'ring' : 'notice');
+  }, [isMember, isKitchen]);
 
   useEffect(() => {
     const timer = setInterval(checkConnection, ASK_AGAIN_MS);

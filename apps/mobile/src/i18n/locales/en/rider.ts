@@ -22,6 +22,7 @@ export const rider = {
     'Location is turned off, so the customer can’t see you on the map. You can still deliver.',
   unavailable:
     'Your location can’t be found, so the customer can’t see you on the map. You can still deliver.',
+  soundOff: 'Sound is off, so you won’t hear news of your deliveries.',
   noticeTitle: 'Delivering an order',
   couldNotDeliver: 'Couldn’t deliver',
   places: 'Where you work',

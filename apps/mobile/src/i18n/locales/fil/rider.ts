@@ -26,6 +26,7 @@ export const rider: Translation<typeof english> = {
     'Naka-off ang lokasyon, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
   unavailable:
     'Hindi makita ang lokasyon mo, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
+  soundOff: 'Naka-off ang tunog, kaya hindi mo maririnig ang abiso sa mga delivery mo.',
   noticeTitle: 'Naghahatid ng order',
   couldNotDeliver: 'Hindi naihatid',
   places: 'Mga pinapasukan mo',
