@@ -74,6 +74,16 @@ test("at an equal version the server's view replaces the one that was kept", () 
   expect(queryClient.getQueryData(board)).toEqual([]);
 });
 
+test("once Kitchen is switched on, the board's copy is found before the rider's of the same version", () => {
+  workAs(false);
+  storeOrder(carried(4));
+
+  workAs(true);
+  queryClient.setQueryData(board, [carried(4, { view: 'kitchen' })]);
+
+  expect(findOrder('a')?.view).toBe('kitchen');
+});
+
 test('a reply that was on its way when Kitchen was switched off is cut down', async () => {
   const items = [carried(4, { view: 'kitchen', receiptNumber: '12' }), order('b', 1)];
   const loading = withLaterNews(Promise.resolve({ items }), isMyDelivery);

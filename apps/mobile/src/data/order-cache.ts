@@ -13,7 +13,7 @@ import {
 } from './order-lists';
 import { discardQueries, queryClient, refetchAfresh } from './query-client';
 import { onAccountChange } from './session-state';
-import { asSeenNow, type Belongs, isMine, isMyDelivery, isOnBoardOf } from './sight';
+import { asSeenNow, type Belongs, isMine, isMyDelivery, isNarrower, isOnBoardOf } from './sight';
 
 /** Every place where the device keeps an order. Screens hold an order's id, and never a copy. */
 export const orderKeys = {
@@ -45,11 +45,15 @@ export const cachedOrders = () => [
   ...loaded<Order>(SINGLES).map(({ data }) => data),
 ];
 
+/** A right that is switched on widens the view of an order and leaves its version as it was. */
+const tellsMore = (order: Order, than: Order) =>
+  order.version === than.version ? isNarrower(than.view, order.view) : order.version > than.version;
+
 /** The latest copy of an order that the device has. */
 export function findOrder(orderId: string): Order | undefined {
   return listedOrders().reduce(
     (latest, order) =>
-      order.id === orderId && order.version > (latest?.version ?? 0) ? order : latest,
+      order.id === orderId && (!latest || tellsMore(order, latest)) ? order : latest,
     queryClient.getQueryData<Order>(orderKeys.one(orderId)),
   );
 }

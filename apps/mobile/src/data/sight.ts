@@ -9,6 +9,7 @@ import {
   isRestaurantsView,
   ORDER_VIEWS,
   orderAs,
+  type OrderView,
   viewFor,
 } from '@food-delivery/domain';
 import { currentUserId, useSession } from './session-state';
@@ -16,6 +17,9 @@ import { currentUserId, useSession } from './session-state';
 export function actorOf(order: Order, user: User): Actor {
   return actorIn(order, user, membershipOf(user, order.restaurantId));
 }
+
+export const isNarrower = (view: OrderView, than: OrderView) =>
+  ORDER_VIEWS.indexOf(view) > ORDER_VIEWS.indexOf(than);
 
 /**
  * A copy cut down to what the person's present rights allow, by the server's own rule, or nothing.
@@ -25,8 +29,7 @@ export function asSeenNow(order: Order): Order | undefined {
   const { user } = useSession.getState();
   const view = user && viewFor(order, actorOf(order, user));
   if (!view) return undefined;
-  const isNarrower = ORDER_VIEWS.indexOf(view) > ORDER_VIEWS.indexOf(order.view);
-  return isNarrower ? { ...order, ...orderAs(view, order) } : order;
+  return isNarrower(view, order.view) ? { ...order, ...orderAs(view, order) } : order;
 }
 
 /** Whether an order has a place in one of the person's lists. */
