@@ -24,7 +24,9 @@ const newsOf = (kind: DeliveryNews['kind'], order: Order): DeliveryNews => ({
 export function newsBetween(before: Delivery[], after: Delivery[], userId: string): DeliveryNews[] {
   const isOwn = (order: Order) => isCarriedBy(userId, order);
   const wasOwn = (id: string) =>
-    before.some(({ stored, shown }) => stored.id === id && (isOwn(stored) || isOwn(shown)));
+    before.some(
+      ({ stored, shown }) => stored.id === id && (isOwn(stored) || shown.riderId === userId),
+    );
   const own = after.map(({ stored }) => stored).filter(isOwn);
 
   const departures = before.flatMap(({ stored, shown }) => {

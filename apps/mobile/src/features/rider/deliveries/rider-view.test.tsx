@@ -101,6 +101,7 @@ test('an order taken with no signal has no address, and is still delivered', asy
     status: 'delivered',
     riderId: rider.id,
   });
+  expect(device.chimes()).toBe(0);
 });
 
 test('a rider hears of an order that is given, taken away or cancelled, and keeps nothing of it', async () => {
@@ -132,6 +133,23 @@ test('a rider hears of an order that is given, taken away or cancelled, and keep
       'Order 1 is no longer yours to deliver',
     ),
   );
+});
+
+test('word that an order was taken away goes when its rider takes it again', async () => {
+  const { shop, rider, ready, give } = await scene();
+  const other = await shop.hire({ isRider: true });
+  const order = await ready();
+  await give(order, rider.id);
+  await openApp(rider);
+  await see(ADDRESS);
+  await give(order, other.id);
+  await see('Order 1 is no longer yours to deliver.');
+  await shop.owner.api.removeStaff({ params: { ...shop.params, staffId: other.staffId } });
+
+  await press('Take this order, order 1');
+
+  await see(ADDRESS);
+  expect(screen.queryByText('Order 1 is no longer yours to deliver.')).toBeNull();
 });
 
 test('what became of their orders while the signal was gone is told on its return', async () => {

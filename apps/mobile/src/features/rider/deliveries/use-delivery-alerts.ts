@@ -9,7 +9,7 @@ import { playOnce } from '../../../platform/sound';
 import { navigateWhenReady } from '../../../shell/navigation-ref';
 import type { Alert } from '../../common/notifications/alert-bar';
 import { type DeliveryNews, newsBetween } from './delivery-news';
-import { useQueuedDeliveries } from './use-deliveries';
+import { type Delivery, useQueuedDeliveries } from './use-deliveries';
 
 const LOOKS = {
   cancelled: { tone: 'danger', icon: CircleX, words: 'board.cancelledNews' },
@@ -25,6 +25,15 @@ function add(fresh: DeliveryNews[]) {
   const isCurrent = (item: DeliveryNews) => !fresh.some(({ orderId }) => orderId === item.orderId);
   useUnread.setState(({ news }) => ({ news: [...news.filter(isCurrent), ...fresh] }));
   playOnce(fresh.every(({ kind }) => kind === 'assigned') ? 'notice' : 'cancelled');
+}
+
+/** Word that an order was taken away is wrong once its rider has taken it again. */
+function dropOutdated(deliveries: Delivery[], userId: string) {
+  const isOutdated = ({ kind, orderId }: DeliveryNews) =>
+    kind === 'withdrawn' &&
+    deliveries.some(({ shown }) => shown.id === orderId && isCarriedBy(userId, shown));
+  const { news } = useUnread.getState();
+  if (news.some(isOutdated)) useUnread.setState({ news: news.filter((item) => !isOutdated(item)) });
 }
 
 function heed(kind: DeliveryNews['kind']) {
@@ -43,6 +52,7 @@ export function useDeliveryAlerts(): Alert[] {
     const fresh = seen.current && deliveries ? newsBetween(seen.current, deliveries, userId) : [];
     seen.current = deliveries;
     if (fresh.length > 0) add(fresh);
+    dropOutdated(deliveries ?? [], userId);
   }, [deliveries, userId]);
   useEffect(() => () => useUnread.setState({ news: [] }), []);
 
