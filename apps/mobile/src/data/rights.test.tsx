@@ -3,6 +3,7 @@ import { newTown, openApp, openTab, press, restartApp, see, until } from '../../
 import { device } from '../../test/device';
 import { keptOf, onDisk } from '../../test/device-contents';
 import { PhoneWebSocket } from '../../test/network';
+import { useSession } from './session-state';
 
 const ADDRESS = '12 Sampaguita Street';
 const DETAILS = ['Sample Customer', ADDRESS, 'Ring twice'];
@@ -132,6 +133,26 @@ test('Kitchen goes off and on again in mid-ride, and the delivery stays', async 
   await until(() => expect(device.isRinging()).toBe(true));
   await openTab(/^Orders/);
   expect(await see('Ring twice')).toBeVisible();
+});
+
+test('Kitchen being switched on at another restaurant leaves the board that is ringing', async () => {
+  const town = newTown();
+  const [first, second] = [await town.openShop(), await town.openShop({ name: 'Second Kitchen' })];
+  const member = await first.hire({ isRider: true });
+  const body = { email: member.email, isRider: false };
+  await member.api.joinStaff({
+    body: await second.owner.api.inviteStaff({ params: second.params, body }),
+  });
+  await second.order(await town.newCustomer());
+  await openApp(member);
+  await until(() => expect(device.isRinging()).toBe(true));
+
+  const params = { ...first.params, staffId: member.staffId };
+  await first.owner.api.updateStaff({ params, body: { isKitchen: true } });
+  await until(() => expect(useSession.getState().user?.memberships[0]?.isKitchen).toBe(true));
+
+  expect(await see('Second Kitchen')).toBeVisible();
+  expect(device.isRinging()).toBe(true);
 });
 
 test('with both switches off, only cash and the account are left', async () => {

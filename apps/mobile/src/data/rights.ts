@@ -3,6 +3,7 @@ import { narrowOrders, orderKeys } from './order-cache';
 import { discardQueries, queryClient, refetchAfresh, rewriteSavedCache } from './query-client';
 import { reloadUser } from './session';
 import { useSession } from './session-state';
+import { keepWorkplace } from './workplace';
 
 const RIGHTS = ['isOwner', 'isKitchen', 'isRider'] as const;
 
@@ -22,6 +23,7 @@ function placesWithMore(user: User, other: User): string[] {
 function followRights(before: User, after: User) {
   const lost = placesWithMore(before, after);
   if (lost.length + placesWithMore(after, before).length === 0) return;
+  keepWorkplace(before, after);
   discardQueries({ predicate: ({ queryKey }) => lost.some((id) => queryKey.includes(id)) });
   narrowOrders();
   if (lost.length > 0) rewriteSavedCache();
