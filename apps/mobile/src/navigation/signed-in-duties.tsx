@@ -1,4 +1,4 @@
-import { useUser } from '../data/session-state';
+import { useIsMember } from '../data/workplace';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
 import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
 import { useCheckoutRecovery } from '../features/customer/checkout/use-checkout-recovery';
@@ -15,7 +15,7 @@ export function SignedInDuties() {
     onPlaced: (orderId) => navigateWhenReady('Tracking', { orderId }),
     onRefused: () => navigateWhenReady('Checkout', undefined),
   });
-  const isMember = useUser().memberships.length > 0;
+  const isMember = useIsMember();
 
   return (
     <>
