@@ -2,7 +2,7 @@ export const join = {
   title: 'Join {{name}}',
   isKitchen: 'You see every order and its customer, answer orders, pause and mark dishes sold out.',
   isRider:
-    'You take deliveries, and see a customer only while you carry their order. Your location is shared while you ride.',
+    'You take deliveries, and see a customer’s name, phone and address while you carry their order. Your location is shared while you ride.',
   signedOut: 'Continue with the email address that the invite was sent to.',
   signedIn: 'You are signed in as {{email}}.',
   spentTitle: 'This link no longer works',

@@ -6,7 +6,7 @@ export const staff = {
   isKitchenHint:
     'Sees every order and its customer, answers orders, pauses and marks dishes sold out',
   isRider: 'Rider',
-  isRiderHint: 'Takes deliveries, and sees a customer only while carrying their order',
+  isRiderHint: 'Takes deliveries. Without Kitchen, sees a customer only while carrying their order',
   ownerRidesHint: 'Keeps Deliveries among your tabs',
   noJob: 'With both off, they have only their cash and their account.',
   question: {

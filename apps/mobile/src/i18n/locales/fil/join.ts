@@ -6,7 +6,7 @@ export const join: Translation<typeof english> = {
   isKitchen:
     'Kita mo ang lahat ng order at customer, at puwede kang sumagot ng order, mag-pause at magmarka ng ubos na.',
   isRider:
-    'Maghahatid ka, at kita mo lang ang customer habang dala mo ang order niya. Ibinabahagi ang lokasyon mo habang nasa biyahe.',
+    'Maghahatid ka, at kita mo ang pangalan, numero at address ng customer habang dala mo ang order niya. Ibinabahagi ang lokasyon mo habang nasa biyahe.',
   signedOut: 'Magpatuloy gamit ang email na pinadalhan ng invite.',
   signedIn: 'Naka-sign in ka bilang {{email}}.',
   spentTitle: 'Hindi na gumagana ang link na ito',

@@ -9,7 +9,7 @@ export const staff: Translation<typeof english> = {
   isKitchenHint:
     'Kita ang lahat ng order at customer, sumasagot ng order, nagpa-pause at nagmamarka ng ubos na',
   isRider: 'Rider',
-  isRiderHint: 'Naghahatid, at kita lang ang customer habang dala ang order nito',
+  isRiderHint: 'Naghahatid. Kung walang Kusina, kita lang ang customer habang dala ang order nito',
   ownerRidesHint: 'Laging makikita ang Delivery sa mga tab mo',
   noJob: 'Kapag parehong naka-off, cash at account lang niya ang mabubuksan niya.',
   question: {
