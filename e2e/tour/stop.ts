@@ -16,7 +16,7 @@ export type ScreenName =
 
 export type Visitor = 'guest' | keyof Scene['people'];
 
-type Step = (page: Page) => Promise<unknown>;
+export type Step = (page: Page) => Promise<unknown>;
 
 export interface Stop {
   who: Visitor;

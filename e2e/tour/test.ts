@@ -7,7 +7,7 @@ import { type Device, expect, type Person, test as base } from '../support/test'
 import { breakServer, mendServer } from './failing-server';
 import { type Scene, setScene, TOUR_SERVER } from './scene';
 import { watchActivity } from './settle';
-import type { Leg, Stop, Visitor } from './stop';
+import type { Leg, Step, Stop, Visitor } from './stop';
 
 i18n.addResourceBundle('fil', 'translation', fil);
 
@@ -15,6 +15,8 @@ export interface Sight extends Person {
   /** Such as "board", "board-accept" or "tracking-out". */
   name: string;
   settle: () => Promise<void>;
+  /** Comes back to this sight by a reload, with this in the browser's storage. */
+  reopen: (stored: Record<string, string>) => Promise<void>;
 }
 
 interface Walk {
@@ -38,8 +40,11 @@ const nameOf = (...parts: (string | undefined)[]) =>
     .replace(/(?<=[a-z])[A-Z]/g, '-$&')
     .toLowerCase();
 
+const BLANK_PAGE = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' };
+const SHEETS = '[aria-modal=true]';
+
 async function closeSheets(page: Page) {
-  const sheets = page.locator('[aria-modal=true]');
+  const sheets = page.locator(SHEETS);
   await expect(async () => {
     if ((await sheets.count()) > 0) await page.keyboard.press('Escape');
     await expect(sheets).toHaveCount(0, { timeout: 1000 });
@@ -76,11 +81,25 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           return { ...person, settle: watchActivity(page) };
         }
 
-        async function visit(visitor: Omit<Sight, 'name'>, screen: string, stop: Stop) {
+        async function visit(visitor: Omit<Sight, 'name' | 'reopen'>, screen: string, stop: Stop) {
           const { page, settle } = visitor;
+          /** The views so far that stay when sheets are closed, such as a column of the board, and the last. */
+          const steps: Step[] = [];
+          async function reopen(stored: Record<string, string>) {
+            // From a page without the app, which would write to the storage as it closes.
+            await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
+            await page.goto('/blank');
+            await page.evaluate((items) => {
+              localStorage.clear();
+              Object.assign(localStorage, items);
+            }, stored);
+            await page.goto(stop.path);
+            for (const step of [settle, ...steps.flatMap((open) => [open, settle])])
+              await step(page);
+          }
           async function see(view?: string) {
             await settle();
-            await look({ ...visitor, name: nameOf(screen, stop.state, view) });
+            await look({ ...visitor, reopen, name: nameOf(screen, stop.state, view) });
           }
 
           if (stop.refusal) visitor.expectError(stop.refusal);
@@ -94,7 +113,9 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           await expect(page, `${screen} is at its URL`).toHaveURL(stop.path);
           for (const [view, open] of Object.entries(isBrief ? {} : (stop.views ?? {}))) {
             await open(page);
+            steps.push(open);
             await see(view);
+            if ((await page.locator(SHEETS).count()) > 0) steps.pop();
             await closeSheets(page);
           }
         }
