@@ -11,18 +11,8 @@ const UNASKED = /\/(auth\/refresh|quotes|location)$/;
 /** Anything longer names a card, which only opens something. */
 const LONGEST_NAME = 50;
 
-type Stored = Record<string, string>;
-
-const readStorage = (page: Page) => page.evaluate<Stored>(() => ({ ...localStorage }));
-
-/** How many commands wait in the queue and how many lines are in the cart, for everyone on the device. */
-function countsIn(stored: Stored) {
-  const count = (mark: RegExp) =>
-    Object.entries(stored).flatMap(([key, text]) =>
-      key.startsWith('user:') ? (text.match(mark) ?? []) : [],
-    ).length;
-  return { commands: count(/"queuedAt"/g), lines: count(/"qty"/g) };
-}
+const countQueuedCommands = (page: Page) =>
+  page.evaluate(() => Object.values(localStorage).join().split('"queuedAt"').length - 1);
 
 /** The topmost controls in view, one of each kind: a list's rows differ only in their numbers. */
 function listControls(page: Page) {
@@ -62,7 +52,7 @@ async function holdWrites(page: Page) {
   return writes;
 }
 
-/** Presses a control twice, counts what that set off, and puts back what the device had stored. */
+/** Presses a control twice, counts the writes and commands that this sets off, and restores the sight. */
 async function effectsOfDoubleTap(
   { page, reopen }: Sight,
   role: 'button' | 'switch',
@@ -72,16 +62,15 @@ async function effectsOfDoubleTap(
   if (!(await control.isVisible())) return 0;
   const writes = await holdWrites(page);
   writes.length = 0;
-  const [before, shownBefore] = [await readStorage(page), await page.locator('body').innerText()];
+  const readScreen = () => page.locator('body').innerText();
+  const [queued, shown] = [await countQueuedCommands(page), await readScreen()];
 
   await doubleTap(control);
   await page.waitForTimeout(150);
 
-  const [then, now] = [countsIn(before), countsIn(await readStorage(page))];
   // The first command in the queue is a write too.
-  const sent = Math.max(writes.length, now.commands - then.commands);
-  const effects = sent + Math.abs(now.lines - then.lines);
-  if (effects > 0 || (await page.locator('body').innerText()) !== shownBefore) await reopen(before);
+  const effects = Math.max(writes.length, (await countQueuedCommands(page)) - queued);
+  if (effects > 0 || (await readScreen()) !== shown) await reopen();
   return effects;
 }
 

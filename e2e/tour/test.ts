@@ -15,8 +15,8 @@ export interface Sight extends Person {
   /** Such as "board", "board-accept" or "tracking-out". */
   name: string;
   settle: () => Promise<void>;
-  /** Comes back to this sight by a reload, with this in the browser's storage. */
-  reopen: (stored: Record<string, string>) => Promise<void>;
+  /** Comes back to this sight by a reload, with the browser's storage as it first was. */
+  reopen: () => Promise<void>;
 }
 
 interface Walk {
@@ -85,7 +85,8 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           const { page, settle } = visitor;
           /** The views so far that stay when sheets are closed, such as a column of the board, and the last. */
           const steps: Step[] = [];
-          async function reopen(stored: Record<string, string>) {
+          let stored: object | undefined;
+          async function reopen() {
             // From a page without the app, which would write to the storage as it closes.
             await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
             await page.goto('/blank');
@@ -99,6 +100,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           }
           async function see(view?: string) {
             await settle();
+            stored ??= await page.evaluate(() => Object.fromEntries(Object.entries(localStorage)));
             await look({ ...visitor, reopen, name: nameOf(screen, stop.state, view) });
           }
 
