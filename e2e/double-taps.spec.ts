@@ -93,7 +93,6 @@ for (const [name, leg] of Object.entries(LEGS)) {
         }
       },
     });
-    console.log(name, tried.size, committed);
     expect(committed).toBeGreaterThan(0);
   });
 }

@@ -13,14 +13,14 @@ export const DEVICE_AT = { 360: 'phone', 1280: 'tablet' } as const;
 export const fileFor = (folder: string, name: string) =>
   path.join(ROOT, 'screenshots', folder, `${name}.png`);
 
-export async function capture({ page, name }: Sight, folder: string) {
+export async function capture({ page, name }: Omit<Sight, 'reopen'>, folder: string) {
   const hasMap = await page.locator('canvas').first().isVisible();
   await page.mouse.move(-1, -1);
   await page.waitForTimeout(hasMap ? MAP_FADE_MS : FADE_MS);
   await page.screenshot({ path: fileFor(folder, name) });
 }
 
-export async function captureBothSchemes(sight: Sight, folder: string) {
+export async function captureBothSchemes(sight: Omit<Sight, 'reopen'>, folder: string) {
   for (const scheme of ['dark', 'light'] as const) {
     await setScheme(sight.page, scheme);
     await capture(sight, `${folder}-${scheme}`);
@@ -38,7 +38,7 @@ const hiddenHeight = (page: Page) =>
   });
 
 /** Screens scroll inside the page, so the window is made tall enough to show all of one. */
-export async function captureWhole(sight: Sight, folder: string) {
+export async function captureWhole(sight: Omit<Sight, 'reopen'>, folder: string) {
   const { page, settle } = sight;
   const size = page.viewportSize();
   const hidden = await hiddenHeight(page);

@@ -20,7 +20,7 @@ type InputOf<Rule> = Rule extends CommandRule<infer Input> ? Input : never;
 
 export type OrderCommandType = keyof Table;
 export type OrderCommand<Type extends OrderCommandType = OrderCommandType> = {
-  [Each in Type]: { type: Each; saw?: Sight } & InputOf<Table[Each]>;
+  [Each in Type]: { type: Each; seen?: Sight } & InputOf<Table[Each]>;
 }[Type];
 
 export type RouteOf<Type extends OrderCommandType> = Table[Type]['route'];
@@ -78,9 +78,9 @@ export const sightOf = (order: OrderState, type: OrderCommandType): Sight =>
   ruleOf(type).dependsOn?.(order) ?? {};
 
 /** Whether something that the command depends on is no longer as its maker saw it. */
-export function isOutdated(order: OrderState, { type, saw = {} }: OrderCommand): boolean {
-  const seen: Record<string, unknown> = saw;
+export function isOutdated(order: OrderState, { type, seen = {} }: OrderCommand): boolean {
+  const facts: Record<string, unknown> = seen;
   return Object.entries(sightOf(order, type)).some(
-    ([fact, now]) => seen[fact] !== undefined && seen[fact] !== now,
+    ([fact, now]) => facts[fact] !== undefined && facts[fact] !== now,
   );
 }

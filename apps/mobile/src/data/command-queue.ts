@@ -49,7 +49,7 @@ export function giveCommand(order: Order, given: RoutedCommand, { holdMs = 0 } =
     key: randomId(),
     orderId: order.id,
     orderNumber: order.number,
-    command: { ...given, saw: { at: queuedAt, ...(given.saw ?? sightOf(order, given.type)) } },
+    command: { ...given, seen: { at: queuedAt, ...(given.seen ?? sightOf(order, given.type)) } },
     queuedAt,
     ...(holdMs > 0 && { hold: { from: Date.now(), to: Date.now() + holdMs } }),
   };

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import type { GestureResponderEvent, View } from 'react-native';
+import type { View } from 'react-native';
 import { type Placed, watchPlace } from './watch-place';
 
 /** Longer than the gap in a double tap, and shorter than it takes to read a button and reach it. */
@@ -17,7 +17,6 @@ function guardControl(view: Placed, showSettling: (isSettling: boolean) => void)
   let finger: 'none' | 'aimed' | 'misled' = 'none';
 
   function unsettle() {
-    if (finger === 'aimed') finger = 'misled';
     clearTimeout(timer);
     showSettling(true);
     timer = setTimeout(() => {
@@ -28,6 +27,8 @@ function guardControl(view: Placed, showSettling: (isSettling: boolean) => void)
 
   function changeMeaning() {
     stopsKeys = true;
+    // A finger that is down stays with a control that moves, but was not meant for one that changes.
+    if (finger === 'aimed') finger = 'misled';
     unsettle();
   }
 
@@ -37,13 +38,12 @@ function guardControl(view: Placed, showSettling: (isSettling: boolean) => void)
 
   return {
     changeMeaning,
-    touch({ nativeEvent }: GestureResponderEvent) {
-      if ('key' in nativeEvent) finger = 'none';
-      else finger = timer ? 'misled' : 'aimed';
+    touch() {
+      place.look();
+      finger = timer ? 'misled' : 'aimed';
     },
     /** Whether this press was meant. The one after it is not, if it comes at once. */
     admit(): boolean {
-      place.look();
       const isMeant = finger === 'none' ? !stopsKeys : finger === 'aimed';
       finger = 'none';
       if (isMeant) changeMeaning();
@@ -83,8 +83,12 @@ export function useSteadyPress(meaning: string | undefined, onPress: () => void)
     ref,
     /** It then lets touches pass, so that it never looks pressed by one that it ignores. */
     isSettling: isGuarded && isSettling,
-    onPressIn: (event: GestureResponderEvent) => guard.current?.touch(event),
-    onPress() {
+    // Unlike `onPressIn`, this comes the moment that a finger lands, and never for a key.
+    onStartShouldSetResponderCapture: () => {
+      guard.current?.touch();
+      return false;
+    },
+    onPress: () => {
       if (guard.current?.admit() ?? true) onPress();
     },
   };

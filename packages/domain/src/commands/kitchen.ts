@@ -9,7 +9,7 @@ import {
   type OrderState,
 } from '../order';
 import { defineCommand } from './define-command';
-import { decidedAt, saw } from './sight';
+import { decidedAt, seen } from './sight';
 
 export const MAX_PREP_MINUTES = 240;
 export const prepMinutes = integer(1, MAX_PREP_MINUTES);
@@ -24,14 +24,14 @@ export const KITCHEN_COMMANDS = {
       operation: 'acceptOrder',
       path: 'accept',
       summary: 'Accept, with a prep time',
-      body: shape({ prepMinutes, saw }),
+      body: shape({ prepMinutes, seen }),
     },
     from: ['placed'],
     to: 'accepted',
     by: ['kitchen'],
     refuse: (order, _input, { at }) => (isOverdue(order, at) ? 'order-expired' : null),
     change({ submittedAt }, input, { at }) {
-      const start = decidedAt(input.saw, { from: submittedAt ?? at, to: at });
+      const start = decidedAt(input.seen, { from: submittedAt ?? at, to: at });
       return {
         prepMinutes: input.prepMinutes,
         readyBy: minutesAfter(start, input.prepMinutes).toISOString(),
@@ -71,17 +71,17 @@ export const KITCHEN_COMMANDS = {
       operation: 'delayOrder',
       path: 'delay',
       summary: 'Promise the food for later',
-      body: shape({ minutes: integer(1, 60), saw }),
+      body: shape({ minutes: integer(1, 60), seen }),
     },
     from: COOKING,
     by: ['kitchen'],
     dependsOn: ({ delayMinutes }) => ({ delayMinutes }),
-    change({ readyBy, delayMinutes }, { minutes, saw: seen }, { at }) {
+    change({ readyBy, delayMinutes }, input, { at }) {
       // Five more minutes on an order that is late already are five minutes from the tap.
-      const from = decidedAt(seen, { from: readyBy ?? at, to: at });
+      const from = decidedAt(input.seen, { from: readyBy ?? at, to: at });
       return {
-        readyBy: minutesAfter(from, minutes).toISOString(),
-        delayMinutes: delayMinutes + minutes,
+        readyBy: minutesAfter(from, input.minutes).toISOString(),
+        delayMinutes: delayMinutes + input.minutes,
       };
     },
   }),
@@ -92,7 +92,7 @@ export const KITCHEN_COMMANDS = {
       operation: 'cancelOrder',
       path: 'cancel',
       summary: 'Cancel: the customer before acceptance, or the kitchen after it with a `reason`',
-      body: reasonInput.partial().shape({ saw }),
+      body: reasonInput.partial().shape({ seen }),
     },
     from: IN_HAND,
     to: 'cancelled',

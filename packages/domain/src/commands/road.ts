@@ -5,7 +5,7 @@ import { awaitsIdCheck, HANDOVER, IN_HAND, isAtHandover, type OrderState } from 
 import type { Actor } from '../permissions';
 import { defineCommand } from './define-command';
 import { reasonInput } from './kitchen';
-import { saw } from './sight';
+import { seen } from './sight';
 
 const KITCHEN_OR_RIDER = ['kitchen', 'rider'] as const;
 
@@ -29,7 +29,7 @@ export const ROAD_COMMANDS = {
       operation: 'assignOrder',
       path: 'assign',
       summary: 'Give the order to a rider, or take it as one',
-      body: shape({ riderId: id(), saw }),
+      body: shape({ riderId: id(), seen }),
     },
     from: IN_HAND,
     by: KITCHEN_OR_RIDER,

@@ -2,7 +2,7 @@ import type { InferType } from 'yup';
 import { flag, id, instant, integer, shape } from '../fields';
 
 /** What the maker of a decision saw, and when. A caller may leave out any part, or the whole. */
-export const saw = shape({
+export const seen = shape({
   at: instant(),
   riderId: id().nullable(),
   hasLeft: flag(),
@@ -11,10 +11,10 @@ export const saw = shape({
   .partial()
   .optional();
 
-export type Sight = NonNullable<InferType<typeof saw>>;
+export type Sight = NonNullable<InferType<typeof seen>>;
 
 /** When a decision was made, which is before it arrives if it waited in an offline queue. */
-export function decidedAt(seen: Sight | undefined, { from, to }: { from: string; to: string }) {
-  const time = Math.min(Date.parse(seen?.at ?? to), Date.parse(to));
+export function decidedAt(sight: Sight | undefined, { from, to }: { from: string; to: string }) {
+  const time = Math.min(Date.parse(sight?.at ?? to), Date.parse(to));
   return new Date(Math.max(time, Date.parse(from)));
 }

@@ -40,16 +40,16 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
   // One route serves both sides: a customer takes an order back, and a kitchen calls one off.
   callOff: (call, services) =>
     withOrder(call, services, (tx, order, actor) => {
-      const { reason, saw } = call.body;
+      const { reason, seen } = call.body;
       if (!canCommand(order, 'callOff', actor) && !(reason && !actor.roles.includes('customer')))
         return commandOrder(tx, order, { type: 'cancel' }, actor);
       if (!reason) throw invalidField('reason', 'required');
-      return commandOrder(tx, order, { type: 'callOff', reason, saw }, actor);
+      return commandOrder(tx, order, { type: 'callOff', reason, seen }, actor);
     }),
 
   assign: (call, services) =>
     writeOrderOnce(call, services, async (tx) => {
-      const { riderId, saw } = call.body;
+      const { riderId, seen } = call.body;
       // Membership before order, as when someone is removed, so that the two cannot deadlock.
       const rider = await holdMember(tx.db, call.params.orderId, riderId);
       const { order, actor } = await lockAsParty(tx, call);
@@ -60,7 +60,7 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
       return commandOrder(
         tx,
         order,
-        { type: 'assign', riderId, riderName: rider.name, saw },
+        { type: 'assign', riderId, riderName: rider.name, seen },
         actor,
       );
     }),

@@ -17,20 +17,20 @@ test('a choice of rider, or a cancellation for want of one, is refused once a ri
   const [ana, ben] = [await shop.hire({ isRider: true }), await shop.hire({ isRider: true })];
   await ana.post(`/orders/${order.id}/dispatch`).expect(200);
 
-  for (const saw of [{ riderId: null }, { riderId: ana.id, hasLeft: false }]) {
+  for (const seen of [{ riderId: null }, { riderId: ana.id, hasLeft: false }]) {
     const refused = [
-      await give('assign', { riderId: ben.id, saw }).expect(409),
-      await give('cancel', { reason: 'No rider', saw }).expect(409),
+      await give('assign', { riderId: ben.id, seen }).expect(409),
+      await give('cancel', { reason: 'No rider', seen }).expect(409),
     ];
     expect(refused.map(({ body }) => body.code)).toEqual(['order-changed', 'order-changed']);
   }
-  await give('assign', { riderId: ben.id, saw: { riderId: ana.id, hasLeft: true } }).expect(200);
+  await give('assign', { riderId: ben.id, seen: { riderId: ana.id, hasLeft: true } }).expect(200);
   await give('cancel', { reason: 'Said by a program that does not say what it saw' }).expect(200);
 });
 
 test('two devices that each add ten minutes to the same promise add ten in all', async () => {
   const { give } = await scene('accept');
-  const delay = (delayMinutes: number) => give('delay', { minutes: 10, saw: { delayMinutes } });
+  const delay = (delayMinutes: number) => give('delay', { minutes: 10, seen: { delayMinutes } });
 
   await delay(0).expect(200);
   await delay(0).expect(409);
@@ -46,9 +46,9 @@ test.each([
   const { order, give } = await scene();
   const placed = Date.parse(order.placedAt);
   server.clock.set(new Date(placed + 300_000).toISOString());
-  const saw = { at: new Date(placed + tappedAfter * 1000).toISOString() };
+  const seen = { at: new Date(placed + tappedAfter * 1000).toISOString() };
 
-  const { body } = await give('accept', { prepMinutes: 20, saw }).expect(200);
+  const { body } = await give('accept', { prepMinutes: 20, seen }).expect(200);
 
   expect(Math.round((Date.parse(body.readyBy) - placed) / 60_000)).toBe(minutes);
 });

@@ -81,6 +81,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
             <ListRow
               icon={MailCheck}
               title={t('profile.confirmEmail')}
+              isCommitting
               onPress={() => openWithCode('email')}
             />
           )}
@@ -104,6 +105,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
             icon={Trash}
             tone="danger"
             title={t('profile.delete')}
+            isCommitting
             onPress={() => (hasPassword ? setSheet('delete') : openWithCode('delete'))}
           />
         </ListCard>

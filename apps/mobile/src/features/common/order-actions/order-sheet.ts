@@ -22,7 +22,7 @@ export interface Question {
   orderId: string;
   number: string;
   /** The order as it was when the question was opened, since the sheet covers later changes. */
-  saw?: Sight;
+  seen?: Sight;
 }
 
 /** Held apart from the cards, which move and are recycled while a question about one is open. */
@@ -32,12 +32,12 @@ export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined })
 onAccountChange(closeOrderSheet);
 
 export function askAbout(order: Order, kind: SheetKind): void {
-  const saw = kind === 'callOff' ? sightOf(order, kind) : undefined;
-  useOrderSheet.setState({ open: { kind, orderId: order.id, number: order.number, saw } });
+  const seen = kind === 'callOff' ? sightOf(order, kind) : undefined;
+  useOrderSheet.setState({ open: { kind, orderId: order.id, number: order.number, seen } });
 }
 
 export function act(order: Order, given: RoutedCommand): void {
-  const command = { ...given, saw: useOrderSheet.getState().open?.saw };
+  const command = { ...given, seen: useOrderSheet.getState().open?.seen };
   closeOrderSheet();
   const { type } = command;
   if (type === 'deliver' || type === 'callOff')

@@ -100,7 +100,7 @@ export const board = {
   ringing_one: '{{count}} new order is waiting',
   ringing_other: '{{count}} new orders are waiting',
   view: 'View',
-  willBeRefunded: 'What the customer paid online is refunded.',
+  willBeRefunded: 'What the customer paid online will be due back to them.',
   ownerDecidesRefund: 'This order was prepaid. The owner will choose whether to refund it.',
   strayCashNoted:
     'The order had been cancelled. The cash that was taken is on record for the owner to settle.',
