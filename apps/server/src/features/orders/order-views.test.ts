@@ -135,6 +135,8 @@ test('the reason for a void reaches the kitchen, and the customer by no route', 
   const { body: placed } = await checkOut().expect(201);
   const path = `/orders/${placed.id}`;
   await shop.advance(placed, 'accept', 'ready', 'dispatch', 'deliver');
+  const rate = () => customer.post(`${path}/rate`, { stars: 1 }).set('Idempotency-Key', 'rate');
+  await rate().expect(200);
   await shop.owner.post(`${path}/void`, { reason: 'A known cheat', money: 'kept' }).expect(200);
 
   expect((await cook.get(path)).body).toMatchObject({
@@ -146,7 +148,7 @@ test('the reason for a void reaches the kitchen, and the customer by no route', 
     customer.get('/orders'),
     customer.get('/me/data'),
     checkOut(),
-    customer.post(`${path}/rate`, { stars: 1 }),
+    rate(),
   ]) {
     const { text } = await request;
     expect(text).toContain('"voidedAt":"');
