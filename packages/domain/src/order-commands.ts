@@ -78,7 +78,9 @@ export const sightOf = (order: OrderState, type: OrderCommandType): Sight =>
   ruleOf(type).dependsOn?.(order) ?? {};
 
 /** Whether something that the command depends on is no longer as its maker saw it. */
-export function isOutdated(order: OrderState, { type, seen = {} }: OrderCommand): boolean {
+export function isOutdated(order: OrderState, command: OrderCommand): boolean {
+  const { type, seen = {} } = command;
+  if (ruleOf(type).isAlreadySo?.(order, command)) return false;
   const facts: Record<string, unknown> = seen;
   return Object.entries(sightOf(order, type)).some(
     ([fact, now]) => facts[fact] !== undefined && facts[fact] !== now,

@@ -31,6 +31,8 @@ export interface CommandRule<Input> {
   mayBeGivenBy?: (actor: Actor, order: OrderState) => boolean;
   /** The facts on which the decision rests. It is refused if its maker saw others. */
   dependsOn?: (order: OrderState) => Omit<Sight, 'at'>;
+  /** Whether the order is already as the decision would leave it, so that nothing seen matters. */
+  isAlreadySo?: (order: OrderState, input: Input) => boolean;
   /** A last check, for what depends on the input or the time. */
   refuse?: (order: OrderState, input: Input, occasion: Occasion) => OrderRefusal | null;
   /** What changes besides the status. */

@@ -9,6 +9,11 @@ import { seen } from './sight';
 
 const KITCHEN_OR_RIDER = ['kitchen', 'rider'] as const;
 
+interface Carrier {
+  riderId: string;
+  riderName: string;
+}
+
 const isDelivery = ({ fulfilment }: OrderState) => fulfilment === 'delivery';
 
 /** The kitchen and the owner act on a rider's behalf; riders leave each other's orders alone. */
@@ -39,7 +44,8 @@ export const ROAD_COMMANDS = {
       riderId,
       hasLeft: status === 'out' && riderId !== null,
     }),
-    refuse(order, input: { riderId: string; riderName: string }, { actor }) {
+    isAlreadySo: (order, input: Carrier) => order.riderId === input.riderId,
+    refuse(order, input: Carrier, { actor }) {
       if (input.riderId === actor.id) return isFreeOrOwn(actor, order) ? null : 'rider-taken';
       return actor.roles.includes('kitchen') ? null : 'forbidden';
     },

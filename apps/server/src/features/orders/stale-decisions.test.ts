@@ -28,6 +28,15 @@ test('a choice of rider, or a cancellation for want of one, is refused once a ri
   await give('cancel', { reason: 'Said by a program that does not say what it saw' }).expect(200);
 });
 
+test('a rider who took an order offline is not refused because the kitchen picked them too', async () => {
+  const { shop, order, give } = await scene('accept', 'ready');
+  const ana = await shop.hire({ isRider: true });
+  const choice = { riderId: ana.id, seen: { riderId: null, hasLeft: false } };
+  await give('assign', choice).expect(200);
+
+  await ana.post(`/orders/${order.id}/assign`, choice).expect(200);
+});
+
 test('two devices that each add ten minutes to the same promise add ten in all', async () => {
   const { give } = await scene('accept');
   const delay = (delayMinutes: number) => give('delay', { minutes: 10, seen: { delayMinutes } });
