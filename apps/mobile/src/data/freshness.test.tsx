@@ -6,6 +6,7 @@ import { cutSockets, PhoneWebSocket } from '../../test/network';
 import { serverUrl } from '../platform/server-url';
 import { useConnection } from './connection';
 import { isHearing } from './live';
+import { orderKeys } from './order-cache';
 import { queryClient } from './query-client';
 
 afterEach(() => jest.restoreAllMocks());
@@ -53,6 +54,24 @@ test('a burst of edits costs an open menu a few requests, and it ends on the las
 
   await see('Adobo 20');
   expect(menuRequests().length).toBeLessThanOrEqual(1 + (performance.now() - startedAt) / 1_500);
+});
+
+test('a board that is not in front rings for an order that was placed during a network cut', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  await openApp(shop.owner);
+  await until(() => expect(isHearing(subjects.orders(shop.id).topic)).toBe(true));
+  await until(() => expect(queryClient.isFetching()).toBe(0));
+  device.sendToBackground();
+
+  device.goOffline();
+  const board = () => queryClient.getQueryState(orderKeys.board(shop.id));
+  await until(() => expect(board()?.fetchStatus).toBe('paused'));
+  await shop.order(customer);
+  device.goOnline();
+
+  await until(() => expect(device.isRinging()).toBe(true));
+  device.bringToFront();
 });
 
 test('a menu whose socket is turned away still follows, by polling', async () => {
