@@ -94,7 +94,7 @@ function drop(queued: QueuedCommand, code: ProblemCode) {
   if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
   remove(queued);
   // Marking out rested on that choice of rider, and would send another one off with the food.
-  if (code === 'order-changed' && queued.command.type === 'assign')
+  if (queued.command.type === 'assign')
     queue
       .read()
       .pending.filter((later) => isSameOrder(later) && later.command.type === 'dispatch')

@@ -10,7 +10,7 @@ async function scene(...steps: ('dispatch' | 'ready')[]) {
   const order = await shop.advance(await shop.order(await town.newCustomer()), 'accept', ...steps);
   const params = { orderId: order.id };
   await openApp(await shop.hire());
-  return { rider, params, onServer: () => shop.owner.api.getOrder({ params }) };
+  return { shop, rider, params, onServer: () => shop.owner.api.getOrder({ params }) };
 }
 
 test('Delivered can be undone, and otherwise reaches the server even if the app is closed', async () => {
@@ -55,4 +55,19 @@ test('a rider who was picked offline does not take the order from one who has ta
   expect(await see(/^Its rider or its time had changed/)).toBeVisible();
   expect(hasQueuedCommand(params.orderId)).toBe(false);
   expect(await onServer()).toMatchObject({ status: 'ready', riderId: rider.id });
+});
+
+test('an order is not marked out when the rider who was picked for it has been removed', async () => {
+  const { shop, rider, params, onServer } = await scene('ready');
+  await openTab('Ready, 1');
+  await press('Mark out, order 1');
+  await see('Sample Rider');
+  device.goOffline();
+  await press('Sample Rider');
+  await shop.owner.api.removeStaff({ params: { ...shop.params, staffId: rider.staffId } });
+
+  device.goOnline();
+
+  await until(() => expect(hasQueuedCommand(params.orderId)).toBe(false));
+  expect(await onServer()).toMatchObject({ status: 'ready', riderId: null });
 });
