@@ -1,6 +1,6 @@
 import type { ServerMessage, Subject } from '@food-delivery/contract';
 import { earliestOf } from '@food-delivery/domain';
-import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
+import { focusManager, type Query } from '@tanstack/react-query';
 import { isHearing, listenTo } from './live';
 import { queryClient } from './query-client';
 import type { QueryMeta } from './query-meta';
@@ -117,16 +117,12 @@ function refetchIfDue({ query, meta, standing }: Shown) {
   });
 }
 
-/** A request that waits for the network is resumed only in front, so one left waiting counts as none. */
-const isIdle = ({ query: { state } }: Shown) =>
-  state.fetchStatus === 'idle' || (state.fetchStatus === 'paused' && onlineManager.isOnline());
-
 function review() {
   const shown = shownQueries();
   listenFor(shown);
   if (holds > 0) return;
   // A request under way may predate the news, so another follows it.
-  const idle = shown.filter(isIdle);
+  const idle = shown.filter(({ query }) => query.state.fetchStatus === 'idle');
   idle.forEach(followClock);
   idle.forEach(poll);
   idle.forEach(refetchIfDue);
