@@ -102,5 +102,9 @@ export function useBackgroundSync(): void {
     if (message.type === 'subscribed') quietly(holdRefetchesFor(reloadUser()));
     followNews(message);
   });
-  useLiveTopic([...(restaurantId ? [topics.board(restaurantId)] : []), ...offers], followNews);
+  useLiveTopic([...(restaurantId ? [topics.board(restaurantId)] : []), ...offers], (message) => {
+    // A topic that is refused can be the first word of that, and would start its queries polling.
+    if (message.type === 'error') quietly(holdRefetchesFor(reloadUser()));
+    followNews(message);
+  });
 }
