@@ -1,4 +1,5 @@
 import { type CashHolder, handoverInput, type HandoverInput } from '@food-delivery/contract';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
@@ -21,13 +22,20 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
   const { t } = useTranslation();
   const money = useMoney();
   const { restaurantId } = useWorkplace();
-  const form = useContractForm(countInput, { received: holder.amount, note: '' });
+  // A delivery can arrive during the count, and must not turn into a shortfall unseen.
+  const [expected, setExpected] = useState(holder.amount);
+  const form = useContractForm(countInput, { received: expected, note: '' });
   const createOnce = useCreateOnce<HandoverInput>();
   const received = useWatch({ control: form.control, name: 'received' });
-  const shortfall = holder.amount - received;
+  const shortfall = expected - received;
+
+  function countAgain() {
+    setExpected(holder.amount);
+    form.reset({ received: holder.amount, note: form.getValues('note') });
+  }
 
   const submit = form.submitWith(async (count) => {
-    const body = { ...count, holderId: holder.userId, expected: holder.amount };
+    const body = { ...count, holderId: holder.userId, expected };
     await createOnce(body, {
       create: (sent, idempotencyKey) =>
         api.confirmHandover({ params: { restaurantId }, body: sent, idempotencyKey }),
@@ -39,7 +47,14 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
   return (
     <Sheet title={t('cash.receiveFrom', { name: holder.name })} isOpen onClose={onClose}>
       <ShortForm form={form} label={t('cash.confirm')} onSubmit={submit}>
-        <AmountRow variant="total" label={t('cash.expected')} amount={money(holder.amount)} />
+        <AmountRow variant="total" label={t('cash.expected')} amount={money(expected)} />
+        {holder.amount !== expected && (
+          <Banner
+            tone="warning"
+            message={t('cash.holdsOther', { name: holder.name, amount: money(holder.amount) })}
+            action={{ label: t('cash.countAgain'), onPress: countAgain }}
+          />
+        )}
         <FormMoneyField name="received" label={t('cash.received')} selectTextOnFocus />
         {shortfall > 0 && (
           <>

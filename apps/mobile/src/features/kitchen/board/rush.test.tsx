@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fill, newTown, openApp, openTab, press, see, until } from '../../../../test/app';
 import { device } from '../../../../test/device';
+import { i18n } from '../../../i18n';
 
 async function scene() {
   const town = newTown();
@@ -80,4 +81,31 @@ test("the owner takes a rider's cash, and the shortfall is on record", async () 
   await press('Confirm hand-over');
 
   expect(await see('₱19.00 short')).toBeVisible();
+});
+
+test('a delivery that arrives during the count is not recorded as a shortfall', async () => {
+  const { shop, customer } = await scene();
+  const rider = await shop.hire({ isRider: true });
+  async function deliver() {
+    const order = await shop.advance(await shop.order(customer), 'accept', 'ready');
+    await rider.api.dispatchOrder({ params: { orderId: order.id }, idempotencyKey: '' });
+    await shop.advance(order, 'deliver');
+  }
+  await deliver();
+  await openApp(shop.owner);
+  await openTab('More');
+  await press(/^Cash hand-over/);
+  await press('Receive cash from Sample Rider');
+
+  await deliver();
+  await see('Sample Rider now holds ₱598.00.');
+  await press('Confirm hand-over');
+  await see(i18n.t('errors.problem.cash-changed'));
+  await press('Count again');
+  await press('Confirm hand-over');
+
+  await until(async () => {
+    const { items } = await shop.owner.api.listHandovers({ params: shop.params, query: {} });
+    expect(items).toMatchObject([{ received: 59_800, shortfall: 0 }]);
+  });
 });

@@ -9,6 +9,8 @@ export const cash = {
   receive: 'Receive cash',
   receiveFrom: 'Receive cash from {{name}}',
   expected: 'Expected',
+  holdsOther: '{{name}} now holds {{amount}}.',
+  countAgain: 'Count again',
   received: 'Amount received',
   willBeShort: 'A shortfall of {{amount}} will be recorded.',
   note: 'Note',

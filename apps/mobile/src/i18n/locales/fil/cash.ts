@@ -12,6 +12,8 @@ export const cash: Translation<typeof english> = {
   receive: 'Tanggapin ang cash',
   receiveFrom: 'Tanggapin ang cash mula kay {{name}}',
   expected: 'Inaasahan',
+  holdsOther: '{{amount}} na ang hawak ni {{name}}.',
+  countAgain: 'Bilangin ulit',
   received: 'Halagang natanggap',
   willBeShort: 'Itatala ang kulang na {{amount}}.',
   note: 'Note',
