@@ -19,7 +19,7 @@ const watchPublicFolder: Plugin = {
 /** Keeps a development build of the web app in this folder. An open page reloads when it changes. */
 export function watchWeb(webDir: string) {
   const options = webAppOptions(webDir, 'development');
-  const inject = ['./scripts/reload-on-change.ts'];
+  const inject = [...options.inject, './scripts/reload-on-change.ts'];
   const plugins = [...options.plugins, watchPublicFolder];
   return watchBuild({ ...options, inject, plugins }, (bundle) => writePage(webDir, bundle));
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { FOR_OLDEST_BROWSERS } from './web-app-options.mjs';
 
 const NEEDED_OFFLINE = /\.(html|m?js|css|woff2?|ttf|png|svg|webmanifest)$/;
 
@@ -18,7 +19,7 @@ export async function buildServiceWorker(webDir: string): Promise<void> {
     outfile: path.join(webDir, 'service-worker.js'),
     bundle: true,
     minify: true,
-    target: 'es2020',
+    target: FOR_OLDEST_BROWSERS.target,
     define: {
       BUILD: JSON.stringify({
         id: contents.digest('hex').slice(0, 16),

@@ -4,6 +4,13 @@ import type { BuildOptions, Plugin } from 'esbuild';
 
 export const APP_DIR = fileURLToPath(new URL('..', import.meta.url));
 export const ENTRY = 'src/index.ts';
+
+/** The oldest browsers that run the app. The style sheet in public/index.html turns older ones away. */
+export const FOR_OLDEST_BROWSERS = {
+  target: ['chrome87', 'firefox90', 'safari15'],
+  inject: [path.join(APP_DIR, 'src/platform/browser-polyfills.ts')],
+};
+
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 const UNUSED_IN_BROWSERS = [
@@ -44,7 +51,7 @@ export function webAppOptions(webDir: string, mode: 'development' | 'production'
     sourcemap: isDevelopment,
     metafile: true,
     format: 'esm',
-    target: ['chrome87', 'firefox90', 'safari15'],
+    ...FOR_OLDEST_BROWSERS,
     charset: 'utf8',
     legalComments: 'external',
     jsx: 'automatic',

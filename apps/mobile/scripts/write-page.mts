@@ -1,8 +1,8 @@
-import { copyFile, cp, readFile, writeFile } from 'node:fs/promises';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import type { Metafile } from 'esbuild';
-import { APP_DIR, ENTRY } from './web-app-options.mjs';
+import { build, type Metafile } from 'esbuild';
+import { APP_DIR, ENTRY, FOR_OLDEST_BROWSERS } from './web-app-options.mjs';
 
 export const PUBLIC_DIR = path.join(APP_DIR, 'public');
 
@@ -24,12 +24,23 @@ function scriptTags({ outputs }: Metafile) {
   ].join('');
 }
 
+/** MapLibre publishes its worker for newer browsers than ours. */
+function buildMapWorker(webDir: string) {
+  return build({
+    ...FOR_OLDEST_BROWSERS,
+    entryPoints: [createRequire(import.meta.url).resolve(`maplibre-gl/dist/${MAP_WORKER}`)],
+    outfile: path.join(webDir, MAP_WORKER),
+    bundle: true,
+    minify: true,
+    format: 'esm',
+  });
+}
+
 /** Writes the page that loads this bundle, and the files that are not bundled. */
 export async function writePage(webDir: string, bundle: Metafile) {
   const template = path.join(PUBLIC_DIR, PAGE);
   await cp(PUBLIC_DIR, webDir, { recursive: true, filter: (file) => file !== template });
-  const mapWorker = createRequire(import.meta.url).resolve(`maplibre-gl/dist/${MAP_WORKER}`);
-  await copyFile(mapWorker, path.join(webDir, MAP_WORKER));
+  await buildMapWorker(webDir);
 
   const page = await readFile(template, 'utf8');
   await writeFile(path.join(webDir, PAGE), page.replace('</head>', `${scriptTags(bundle)}</head>`));

@@ -120,13 +120,13 @@ export function createTown(serverUrl: string, send: typeof fetch = fetch) {
     }
 
     /** Customers see it once the operator has approved the restaurant. */
-    function addWallet() {
+    function addWallet(qrUrl: string | null = null) {
       const wallet = {
         kind: 'wallet',
         provider: 'GCash',
         accountName: 'Sample Owner',
         accountNumber: '0917 123 4567',
-        qrUrl: null,
+        qrUrl,
       } as const;
       return owner.api.setPaymentAccounts({
         params,

@@ -5,6 +5,9 @@ export const findOtherBuild = (): Promise<string | undefined> => Promise.resolve
 
 export const moveToBuild: (build: string) => void = () => undefined;
 
+/** False in a browser that blocks storage, where a reload loses the cart and any unsent taps. */
+export const survivesReload = true as boolean;
+
 /** Whether this tab has already left that build, or set out for it. */
 export const hasTriedBuild: (build: string) => boolean = () => false;
 

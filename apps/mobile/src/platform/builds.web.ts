@@ -1,3 +1,4 @@
+import { siteStorage, tabStorage } from './browser-storage';
 import type * as Native from './builds';
 
 const TRIED = 'builds-tried';
@@ -28,12 +29,15 @@ export const findOtherBuild: typeof Native.findOtherBuild = async () => {
   return build;
 };
 
-const triedBuilds = () => sessionStorage.getItem(TRIED)?.split(' ') ?? [];
+const triedBuilds = () => tabStorage.getItem(TRIED)?.split(' ') ?? [];
 
 export const moveToBuild: typeof Native.moveToBuild = (build) => {
-  sessionStorage.setItem(TRIED, [...new Set([...triedBuilds(), thisBuild, build])].join(' '));
+  tabStorage.setItem(TRIED, [...new Set([...triedBuilds(), thisBuild, build])].join(' '));
   location.reload();
 };
+
+export const survivesReload: typeof Native.survivesReload =
+  siteStorage.outlivesPage && tabStorage.outlivesPage;
 
 export const hasTriedBuild: typeof Native.hasTriedBuild = (build) => triedBuilds().includes(build);
 

@@ -1,4 +1,8 @@
 import { get, set } from 'idb-keyval';
 import type * as Native from './large-storage';
 
-export const largeStorage: typeof Native.largeStorage = { get, set };
+// Where IndexedDB is blocked, opening it throws at once. Callers expect a rejection.
+export const largeStorage: typeof Native.largeStorage = {
+  get: async (key) => get<string>(key),
+  set: async (key, value) => set(key, value),
+};

@@ -12,7 +12,9 @@ const chimes = {
   notice: audioOf(SOUND_FILES.notice),
 };
 const listeners = new Set<(isBlocked: boolean) => void>();
-let isBlocked = !navigator.userActivation.hasBeenActive;
+// Safari before 16.4 does not say. There, sound counts as blocked until the first click or key.
+const { userActivation } = navigator as Partial<Navigator>;
+let isBlocked = !userActivation?.hasBeenActive;
 let isRinging = false;
 let hasLoadedInGesture = false;
 
@@ -52,7 +54,7 @@ export const onSoundBlockedChange: typeof Native.onSoundBlockedChange = (listene
 
 export const unblockSound: typeof Native.unblockSound = () => {
   const isReady = hasLoadedInGesture && !isBlocked;
-  if (isReady || !navigator.userActivation.isActive) return;
+  if (isReady || userActivation?.isActive === false) return;
   // Safari allows sound element by element, once a gesture has loaded or played it.
   for (const audio of [ringer, ...Object.values(chimes)]) audio.load();
   hasLoadedInGesture = true;

@@ -1,10 +1,11 @@
+import { siteStorage } from './browser-storage';
 import type { DeviceStorage } from './storage';
 
 export const storage: DeviceStorage = {
-  get: (key) => localStorage.getItem(key) ?? undefined,
-  set: (key, value) => localStorage.setItem(key, value),
-  remove: (key) => localStorage.removeItem(key),
-  keys: () => Object.keys(localStorage),
+  get: (key) => siteStorage.getItem(key) ?? undefined,
+  set: (key, value) => siteStorage.setItem(key, value),
+  remove: (key) => siteStorage.removeItem(key),
+  keys: () => siteStorage.keys(),
   onChange(key, listener) {
     const onStorage = (event: StorageEvent) => {
       const wasCleared = event.key === null;

@@ -2,7 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { create } from 'zustand';
 import { useConnection } from '../data/connection';
 import { queryClient } from '../data/query-client';
-import { findOtherBuild, hasTriedBuild, moveToBuild, untouchedMs } from '../platform/builds';
+import {
+  findOtherBuild,
+  hasTriedBuild,
+  moveToBuild,
+  survivesReload,
+  untouchedMs,
+} from '../platform/builds';
 import { onForegroundChange } from '../platform/foreground';
 import { hasUnfinishedWork } from '../ui/unfinished-work';
 
@@ -55,6 +61,7 @@ export function useNewBuild(mayReload: () => boolean) {
 
   const isMomentFor = useEffectEvent(
     (target: string) =>
+      survivesReload &&
       !hasTriedBuild(target) &&
       untouchedMs() >= UNTOUCHED_MS &&
       !hasUnfinishedWork() &&

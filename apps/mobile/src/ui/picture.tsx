@@ -37,13 +37,15 @@ export function Picture({
       aria-hidden
       style={{
         width: size ? pictureSize[size] : '100%',
-        aspectRatio,
+        height: size && pictureSize[size],
         overflow: 'hidden',
         borderRadius: radius[corner],
         backgroundColor: colors.sunken,
         opacity: isDimmed ? disabledOpacity : 1,
       }}
     >
+      {/* Padding gives the frame its shape, since Chrome 87 has no aspect-ratio. */}
+      <View style={{ paddingTop: `${100 / aspectRatio}%` }} />
       {uri && uri !== failedUri ? (
         <Image
           source={{ uri }}

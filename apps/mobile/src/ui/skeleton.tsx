@@ -10,15 +10,14 @@ import { pictureSize, radius, space, type Radius } from './tokens';
 interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
-  /** Sets the height from the width, as a picture does. */
-  aspectRatio?: number;
   corner?: Radius;
 }
 
-function Skeleton({ width, height = space.lg, aspectRatio, corner = 'sm' }: SkeletonProps) {
+function Skeleton({ width, height = space.lg, corner = 'sm' }: SkeletonProps) {
   const { colors } = useTheme();
-  const shape = aspectRatio ? { width, aspectRatio } : { width, height };
-  return <View style={[shape, { borderRadius: radius[corner], backgroundColor: colors.line }]} />;
+  return (
+    <View style={{ width, height, borderRadius: radius[corner], backgroundColor: colors.line }} />
+  );
 }
 
 /** Pulses the skeletons inside it, and reads out as one "Loading". */
@@ -53,7 +52,7 @@ export function SkeletonList({ count = 4 }: { count?: number }) {
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
-            <Skeleton width={pictureSize.sm} aspectRatio={1} corner="md" />
+            <Skeleton width={pictureSize.sm} height={pictureSize.sm} corner="md" />
             <Stack gap="sm" fills>
               <Skeleton width="65%" />
               <Skeleton width="40%" height={space.md} />

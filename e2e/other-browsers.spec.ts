@@ -1,0 +1,101 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { transform } from 'esbuild';
+import sharp from 'sharp';
+import type { Town } from '../packages/contract/test/town';
+import { ROOT } from '../scripts/lib/root';
+import { runCommand } from '../scripts/lib/run-command';
+import type { RunningServer } from '../scripts/lib/start-server';
+import { button, choose, fill, heading, openTab, press, signIn, text } from './support/actions';
+import {
+  BLOCK_STORAGE,
+  newerApisIn,
+  OLDEST_BROWSERS,
+  REMOVE_NEWER_APIS,
+} from './support/older-browsers';
+import { expect, test } from './support/test';
+
+test.use({ serverOptions: { command: 'serve' } });
+
+const WEB_DIR = path.join(ROOT, 'dist/web');
+
+/** Supplied by platform/browser-polyfills.ts. */
+const SUPPLIED = ['.at(', '.findLast(', '.findLastIndex(', 'Object.hasOwn'];
+
+/** Each use of these looks first, or catches the failure, or is in a library's function that we never call. */
+const DONE_WITHOUT = [
+  '.randomUUID(',
+  'navigator.locks',
+  'navigator.permissions',
+  'navigator.share',
+  'navigator.wakeLock',
+  'Notification',
+  'OffscreenCanvas',
+  'reportError',
+  'requestIdleCallback',
+];
+
+test('the built scripts use no syntax or known API that the oldest browsers lack', async () => {
+  const files = await readdir(WEB_DIR, { recursive: true });
+  const named = new Set<string>();
+  for (const file of files.filter((name) => /\.m?js$/.test(name))) {
+    const script = await readFile(path.join(WEB_DIR, file), 'utf8');
+    const [asItIs, lowered] = await Promise.all(
+      ['esnext', OLDEST_BROWSERS].map((target) => transform(script, { target })),
+    );
+    expect.soft(lowered?.code === asItIs?.code, `${file} needs no lowering`).toBe(true);
+    for (const api of newerApisIn(script)) named.add(api);
+  }
+
+  expect([...named].sort()).toEqual([...SUPPLIED, ...DONE_WITHOUT].sort());
+});
+
+async function openPayableShop(town: Town, server: RunningServer) {
+  const shop = await town.openShop();
+  const picture = sharp({ create: { width: 99, height: 99, channels: 3, background: 'blue' } });
+  const body = new FormData();
+  body.append('file', new Blob([new Uint8Array(await picture.png().toBuffer())]));
+  await shop.addWallet((await shop.owner.api.uploadPhoto({ body })).url);
+  await runCommand(server.dataDir, 'restaurants', 'approve', shop.id);
+  return shop;
+}
+
+/** From the restaurant's link, signed in, as far as the screen that says where to send the money. */
+async function orderByTransfer(page: Page, slug: string, customer: { email: string }) {
+  await page.goto(`/r/${slug}`);
+  await press(page, /^Adobo/);
+  await press(page, /^Add to cart/);
+  await press(page, /^View cart/);
+  await press(page, 'I already have an account');
+  await signIn(page, customer);
+  await choose(page, /^Pay online/);
+  await press(page, /^Place order/);
+  await expect(heading(page, 'Pay by transfer')).toBeVisible();
+}
+
+for (const [browser, imitation] of Object.entries({
+  'without the newer APIs': REMOVE_NEWER_APIS,
+  'that blocks storage': BLOCK_STORAGE,
+})) {
+  test(`a customer orders, pays and finds a place in a browser ${browser}`, async ({
+    town,
+    server,
+    openApp,
+  }) => {
+    const [shop, customer] = [await openPayableShop(town, server), await town.newCustomer()];
+    const { page } = await openApp('phone', { serviceWorkers: 'block' });
+    await page.addInitScript(`{${imitation}}`);
+
+    await orderByTransfer(page, shop.slug, customer);
+    await fill(page, { 'Reference number': '1234567890123' });
+    await press(page, 'I’ve sent it');
+    await expect(heading(page, 'Checking payment')).toBeVisible();
+
+    await press(page, 'Back');
+    await openTab(page, 'Profile');
+    await press(page, 'Add an address');
+    await fill(page, { 'Search for a street or place': 'marikina' });
+    await expect(button(page, /^Marikina/).first()).toBeVisible();
+  });
+}
