@@ -99,3 +99,22 @@ for (const [browser, imitation] of Object.entries({
     await expect(button(page, /^Marikina/).first()).toBeVisible();
   });
 }
+
+test("a browser that is too old keeps a plain menu with the restaurant's phone number", async ({
+  town,
+  openApp,
+}) => {
+  const shop = await town.openShop();
+  const { page } = await openApp('phone', { serviceWorkers: 'block' });
+  await page.route('**/r/*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/@supports [^{]+/, '@supports (unknown: 1)');
+    await route.fulfill({ response, body });
+  });
+
+  await page.goto(`/r/${shop.slug}`, { waitUntil: 'networkidle' });
+
+  await expect(text(page, /^This browser is too old/)).toBeVisible();
+  await expect(page.getByRole('link')).toHaveAttribute('href', /^tel:.*281234567$/);
+  await expect(page.getByRole('article')).toContainText('Adobo₱250.00');
+});

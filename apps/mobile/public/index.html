@@ -46,18 +46,39 @@
           background: #15110e;
         }
       }
-      /* Each screen scrolls by itself, as on a phone. */
       body {
         margin: 0;
-        overflow: hidden;
       }
-      #root {
-        display: flex;
+      #too-old {
+        padding: 0 16px;
+        font:
+          16px/22px Inter,
+          sans-serif;
+      }
+      /* True from Safari 15 and Chrome 87. Older browsers keep a plain page, with no script needed. */
+      @supports (aspect-ratio: 1) or ((inset: 0) and (content-visibility: auto)) {
+        .if-too-old {
+          display: none;
+        }
+        /* Each screen scrolls by itself, as on a phone. */
+        body {
+          overflow: hidden;
+        }
+        #root {
+          display: flex;
+        }
       }
     </style>
   </head>
   <body>
     <noscript>Turn on JavaScript to use Food Delivery.</noscript>
+    <div id="too-old" class="if-too-old">
+      <p>This browser is too old to order here. Call the restaurant, or use a newer browser.</p>
+      <p lang="fil">
+        Masyadong luma ang browser na ito para umorder dito. Tumawag sa restaurant, o gumamit ng mas
+        bagong browser.
+      </p>
+    </div>
     <div id="root"></div>
   </body>
 </html>

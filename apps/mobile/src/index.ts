@@ -1,10 +1,10 @@
-import { registerRootComponent } from 'expo';
 import { App } from './app';
 import { applyLanguage } from './i18n/language';
 import { onForegroundChange } from './platform/foreground';
 import { keepShellOffline } from './platform/offline-shell';
+import { startApp } from './platform/start-app';
 
-registerRootComponent(App);
+startApp(App);
 keepShellOffline();
 
 // With no network the words may fail to load; English then serves until the app is next in front.

@@ -26,6 +26,7 @@ export type Twins = [
   Twin<typeof import('./server-url'), typeof import('./server-url.web')>,
   Twin<typeof import('./share'), typeof import('./share.web')>,
   Twin<typeof import('./sound'), typeof import('./sound.web')>,
+  Twin<typeof import('./start-app'), typeof import('./start-app.web')>,
   Twin<typeof import('./storage'), typeof import('./storage.web')>,
   Twin<typeof import('./system-toast'), typeof import('./system-toast.web')>,
 ];

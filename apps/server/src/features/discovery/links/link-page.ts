@@ -8,7 +8,7 @@ import { PREVIEW_SIZE } from './preview-picture';
 const DISHES_SHOWN = 30;
 
 const STYLE = /* css */ `
-  #first-look { flex: 1; overflow: auto; padding: 16px max(16px, 50% - 340px); font: 16px/22px Inter, system-ui, sans-serif }
+  #first-look { flex: 1; overflow: auto; padding: 16px; padding: 16px max(16px, 50% - 340px); font: 16px/22px Inter, system-ui, sans-serif }
   #first-look h1, #first-look h2 { margin: 16px 0 4px; font-size: 24px; line-height: 30px }
   #first-look p { margin: 0; opacity: 0.7; font-size: 14px }
   #first-look label { display: block; margin-top: 12px; padding: 12px; border: 1px solid #8883; border-radius: 20px; overflow-wrap: anywhere }
@@ -68,7 +68,9 @@ function firstLook({ menu: { restaurant, categories }, info: { currency } }: Lin
     );
     return shown.length > 0 ? `<h2>${escapeHtml(name)}</h2>${dishes.join('')}` : '';
   });
-  return `<main id="first-look"><h1>${escapeHtml(restaurant.name)}</h1><p>${escapeHtml(restaurant.cuisine)}</p>${sections.join('')}</main>`;
+  const dialled = restaurant.phone.replace(/[^+\d]/g, '');
+  const call = `<h2 class="if-too-old"><a href="tel:${dialled}">${escapeHtml(restaurant.phone)}</a></h2>`;
+  return `<main id="first-look"><h1>${escapeHtml(restaurant.name)}</h1><p>${escapeHtml(restaurant.cuisine)}</p>${call}${sections.join('')}</main>`;
 }
 
 /** The web app's own page, with a preview for chat apps and a menu that can be read at once. */
