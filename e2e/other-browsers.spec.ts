@@ -118,3 +118,33 @@ test("a browser that is too old keeps a plain menu with the restaurant's phone n
   await expect(page.getByRole('link')).toHaveAttribute('href', /^tel:.*281234567$/);
   await expect(page.getByRole('article')).toContainText('Adobo₱250.00');
 });
+
+test('a cleared storage signs nobody out, and signs nobody back in who had left', async ({
+  town,
+  openApp,
+}) => {
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  const order = await shop.order(customer);
+  const { page, expectError } = await openApp('phone', { serviceWorkers: 'block' });
+  await page.addInitScript('localStorage.clear()');
+  let refreshes = 0;
+  page.on('request', (request) => (refreshes += Number(request.url().endsWith('/auth/refresh'))));
+
+  await page.reload();
+  await signIn(page, customer);
+  expect(refreshes).toBe(0);
+
+  await page.goto(`/app/orders/${order.id}`);
+  await expect(heading(page, 'Placed')).toBeVisible();
+
+  // The server never hears of this sign-out, so its cookie would still refresh.
+  expectError('offline');
+  await page.route('**/auth/signOut', (route) => route.abort('connectionreset'));
+  await page.goto('/app/profile');
+  await press(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  refreshes = 0;
+  await page.reload();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(refreshes).toBe(0);
+});

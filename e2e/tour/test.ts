@@ -90,6 +90,8 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             // From a page without the app, which would write to the storage as it closes.
             await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
             await page.goto('/blank');
+            // A guest who has signed in since would be signed in again by the cookie.
+            if (stored && !('user' in stored)) await page.context().clearCookies();
             await page.evaluate((items) => {
               localStorage.clear();
               Object.assign(localStorage, items);

@@ -7,6 +7,7 @@ import {
 } from '@food-delivery/contract';
 import { exclusively } from '../platform/exclusive';
 import { secrets } from '../platform/secrets';
+import { dropSessionMark } from '../platform/session-mark';
 import { sendOnce } from './connection';
 import { currentUserId, setUser } from './session-state';
 import { storedWord } from './stored';
@@ -33,11 +34,20 @@ async function keepTokens({ accessToken, expiresIn, refreshToken, user }: Sessio
   access = { token: accessToken, userId: user.id, renewAt };
 }
 
+export async function refreshSession(): Promise<Session> {
+  try {
+    return await auth.refreshSession(await presentRefreshToken());
+  } catch (error) {
+    if (isProblem(error, 'unauthenticated')) dropSessionMark();
+    throw error;
+  }
+}
+
 /** Only the server's refusal signs anyone out: never the network, nor a locked keychain. */
 async function renew() {
   if (!currentUserId()) return;
   try {
-    const session = await auth.refreshSession(await presentRefreshToken());
+    const session = await refreshSession();
     await keepTokens(session);
     if (currentUserId()) setUser(session.user);
   } catch (error) {
@@ -73,6 +83,7 @@ export function beginSession<Reply extends Session>(request: () => Promise<Reply
 /** Signs out on the device at once. The server is told now or, with no network, later. */
 export function endSession(): void {
   revocationOwed.write('yes');
+  dropSessionMark();
   access = undefined;
   setUser(null);
   finishSignOut();

@@ -11,7 +11,7 @@ import { openLiveConnection, useLiveTopic, wantedTopics } from './live';
 import { narrowOrders } from './order-cache';
 import { watchForRefusals } from './rights';
 import { loadServerInfo } from './server-info';
-import { reloadUser } from './session';
+import { reloadUser, resumeSession } from './session';
 import { useSession } from './session-state';
 import { finishSignOut } from './tokens';
 import { useRidingPlaces, useWorkplaceIfAny } from './workplace';
@@ -24,6 +24,7 @@ const quietly = (work: Promise<unknown>) => void work.catch(() => undefined);
 function catchUp() {
   quietly(loadServerInfo());
   finishSignOut();
+  quietly(resumeSession());
   sendQueuedCommands();
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSession } from '../data/session-state';
 import { useBackgroundSync } from '../data/use-background-sync';
+import { useIsResuming } from '../data/use-is-resuming';
 import { navigationRef } from '../shell/navigation-ref';
 import { useScheme } from '../ui/color-scheme';
 import { unsettleControls } from '../ui/steady-press';
@@ -21,6 +22,7 @@ export function AppNavigation() {
   const userId = useSession((state) => state.user?.id);
   useBackgroundSync();
   usePreloadedOrdering();
+  if (useIsResuming()) return null;
 
   return (
     <NavigationContainer

@@ -24,6 +24,7 @@ export type Twins = [
   Twin<typeof import('./print'), typeof import('./print.web')>,
   Twin<typeof import('./secrets'), typeof import('./secrets.web')>,
   Twin<typeof import('./server-url'), typeof import('./server-url.web')>,
+  Twin<typeof import('./session-mark'), typeof import('./session-mark.web')>,
   Twin<typeof import('./share'), typeof import('./share.web')>,
   Twin<typeof import('./sound'), typeof import('./sound.web')>,
   Twin<typeof import('./start-app'), typeof import('./start-app.web')>,

@@ -10,6 +10,9 @@ import { profileFields, user } from './accounts';
  */
 export const SESSION_TRANSPORT_HEADER = 'x-session-transport';
 
+/** Set beside that cookie. It holds no secret, and tells a page that there is a session to ask for. */
+export const SIGNED_IN_COOKIE = 'signed_in';
+
 export const session = shape({
   accessToken: out.text,
   /** Seconds for which the access token is good. */

@@ -1,10 +1,11 @@
-import { type Session, SESSION_TRANSPORT_HEADER } from '@food-delivery/contract';
+import { type Session, SESSION_TRANSPORT_HEADER, SIGNED_IN_COOKIE } from '@food-delivery/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../../../infra/config';
 import { type IssuedSession, SESSION_SECONDS } from './sessions';
 
 const COOKIE = 'refresh_token';
 const COOKIE_SCOPE = { path: '/auth', httpOnly: true, sameSite: 'strict' } as const;
+const MARK_SCOPE = { path: '/', sameSite: 'lax' } as const;
 
 interface Exchange {
   request: FastifyRequest;
@@ -23,6 +24,7 @@ export function handOverSession(
   const { refreshToken, ...rest } = session;
   const secure = (request.headers.origin ?? PUBLIC_URL).startsWith('https:');
   reply.setCookie(COOKIE, refreshToken, { ...COOKIE_SCOPE, secure, maxAge: SESSION_SECONDS });
+  reply.setCookie(SIGNED_IN_COOKIE, 'yes', { ...MARK_SCOPE, secure, maxAge: SESSION_SECONDS });
   return rest;
 }
 
@@ -33,5 +35,6 @@ export function presentedRefreshToken(
 }
 
 export function clearSessionCookie({ request, reply }: Exchange): void {
-  if (usesCookie(request)) reply.clearCookie(COOKIE, COOKIE_SCOPE);
+  if (usesCookie(request))
+    reply.clearCookie(COOKIE, COOKIE_SCOPE).clearCookie(SIGNED_IN_COOKIE, MARK_SCOPE);
 }
