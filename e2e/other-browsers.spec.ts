@@ -148,3 +148,23 @@ test('a cleared storage signs nobody out, and signs nobody back in who had left'
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(refreshes).toBe(0);
 });
+
+test('inside Messenger, a QR code and a download each offer another way', async ({
+  town,
+  server,
+  openApp,
+}) => {
+  const [shop, customer] = [await openPayableShop(town, server), await town.newCustomer()];
+  const userAgent = 'Mozilla/5.0 (Linux; Android 10; wv) Chrome/87.0 [FB_IAB/Orca-Android;]';
+  const { page } = await openApp('phone', { userAgent, serviceWorkers: 'block' });
+
+  await orderByTransfer(page, shop.slug, customer);
+  await expect(text(page, 'Take a screenshot of this QR code.')).toBeVisible();
+  await expect(button(page, 'Save QR code')).toBeHidden();
+  const qr = await page.getByRole('img', { name: 'QR code' }).boundingBox();
+  expect(qr?.height).toBe(qr?.width);
+
+  await page.goto('/app/profile');
+  await press(page, 'Download my data');
+  await expect(text(page, /Open this page in Chrome or Safari/)).toBeVisible();
+});

@@ -1,9 +1,11 @@
+import { requireFullBrowser } from './full-browser';
 import type * as Native from './print';
 
 // Some browsers return from `print` before they have read the page, so it stays until the next.
 let frame: HTMLIFrameElement | undefined;
 
 export const printHtml: typeof Native.printHtml = async (html) => {
+  requireFullBrowser();
   frame?.remove();
   const page = Object.assign(document.createElement('iframe'), {
     srcdoc: html,

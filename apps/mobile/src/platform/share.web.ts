@@ -1,10 +1,12 @@
 import { copyText } from './clipboard';
+import { requireFullBrowser } from './full-browser';
 import type * as Native from './share';
 
 // Safari reads the file only after the person has confirmed the download.
 const KEEP_DOWNLOAD_MS = 60_000;
 
 function download(name: string, content: Blob): Promise<void> {
+  requireFullBrowser();
   const href = URL.createObjectURL(content);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_DOWNLOAD_MS);

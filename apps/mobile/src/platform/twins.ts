@@ -9,6 +9,7 @@ export type Twins = [
   Twin<typeof import('./device-language'), typeof import('./device-language.web')>,
   Twin<typeof import('./exclusive'), typeof import('./exclusive.web')>,
   Twin<typeof import('./files'), typeof import('./files.web')>,
+  Twin<typeof import('./in-app-browser'), typeof import('./in-app-browser.web')>,
   Twin<typeof import('./keep-awake'), typeof import('./keep-awake.web')>,
   Twin<typeof import('./large-storage'), typeof import('./large-storage.web')>,
   Twin<typeof import('./layout-changes'), typeof import('./layout-changes.web')>,

@@ -3,8 +3,10 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { storedWord } from '../../../data/stored';
+import { NeedsFullBrowser } from '../../../platform/full-browser';
 import { printHtml } from '../../../platform/print';
 import { showToast } from '../../../platform/toast';
+import { toastError } from '../../../shell/toast-error';
 import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
@@ -26,8 +28,10 @@ export function PrintTicket({ order }: { order: Order }) {
   }
 
   const print = () =>
-    void printHtml(ticketHtml(order, paper, { t, money }), paper).catch(() =>
-      showToast({ kind: 'error', title: t('ticket.failed') }),
+    void printHtml(ticketHtml(order, paper, { t, money }), paper).catch((error: unknown) =>
+      error instanceof NeedsFullBrowser
+        ? toastError(error)
+        : showToast({ kind: 'error', title: t('ticket.failed') }),
     );
 
   return (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { api } from '../../../data/api';
 import { pictureUri } from '../../../data/connection';
+import { isInAppBrowser } from '../../../platform/in-app-browser';
 import { savePicture } from '../../../platform/share';
 import { CopyRow } from '../../../shell/copy-row';
 import { toastError } from '../../../shell/toast-error';
@@ -64,13 +65,17 @@ export function PayeeCard({
               isWhole
             />
           </View>
-          <Button
-            variant="secondary"
-            icon={Download}
-            label={t('transfer.saveQr')}
-            isLoading={saving.isPending}
-            onPress={() => saving.mutate()}
-          />
+          {isInAppBrowser ? (
+            <Text align="center">{t('transfer.screenshotQr')}</Text>
+          ) : (
+            <Button
+              variant="secondary"
+              icon={Download}
+              label={t('transfer.saveQr')}
+              isLoading={saving.isPending}
+              onPress={() => saving.mutate()}
+            />
+          )}
           <Text variant="small" tone="muted" align="center">
             {t('transfer.qrHint')}
           </Text>

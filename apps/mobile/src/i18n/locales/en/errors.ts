@@ -121,6 +121,7 @@ export const errors = {
   alarmNotLoaded: 'New orders will not ring here, because part of the app could not be loaded.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
   unexpected: 'Something went wrong. Please try again.',
+  needsFullBrowser: 'This doesn’t work inside another app. Open this page in Chrome or Safari.',
   commandDropped: 'Order {{number}}: your change was not applied',
   offline: { title: 'Offline', message: 'Showing what was last loaded.' },
   offlineAndEmpty:

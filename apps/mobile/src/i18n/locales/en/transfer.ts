@@ -10,6 +10,7 @@ export const transfer = {
   numberAt: '{{provider}} number',
   qr: 'QR code',
   saveQr: 'Save QR code',
+  screenshotQr: 'Take a screenshot of this QR code.',
   qrHint: 'In your wallet or bank app, choose to upload a QR code.',
   reference: 'Reference number',
   referenceHint: 'It is on your transfer’s confirmation.',

@@ -124,6 +124,7 @@ export const errors: Translation<typeof english> = {
     'Hindi tutunog dito ang mga bagong order dahil may bahagi ng app na hindi ma-load.',
   unreachable: 'Hindi makakonekta sa server. I-check ang koneksyon mo at subukan ulit.',
   unexpected: 'Nagkaproblema. Subukan ulit.',
+  needsFullBrowser: 'Hindi ito gumagana sa loob ng ibang app. Buksan ang page sa Chrome o Safari.',
   commandDropped: 'Order {{number}}: hindi natuloy ang binago mo',
   offline: { title: 'Offline', message: 'Ipinapakita ang huling na-load.' },
   offlineAndEmpty: 'Hindi pa ito nalo-load sa device na ito. Lalabas ito kapag online ka na ulit.',

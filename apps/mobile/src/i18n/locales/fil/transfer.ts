@@ -13,6 +13,7 @@ export const transfer: Translation<typeof english> = {
   numberAt: '{{provider}} number',
   qr: 'QR code',
   saveQr: 'I-save ang QR code',
+  screenshotQr: 'I-screenshot ang QR code na ito.',
   qrHint: 'Sa app ng wallet o bangko mo, piliing mag-upload ng QR code.',
   reference: 'Reference number',
   referenceHint: 'Nasa kumpirmasyon ito ng padala mo.',
