@@ -1,3 +1,4 @@
+import { request } from 'node:http';
 import { demoEndpoints, type Endpoint, endpoints } from '@food-delivery/contract';
 import type supertest from 'supertest';
 import { setUpServer } from '../test/test-server';
@@ -19,6 +20,21 @@ test('what the framework itself refuses is a problem document too', async () => 
   expect(await codeOf(server.anonymous.get('/restaurants/%E0%A4%A'))).toBe('bad-request');
   expect(await codeOf(signIn().type('text').send('hello'))).toBe('unsupported-media-type');
   expect(await codeOf(signIn().send({ email: 'x'.repeat(600_000) }))).toBe('too-large');
+});
+
+test('a POST in chunks with no type counts as having no body, unless it has one', async () => {
+  const statusOf = (path: string, content = '') =>
+    new Promise((resolve) => {
+      const options = { method: 'POST', headers: { 'transfer-encoding': 'chunked' } };
+      request(server.url + path, options, (reply) => resolve(reply.resume().statusCode)).end(
+        content,
+      );
+    });
+
+  expect(await statusOf('/auth/signOut')).toBe(
+    (await server.anonymous.post('/auth/signOut')).status,
+  );
+  expect(await statusOf('/auth/signOut', '{}')).toBe(415);
 });
 
 test('the demo and the test pay page do not exist on a real server', async () => {

@@ -67,7 +67,7 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
   app.setNotFoundHandler((request, reply) =>
     replyWithProblem(problem('not-found'), request, reply),
   );
-  acceptEmptyJsonBodies(app);
+  acceptEmptyBodies(app);
 
   await app.register(compress, {
     encodings: ['gzip'],
@@ -95,8 +95,8 @@ export async function createHttpServer({ log, config }: Services): Promise<Fasti
   return app;
 }
 
-/** Many HTTP clients label every POST as JSON, even a command that has no body. */
-function acceptEmptyJsonBodies(app: FastifyInstance) {
+/** For a command that has no body, many HTTP clients still say JSON, or send it as an empty stream. */
+function acceptEmptyBodies(app: FastifyInstance) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
@@ -104,4 +104,15 @@ function acceptEmptyJsonBodies(app: FastifyInstance) {
     { parseAs: 'string' },
     (request, text, done) => parseJson(request, text || '{}', done),
   );
+  app.addContentTypeParser('*', (request, body, done) => {
+    const accept = () => done(null);
+    const refuse = () => done(problem('unsupported-media-type'));
+    function refuseContent() {
+      body.off('end', accept);
+      refuse();
+    }
+    if (request.is404) accept();
+    else if (request.headers['content-type']) refuse();
+    else body.once('end', accept).once('data', refuseContent);
+  });
 }
