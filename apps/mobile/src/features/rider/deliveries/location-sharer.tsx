@@ -38,7 +38,8 @@ export function LocationSharer() {
     });
     return () => {
       stopWatching();
-      void stopSharingLocation();
+      // Android's Back can unmount the whole app while the delivery goes on.
+      if (ordersOut.read().orderIds.length === 0) void stopSharingLocation();
     };
   }, [isRiding]);
 

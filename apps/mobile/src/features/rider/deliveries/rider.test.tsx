@@ -37,6 +37,24 @@ test('the position is shared every ten seconds while out, screen off or not, and
   await until(() => expect(device.isSharingLocation()).toBe(false));
 });
 
+test('leaving the app by Back does not stop the sharing, and the end of the delivery does', async () => {
+  const { town, rider, params, onServer, position } = await scene();
+  await openApp(rider);
+  await press('Start delivery, order 1');
+  await until(() => expect(device.isSharingLocation()).toBe(true));
+  await until(async () => expect((await onServer()).status).toBe('out'));
+
+  screen.unmount();
+  await device.emitPosition(town.centre);
+  expect(await position()).toMatchObject(town.centre);
+  expect(device.isSharingLocation()).toBe(true);
+
+  await rider.api.deliverOrder({ params, idempotencyKey: '' });
+  device.passTime(10_000);
+  await device.emitPosition(town.home);
+  expect(device.isSharingLocation()).toBe(false);
+});
+
 test('with location denied, the rider is told, and still delivers', async () => {
   const { rider, onServer } = await scene();
   device.setPermission('location', 'denied');
