@@ -55,6 +55,9 @@ export const device = {
   setLocationOn(isOn: boolean) {
     phone.isLocationOn = isOn;
   },
+  setLocationPrecise(isPrecise: boolean) {
+    phone.isLocationPrecise = isPrecise;
+  },
   /** Puts the phone there and tells any running location task. Until then it has no position. */
   async emitPosition(position: { lat: number; lng: number }) {
     phone.position = position;

@@ -16,6 +16,7 @@ interface PhoneState {
   /** Someone who is asked says yes, so only 'denied' refuses. */
   permissions: Record<'location' | 'notifications' | 'photos', Permission>;
   isLocationOn: boolean;
+  isLocationPrecise: boolean;
   /** Null until the phone has a fix. */
   position: { lat: number; lng: number } | null;
   locationTasks: Set<string>;
@@ -48,6 +49,7 @@ export const newPhoneState = (): PhoneState => ({
   isInFront: true,
   permissions: { location: 'undetermined', notifications: 'undetermined', photos: 'undetermined' },
   isLocationOn: true,
+  isLocationPrecise: true,
   position: null,
   locationTasks: new Set(),
   storage: new Map(),

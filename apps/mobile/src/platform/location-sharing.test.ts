@@ -64,6 +64,12 @@ test('goes on after a report fails', async () => {
   expect(device.isSharingLocation()).toBe(true);
 });
 
+test('says so when the permission is coarse, and shares all the same', async () => {
+  device.setLocationPrecise(false);
+  expect(await startSharingLocation(notice)).toBe('coarse');
+  expect(device.isSharingLocation()).toBe(true);
+});
+
 test('shares nothing when permission is denied', async () => {
   device.setPermission('location', 'denied');
   expect(await startSharingLocation(notice)).toBe('denied');

@@ -13,6 +13,9 @@ interface SharingNotice {
   notificationBody: string;
 }
 
+/** 'coarse' has started too, but with a permission that is good only to a kilometre or more. */
+export type SharingOutcome = 'started' | 'coarse' | NoFix;
+
 const TASK = 'share-rider-location';
 
 // Well under the relay's ten seconds, or a fix that came a moment early would double the gap.
@@ -27,7 +30,7 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ 
 });
 
 /** Call while the app is in front: Android starts a foreground service at no other time. */
-export function startSharingLocation(notice: SharingNotice): Promise<'started' | NoFix> {
+export function startSharingLocation(notice: SharingNotice): Promise<SharingOutcome> {
   openRelay();
   return takeTurns(TASK, () => startUpdates(notice)).catch(() => 'unavailable');
 }
@@ -42,13 +45,14 @@ export function stopSharingLocation(): Promise<void> {
 }
 
 /** On Android, asking takes the app out of the front and back, even with nothing to ask. */
-async function hasPermission(): Promise<boolean> {
-  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
-  return (await Location.requestForegroundPermissionsAsync()).granted;
+async function obtainPermission() {
+  const present = await Location.getForegroundPermissionsAsync();
+  return present.granted ? present : Location.requestForegroundPermissionsAsync();
 }
 
-async function startUpdates(notice: SharingNotice): Promise<'started' | NoFix> {
-  if (!(await hasPermission())) return 'denied';
+async function startUpdates(notice: SharingNotice): Promise<SharingOutcome> {
+  const { granted, android, ios } = await obtainPermission();
+  if (!granted) return 'denied';
   if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
 
   // Starting a task that is already running only renews its options.
@@ -61,5 +65,5 @@ async function startUpdates(notice: SharingNotice): Promise<'started' | NoFix> {
     showsBackgroundLocationIndicator: true,
     foregroundService: notice,
   });
-  return 'started';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'coarse' : 'started';
 }

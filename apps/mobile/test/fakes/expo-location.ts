@@ -7,14 +7,20 @@ export const toLocation = ({ lat, lng }: { lat: number; lng: number }) => ({
   coords: { latitude: lat, longitude: lng },
 });
 
-export const getForegroundPermissionsAsync = () => Promise.resolve(readPermission('location'));
+const precision = () =>
+  process.env.EXPO_OS === 'android'
+    ? { android: { accuracy: phone.isLocationPrecise ? 'fine' : 'coarse' } }
+    : { ios: { accuracy: phone.isLocationPrecise ? 'full' : 'reduced' } };
+
+export const getForegroundPermissionsAsync = () =>
+  Promise.resolve({ ...readPermission('location'), ...precision() });
 
 export function requestForegroundPermissionsAsync() {
   // Android's prompt is an activity, which pauses the app even when it has nothing to ask.
   if (process.env.EXPO_OS === 'android' && phone.isInFront) {
     for (const state of ['background', 'active']) phone.events.emit('appState', state);
   }
-  return Promise.resolve(askPermission('location'));
+  return Promise.resolve({ ...askPermission('location'), ...precision() });
 }
 
 export const hasServicesEnabledAsync = () => Promise.resolve(phone.isLocationOn);

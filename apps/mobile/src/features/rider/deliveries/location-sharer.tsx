@@ -2,11 +2,15 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { i18n } from '../../../i18n';
 import { onForegroundChange } from '../../../platform/foreground';
-import { startSharingLocation, stopSharingLocation } from '../../../platform/location-sharing';
+import {
+  type SharingOutcome,
+  startSharingLocation,
+  stopSharingLocation,
+} from '../../../platform/location-sharing';
 import { ordersOut } from './report-position';
 import { useDeliveries } from './use-deliveries';
 
-export const useSharing = create<{ state?: 'started' | 'denied' | 'unavailable' }>(() => ({}));
+export const useSharing = create<{ state?: SharingOutcome }>(() => ({}));
 
 export async function beginSharing(): Promise<void> {
   const notice = {
@@ -34,7 +38,8 @@ export function LocationSharer() {
     void beginSharing();
     // The rider may have been to the system's settings, and Android starts sharing only in front.
     const stopWatching = onForegroundChange((isInFront) => {
-      if (isInFront && useSharing.getState().state === 'unavailable') void beginSharing();
+      const { state } = useSharing.getState();
+      if (isInFront && (state === 'unavailable' || state === 'coarse')) void beginSharing();
     });
     return () => {
       stopWatching();

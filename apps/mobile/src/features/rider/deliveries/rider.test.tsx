@@ -69,6 +69,20 @@ test('with location denied, the rider is told, and still delivers', async () => 
   );
 });
 
+test('a rider whose location is coarse is warned until they have made it precise', async () => {
+  const { rider } = await scene();
+  device.setLocationPrecise(false);
+  await openApp(rider);
+  await press('Start delivery, order 1');
+  await see(/Turn on Precise location/);
+
+  device.sendToBackground();
+  device.setLocationPrecise(true);
+  device.bringToFront();
+
+  expect(await see(/^Your location is shared/)).toBeVisible();
+});
+
 test('steps taken offline outlive a restart, and replay in order', async () => {
   const { rider, onServer } = await scene();
   await openApp(rider);

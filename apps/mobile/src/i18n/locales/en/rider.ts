@@ -19,6 +19,8 @@ export const rider = {
   inKitchen: 'Still in the kitchen',
   sharing: 'Your location is shared with the customer until you deliver.',
   keepOpen: 'Keep this page open to share your location.',
+  coarse:
+    'The customer sees only roughly where you are. Turn on Precise location for this app in your phone’s settings.',
   denied:
     'Location is turned off, so the customer can’t see you on the map. You can still deliver.',
   unavailable:

@@ -23,6 +23,8 @@ export const rider: Translation<typeof english> = {
   inKitchen: 'Nasa kusina pa',
   sharing: 'Kita ng customer ang lokasyon mo hanggang maihatid mo ang order.',
   keepOpen: 'Iwang bukas ito para makita ang lokasyon mo.',
+  coarse:
+    'Tantiya lang ng lokasyon mo ang kita ng customer. I-on ang Precise location para sa app na ito sa settings ng phone mo.',
   denied:
     'Naka-off ang lokasyon, kaya hindi ka kita ng customer sa mapa. Puwede ka pa ring maghatid.',
   unavailable:
