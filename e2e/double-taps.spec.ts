@@ -86,8 +86,11 @@ async function effectsOfDoubleTap(
   await doubleTap(control);
   await page.waitForTimeout(150);
 
+  const commands = (await countQueuedCommands(page)) - queued;
+  // A page that is closing sends what waits for Undo, too late to be held.
+  if (commands > 0) await page.evaluate(() => localStorage.clear());
   // The first command in the queue is a write too.
-  const effects = Math.max(held.length, (await countQueuedCommands(page)) - queued);
+  const effects = Math.max(held.length, commands);
   if (effects === 0 && (await stepBack(page, shown))) release();
   else await reopen();
   return effects;
