@@ -11,7 +11,10 @@ const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
 /** The control's own handlers, since a touch can be on its way when the control stops taking them. */
 const handlers = () =>
   screen.UNSAFE_root.find(({ props }) => 'onStartShouldSetResponderCapture' in props).props;
-const touch = () => act(() => void handlers().onStartShouldSetResponderCapture());
+function touch() {
+  const nativeEvent = { pageX: 150, pageY: place.y - place.scrolled + 30 };
+  act(() => void handlers().onStartShouldSetResponderCapture({ nativeEvent }));
+}
 const release = () => act(() => void handlers().onPress());
 function tap() {
   touch();
@@ -24,7 +27,9 @@ beforeEach(() => {
   Object.assign(place, { y: 0, scrolled: 0 });
   Object.defineProperties(View.prototype, {
     offsetTop: { get: () => place.y, configurable: true },
-    getBoundingClientRect: { value: () => ({ x: 0, y: place.y - place.scrolled }) },
+    getBoundingClientRect: {
+      value: () => ({ x: 0, y: place.y - place.scrolled, width: 300, height: 60 }),
+    },
   });
   render(button());
 });
@@ -80,6 +85,14 @@ test('a move is noticed as the finger lands, if not before', () => {
   tap();
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a slight move that leaves the control under the finger costs no tap', () => {
+  wait(SETTLE_MS);
+  place.y += 20;
+  tap();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap is one press', () => {

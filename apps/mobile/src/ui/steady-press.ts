@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import type { View } from 'react-native';
-import { type Placed, watchPlace } from './watch-place';
+import type { GestureResponderEvent, NativeTouchEvent, View } from 'react-native';
+import { type Box, type Placed, watchPlace } from './watch-place';
 
 /** Longer than the gap in a double tap, and shorter than it takes to read a button and reach it. */
 export const SETTLE_MS = 400;
@@ -10,15 +10,23 @@ const mounted = new Set<() => void>();
 /** For when controls are uncovered without having moved, as when a sheet or a screen closes. */
 export const unsettleControls = () => mounted.forEach((unsettle) => unsettle());
 
+const isIn = ({ x, y, width, height }: Box, { pageX, pageY }: NativeTouchEvent) =>
+  pageX >= x && pageX <= x + width && pageY >= y && pageY <= y + height;
+
 function guardControl(view: Placed, showSettling: (isSettling: boolean) => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** Whether a key's press is ignored too. The focus follows a control that only moves. */
   let stopsKeys = false;
   let finger: 'none' | 'aimed' | 'misled' = 'none';
 
-  function unsettle() {
+  /** Where it last stood still, while a move is all that has happened to it. */
+  let stoodAt: Box | undefined;
+
+  function unsettle(movedFrom?: Box) {
+    stoodAt = movedFrom && (timer ? stoodAt : movedFrom);
     clearTimeout(timer);
-    showSettling(true);
+    // A browser would lose the click of a finger that is down.
+    if (finger !== 'aimed') showSettling(true);
     timer = setTimeout(() => {
       [timer, stopsKeys] = [undefined, false];
       showSettling(false);
@@ -38,9 +46,11 @@ function guardControl(view: Placed, showSettling: (isSettling: boolean) => void)
 
   return {
     changeMeaning,
-    touch() {
+    touch(at: NativeTouchEvent) {
       place.look();
-      finger = timer ? 'misled' : 'aimed';
+      // A spot that was on the control before it moved, and still is, was aimed at rightly.
+      finger = !timer || (stoodAt && isIn(stoodAt, at)) ? 'aimed' : 'misled';
+      if (finger === 'aimed') showSettling(false);
     },
     /** Whether this press was meant. The one after it is not, if it comes at once. */
     admit(): boolean {
@@ -84,8 +94,8 @@ export function useSteadyPress(meaning: string | undefined, onPress: () => void)
     /** It then lets touches pass, so that it never looks pressed by one that it ignores. */
     isSettling: isGuarded && isSettling,
     // Unlike `onPressIn`, this comes the moment that a finger lands, and never for a key.
-    onStartShouldSetResponderCapture: () => {
-      guard.current?.touch();
+    onStartShouldSetResponderCapture: ({ nativeEvent }: GestureResponderEvent) => {
+      guard.current?.touch(nativeEvent);
       return false;
     },
     onPress: () => {

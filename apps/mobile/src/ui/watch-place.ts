@@ -1,8 +1,15 @@
 import { onPossibleMove } from '../platform/layout-changes';
 
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 /** What a browser's elements and React Native's views have in common. */
 export interface Placed {
-  getBoundingClientRect: () => { x: number; y: number };
+  getBoundingClientRect: () => Box;
   offsetTop: number;
   offsetLeft: number;
   offsetHeight: number;
@@ -24,15 +31,15 @@ const looks = new Set<() => void>();
 let stopLooking: (() => void) | undefined;
 
 /** Tells when a view is moved on the screen by anything but scrolling. `look` checks at once. */
-export function watchPlace(view: Placed, onMove: () => void) {
-  let seen: { x: number; y: number; layout: string } | undefined;
+export function watchPlace(view: Placed, onMove: (from: Box) => void) {
+  let seen: (Box & { layout: string }) | undefined;
 
   function look() {
-    const { x, y } = view.getBoundingClientRect();
+    const { x, y, width, height } = view.getBoundingClientRect();
     if (seen && Math.hypot(x - seen.x, y - seen.y) < NOTICEABLE_MOVE) return;
     const layout = layoutOf(view);
-    if (seen && layout !== seen.layout) onMove();
-    seen = { x, y, layout };
+    if (seen && layout !== seen.layout) onMove(seen);
+    seen = { x, y, width, height, layout };
   }
 
   looks.add(look);
