@@ -44,6 +44,9 @@ async function claim(page: Page, reference: string) {
 }
 
 async function download(page: Page, name: string) {
+  // Figures that are still arriving move the button, and a press at that moment is ignored.
+  await page.waitForLoadState('networkidle');
+  await button(page, name).click({ trial: true });
   const started = page.waitForEvent('download');
   await press(page, name);
   return readFile(await (await started).path());

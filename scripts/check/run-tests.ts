@@ -26,9 +26,7 @@ export function runJest({ run, cores }: Turn, selection: string[]): Promise<Tall
 }
 
 export function runPlaywright({ run, cores }: Turn, files: string[]): Promise<Tally> {
-  // A browser test spends about a third of its time waiting, as a person would.
-  const workers = Math.ceil(cores * 1.5);
-  const options = ['--forbid-only', `--workers=${workers}`, '--reporter=list,json'];
+  const options = ['--forbid-only', `--workers=${cores}`, '--reporter=list,json'];
   const command = playwright('test', ...options, ...files);
   return tallyReport(
     (file) => run(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
