@@ -25,6 +25,7 @@ export const NOTIFICATION_KINDS = [
   'order-cancelled',
   'delivery-assigned',
   'delivery-withdrawn',
+  'delivery-reported',
   'auto-paused',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -67,6 +67,10 @@ const NOTICES: Record<
     'order-cancelled': [`Order ${number} was cancelled`, name],
     'delivery-assigned': [`Order ${number} is yours to deliver`, name],
     'delivery-withdrawn': [`Order ${number} is no longer yours to deliver`, name],
+    'delivery-reported': [
+      `A rider says that order ${number} was delivered`,
+      `Confirm it at ${name}.`,
+    ],
     'auto-paused': [`${name} is paused`, 'Two orders in a row went unanswered. Tap to resume.'],
   }),
   fil: ({ name, number, status }) => ({
@@ -85,6 +89,10 @@ const NOTICES: Record<
     'order-cancelled': [`Kinansela ang order ${number}`, name],
     'delivery-assigned': [`Ikaw ang maghahatid ng order ${number}`, name],
     'delivery-withdrawn': [`Hindi na ikaw ang maghahatid ng order ${number}`, name],
+    'delivery-reported': [
+      `Naihatid na raw ng rider ang order ${number}`,
+      `Kumpirmahin ito sa ${name}.`,
+    ],
     'auto-paused': [
       `Naka-pause ang ${name}`,
       'Dalawang magkasunod na order ang hindi nasagot. I-tap para ituloy.',

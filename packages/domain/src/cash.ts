@@ -1,26 +1,50 @@
+import type { Move, Place } from './ledger';
 import { type Centavos, sumOf } from './money';
-import type { OrderState } from './order';
 
-type Bill = Pick<OrderState, 'total' | 'paidOnline'>;
+/** Part of one person's cash, or of their shortfall, by the order that it came from. */
+export interface Share {
+  orderId: string;
+  amount: Centavos;
+}
 
-/** What is to be collected with the food. */
-export const cashDue = ({ total, paidOnline }: Bill): Centavos => total - paidOnline;
+export type OrderMove = Move & { orderId: string };
 
-/** The change to bring, if the customer has said what they will pay with. */
-export function changeDue(order: Bill & { changeFor: Centavos | null }): Centavos | null {
-  return order.changeFor === null ? null : Math.max(0, order.changeFor - cashDue(order));
+/** Takes an amount from the first shares first. Those that it does not reach are left out. */
+export function takeFrom<Part extends Share>(shares: readonly Part[], amount: Centavos): Part[] {
+  let left = amount;
+  return shares
+    .map((share) => {
+      const taken = Math.max(0, Math.min(share.amount, left));
+      left -= taken;
+      return { ...share, amount: taken };
+    })
+    .filter((share) => share.amount > 0);
+}
+
+export const totalOfShares = (shares: readonly Share[]): Centavos =>
+  sumOf(shares.map(({ amount }) => amount));
+
+export function moving(shares: readonly Share[], kind: Move['kind'], from: Place, to: Place) {
+  return shares.map(({ orderId, amount }): OrderMove => ({ orderId, amount, kind, from, to }));
 }
 
 /**
- * Shares a hand-over's shortfall among its orders, so that the cash of any range of dates adds up.
- * What was received covers the first orders first.
+ * Empties a pocket order by order, so that the cash of any range of dates adds up. What was received
+ * covers the oldest orders first. A share below zero is owed to the holder, and is set against the rest.
  */
-export function shortfallsOf(collected: readonly Centavos[], received: Centavos): Centavos[] {
-  let missing = Math.max(0, sumOf(collected) - received);
-  const lastFirst = [...collected].reverse().map((amount) => {
-    const share = Math.min(amount, missing);
-    missing -= share;
-    return share;
-  });
-  return lastFirst.reverse();
+export function movesOfHandover(held: readonly Share[], received: Centavos): OrderMove[] {
+  const owedBack = held
+    .filter(({ amount }) => amount < 0)
+    .map((share) => ({ ...share, amount: -share.amount }));
+  const newestFirst = [...held].reverse();
+  return [
+    ...moving(owedBack, 'hand-over', 'till', 'pocket'),
+    ...moving(takeFrom(held, received + totalOfShares(owedBack)), 'hand-over', 'pocket', 'till'),
+    ...moving(
+      takeFrom(newestFirst, totalOfShares(held) - received),
+      'shortfall',
+      'pocket',
+      'short',
+    ),
+  ];
 }

@@ -1,12 +1,13 @@
+import { NO_TAKINGS } from './ledger';
 import type { OrderState } from './order';
 
 export type NewOrderTerms = Pick<
   OrderState,
-  'fulfilment' | 'paymentMethod' | 'discount' | 'total' | 'idDiscount'
+  'fulfilment' | 'paymentMethod' | 'paymentProvider' | 'discount' | 'total' | 'idDiscount'
 >;
 
 export function newOrderState(
-  { fulfilment, paymentMethod, discount, total, idDiscount }: NewOrderTerms,
+  { fulfilment, paymentMethod, paymentProvider, discount, total, idDiscount }: NewOrderTerms,
   { now, expiresAt }: { now: string; expiresAt: string },
 ): OrderState {
   const isOnline = paymentMethod === 'online';
@@ -22,13 +23,17 @@ export function newOrderState(
     total,
     idDiscount,
     paymentMethod,
+    paymentProvider,
     paymentStatus: isOnline && !needsPayment ? 'paid' : 'pending',
-    paidOnline: 0,
+    ...NO_TAKINGS,
+    balance: total,
     lastPaymentFailed: false,
     claim: null,
     claimedAt: null,
+    hasLooseClaim: false,
     refundStatus: null,
     refundDecision: null,
+    withheld: 0,
     prepMinutes: null,
     readyBy: null,
     delayMinutes: 0,
@@ -36,6 +41,7 @@ export function newOrderState(
     cancelReason: null,
     cancelNote: '',
     hasStrayCash: false,
+    roadReports: [],
     voidedAt: null,
     voidReason: '',
     moneyOutcome: null,

@@ -1,15 +1,16 @@
+import { standingOf } from './balance';
 import type { Occasion, StateChanges } from './commands/define-command';
-import {
-  awaitsPayment,
-  becomesRefundable,
-  isActive,
-  isLostSale,
-  type OrderState,
-  type OrderStatus,
-} from './order';
+import { changesOfStatus } from './commands/status-changes';
+import { type Move, withMoves } from './ledger';
+import { isLostSale, type OrderState } from './order';
 import { type OrderCommand, ruleOf } from './order-commands';
 import type { Actor } from './permissions';
 import type { StoredOrder } from './stored-order';
+
+export function movesOf(order: OrderState, command: OrderCommand, occasion: Occasion): Move[] {
+  const moves = ruleOf(command.type).moves?.(order, command, occasion) ?? [];
+  return moves.filter(({ amount }) => amount > 0);
+}
 
 /** What a permitted command changes. The server stores it, and an offline board displays it. */
 export function changesOf(
@@ -18,31 +19,14 @@ export function changesOf(
   occasion: Occasion,
 ): StateChanges {
   const { to, change } = ruleOf(command.type);
+  const moves = movesOf(order, command, occasion);
   const changes = {
     ...(to && changesOfStatus(order, to, occasion.at)),
+    ...(to && isLostSale(to) && order.claim && { claim: null, hasLooseClaim: true }),
     ...change?.(order, command, occasion),
+    ...(moves.length > 0 && withMoves(order, moves)),
   };
-  return { ...changes, ...changesOfMoney(order, { ...order, ...changes }) };
-}
-
-function changesOfStatus({ timeline }: OrderState, status: OrderStatus, at: string): StateChanges {
-  // Ready may follow Accepted directly, and the food was prepared all the same.
-  const skipped = status === 'ready' && { preparing: at };
-  return {
-    status,
-    timeline: { ...skipped, ...timeline, [status]: at },
-    expiresAt: null,
-    closedAt: isActive(status) ? null : at,
-  };
-}
-
-function changesOfMoney(before: OrderState, after: OrderState): StateChanges {
-  const isUnconfirmed = before.claim !== null && after.paidOnline === 0 && !awaitsPayment(after);
-  return {
-    ...(awaitsPayment(before) &&
-      isLostSale(after.status) && { paymentStatus: 'failed', claim: null }),
-    ...((isUnconfirmed || becomesRefundable(before, after)) && { refundStatus: 'due' }),
-  };
+  return { ...changes, ...standingOf({ ...order, ...changes }) };
 }
 
 /** A command that has been carried out, for whatever must follow it. */
@@ -51,4 +35,5 @@ export interface OrderChange {
   after: StoredOrder;
   command: OrderCommand;
   actor: Actor;
+  moves: Move[];
 }

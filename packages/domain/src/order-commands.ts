@@ -3,6 +3,7 @@ import type { CommandRoute, CommandRule, Occasion, OrderRefusal } from './comman
 import { KITCHEN_COMMANDS } from './commands/kitchen';
 import { PAYMENT_COMMANDS } from './commands/payment';
 import { ROAD_COMMANDS } from './commands/road';
+import { ROAD_REPORT_COMMANDS } from './commands/road-reports';
 import type { Sight } from './commands/sight';
 import { type OrderState, stageOf } from './order';
 import type { Actor } from './permissions';
@@ -11,6 +12,7 @@ import type { Actor } from './permissions';
 export const ORDER_COMMANDS = {
   ...KITCHEN_COMMANDS,
   ...ROAD_COMMANDS,
+  ...ROAD_REPORT_COMMANDS,
   ...PAYMENT_COMMANDS,
   ...AFTERWARDS_COMMANDS,
 };

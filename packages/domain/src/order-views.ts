@@ -1,4 +1,4 @@
-import { isOnOffer } from './order';
+import { isOnOffer, type RoadReport } from './order';
 import type { Actor } from './permissions';
 import type { StoredOrder } from './stored-order';
 
@@ -43,10 +43,16 @@ const SEEN_BY: { [Field in keyof StoredOrder]: Audience<StoredOrder[Field]> } = 
 
   total: 'everyone',
   paidOnline: 'everyone',
+  paidCash: 'everyone',
+  paidExtra: 'everyone',
+  refunded: 'everyone',
+  writtenOff: 'everyone',
+  balance: 'everyone',
   paymentMethod: 'everyone',
   paymentProvider: 'everyone',
   paymentStatus: 'everyone',
   hasStrayCash: 'everyone',
+  roadReports: 'everyone',
 
   distanceKm: [OFFERED_TOO, 0],
   changeFor: [OFFERED_TOO, null],
@@ -69,6 +75,8 @@ const SEEN_BY: { [Field in keyof StoredOrder]: Audience<StoredOrder[Field]> } = 
   lastPaymentFailed: [BOTH_SIDES, false],
   claim: [BOTH_SIDES, null],
   claimedAt: [BOTH_SIDES, null],
+  hasLooseClaim: [BOTH_SIDES, false],
+  withheld: [BOTH_SIDES, 0],
   refundStatus: [BOTH_SIDES, null],
   refundDecision: [BOTH_SIDES, null],
   rejectReason: [BOTH_SIDES, ''],
@@ -104,6 +112,9 @@ function trimmed({ idDiscount }: StoredOrder, view: OrderView): Partial<StoredOr
   }
 }
 
+/** Everyone needs a report's cash to work out what is due, but not who made it. */
+const unsigned = (report: RoadReport) => ({ ...report, riderId: null, riderName: '' });
+
 /** The widest view that a person has. Null when, to them, the order does not exist. */
 export function viewFor(order: StoredOrder, { id, roles }: Actor): OrderView | null {
   const ownView = BOTH_SIDES.find((role) => roles.includes(role));
@@ -117,5 +128,6 @@ export const isRestaurantsView = (view: OrderView) => RESTAURANT.some((own) => o
 
 /** Every view has every field, so that one state table and one client serve them all. */
 export function orderAs(view: OrderView, order: StoredOrder): StoredOrder & { view: OrderView } {
-  return { ...order, ...BLANKS.get(view), ...trimmed(order, view), view };
+  const roadReports = isRestaurantsView(view) ? order.roadReports : order.roadReports.map(unsigned);
+  return { ...order, ...BLANKS.get(view), ...trimmed(order, view), roadReports, view };
 }

@@ -1,5 +1,7 @@
 import type { IdDiscount } from './id-discount';
+import type { Takings } from './ledger';
 import type { Centavos } from './money';
+import { isPretend, type PaymentProviderName } from './providers';
 
 export const ACTIVE_STATUSES = ['placed', 'accepted', 'preparing', 'ready', 'out'] as const;
 export const ORDER_STATUSES = [...ACTIVE_STATUSES, 'delivered', 'rejected', 'cancelled'] as const;
@@ -13,9 +15,6 @@ export type Fulfilment = (typeof FULFILMENTS)[number];
 
 export const PAYMENT_METHODS = ['cod', 'online'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-
-export const PAYMENT_PROVIDERS = ['transfer', 'test'] as const;
-export type PaymentProviderName = (typeof PAYMENT_PROVIDERS)[number];
 
 export const PAYMENT_STATUSES = ['pending', 'paid', 'failed', 'refunded', 'collected'] as const;
 
@@ -43,11 +42,23 @@ export interface WaitingClaim {
   reference: string;
   /** Which of the restaurant's accounts the customer says that they paid. */
   account: string;
+  amount: Centavos;
   isRepeated: boolean;
+  /** The number of the cancelled order from which this transfer is carried, if staff confirm it. */
+  carriedFrom: string | null;
+}
+
+/** A Delivered that arrived after its order had moved on. Its cash is in the ledger already. */
+export interface RoadReport {
+  /** Null once that person has deleted their account. */
+  riderId: string | null;
+  riderName: string;
+  cash: Centavos;
+  at: string;
 }
 
 /** The part of an order that commands read and change. Times are ISO 8601. */
-export interface OrderState {
+export interface OrderState extends Takings {
   status: OrderStatus;
   fulfilment: Fulfilment;
   /** When each status was reached. */
@@ -61,15 +72,22 @@ export interface OrderState {
   total: Centavos;
   idDiscount: IdDiscount | null;
   paymentMethod: PaymentMethod;
+  /** Null for an order that was cash from the start. */
+  paymentProvider: PaymentProviderName | null;
   paymentStatus: (typeof PAYMENT_STATUSES)[number];
-  paidOnline: Centavos;
+  /** Owed less paid. Below zero, a refund is due. */
+  balance: Centavos;
   lastPaymentFailed: boolean;
   /** The transfer that staff are to look for now. */
   claim: WaitingClaim | null;
   /** When a transfer was first claimed. From then on the restaurant can open the order. */
   claimedAt: string | null;
+  /** The customer says that they sent a transfer, which the owner has yet to look for. */
+  hasLooseClaim: boolean;
   refundStatus: (typeof REFUND_STATUSES)[number] | null;
   refundDecision: (typeof REFUND_DECISIONS)[number] | null;
+  /** What the owner kept back of a refund that they granted in part. */
+  withheld: Centavos;
   prepMinutes: number | null;
   /** When the kitchen has promised the food, delays included. */
   readyBy: string | null;
@@ -80,6 +98,8 @@ export interface OrderState {
   cancelNote: string;
   /** A rider took the customer's cash, not knowing that the order had been cancelled. */
   hasStrayCash: boolean;
+  /** Those that wait for the kitchen's word. */
+  roadReports: RoadReport[];
   voidedAt: string | null;
   voidReason: string;
   /** Of a voided order's money, or of stray cash. */
@@ -165,25 +185,30 @@ export function earnsNothing({
   voidedAt,
   moneyOutcome,
 }: OrderState): boolean {
-  if (voidedAt) return moneyOutcome === 'returned';
+  if (voidedAt) return moneyOutcome !== 'kept';
   return isLostSale(status) && (refundDecision === null || refundDecision === 'granted');
 }
 
-export function becomesRefundable(before: OrderState, after: OrderState): boolean {
-  return after.paidOnline > 0 && earnsNothing(after) && !earnsNothing(before);
-}
-
-export function isTestPayment(
-  order: OrderState & { paymentProvider: PaymentProviderName | null },
-): boolean {
+export function isTestPayment(order: OrderState): boolean {
   return (
-    order.paymentProvider === 'test' &&
+    isPretend(order.paymentProvider) &&
     (order.paymentMethod === 'online' || order.refundStatus !== null)
   );
 }
 
 export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: OrderState): boolean {
   return refundDecision === 'undecided' || (hasStrayCash && moneyOutcome === null);
+}
+
+/** Something about its money is still to be done or decided. */
+export function isUnsettled(order: OrderState): boolean {
+  const isLeftUnpaid = order.closedAt !== null && order.balance > 0;
+  return (
+    order.refundStatus === 'due' ||
+    needsDecision(order) ||
+    isLeftUnpaid ||
+    order.roadReports.length > 0
+  );
 }
 
 export function lacksReceipt(

@@ -1,7 +1,8 @@
 import type { Availability } from './availability';
+import { subtotalOf, totalOf } from './bill';
 import { deliversTo, type Point } from './distance';
 import { type IdPortion, type IdSaving, idSavingOf, totalSaved } from './id-discount';
-import { type Centavos, sumOf } from './money';
+import type { Centavos } from './money';
 import { areChoicesValid, soldOutChoices } from './options';
 import type { Fulfilment, PaymentMethod } from './order';
 import {
@@ -87,7 +88,7 @@ export function quote(input: QuoteInput): Quote {
   const { restaurant, promotion } = input;
   const itemsById = new Map(input.items.map((item) => [item.id, item]));
   const lines = input.lines.map((line) => priceLine(line, itemsById.get(line.itemId)));
-  const subtotal = sumOf(lines.map(({ lineTotal }) => lineTotal));
+  const subtotal = subtotalOf(lines);
   const deliveryFee = input.fulfilment === 'pickup' ? 0 : restaurant.deliveryFee;
 
   const promoProblems = problemsOfPromotion(input, subtotal);
@@ -98,7 +99,7 @@ export function quote(input: QuoteInput): Quote {
   const discount = Math.max(promoDiscount, totalSaved(saving));
   const idSaving = discount > 0 && discount === totalSaved(saving) ? saving : null;
 
-  const total = subtotal + deliveryFee - discount;
+  const total = totalOf({ subtotal, deliveryFee, discount, idDiscount: idSaving });
 
   const problems = [
     ...(input.isBlocked ? [{ code: 'customer-blocked' } as const] : []),

@@ -1,6 +1,6 @@
 import type { Point } from './distance';
 import type { Centavos } from './money';
-import type { OrderState, PaymentProviderName } from './order';
+import type { OrderState } from './order';
 import type { OrderLine } from './order-line';
 
 /** The whole of an order, as the server keeps it. Each person is sent a view of it. */
@@ -21,12 +21,11 @@ export interface StoredOrder extends OrderState {
   addressSnapshot: (Point & { label: string; line: string; notes: string }) | null;
   distanceKm: number;
   note: string;
-  lines: OrderLine[];
+  lines: (OrderLine & { id: string })[];
   subtotal: Centavos;
   deliveryFee: Centavos;
   promoId: string | null;
   promoCode: string;
-  paymentProvider: PaymentProviderName | null;
   changeFor: Centavos | null;
   placedAt: string;
   updatedAt: string;

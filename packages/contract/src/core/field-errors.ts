@@ -30,6 +30,8 @@ const FIELD_CAUSES = {
   'acknowledgment-required': 'must be accepted: this is not an accredited POS',
   'below-total': "must be at least the order's total",
   'more-than-held': 'is more than this person holds',
+  'more-than-due': 'is more than is due',
+  'invalid-account-number': 'is not a wallet or bank account number',
   'invalid-reference': 'must be 4 to 40 letters and digits',
   'consent-required': 'must be given: the restaurant sees and keeps these details',
   'no-job': 'must be true unless `isRider` is: a member works in the kitchen, rides, or both',

@@ -20,7 +20,7 @@ const PROBLEMS = {
   'email-taken': [409, 'An account with this email already exists'],
   'changed-meanwhile': [409, 'This has changed since it was read; `current` says how'],
   'order-conflict': [409, 'The order has changed, and this no longer applies'],
-  'order-changed': [409, "The order's rider or promised time is not what you saw"],
+  'order-changed': [409, 'What this decision rests on is no longer what you saw'],
   'order-expired': [409, 'The time to accept this order has run out'],
   'rider-taken': [409, 'Another rider has this order'],
   'id-unchecked': [409, 'Say first whether the senior or PWD ID was shown'],
@@ -28,6 +28,8 @@ const PROBLEMS = {
   'checkout-expired': [409, 'The order arrived too long after it was sent'],
   'orders-active': [409, 'Wait until your orders in progress have ended'],
   'cash-changed': [409, 'The cash that this person holds is not the amount expected'],
+  'shortfall-changed': [409, 'The hand-over is not as you saw it'],
+  'transfer-confirmed': [409, 'This transfer was confirmed; correct its amount instead'],
   'cash-held': [409, "Hand over the restaurant's cash first"],
   'refunds-owed': [409, 'Your restaurant still owes a refund'],
   'refund-on-its-way': [409, 'A refund is still due to you; send `despiteRefund` to go ahead'],
@@ -87,6 +89,8 @@ interface ProblemExtras {
   resultId?: string;
   /** Where a used or expired invite was from, with `invite-invalid`. */
   restaurantId?: string;
+  /** On a refused Delivered: it is on record all the same, with its cash, for the kitchen to confirm. */
+  isReported?: boolean;
   limit?: number;
   retryAfterSeconds?: number;
 }

@@ -3,11 +3,13 @@ import { authEndpoints } from './auth';
 import { blockEndpoints } from './blocks';
 import { cashEndpoints } from './cash';
 import { checkoutEndpoints } from './checkout';
+import { closingEndpoints } from './closing';
 import { credentialEndpoints, deletionEndpoints } from './credentials';
 import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
 import { discoveryEndpoints } from './discovery';
 import { kitchenEndpoints } from './kitchen';
+import { ledgerEndpoints } from './ledger';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
@@ -33,6 +35,7 @@ export const endpoints = {
   ...blockEndpoints,
   ...cashEndpoints,
   ...checkoutEndpoints,
+  ...closingEndpoints,
   ...commandEndpoints,
   ...credentialEndpoints,
   ...deletionEndpoints,
@@ -40,6 +43,7 @@ export const endpoints = {
   ...demoEndpoints,
   ...discoveryEndpoints,
   ...kitchenEndpoints,
+  ...ledgerEndpoints,
   ...mapEndpoints,
   ...mediaEndpoints,
   ...menuEndpoints,

@@ -1,11 +1,13 @@
-import { id, integer, pageQuery, shape, text } from '@food-delivery/domain/fields';
+import { id, integer, oneOf, pageQuery, shape, text } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
+import { seenOf } from '../core/seen';
 
-const cashHolder = shape({
+export const cashHolder = shape({
   userId: out.text,
   name: out.text,
+  /** Below zero, the restaurant owes this person, who handed over cash that they never took. */
   amount: out.money,
   orderCount: out.integer,
   /** The newest hundred. */
@@ -22,28 +24,47 @@ const cashHolder = shape({
 });
 export type CashHolder = InferType<typeof cashHolder>;
 
-const handover = shape({
+export const handover = shape({
   id: out.text,
   /** Null once that person has deleted their account. */
   holderName: out.text.nullable(),
   orderCount: out.integer,
   received: out.money,
+  /** What was missing. It is the sum of the next three. */
   shortfall: out.money,
+  repaid: out.money,
+  forgiven: out.money,
+  owed: out.money,
   note: out.text,
   at: out.time,
 });
 export type Handover = InferType<typeof handover>;
 
-const sum = integer(0, Number.MAX_SAFE_INTEGER);
+const sum = integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
 export const handoverInput = shape({
   holderId: id(),
   /** What the owner saw that this person holds. If they now hold another amount, it is refused. */
   expected: sum,
+  /** Where the restaurant owes this person, it is `expected`: below zero, and paid from the till. */
   received: sum,
   note: text(200).default(''),
 });
 export type HandoverInput = InferType<typeof handoverInput>;
+
+export const shortfallInput = shape({
+  outcome: oneOf(['repaid', 'forgiven']),
+  amount: integer(1, Number.MAX_SAFE_INTEGER),
+  /** What the owner saw was still owed. If that has changed, it is refused. */
+  owed: sum.optional(),
+});
+export type ShortfallInput = InferType<typeof shortfallInput>;
+
+export const recountInput = shape({
+  received: integer(0, Number.MAX_SAFE_INTEGER),
+  seen: seenOf({ received: sum }),
+});
+export type RecountInput = InferType<typeof recountInput>;
 
 export const cashEndpoints = defineEndpoints({
   listCashHolders: {
@@ -72,5 +93,33 @@ export const cashEndpoints = defineEndpoints({
     body: handoverInput,
     output: handover,
     status: 201,
+  },
+  listShortfalls: {
+    summary:
+      'Hand-overs whose shortfall is still owed, or was settled in the past week. All but the owner see only their own',
+    method: 'GET',
+    path: '/restaurants/:restaurantId/shortfalls',
+    access: 'staff',
+    query: shape(pageQuery),
+    output: page(handover),
+  },
+  settleShortfall: {
+    summary: "Record that all or part of a hand-over's shortfall was repaid, or is forgiven",
+    method: 'POST',
+    path: '/restaurants/:restaurantId/handovers/:handoverId/shortfall',
+    touches: ['money'],
+    access: 'owner',
+    idempotent: true,
+    body: shortfallInput,
+    output: handover,
+  },
+  correctHandover: {
+    summary: 'Put right the amount that a hand-over received; its shortfall follows',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/handovers/:handoverId/received',
+    touches: ['money'],
+    access: 'owner',
+    body: recountInput,
+    output: handover,
   },
 });

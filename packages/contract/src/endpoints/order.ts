@@ -16,20 +16,20 @@ import { oneOf, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { out } from '../core/outputs';
 
-export const pricing = {
-  lines: out.list(
-    shape({
-      itemId: out.text,
-      name: out.text,
-      unitPrice: out.money,
-      qty: out.integer,
-      options: out.list(
-        shape({ choiceId: out.text, groupName: out.text, name: out.text, priceDelta: out.money }),
-      ),
-      note: out.text,
-      lineTotal: out.money,
-    }),
+const line = shape({
+  itemId: out.text,
+  name: out.text,
+  unitPrice: out.money,
+  qty: out.integer,
+  options: out.list(
+    shape({ choiceId: out.text, groupName: out.text, name: out.text, priceDelta: out.money }),
   ),
+  note: out.text,
+  lineTotal: out.money,
+});
+
+export const pricing = {
+  lines: out.list(line),
   subtotal: out.money,
   deliveryFee: out.money,
   discount: out.money,
@@ -83,6 +83,8 @@ export const orderFields = {
   note: out.text,
 
   ...pricing,
+  /** An id is unique within its order. */
+  lines: out.list(line.shape({ id: out.text })),
   /** The senior or PWD discount. Name and number are empty once the customer has deleted their account. */
   idDiscount: shape({
     ...idSavingFields,
@@ -97,7 +99,14 @@ export const orderFields = {
   /** Null for an order that was cash from the start. */
   paymentProvider: out.oneOfOrNull(PAYMENT_PROVIDERS),
   paymentStatus: oneOf(PAYMENT_STATUSES),
+  /** Owed less paid. Below zero, a refund is due. The next five are the ledger's sums behind it. */
+  balance: out.money,
   paidOnline: out.money,
+  paidCash: out.money,
+  /** Online money that came when none was asked for. */
+  paidExtra: out.money,
+  refunded: out.money,
+  writtenOff: out.money,
   /** What the customer will pay with at the door, if they said. */
   changeFor: out.money.nullable(),
   lastPaymentFailed: out.flag,
@@ -106,12 +115,20 @@ export const orderFields = {
     id: out.text,
     reference: out.text,
     account: out.text,
+    amount: out.money,
     isRepeated: out.flag,
+    /** The number of the cancelled order from which it is carried, if staff confirm it. */
+    carriedFrom: out.text.nullable(),
   }).nullable(),
   claimedAt: out.time.nullable(),
+  /** The customer says that they sent a transfer, which the owner has yet to look for. */
+  hasLooseClaim: out.flag,
+  /** Also `due` while there is such a claim, although the balance does not count it. */
   refundStatus: out.oneOfOrNull(REFUND_STATUSES),
-
   refundDecision: out.oneOfOrNull(REFUND_DECISIONS),
+  /** What the owner kept back of a refund that they granted in part. */
+  withheld: out.money,
+
   prepMinutes: out.integer.nullable(),
   readyBy: out.time.nullable(),
   delayMinutes: out.integer,
@@ -119,6 +136,10 @@ export const orderFields = {
   cancelReason: out.oneOfOrNull(CANCEL_REASONS),
   cancelNote: out.text,
   hasStrayCash: out.flag,
+  /** Each Delivered that came after the order had moved on, until the kitchen answers it. */
+  roadReports: out.list(
+    shape({ riderId: out.text.nullable(), riderName: out.text, cash: out.money, at: out.time }),
+  ),
   voidedAt: out.time.nullable(),
   voidReason: out.text,
   moneyOutcome: out.oneOfOrNull(MONEY_OUTCOMES),

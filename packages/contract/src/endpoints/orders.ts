@@ -1,4 +1,4 @@
-import { COMMAND_TYPES, ORDER_STATUSES } from '@food-delivery/domain';
+import { ADJUSTMENT_TYPES, COMMAND_TYPES, ORDER_STATUSES } from '@food-delivery/domain';
 import { oneOf, pageQuery, shape } from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
@@ -13,6 +13,10 @@ const orderEvent = shape({
   /** Null for the server's own steps, and for someone who has since deleted their account. */
   actorName: out.text.nullable(),
   at: out.time,
+  /** Empty unless the event changed the bill. */
+  billChanges: out.list(
+    shape({ part: oneOf([...ADJUSTMENT_TYPES, 'total']), from: out.money, to: out.money }),
+  ),
 });
 export type OrderEvent = InferType<typeof orderEvent>;
 

@@ -8,12 +8,19 @@ import { proofInput } from './credentials';
 export const ACCOUNT_KINDS = ['wallet', 'bank'] as const;
 export const MAX_PAYMENT_ACCOUNTS = 6;
 
+/** A phone number, a bank's own number or an IBAN, without its spaces and dashes. */
+const ACCOUNT_NUMBER = /^(\+?\d{6,34}|[A-Z]{2}\d{2}[A-Z\d]{10,30})$/i;
+
 /** Where money can be sent: a restaurant's account, or a customer's for a refund. */
 export const moneyAccountInput = shape({
   /** Such as GCash, or a bank's name. */
   provider: label(40),
   accountName: label(80),
-  accountNumber: label(40),
+  accountNumber: label(40).test({
+    message: 'invalid-account-number',
+    skipAbsent: true,
+    test: (typed) => ACCOUNT_NUMBER.test(typed.replace(/[\s().\u2010-\u2015-]/g, '')),
+  }),
 });
 export type MoneyAccount = InferType<typeof moneyAccountInput>;
 
@@ -35,8 +42,13 @@ export const paymentAccountInput = moneyAccountInput.shape({
   qrUrl: photoUrl().default(null),
 });
 
-const accounts = list(paymentAccountInput, MAX_PAYMENT_ACCOUNTS);
-export const paymentAccountsInput = proofInput.shape({ accounts, seen: seenOf({ accounts }) });
+/** What was read may hold a number that is no longer accepted, and that is being put right. */
+export const asStored = { accountNumber: label(40) };
+
+export const paymentAccountsInput = proofInput.shape({
+  accounts: list(paymentAccountInput, MAX_PAYMENT_ACCOUNTS),
+  seen: seenOf({ accounts: list(paymentAccountInput.shape(asStored), MAX_PAYMENT_ACCOUNTS) }),
+});
 export type PaymentAccountsInput = InferType<typeof paymentAccountsInput>;
 
 const waysToBePaid = shape({

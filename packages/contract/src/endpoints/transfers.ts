@@ -1,14 +1,23 @@
 import { CLAIM_STATUSES, normaliseReference } from '@food-delivery/domain';
-import { id, label, oneOf, pageQuery, shape, tidied } from '@food-delivery/domain/fields';
+import {
+  flag,
+  id,
+  label,
+  money,
+  oneOf,
+  pageQuery,
+  shape,
+  tidied,
+} from '@food-delivery/domain/fields';
 import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { out, page } from '../core/outputs';
 import { seenOf } from '../core/seen';
 import { order } from './order';
 import { commandEndpoint } from './order-commands';
-import { moneyAccount, moneyAccountInput, paymentAccount } from './payment-accounts';
+import { asStored, moneyAccount, moneyAccountInput, paymentAccount } from './payment-accounts';
 
-const reference = () =>
+export const reference = () =>
   label(80)
     .transform(tidied(normaliseReference))
     .matches(/^[A-Z\d]{4,40}$/, 'invalid-reference');
@@ -16,6 +25,7 @@ const reference = () =>
 const claimFields = {
   id: out.text,
   status: oneOf(CLAIM_STATUSES),
+  /** What was asked for, until someone confirms what arrived. */
   amount: out.money,
   reference: out.text,
   account: out.text,
@@ -26,7 +36,15 @@ const claimFields = {
 const claim = shape(claimFields);
 export type Claim = InferType<typeof claim>;
 
-const claimToSettle = shape({ ...claimFields, isRepeated: out.flag, order });
+export const flaggedClaim = shape({
+  ...claimFields,
+  isRepeated: out.flag,
+  /** The other orders on which the same digits were given. Empty for a customer. */
+  repeats: out.list(shape({ orderId: out.text, number: out.text, status: oneOf(CLAIM_STATUSES) })),
+});
+export type FlaggedClaim = InferType<typeof flaggedClaim>;
+
+const claimToSettle = flaggedClaim.shape({ order });
 export type ClaimToSettle = InferType<typeof claimToSettle>;
 
 const transfer = shape({
@@ -37,14 +55,24 @@ const transfer = shape({
 });
 export type Transfer = InferType<typeof transfer>;
 
-export const claimInput = shape({ reference: reference(), accountId: id().optional() });
+export const claimInput = shape({
+  reference: reference(),
+  accountId: id().optional(),
+  /** The transfer whose reference this corrects. Left out, it is the order's unconfirmed one, if any. */
+  claimId: id().optional(),
+  /** This is a second transfer, and corrects nothing. */
+  isAnother: flag().optional(),
+});
 export type ClaimInput = InferType<typeof claimInput>;
 
 export const refundInput = shape({ refundReference: reference() });
-const refundTargetFields = { refundAccount: moneyAccountInput.nullable() };
+export const refundTargetFields = { refundAccount: moneyAccountInput.shape(asStored).nullable() };
 export const refundTarget = shape(refundTargetFields);
 const refundRecord = refundInput.shape({ seen: seenOf(refundTargetFields) });
 export type RefundRecord = InferType<typeof refundRecord>;
+
+export const arrivalInput = shape({ amount: money(), seen: seenOf({ amount: money() }) });
+export type ArrivalInput = InferType<typeof arrivalInput>;
 
 export const transferEndpoints = defineEndpoints({
   getTransfer: {
@@ -64,7 +92,7 @@ export const transferEndpoints = defineEndpoints({
   claimPayment: commandEndpoint({
     path: 'claim',
     summary:
-      'Say that a transfer was sent. On an order that no longer waits for it, it goes to the owner to refund',
+      'Say that a transfer was sent, or correct its reference. On an order that no longer waits for it, it goes to the owner',
     body: claimInput,
   }),
   setRefundAccount: {
@@ -73,7 +101,7 @@ export const transferEndpoints = defineEndpoints({
     path: '/orders/:orderId/refund-account',
     touches: ['ownMoney'],
     access: 'order-party',
-    body: moneyAccountInput,
+    body: moneyAccountInput.shape({ seen: seenOf(refundTargetFields) }),
     output: transfer,
   },
   listClaimsToSettle: {
@@ -93,8 +121,17 @@ export const transferEndpoints = defineEndpoints({
     body: refundRecord,
     output: claim,
   },
+  recordArrival: {
+    summary: 'Say how much of a claimed transfer arrived, or correct that for a confirmed one',
+    method: 'PUT',
+    path: '/restaurants/:restaurantId/claims/:claimId/received',
+    touches: ['money', 'orders', 'ownOrders'],
+    access: 'owner',
+    body: arrivalInput,
+    output: claim,
+  },
   recordNoMoney: {
-    summary: 'Settle a claim: no money arrived',
+    summary: 'Settle a claim that nobody has confirmed: no money arrived',
     method: 'PUT',
     path: '/restaurants/:restaurantId/claims/:claimId/no-money',
     touches: ['money', 'orders', 'ownOrders'],

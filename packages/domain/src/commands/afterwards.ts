@@ -1,4 +1,6 @@
-import { flag, integer, oneOf, shape, text } from '../fields';
+import { cashDue, confirmedCash, reportedCash } from '../balance';
+import { flag, integer, money, oneOf, shape, text } from '../fields';
+import { collection, neverCollected } from '../ledger';
 import {
   ACTIVE_STATUSES,
   IN_HAND,
@@ -7,17 +9,27 @@ import {
   type MoneyOutcome,
   type OrderState,
 } from '../order';
+import { isByHand } from '../providers';
 import { defineCommand } from './define-command';
 import { reasonInput } from './kitchen';
+import { seen } from './sight';
 
 export const MAX_STARS = 5;
 
-const money = oneOf(MONEY_OUTCOMES);
+const outcome = oneOf(MONEY_OUTCOMES);
 
-/** A payment that is on record as received was taken, whatever happened at the door. */
-export function moneyOutcomesOf({ paidOnline }: OrderState): MoneyOutcome[] {
-  return paidOnline > 0 ? ['returned', 'kept'] : ['never-taken', 'returned', 'kept'];
+/** Who gave a customer's cash back: the till, whoever collected it, or nobody yet. */
+export const REFUND_PAYERS = ['till', 'collector', 'nobody-yet'] as const;
+const cashFate = { money: outcome, returnedBy: oneOf(REFUND_PAYERS).optional() };
+
+/** An online payment that is on record as received was taken, whatever happened at the door. */
+export function moneyOutcomesOf(order: OrderState): MoneyOutcome[] {
+  const isAllOnline = order.paidOnline > 0 && confirmedCash(order) === 0;
+  return isAllOnline ? ['returned', 'kept'] : ['never-taken', 'returned', 'kept'];
 }
+
+const dependsOnBalance = ({ balance }: OrderState) => ({ balance });
+const isLeftUnpaid = (order: OrderState) => cashDue(order) > 0;
 
 /** What is added to an order's record, mostly once it has ended. */
 export const AFTERWARDS_COMMANDS = {
@@ -61,7 +73,7 @@ export const AFTERWARDS_COMMANDS = {
       path: 'void',
       summary:
         'Take a wrongly delivered order out of the totals; for the owner. The customer is not shown the reason',
-      body: reasonInput.shape({ money }),
+      body: reasonInput.shape(cashFate),
     },
     from: ['delivered'],
     by: ['owner'],
@@ -73,19 +85,27 @@ export const AFTERWARDS_COMMANDS = {
       voidReason: input.reason,
       moneyOutcome: input.money,
     }),
+    moves: (order, input) =>
+      input.money === 'never-taken' ? [neverCollected(confirmedCash(order))] : [],
   }),
 
   decideRefund: defineCommand({
     route: {
       operation: 'decideRefund',
       path: 'decideRefund',
-      summary: 'Say whether a failed prepaid delivery is refunded; for the owner',
-      body: shape({ isRefunded: flag() }),
+      summary:
+        'Say whether a failed prepaid delivery is refunded, and how much of it is `withheld`; for the owner',
+      body: shape({ isRefunded: flag(), withheld: money().optional() }),
     },
     from: ['cancelled'],
     by: ['owner'],
     when: ({ refundDecision }) => refundDecision === 'undecided',
-    change: (_order, { isRefunded }) => ({ refundDecision: isRefunded ? 'granted' : 'declined' }),
+    refuse: ({ paidOnline, paymentProvider }, { withheld = 0 }) =>
+      withheld > 0 && (withheld >= paidOnline || !isByHand(paymentProvider))
+        ? 'order-conflict'
+        : null,
+    change: (_order, { isRefunded, withheld = 0 }) =>
+      isRefunded ? { refundDecision: 'granted', withheld } : { refundDecision: 'declined' },
   }),
 
   settleStrayCash: defineCommand({
@@ -93,11 +113,47 @@ export const AFTERWARDS_COMMANDS = {
       operation: 'settleStrayCash',
       path: 'settleCash',
       summary: 'Say what became of cash taken for a cancelled order; for the owner',
-      body: shape({ money }),
+      body: shape(cashFate),
     },
     from: ['cancelled'],
     by: ['owner'],
     when: ({ hasStrayCash, moneyOutcome }) => hasStrayCash && moneyOutcome === null,
-    change: (_order, input) => ({ moneyOutcome: input.money }),
+    change: (_order, input) => ({ moneyOutcome: input.money, roadReports: [] }),
+    moves(order, input) {
+      if (input.money !== 'never-taken') return [];
+      const reported = order.roadReports.map(({ cash, riderId }) => neverCollected(cash, riderId));
+      return reportedCash(order) > 0 ? reported : [neverCollected(order.paidCash)];
+    },
+  }),
+
+  collectBalance: defineCommand({
+    route: {
+      operation: 'collectBalance',
+      path: 'collect',
+      summary: 'Record cash that the caller took for what a delivered order left unpaid',
+      body: shape({ amount: money().min(1, 'too-small'), seen }),
+    },
+    from: ['delivered'],
+    by: ['kitchen'],
+    when: isLeftUnpaid,
+    dependsOn: dependsOnBalance,
+    refuse: (order, { amount }) => (amount > cashDue(order) ? 'order-conflict' : null),
+    moves: (_order, { amount }, { actor }) => [collection(amount, actor.id)],
+  }),
+
+  writeOffBalance: defineCommand({
+    route: {
+      operation: 'writeOffBalance',
+      path: 'writeOff',
+      summary: 'Give up what a delivered order left unpaid; for the owner',
+      body: shape({ seen }),
+    },
+    from: ['delivered'],
+    by: ['owner'],
+    when: isLeftUnpaid,
+    dependsOn: dependsOnBalance,
+    moves: (order) => [
+      { kind: 'write-off', amount: cashDue(order), from: 'customer', to: 'written-off' },
+    ],
   }),
 };

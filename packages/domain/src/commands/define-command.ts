@@ -1,4 +1,5 @@
 import type { AnyObjectSchema, InferType } from 'yup';
+import type { Move } from '../ledger';
 import type { OrderStage, OrderState, OrderStatus } from '../order';
 import type { Actor, ActorRole } from '../permissions';
 import type { Sight } from './sight';
@@ -37,6 +38,8 @@ export interface CommandRule<Input> {
   refuse?: (order: OrderState, input: Input, occasion: Occasion) => OrderRefusal | null;
   /** What changes besides the status. */
   change?: (order: OrderState, input: Input, occasion: Occasion) => StateChanges;
+  /** The money that moves. It goes into the ledger, and the order's sums follow from it. */
+  moves?: (order: OrderState, input: Input, occasion: Occasion) => Move[];
 }
 
 /** How a command is sent: `POST /orders/:orderId/{path}`. */

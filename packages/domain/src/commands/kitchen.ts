@@ -9,13 +9,26 @@ import {
   type OrderState,
 } from '../order';
 import { defineCommand } from './define-command';
-import { decidedAt, seen } from './sight';
+import { decidedAt, seen, type Sight } from './sight';
 
 export const MAX_PREP_MINUTES = 240;
 export const prepMinutes = integer(1, MAX_PREP_MINUTES);
 export const reasonInput = shape({ reason: label(200) });
 
 const UNANSWERED = [...AWAITING_PAYMENT, 'placed'] as const;
+
+/** The prep time counts from the tap, but never from before `earliest`. */
+export function promiseOf(
+  earliest: string,
+  input: { prepMinutes: number; seen?: Sight },
+  at: string,
+) {
+  const start = decidedAt(input.seen, { from: earliest, to: at });
+  return {
+    prepMinutes: input.prepMinutes,
+    readyBy: minutesAfter(start, input.prepMinutes).toISOString(),
+  };
+}
 
 /** From an order's arrival until its food is ready, and the ways in which it ends early. */
 export const KITCHEN_COMMANDS = {
@@ -30,13 +43,7 @@ export const KITCHEN_COMMANDS = {
     to: 'accepted',
     by: ['kitchen'],
     refuse: (order, _input, { at }) => (isOverdue(order, at) ? 'order-expired' : null),
-    change({ submittedAt }, input, { at }) {
-      const start = decidedAt(input.seen, { from: submittedAt ?? at, to: at });
-      return {
-        prepMinutes: input.prepMinutes,
-        readyBy: minutesAfter(start, input.prepMinutes).toISOString(),
-      };
-    },
+    change: (order, input, { at }) => promiseOf(order.submittedAt ?? at, input, at),
   }),
 
   reject: defineCommand({

@@ -1,9 +1,10 @@
-import { cashDue } from '../cash';
-import { flag, id, shape } from '../fields';
+import { cashDue } from '../balance';
+import { flag, id, money, shape } from '../fields';
 import { totalSaved } from '../id-discount';
+import { collection } from '../ledger';
 import { awaitsIdCheck, HANDOVER, IN_HAND, isAtHandover, type OrderState } from '../order';
 import type { Actor } from '../permissions';
-import { defineCommand } from './define-command';
+import { defineCommand, type StateChanges } from './define-command';
 import { reasonInput } from './kitchen';
 import { seen } from './sight';
 
@@ -26,6 +27,24 @@ function isFreeOrOwn({ id: actorId, roles }: Actor, { riderId }: OrderState): bo
 function mayHandOver(actor: Actor, order: OrderState): boolean {
   return actor.roles.includes('kitchen') ? isFreeOrOwn(actor, order) : order.riderId === actor.id;
 }
+
+export function changesOfIdCheck(
+  { idDiscount, discount, total }: OrderState,
+  isShown: boolean,
+): StateChanges {
+  if (!idDiscount) return {};
+  const granted = isShown ? totalSaved(idDiscount) : 0;
+  return {
+    idDiscount: { ...idDiscount, check: isShown ? 'confirmed' : 'missing' },
+    discount: granted,
+    // A rider's view has no subtotal, so the total cannot be added up afresh.
+    total: total + discount - granted,
+  };
+}
+
+/** Nobody at a door asks for more than the bill with no discount. */
+export const refusalOfCash = ({ total, discount }: OrderState, cash = 0) =>
+  cash > total + discount ? 'order-conflict' : null;
 
 /** Who carries the food, and how it reaches the customer: at their door, or over the counter. */
 export const ROAD_COMMANDS = {
@@ -87,15 +106,7 @@ export const ROAD_COMMANDS = {
     when: (order) => isAtHandover(order) && order.idDiscount !== null,
     mayBeGivenBy: mayHandOver,
     // It can go either way until the food is handed over: people do find their ID in another bag.
-    change({ idDiscount, discount, total }, { isShown }) {
-      if (!idDiscount) return {};
-      const granted = isShown ? totalSaved(idDiscount) : 0;
-      return {
-        idDiscount: { ...idDiscount, check: isShown ? 'confirmed' : 'missing' },
-        discount: granted,
-        total: total + discount - granted,
-      };
-    },
+    change: (order, { isShown }) => changesOfIdCheck(order, isShown),
   }),
 
   deliver: defineCommand({
@@ -103,14 +114,18 @@ export const ROAD_COMMANDS = {
       operation: 'deliverOrder',
       path: 'deliver',
       summary:
-        'Mark delivered; cash is then collected. On a cancelled order it is refused, and the cash is noted for the owner',
+        'Mark delivered, with the `cash` taken if that is not what is due. If the order has moved on this is refused, but its cash is recorded and the kitchen is asked to confirm it',
+      body: shape({ cash: money().optional() }),
     },
     from: HANDOVER,
     to: 'delivered',
     by: KITCHEN_OR_RIDER,
     when: (order) => isAtHandover(order) && !awaitsIdCheck(order),
     mayBeGivenBy: mayHandOver,
-    change: ({ paymentMethod }) => (paymentMethod === 'cod' ? { paymentStatus: 'collected' } : {}),
+    refuse: (order, { cash }) => refusalOfCash(order, cash),
+    moves: (order, { cash }, { actor }) => [
+      collection(cash ?? cashDue(order), order.riderId ?? actor.id),
+    ],
   }),
 
   failDelivery: defineCommand({
@@ -130,12 +145,5 @@ export const ROAD_COMMANDS = {
       cancelNote: reason,
       ...(paidOnline > 0 && { refundDecision: 'undecided' }),
     }),
-  }),
-
-  noteStrayCash: defineCommand({
-    from: ['cancelled'],
-    by: KITCHEN_OR_RIDER,
-    when: (order) => order.readyBy !== null && cashDue(order) > 0 && !order.hasStrayCash,
-    change: () => ({ hasStrayCash: true }),
   }),
 };

@@ -1,12 +1,15 @@
 import type { InferType } from 'yup';
-import { flag, id, instant, integer, shape } from '../fields';
+import { flag, id, instant, integer, shape, text } from '../fields';
 
 /** What the maker of a decision saw, and when. A caller may leave out any part, or the whole. */
 export const seen = shape({
   at: instant(),
   riderId: id().nullable(),
   hasLeft: flag(),
+  hasEnded: flag(),
   delayMinutes: integer(0, Number.MAX_SAFE_INTEGER),
+  reference: text(80),
+  balance: integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
 })
   .partial()
   .optional();
