@@ -16,6 +16,7 @@ import { join } from './join';
 import { map } from './map';
 import { menuImport } from './menu-import';
 import { menu } from './menu';
+import { money } from './money';
 import { more } from './more';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
@@ -63,6 +64,7 @@ export const en = {
   map,
   menuImport,
   menu,
+  money,
   more,
   navigation,
   notifications,

@@ -18,6 +18,7 @@ export const orderRecord = {
     paid: 'Paid online',
     nothingPaid: 'Nothing was charged',
     refundDue: 'Refund due',
+    'refund-due': 'Refund due',
     refunded: 'Refunded',
     strayRefundDue: 'Refund due for an extra online payment',
     strayRefunded: 'An extra online payment was refunded',

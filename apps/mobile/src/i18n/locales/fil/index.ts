@@ -17,6 +17,7 @@ import { join } from './join';
 import { map } from './map';
 import { menuImport } from './menu-import';
 import { menu } from './menu';
+import { money } from './money';
 import { more } from './more';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
@@ -64,6 +65,7 @@ export const fil: Translation<typeof en> = {
   map,
   menuImport,
   menu,
+  money,
   more,
   navigation,
   notifications,

@@ -21,6 +21,7 @@ export const orderRecord: Translation<typeof english> = {
     paid: 'Binayaran online',
     nothingPaid: 'Walang siningil',
     refundDue: 'Ire-refund',
+    'refund-due': 'Ire-refund',
     refunded: 'Na-refund na',
     strayRefundDue: 'Ire-refund ang sobrang bayad online',
     strayRefunded: 'Na-refund na ang sobrang bayad online',
