@@ -1,11 +1,18 @@
 import type { FastifyInstance } from 'fastify';
 import { checkoutRoutes } from './features/checkout';
-import { deliveryRoutes } from './features/delivery';
+import { deliveryCommandHandlers, deliveryRoutes } from './features/delivery';
 import { discoveryRoutes, registerAppLinks } from './features/discovery';
 import { registerLiveChannel } from './features/live';
 import { mediaRoutes } from './features/media';
 import { menuImportRoutes, menuRoutes } from './features/menu';
-import { cashRoutes, paymentRoutes, registerTestPayPage, transferRoutes } from './features/money';
+import {
+  cashRoutes,
+  moneyCommandHandlers,
+  orderMoneyRoutes,
+  paymentRoutes,
+  registerTestPayPage,
+  transferRoutes,
+} from './features/money';
 import { commandRoutes, orderRoutes, orderSearchRoutes } from './features/orders';
 import {
   accountRoutes,
@@ -17,7 +24,7 @@ import {
 import { mapRoutes, placeRoutes } from './features/places';
 import { deletionRoutes, myDataRoutes } from './features/privacy';
 import { promotionRoutes } from './features/promotions';
-import { reportRoutes } from './features/reports';
+import { closingRoutes, ledgerRoutes, reportRoutes } from './features/reports';
 import {
   blockRoutes,
   kitchenRoutes,
@@ -38,18 +45,21 @@ const routes = [
   blockRoutes,
   cashRoutes,
   checkoutRoutes,
-  commandRoutes,
+  closingRoutes,
+  commandRoutes({ ...deliveryCommandHandlers, ...moneyCommandHandlers }),
   credentialRoutes,
   deletionRoutes,
   deliveryRoutes,
   discoveryRoutes,
   kitchenRoutes,
+  ledgerRoutes,
   mapRoutes,
   mediaRoutes,
   menuImportRoutes,
   menuRoutes,
   myDataRoutes,
   notificationRoutes,
+  orderMoneyRoutes,
   orderRoutes,
   orderSearchRoutes,
   paymentAccountRoutes,

@@ -1,5 +1,5 @@
 import { followRiderPosition, freeDeliveries } from './features/delivery';
-import { followCash, followClaims, followRefunds } from './features/money';
+import { followClaims, followMoves, followRefunds } from './features/money';
 import {
   followPhone,
   notifyOfChange,
@@ -18,9 +18,9 @@ export const followers: Followers = {
   orderChanged: [
     followPromotionUse,
     followRiderPosition,
+    followMoves,
     followClaims,
     followRefunds,
-    followCash,
     followSale,
     followRating,
     notifyOfChange,

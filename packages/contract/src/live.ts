@@ -19,6 +19,7 @@ export const NOTIFICATION_KINDS = [
   'order-new',
   'payment-claimed',
   'payment-refused',
+  'transfer-to-settle',
   'refund-sent',
   'order-status',
   'order-delayed',

@@ -61,6 +61,10 @@ const NOTICES: Record<
       'Your transfer wasn’t found',
       `Check its reference number, or pay ${name} in cash.`,
     ],
+    'transfer-to-settle': [
+      `A transfer was reported for order ${number}`,
+      `Look for it in Payments to settle at ${name}.`,
+    ],
     'refund-sent': ['Your refund was sent', name],
     'order-status': [`Order update: ${status}`, name],
     'order-delayed': ['Your order will take a little longer', `See the new time from ${name}.`],
@@ -82,6 +86,10 @@ const NOTICES: Record<
     'payment-refused': [
       'Hindi nakita ang padala mo',
       `Tingnan ang reference number, o magbayad ng cash sa ${name}.`,
+    ],
+    'transfer-to-settle': [
+      `May iniulat na padala para sa order ${number}`,
+      `Tingnan ito sa mga bayad na aayusin sa ${name}.`,
     ],
     'refund-sent': ['Naipadala na ang refund mo', name],
     'order-status': [`Ang order mo: ${status}`, name],

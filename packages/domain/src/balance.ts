@@ -36,6 +36,10 @@ export function duesOf(order: OrderState): { due: Centavos; refundDue: Centavos 
 /** What is to be collected with the food, or was left unpaid when it was handed over. */
 export const cashDue = (order: OrderState): Centavos => duesOf(order).due;
 
+/** What a rider who left with the food was to collect, whatever has happened since. */
+export const cashAtDoor = ({ total, paidOnline }: OrderState): Centavos =>
+  Math.max(0, total - paidOnline);
+
 export const refundDue = (order: OrderState): Centavos => duesOf(order).refundDue;
 
 /** The change to bring, if the customer has said what they will pay with. */

@@ -64,3 +64,11 @@ export function normaliseReference(typed: string): string {
     .replace(/^REF(ERENCE)?\.?(\s*(NO|NUMBER|ID)\b\.?)?[\s:#.]+/, '')
     .replace(/[\s-]/g, '');
 }
+
+const FEWEST_DIGITS = 4;
+
+/** References are compared by their digits, since people add or leave out the letters around them. */
+export function referenceKey(reference: string): string {
+  const digits = reference.replace(/\D/g, '');
+  return digits.length >= FEWEST_DIGITS ? digits : reference;
+}

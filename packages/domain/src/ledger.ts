@@ -1,4 +1,4 @@
-import type { Centavos } from './money';
+import { type Centavos, sumOf } from './money';
 
 /** Where money can be. A `pocket` and what is `short` belong to one person, the movement's holder. */
 export const PLACES = ['customer', 'account', 'pocket', 'till', 'short', 'written-off'] as const;
@@ -45,6 +45,9 @@ export const touches = ({ from, to }: Route, place: Place) => from === place || 
 export function effectOn(place: Place, { from, to, amount }: Route & Pick<Move, 'amount'>) {
   return (to === place ? amount : 0) - (from === place ? amount : 0);
 }
+
+export const amountIn = (place: Place, moves: readonly Parameters<typeof effectOn>[1][]) =>
+  sumOf(moves.map((move) => effectOn(place, move)));
 
 /** Null for a customer's debt that is written off, where nothing changes hands. */
 export function meansOf(route: Route): (typeof MEANS)[number] | null {

@@ -200,14 +200,13 @@ export function needsDecision({ refundDecision, hasStrayCash, moneyOutcome }: Or
   return refundDecision === 'undecided' || (hasStrayCash && moneyOutcome === null);
 }
 
+export const hasRoadReports = ({ roadReports }: OrderState) => roadReports.length > 0;
+
 /** Something about its money is still to be done or decided. */
 export function isUnsettled(order: OrderState): boolean {
   const isLeftUnpaid = order.closedAt !== null && order.balance > 0;
   return (
-    order.refundStatus === 'due' ||
-    needsDecision(order) ||
-    isLeftUnpaid ||
-    order.roadReports.length > 0
+    order.refundStatus === 'due' || needsDecision(order) || isLeftUnpaid || hasRoadReports(order)
   );
 }
 

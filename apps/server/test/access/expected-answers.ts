@@ -24,7 +24,7 @@ const TABLE: [answers: string, names: string][] = [
   ['401 | ok  403 | 403 | 403 403 403 | 403 | 403 403 | 401 | 401', 'joinStaff'],
   ['401 | 403 403 | 403 | 403 403 403 | 403 | ok  ok  | 401 | 401', 'createRestaurant uploadPhoto'],
 
-  ['401 | 403 403 | ok  | ok  ok  ok  | 403 | ok  403 | 401 | 401', 'listCashHolders'],
+  ['401 | 403 403 | ok  | ok  ok  ok  | 403 | ok  403 | 401 | 401', 'listCashHolders listShortfalls'],
   ['401 | 403 403 | 403 | ok  ok  ok  | 403 | ok  403 | 401 | 401', 'topic:offers'],
   ['401 | 403 403 | ok  | 403 403 ok  | 403 | ok  403 | 401 | 401',
     `listBoardOrders searchOrders getKitchen pauseRestaurant setBusy setItemAvailability listRiders
@@ -35,6 +35,8 @@ const TABLE: [answers: string, names: string][] = [
      updatePromotion listStaff inviteStaff updateStaff removeStaff getReport getReportCsv
      getIdDiscountCsv listHandovers confirmHandover listBlocks blockCustomer unblockCustomer
      getPaymentAccounts setPaymentAccounts listClaimsToSettle recordRefund recordNoMoney
+     recordArrival settleShortfall correctHandover listOrdersToSettle listReferenceUses getLedger
+     getLedgerCsv getClosing
      topic:owner`],
 
   ['401 | ok  404 | ok  | ok  404 ok  | 404 | ok  404 | 401 | 401', 'getOrder'],
@@ -44,13 +46,14 @@ const TABLE: [answers: string, names: string][] = [
   ['401 | ok  404 | ok  | 403 403 ok  | 404 | ok  404 | 401 | 401', 'topic:rider'],
   ['401 | 403 404 | ok  | 403 403 ok  | 404 | ok  404 | 401 | 401',
     `listOrderEvents acceptOrder rejectOrder delayOrder prepareOrder readyOrder recordReceipt
-     confirmClaim refuseClaim`],
+     confirmClaim refuseClaim answerRoadReport collectBalance`],
   ['401 | 403 404 | ok  | ok  403 ok  | 404 | ok  404 | 401 | 401', 'assignOrder'],
   ['401 | 403 404 | ok  | ok  403 403 | 404 | ok  404 | 401 | 401',
     'dispatchOrder deliverOrder checkId failDelivery'],
   ['401 | 403 404 | 403 | ok  403 403 | 404 | 403 404 | 401 | 401', 'shareLocation'],
   ['401 | 403 404 | 403 | 403 403 403 | 404 | ok  404 | 401 | 401',
-    'voidOrder decideRefund settleStrayCash'],
+    'voidOrder decideRefund settleStrayCash writeOffBalance refundOrder'],
+  ['401 | ok  404 | 403 | 403 403 403 | 404 | ok  404 | 401 | 401', 'getOrderMoney'],
   ['401 | ok  404 | 403 | 403 403 403 | 404 | 403 404 | 401 | 401',
     'cancelOrder rateOrder setRefundAccount getTransfer:claimed claimPayment:late'],
   ['401 | 409 404 | ok  | 403 403 ok  | 404 | ok  404 | 401 | 401', 'cancelOrder:accepted'],

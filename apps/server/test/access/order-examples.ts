@@ -31,6 +31,14 @@ async function answerToClaim({ order, customer }: Cast) {
   return { params, body: { claimId: claim.id } };
 }
 
+const leftUnpaid =
+  (body: object) =>
+  async ({ order, rider }: Cast) => {
+    const params = await order(OUT);
+    await rider.post(`/orders/${params.orderId}/deliver`, { cash: 10_000 }).expect(200);
+    return { params, body };
+  };
+
 export const orderExamples: Examples = {
   quoteCart: cart,
   placeOrder: cart,
@@ -62,6 +70,16 @@ export const orderExamples: Examples = {
     await rider.post(`/orders/${params.orderId}/deliver`).expect(409);
     return { params, body: { money: 'returned' } };
   },
+  async answerRoadReport({ order, rider, shop }) {
+    const params = await order([...OUT, 'cancel']);
+    await rider.post(`/orders/${params.orderId}/deliver`).expect(409);
+    const [{ at }] = (await shop.owner.get(`/orders/${params.orderId}`)).body.roadReports;
+    return { params, body: { reportedAt: at, answer: 'delivered' } };
+  },
+  collectBalance: leftUnpaid({ amount: 100 }),
+  writeOffBalance: leftUnpaid({}),
+  getOrderMoney: on(DELIVERED),
+  refundOrder: on(['claim', 'confirmClaim', 'reject'], { amount: 100, paidFrom: 'till' }, ONLINE),
 
   payOrder: on([], undefined, ONLINE),
   switchToCash: on([], undefined, ONLINE),

@@ -48,10 +48,23 @@ async function refusedClaim({ customer, order }: Cast) {
   return { claimId: (await customer.get(`/orders/${orderId}/transfer`)).body.claims[0].id };
 }
 
+async function shortHandover({ order, shop, rider }: Cast) {
+  await order(DELIVERED);
+  const { amount } = (await rider.get(`${shop.path}/cash`)).body.items[0];
+  return { holderId: rider.id, expected: amount, received: amount - 100, note: 'Short' };
+}
+
+const onShortfall = (body: object) => async (cast: Cast) => {
+  const { owner, path } = cast.shop;
+  const handover = await owner.post(`${path}/handovers`, await shortHandover(cast)).expect(201);
+  return { params: { handoverId: handover.body.id }, body };
+};
+
 export const restaurantExamples: Examples = {
   ...plain(`getRestaurant getMenu listBoardOrders searchOrders getKitchen listRiders listCashHolders
     sendSampleOrder exportMenu listPromotions listStaff getReport getReportCsv getIdDiscountCsv
-    listHandovers listBlocks getPaymentAccounts listClaimsToSettle`),
+    listHandovers listBlocks getPaymentAccounts listClaimsToSettle listShortfalls
+    listOrdersToSettle getLedger getLedgerCsv getClosing`),
   getLinkedMenu: async ({ shop }) => ({
     params: { slug: (await shop.owner.get(shop.path)).body.slug },
   }),
@@ -108,13 +121,10 @@ export const restaurantExamples: Examples = {
   }),
   removeStaff: async (cast) => ({ params: await newInvite(cast) }),
 
-  async confirmHandover({ order, shop, rider }) {
-    await order(DELIVERED);
-    const { amount } = (await rider.get(`${shop.path}/cash`)).body.items[0];
-    return {
-      body: { holderId: rider.id, expected: amount, received: amount - 100, note: 'Short' },
-    };
-  },
+  confirmHandover: async (cast) => ({ body: await shortHandover(cast) }),
+  settleShortfall: onShortfall({ outcome: 'repaid', amount: 50 }),
+  correctHandover: onShortfall({ received: 0 }),
+  listReferenceUses: () => ({ query: { reference: '12345678' } }),
   blockCustomer: async ({ otherCustomer }) => ({
     body: { orderId: (await otherCustomer.get('/orders')).body.items.at(-1).id },
   }),
@@ -124,5 +134,6 @@ export const restaurantExamples: Examples = {
     params: await refusedClaim(cast),
     body: { refundReference: '12345678' },
   }),
+  recordArrival: async (cast) => ({ params: await refusedClaim(cast), body: { amount: 100 } }),
   recordNoMoney: async (cast) => ({ params: await refusedClaim(cast) }),
 };

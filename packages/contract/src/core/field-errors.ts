@@ -31,6 +31,7 @@ const FIELD_CAUSES = {
   'below-total': "must be at least the order's total",
   'more-than-held': 'is more than this person holds',
   'more-than-due': 'is more than is due',
+  'less-than-refunded': 'is less than has been refunded already',
   'invalid-account-number': 'is not a wallet or bank account number',
   'invalid-reference': 'must be 4 to 40 letters and digits',
   'consent-required': 'must be given: the restaurant sees and keeps these details',

@@ -9,7 +9,7 @@ import { deliveryEndpoints } from './delivery';
 import { demoEndpoints } from './demo';
 import { discoveryEndpoints } from './discovery';
 import { kitchenEndpoints } from './kitchen';
-import { ledgerEndpoints } from './ledger';
+import { ledgerEndpoints, orderMoneyEndpoints } from './ledger';
 import { mapEndpoints } from './map';
 import { mediaEndpoints } from './media';
 import { menuEndpoints } from './menu';
@@ -51,6 +51,7 @@ export const endpoints = {
   ...myDataEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
+  ...orderMoneyEndpoints,
   ...orderSearchEndpoints,
   ...paymentAccountEndpoints,
   ...paymentEndpoints,

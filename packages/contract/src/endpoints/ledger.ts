@@ -65,6 +65,9 @@ export type OrderMoney = InferType<typeof orderMoney>;
 const orderToSettle = shape({ id: out.text, order, ...orderMoneyFields });
 export type OrderToSettle = InferType<typeof orderToSettle>;
 
+const refundSightFields = { ...refundTargetFields, refundDue: signedMoney() };
+export const refundSight = shape(refundSightFields);
+
 export const orderRefundInput = shape({
   amount: money().min(1, 'too-small'),
   paidFrom: oneOf(['account', 'till', 'pocket']),
@@ -77,7 +80,7 @@ export const orderRefundInput = shape({
   holderId: id()
     .optional()
     .when('paidFrom', { is: 'pocket', then: (schema) => schema.required('required') }),
-  seen: seenOf({ ...refundTargetFields, refundDue: signedMoney() }),
+  seen: seenOf(refundSightFields),
 });
 export type OrderRefundInput = InferType<typeof orderRefundInput>;
 
@@ -94,7 +97,7 @@ const ledger = page(movement).shape({
 });
 export type Ledger = InferType<typeof ledger>;
 
-export const ledgerEndpoints = defineEndpoints({
+export const orderMoneyEndpoints = defineEndpoints({
   getOrderMoney: {
     summary: "What became of an order's money; for the owner and the customer",
     method: 'GET',
@@ -123,6 +126,9 @@ export const ledgerEndpoints = defineEndpoints({
     query: shape({ reference: reference() }),
     output: page(movement),
   },
+});
+
+export const ledgerEndpoints = defineEndpoints({
   getLedger: {
     summary: 'Every movement of money, by the local day on which it was recorded, oldest first',
     method: 'GET',

@@ -92,7 +92,7 @@ export const PAYMENT_COMMANDS = {
     },
     from: ['claimed'],
     by: ['kitchen'],
-    dependsOn: dependsOnReference,
+    dependsOn: (order) => ({ ...dependsOnReference(order), carriedFrom: order.claim?.carriedFrom }),
     refuse: (order, input: Confirmation, occasion) => refusalOfAnswer(order, input, occasion),
     change(order, { prepMinutes: minutes, seen: sight }: Confirmation, occasion) {
       const { at } = occasion;

@@ -3,7 +3,14 @@ import { cashDue, confirmedCash } from '../balance';
 import { instant, oneOf, shape } from '../fields';
 import { totalSaved } from '../id-discount';
 import { collection, neverCollected } from '../ledger';
-import { awaitsIdCheck, HANDOVER, isActive, type OrderState, type RoadReport } from '../order';
+import {
+  awaitsIdCheck,
+  HANDOVER,
+  hasRoadReports,
+  isActive,
+  type OrderState,
+  type RoadReport,
+} from '../order';
 import { isByHand } from '../providers';
 import { type CommandRule, defineCommand, type StateChanges } from './define-command';
 import { changesOfIdCheck, refusalOfCash } from './road';
@@ -92,7 +99,7 @@ export const ROAD_REPORT_COMMANDS = {
     },
     from: AFTER_COOKING,
     by: ['kitchen'],
-    when: ({ roadReports }) => roadReports.length > 0,
+    when: hasRoadReports,
     dependsOn: ({ closedAt }) => ({ hasEnded: closedAt !== null }),
     refuse: (order, input) =>
       reportAnswered(order, input) && reportAnswersOf(order).includes(input.answer)

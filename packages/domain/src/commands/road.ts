@@ -115,13 +115,15 @@ export const ROAD_COMMANDS = {
       path: 'deliver',
       summary:
         'Mark delivered, with the `cash` taken if that is not what is due. If the order has moved on this is refused, but its cash is recorded and the kitchen is asked to confirm it',
-      body: shape({ cash: money().optional() }),
+      body: shape({ cash: money().optional(), seen }),
     },
     from: HANDOVER,
     to: 'delivered',
     by: KITCHEN_OR_RIDER,
     when: (order) => isAtHandover(order) && !awaitsIdCheck(order),
     mayBeGivenBy: mayHandOver,
+    // The cash goes on the rider's record, so it matters who that is.
+    dependsOn: ({ riderId }) => ({ riderId }),
     refuse: (order, { cash }) => refusalOfCash(order, cash),
     moves: (order, { cash }, { actor }) => [
       collection(cash ?? cashDue(order), order.riderId ?? actor.id),

@@ -9,6 +9,7 @@ export const seen = shape({
   hasEnded: flag(),
   delayMinutes: integer(0, Number.MAX_SAFE_INTEGER),
   reference: text(80),
+  carriedFrom: text(20).nullable(),
   balance: integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
 })
   .partial()

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { orderRules } from '../../infra/db/order-rules';
 
 /** The unfinished business of a person, as customer or rider, and of the restaurants they own. */
 export function listUnsettledOrders(db: Db, userId: string, restaurantIds: string[]) {
@@ -24,6 +25,12 @@ const linesWithoutNotes = sql<string>`(
   from jsonb_array_elements(lines) with ordinality as listed (line, position)
 )`;
 
+const reportsUnsignedBy = (userId: string) => sql<string>`(
+  select jsonb_agg(case when report ->> 'riderId' = ${userId}
+    then report || '{"riderId": null, "riderName": ""}' else report end order by position)
+  from jsonb_array_elements(road_reports) with ordinality as listed (report, position)
+)`;
+
 /** Keeps every amount. The version rises so that boards drop their copies. */
 export async function anonymiseOrders(
   db: Db,
@@ -43,6 +50,11 @@ export async function anonymiseOrders(
   await update
     .set({ riderId: null, riderName: '', cancelNote: '', voidReason: '' })
     .where('riderId', '=', userId)
+    .execute();
+  await update
+    .set({ roadReports: reportsUnsignedBy(userId) })
+    .where(orderRules.hasRoadReports)
+    .where(sql<boolean>`road_reports @> ${JSON.stringify([{ riderId: userId }])}::jsonb`)
     .execute();
   // A small restaurant's phone and address are often its owner's own.
   await update

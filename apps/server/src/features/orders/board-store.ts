@@ -12,7 +12,7 @@ interface BoardQuery {
   rows: number;
 }
 
-/** Open orders and today's closed ones each have an index, so neither read grows with the history. */
+/** Open orders, today's closed ones and older ones with a report each have an index, so no read grows. */
 const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) => {
   const shown = db
     .selectFrom('orders')
@@ -30,12 +30,13 @@ const boardRows = prepare((db, { restaurantId, now, cursor, rows }: BoardQuery) 
     .orderBy('id', 'desc');
   // With no upper bound, PostgreSQL expects a third of all orders and may read the whole table.
   const closed = shown.where(sql<boolean>`closed_at between ${startOfDay} and 'infinity'`);
+  const reported = shown.where(orderRules.hasRoadReports).where('closedAt', '<', startOfDay);
 
   const onPage = db
     .with('open', () => open.limit(rows))
     .with(
       (name) => name('closed').materialized(),
-      () => closed,
+      () => closed.unionAll(reported),
     )
     .selectFrom((query) =>
       query

@@ -2,7 +2,6 @@ import {
   type CommandEndpoint,
   commandEndpoints,
   invalidField,
-  isProblem,
   operationOf,
   problem,
 } from '@food-delivery/contract';
@@ -18,13 +17,18 @@ import {
 } from '@food-delivery/domain';
 import type { Handler, Route } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
-import { transact } from '../../infra/transaction';
 import { findRestaurant } from '../restaurants';
-import { type CommandCall, lockAsParty, withOrder, writeOrderOnce } from './give-command';
+import {
+  type CommandCall,
+  giveCommand,
+  lockAsParty,
+  withOrder,
+  writeOrderOnce,
+} from './give-command';
 import { holdMember } from './order-store';
 import { commandOrder } from './write-order';
 
-type Handlers = { [Type in RoutedCommandType]: Handler<CommandEndpoint<Type>> };
+export type CommandHandlers = { [Type in RoutedCommandType]: Handler<CommandEndpoint<Type>> };
 
 /** The commands that need more than their route's body. Leaving one out below does not compile. */
 type Incomplete = {
@@ -33,10 +37,7 @@ type Incomplete = {
     : Type;
 }[RoutedCommandType];
 
-const give = (call: CommandCall, services: Services, command: OrderCommand) =>
-  withOrder(call, services, (tx, order, actor) => commandOrder(tx, order, command, actor));
-
-const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
+const OWN_HANDLERS: Pick<CommandHandlers, Incomplete> & Partial<CommandHandlers> = {
   // One route serves both sides: a customer takes an order back, and a kitchen calls one off.
   callOff: (call, services) =>
     withOrder(call, services, (tx, order, actor) => {
@@ -65,21 +66,6 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
       );
     }),
 
-  // A Delivered that comes too late is refused, but the rider still has the customer's money.
-  async deliver(call, services) {
-    try {
-      return await give(call, services, { type: 'deliver' });
-    } catch (error) {
-      if (!isProblem(error, 'order-conflict')) throw error;
-      await transact(services, async (tx) => {
-        const { order, actor } = await lockAsParty(tx, call);
-        if (canCommand(order, 'noteStrayCash', actor))
-          await commandOrder(tx, order, { type: 'noteStrayCash' }, actor);
-      });
-      throw error;
-    }
-  },
-
   switchToCash: (call, services) =>
     withOrder(call, services, async (tx, order, actor) => {
       const restaurant = await findRestaurant(tx.db, order.restaurantId);
@@ -90,10 +76,15 @@ const OWN_HANDLERS: Pick<Handlers, Incomplete> & Partial<Handlers> = {
     }),
 };
 
-/** A route for every command that the domain gives one. Most are their body and nothing more. */
-export const commandRoutes = ROUTED_COMMAND_TYPES.map((type): Route => {
-  const name = operationOf(type);
-  const giveAsSent = (call: CommandCall & { body?: object }, services: Services) =>
-    give(call, services, { ...call.body, type } as OrderCommand);
-  return { name, endpoint: commandEndpoints[name], handler: OWN_HANDLERS[type] ?? giveAsSent };
-});
+/**
+ * A route for every command that the domain gives one. Most are their body and nothing more.
+ * A feature that stands above this one gives a handler for those that need it.
+ */
+export const commandRoutes = (handlers: Partial<CommandHandlers>) =>
+  ROUTED_COMMAND_TYPES.map((type): Route => {
+    const name = operationOf(type);
+    const giveAsSent = (call: CommandCall & { body?: object }, services: Services) =>
+      giveCommand(call, services, { ...call.body, type } as OrderCommand);
+    const handler = handlers[type] ?? OWN_HANDLERS[type] ?? giveAsSent;
+    return { name, endpoint: commandEndpoints[name], handler };
+  });

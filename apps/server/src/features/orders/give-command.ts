@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import type { Actor, StoredOrder } from '@food-delivery/domain';
+import type { Actor, OrderCommand, StoredOrder } from '@food-delivery/domain';
 import { found } from '../../infra/http/found';
 import type { Caller } from '../../infra/http/routes';
 import { type Idempotency, transactOnce } from '../../infra/idempotency';
@@ -9,6 +9,7 @@ import { findOrder } from './order-list-store';
 import { partyTo } from './order-party';
 import { lockOrder } from './order-store';
 import { showOrder } from './show-orders';
+import { commandOrder } from './write-order';
 
 interface KeyedCall {
   caller: Caller;
@@ -45,3 +46,6 @@ export function withOrder(
     return work(tx, order, actor);
   });
 }
+
+export const giveCommand = (call: CommandCall, services: Services, command: OrderCommand) =>
+  withOrder(call, services, (tx, order, actor) => commandOrder(tx, order, command, actor));

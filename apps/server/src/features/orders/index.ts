@@ -1,8 +1,8 @@
 export { anonymiseOrders, listUnsettledOrders } from './anonymise-store';
-export { commandRoutes } from './command-routes';
+export { type CommandHandlers, commandRoutes } from './command-routes';
 export { expiryRoutine } from './expire-orders';
 export { followPhone } from './follow-phone';
-export { withOrder, writeOrderOnce } from './give-command';
+export { giveCommand, lockAsParty, withOrder, writeOrderOnce } from './give-command';
 export {
   countWaitingOrders,
   findOrder,

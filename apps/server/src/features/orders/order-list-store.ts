@@ -1,5 +1,4 @@
-import type { OrderEvent } from '@food-delivery/contract';
-import type { StoredOrder } from '@food-delivery/domain';
+import type { BillChange, StoredOrder } from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
@@ -73,11 +72,12 @@ export async function hasAnsweredSince(
   return answered !== undefined;
 }
 
-export function listEvents(db: Db, orderId: string): Promise<OrderEvent[]> {
+export function listEvents(db: Db, orderId: string) {
   return db
     .selectFrom('orderEvents')
     .leftJoin('users', 'users.id', 'orderEvents.actorId')
-    .select(['type', 'status', 'version', 'at', 'users.name as actorName'])
+    .select(['type', 'status', 'version', 'at', 'users.name as actorName', 'actorId', 'riderId'])
+    .select(sql<BillChange[]>`coalesce(bill_changes, '[]')`.as('billChanges'))
     .where('orderId', '=', orderId)
     .orderBy('version')
     .execute();

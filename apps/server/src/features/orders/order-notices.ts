@@ -7,25 +7,40 @@ export function notifyOfNewOrder(tx: Tx, order: StoredOrder): void {
 }
 
 /** Nobody is told of what they did themselves. */
-export function notifyOfChange(tx: Tx, { before, after, actor }: OrderChange): void {
+export function notifyOfChange(tx: Tx, { before, after, actor, moves }: OrderChange): void {
   const { restaurantId, customerId, riderId, status } = after;
   const hasMoved = status !== before.status;
 
   if (customerId && hasMoved && after.cancelReason !== 'customer') {
     sendNotice(tx, { userId: customerId }, 'order-status', after);
   }
-  if (!before.submittedAt) notifyOfNewOrder(tx, after);
-  else if (hasMoved && status === 'cancelled') {
+  if (!before.submittedAt && status === 'placed') notifyOfNewOrder(tx, after);
+  if (before.submittedAt && hasMoved && status === 'cancelled') {
     sendNotice(tx, { restaurantId, also: riderId, except: actor.id }, 'order-cancelled', after);
   }
   if (after.claim && !before.claim) sendNotice(tx, { restaurantId }, 'payment-claimed', after);
   if (customerId && before.claim && stageOf(after) === 'unpaid') {
     sendNotice(tx, { userId: customerId }, 'payment-refused', after);
   }
-  if (riderId && riderId !== before.riderId && riderId !== actor.id) {
+  if (after.roadReports.length > before.roadReports.length) {
+    sendNotice(tx, { restaurantId, except: actor.id }, 'delivery-reported', after);
+  }
+  if (
+    customerId &&
+    actor.id &&
+    moves.some(({ kind, from }) => kind === 'refund' && from === 'account')
+  ) {
+    sendNotice(tx, { userId: customerId }, 'refund-sent', after);
+  }
+  if (riderId && !after.closedAt && riderId !== before.riderId && riderId !== actor.id) {
     sendNotice(tx, { userId: riderId }, 'delivery-assigned', after);
   }
-  if (before.riderId && before.riderId !== riderId && before.riderId !== actor.id) {
+  if (
+    before.riderId &&
+    !before.closedAt &&
+    before.riderId !== riderId &&
+    before.riderId !== actor.id
+  ) {
     sendNotice(tx, { userId: before.riderId }, 'delivery-withdrawn', after);
   }
   if (customerId && after.delayMinutes > before.delayMinutes) {

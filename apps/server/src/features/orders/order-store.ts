@@ -1,6 +1,5 @@
-import type { OrderEvent } from '@food-delivery/contract';
 import type { OrderState, StoredOrder } from '@food-delivery/domain';
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Db, Tables } from '../../infra/db/database';
 import { prepare } from '../../infra/db/prepare';
 import type { TransactionDb } from '../../infra/db/run-transaction';
@@ -57,28 +56,39 @@ const insertRow = prepare((db, row: Insertable<Tables['orders']>) =>
 );
 
 export function insertOrder(db: TransactionDb, order: StoredOrder): void {
-  db.include(insertRow.all(db, { ...order, lines: JSON.stringify(order.lines) }));
+  const lists = {
+    lines: JSON.stringify(order.lines),
+    roadReports: JSON.stringify(order.roadReports),
+  };
+  db.include(insertRow.all(db, { ...order, ...lists }));
 }
 
 type OrderChanges = Partial<OrderState> & Pick<StoredOrder, 'id' | 'version' | 'updatedAt'>;
 
-const updateRow = prepare((db, { id, ...changes }: OrderChanges) =>
+const updateRow = prepare((db, { id, ...changes }: Updateable<Tables['orders']> & { id: string }) =>
   db.updateTable('orders').set(changes).where('id', '=', id),
 );
 
-export function updateOrder(db: TransactionDb, changes: OrderChanges): void {
-  db.include(updateRow.all(db, changes));
+export function updateOrder(db: TransactionDb, { roadReports, ...changes }: OrderChanges): void {
+  db.include(
+    updateRow.all(db, { ...changes, roadReports: roadReports && JSON.stringify(roadReports) }),
+  );
 }
 
 const insertEvent = prepare((db, event: Insertable<Tables['orderEvents']>) =>
   db.insertInto('orderEvents').values(event),
 );
 
+export type Step = Omit<
+  Insertable<Tables['orderEvents']>,
+  'orderId' | 'restaurantId' | 'actorId' | 'at'
+>;
+
 export function insertEvents(
   db: TransactionDb,
   { id: orderId, restaurantId, updatedAt: at }: StoredOrder,
   actorId: string | null,
-  steps: Pick<OrderEvent, 'type' | 'status' | 'version'>[],
+  steps: Step[],
 ): void {
   for (const step of steps)
     db.include(insertEvent.all(db, { ...step, orderId, restaurantId, actorId, at }));

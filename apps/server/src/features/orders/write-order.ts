@@ -4,23 +4,27 @@ import {
   type Actor,
   changesOf,
   localDateAt,
+  movesOf,
   newOrderState,
   type NewOrderTerms,
   type OrderCommand,
+  type OrderLine,
   type OrderState,
   refusalOf,
   type StoredOrder,
+  withLineIds,
 } from '@food-delivery/domain';
 import { secondsAfter } from '../../infra/clock';
 import type { Tx } from '../../infra/transaction';
 import { takeOrderNumber } from './order-number-store';
+import { stepsOf } from './order-steps';
 import { insertEvents, insertOrder, updateOrder } from './order-store';
 
 type NewOrder = Omit<
   StoredOrder,
-  keyof OrderState | 'id' | 'number' | 'version' | 'placedAt' | 'updatedAt'
+  keyof OrderState | 'id' | 'lines' | 'number' | 'version' | 'placedAt' | 'updatedAt'
 > &
-  NewOrderTerms;
+  NewOrderTerms & { lines: OrderLine[] };
 
 /** The deadline of an order that starts waiting now, for payment or for the restaurant. */
 function deadlineFrom({ now, config }: Tx): string {
@@ -35,6 +39,7 @@ export async function createOrder(tx: Tx, draft: NewOrder, timezone: string): Pr
   const order = {
     ...draft,
     ...state,
+    lines: withLineIds(draft.lines),
     id: randomUUID(),
     number,
     version: 1,
@@ -65,17 +70,13 @@ export async function commandOrder(
   if (refusal) throw problem(refusal);
 
   const changes = changesOf(before, command, occasion);
-  const skipsPreparing = command.type === 'ready' && before.status === 'accepted';
-  const steps = [
-    ...(skipsPreparing ? [{ type: 'prepare', status: 'preparing' } as const] : []),
-    { type: command.type, status: changes.status ?? before.status },
-  ].map((step, index) => ({ ...step, version: before.version + index + 1 }));
+  const steps = stepsOf(before, { ...before, ...changes }, command);
   const stamp = { version: before.version + steps.length, updatedAt: at };
   const after = { ...before, ...changes, ...stamp };
 
   updateOrder(tx.db, { id: before.id, ...changes, ...stamp });
   insertEvents(tx.db, after, actor.id, steps);
-  const change = { before, after, command, actor };
+  const change = { before, after, command, actor, moves: movesOf(before, command, occasion) };
   for (const follow of tx.followers.orderChanged) await follow(tx, change);
   return after;
 }

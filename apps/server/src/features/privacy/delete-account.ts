@@ -2,7 +2,7 @@ import { problem } from '@food-delivery/contract';
 import { forgetOutcomesOf } from '../../infra/idempotency';
 import { announceRightsChange, type Tx } from '../../infra/transaction';
 import { deleteUnusedPhotos } from '../media';
-import { forgetClaimDetails, forgetHandoverNotes, hasUnsettledClaims, holdsCash } from '../money';
+import { forgetMoneyDetails, hasUnsettledClaims, holdsCash } from '../money';
 import { forgetPushesTo, mailJob } from '../notifications';
 import { anonymiseOrders, listUnsettledOrders } from '../orders';
 import { deleteCodeOf, deleteUser, findUser, lockUser } from '../people';
@@ -31,10 +31,9 @@ export async function deleteAccount(tx: Tx, userId: string, despiteRefund = fals
 
   // A wallet's QR code holds its owner's name and number.
   for (const id of ownedIds) await deleteUnusedPhotos(db, await closeRestaurant(tx, id));
-  await forgetClaimDetails(db, userId, ownedIds);
+  await forgetMoneyDetails(db, userId, ownedIds);
   await anonymiseOrders(db, userId, ownedIds);
   await forgetOutcomesOf(db, userId);
-  await forgetHandoverNotes(db, userId);
   await mailJob.withdraw(tx, { to: user.email });
   await forgetPushesTo(tx, userId);
   await deleteCodeOf(db, user.email);

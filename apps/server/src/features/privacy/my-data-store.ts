@@ -1,5 +1,7 @@
 import { orderAs } from '@food-delivery/domain';
+import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
+import { listHandoversOf } from '../money';
 
 /** The short lists. None has another person's details, a secret or a hash of one. */
 export async function readBelongings(db: Db, userId: string) {
@@ -40,6 +42,15 @@ const BEFORE_EVERY_ID = '00000000-0000-0000-0000-000000000000';
 
 /** The lists that grow with the years. Each reads the batch that follows an id. */
 export function historiesOf(db: Db, userId: string) {
+  const movementsAfter = (id: string) =>
+    db
+      .selectFrom('movements')
+      .select([sql<string>`id::text`.as('id'), 'orderId', 'at', 'kind', 'amount', 'reference'])
+      .select(['fromPlace as from', 'toPlace as to'])
+      .where('movements.id', '>', Number(id))
+      .orderBy('movements.id')
+      .limit(BATCH_SIZE);
+
   return {
     orders: (after = BEFORE_EVERY_ID) =>
       db
@@ -79,14 +90,16 @@ export function historiesOf(db: Db, userId: string) {
         .orderBy('id')
         .limit(BATCH_SIZE)
         .execute(),
-    handovers: (after = BEFORE_EVERY_ID) =>
-      db
-        .selectFrom('handovers')
-        .select(['id', 'received', 'note', 'at'])
-        .where('holderId', '=', userId)
-        .where('id', '>', after)
-        .orderBy('id')
-        .limit(BATCH_SIZE)
+    payments: (after = '0') =>
+      movementsAfter(after)
+        .where(
+          'orderId',
+          'in',
+          db.selectFrom('orders').select('id').where('customerId', '=', userId),
+        )
+        .where(sql<boolean>`'customer' in (from_place, to_place)`)
         .execute(),
+    cash: (after = '0') => movementsAfter(after).where('holderId', '=', userId).execute(),
+    handovers: (after = BEFORE_EVERY_ID) => listHandoversOf(db, userId, after, BATCH_SIZE),
   };
 }

@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { guardFormulas } from '../../infra/formula-guard';
 import type { resolvePeriod } from './period';
-import type { SaleBatch } from './report-store';
+import type { Batch } from './report-store';
 
 const BATCH_SIZE = 500;
 const NOTICE = 'Not an official receipt or registered invoice, and not from an accredited POS.';
@@ -18,6 +18,25 @@ const toCsv = (rows: string[][], { bom = false } = {}) =>
 /** Bare, a spreadsheet would read 000123 as a number and drop its zeros. */
 export const asNumberText = (number: string) => number && `No. ${number}`;
 
+/** Gives `2027-01-31 18:05` for an instant, on the restaurant's clock. */
+export function localClock({ period }: ExportRange) {
+  // Sweden writes dates as ISO 8601 does.
+  const format = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: period.timezone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
+  return (instant: string) => format.format(Date.parse(instant));
+}
+
+export function timeColumns<Row>(range: ExportRange, instantOf: (row: Row) => string) {
+  const clock = localClock(range);
+  return {
+    Date: (row: Row) => clock(instantOf(row)).slice(0, 10),
+    Time: (row: Row) => clock(instantOf(row)).slice(11),
+  };
+}
+
 export function csvTitle(
   subject: string,
   restaurantName: string,
@@ -30,9 +49,9 @@ export function csvTitle(
 }
 
 /** Reads in batches as the download proceeds, so memory stays flat and no transaction stays open. */
-export async function* csvTable<Row extends NonNullable<SaleBatch['after']>>(
+export async function* csvTable<Row>(
   columns: Columns<Row>,
-  read: (batch: SaleBatch) => Promise<Row[]>,
+  read: (batch: Batch<Row>) => Promise<Row[]>,
   { isOptional = false } = {},
 ): AsyncGenerator<string> {
   let rows = await read({ after: undefined, limit: BATCH_SIZE });

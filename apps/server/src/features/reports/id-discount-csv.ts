@@ -1,6 +1,13 @@
 import { formatAmount, type IdDiscount, type IdPortion } from '@food-delivery/domain';
 import type { Services } from '../../infra/services';
-import { asNumberText, type Columns, csvTable, csvTitle, type ExportRange } from './csv-export';
+import {
+  asNumberText,
+  type Columns,
+  csvTable,
+  csvTitle,
+  type ExportRange,
+  timeColumns,
+} from './csv-export';
 import { listIdSales, type Sale } from './report-store';
 
 type IdSale = Sale & { idDiscount: IdDiscount };
@@ -15,7 +22,6 @@ function describePortions({ lines, idDiscount }: IdSale): string {
 }
 
 const COLUMNS: Columns<IdSale> = {
-  Date: ({ localTime }) => localTime.slice(0, 10),
   Order: ({ number }) => number,
   'Receipt number': ({ receiptNumber }) => asNumberText(receiptNumber),
   'ID type': ({ idDiscount }) => (idDiscount.type === 'senior' ? 'Senior citizen' : 'PWD'),
@@ -35,5 +41,6 @@ export async function* idDiscountCsv(
   range: ExportRange,
 ): AsyncGenerator<string> {
   yield csvTitle('Senior citizen and PWD discounts', restaurantName, range, installation.currency);
-  yield* csvTable(COLUMNS, (batch) => listIdSales(db, range.period, batch));
+  const { Date } = timeColumns(range, ({ placedAt }: IdSale) => placedAt);
+  yield* csvTable({ Date, ...COLUMNS }, (batch) => listIdSales(db, range.period, batch));
 }

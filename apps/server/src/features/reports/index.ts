@@ -1,2 +1,2 @@
-export { reportRoutes } from './routes';
+export { closingRoutes, ledgerRoutes, reportRoutes } from './routes';
 export { followSale } from './sold-line-store';

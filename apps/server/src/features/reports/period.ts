@@ -35,6 +35,11 @@ export function resolvePeriod(
     to,
     today,
     period,
+    days: () =>
+      Array.from({ length: days }, (_, day) => ({
+        date: plainDate(first.plus({ days: day })),
+        start: midnight(day),
+      })),
     previous: { ...period, start: midnight(-days), end: period.start },
   };
 }

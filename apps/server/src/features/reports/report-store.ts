@@ -1,5 +1,11 @@
 import type { Report } from '@food-delivery/contract';
-import type { IdDiscount, IdSaving } from '@food-delivery/domain';
+import {
+  type IdDiscount,
+  type IdSaving,
+  isPretend,
+  PAYMENT_PROVIDERS,
+  type StoredOrder,
+} from '@food-delivery/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/db/database';
 import { orderRules } from '../../infra/db/order-rules';
@@ -8,41 +14,66 @@ import type { Period } from './period';
 const MISSING_RECEIPTS_LISTED = 3;
 const VOIDS_LISTED = 50;
 
-const delivered = (db: Db, { restaurantId, start, end }: Period, { isVoided = false } = {}) =>
+export const placedIn = (db: Db, { restaurantId, start, end }: Period) =>
   db
     .selectFrom('orders')
     .where('restaurantId', '=', restaurantId)
-    .where(isVoided ? sql<boolean>`voided_at is not null` : orderRules.isSale)
     .where('placedAt', '>=', start)
     .where('placedAt', '<', end);
 
-/** Every total comes from this one statement, so the figures of a report always add up. */
+const sold = (db: Db, period: Period) => placedIn(db, period).where(orderRules.isSale);
+
+const voided = (db: Db, period: Period) => placedIn(db, period).where('voidedAt', 'is not', null);
+
+const headline = [
+  sql<number>`count(*)`.as('orderCount'),
+  sql<number>`coalesce(sum(total), 0)`.as('sales'),
+] as const;
+
+export const sumSales = (db: Db, period: Period) =>
+  sold(db, period).select(headline).executeTakeFirstOrThrow();
+
+/** Every total of sales but the days' comes from this one statement, so that they always add up. */
 export function sumByHourAndMethod(db: Db, period: Period) {
-  return delivered(db, period)
+  const paidOnline = sql`sum(least(paid_online, total))`;
+  return sold(db, period)
+    .select(headline)
     .select(({ fn }) => [
       sql<number>`date_part('hour', placed_at at time zone ${period.timezone})`.as('hour'),
       'paymentMethod',
       'fulfilment',
-      fn.countAll<number>().as('orderCount'),
-      fn.sum<number>('total').as('sales'),
       fn.sum<number>('subtotal').as('foodSales'),
       fn.sum<number>('deliveryFee').as('deliveryFees'),
       fn.sum<number>('discount').as('discounts'),
-      fn.sum<number>('paidOnline').as('paidOnline'),
-      sql<number>`coalesce(sum(paid_online) filter (where payment_provider = 'test'), 0)`.as(
-        'testSales',
-      ),
-
+      sql<number>`${paidOnline}`.as('paidOnline'),
+      sql<number>`coalesce(${paidOnline} filter (
+        where payment_provider = any(${PAYMENT_PROVIDERS.filter(isPretend)})), 0)`.as('testSales'),
       fn.countAll<number>().filterWhere('receiptIssued', '=', false).as('missingReceiptCount'),
     ])
     .groupBy(['hour', 'paymentMethod', 'fulfilment'])
     .execute();
 }
 
+/** Looking an order up among the days' first instants is quicker than converting its time. */
+export function sumByDay(db: Db, period: Period, midnights: string[]) {
+  return sold(db, period)
+    .select(headline)
+    .select(sql<number>`width_bucket(placed_at, ${midnights}::timestamptz[]) - 1`.as('day'))
+    .groupBy('day')
+    .execute();
+}
+
+export function listLeftUnpaid(db: Db, period: Period) {
+  return sold(db, period)
+    .select(['total', 'paidOnline', 'balance', 'writtenOff'])
+    .where(sql<boolean>`(balance > 0 or written_off > 0)`)
+    .execute();
+}
+
 export function sumIdDiscounts(db: Db, period: Period): Promise<Report['idDiscounts']> {
   const sumOf = (part: keyof IdSaving) =>
     sql<number>`coalesce(sum((id_discount ->> ${part})::bigint), 0)`;
-  return delivered(db, period)
+  return sold(db, period)
     .select([
       sql<number>`count(*)`.as('orderCount'),
       sumOf('vatRemoved').as('vatRemoved'),
@@ -54,7 +85,7 @@ export function sumIdDiscounts(db: Db, period: Period): Promise<Report['idDiscou
 }
 
 export function listMissingReceipts(db: Db, period: Period): Promise<Report['missingReceipts']> {
-  return delivered(db, period)
+  return sold(db, period)
     .select(['id', 'number', 'total', 'placedAt'])
     .where(orderRules.lacksReceipt)
     .orderBy('placedAt', 'desc')
@@ -62,58 +93,19 @@ export function listMissingReceipts(db: Db, period: Period): Promise<Report['mis
     .execute();
 }
 
-export async function sumVoids(
-  db: Db,
-  period: Period,
-): Promise<Pick<Report, 'voidCount' | 'voidTotal' | 'voids'>> {
-  const voided = delivered(db, period, { isVoided: true });
-  const sums = await voided
-    .select([
-      sql<number>`count(*)`.as('voidCount'),
-      sql<number>`coalesce(sum(total), 0)`.as('voidTotal'),
-    ])
-    .executeTakeFirstOrThrow();
-  const voids = await voided
-    .select(['id', 'number', 'total', 'placedAt', 'voidReason', 'moneyOutcome'])
-    .orderBy('placedAt', 'desc')
-    .limit(VOIDS_LISTED)
-    .execute();
-  return { ...sums, voids };
-}
+export const sumVoids = (db: Db, period: Period) =>
+  voided(db, period).select(headline).executeTakeFirstOrThrow();
 
-export type Sale = Awaited<ReturnType<typeof listSales>>[number];
+export const listNewestVoids = (db: Db, period: Period): Promise<StoredOrder[]> =>
+  voided(db, period).selectAll().orderBy('placedAt', 'desc').limit(VOIDS_LISTED).execute();
 
-export interface SaleBatch {
-  after: { placedAt: string; id: string } | undefined;
+export interface Batch<Row = { placedAt: string; id: string }> {
+  after: Row | undefined;
   limit: number;
 }
 
-const selectSales = (db: Db, period: Period, { after, limit }: SaleBatch, isVoided = false) =>
-  delivered(db, period, { isVoided })
-    .select([
-      'id',
-      'number',
-      'placedAt',
-      'fulfilment',
-      'lines',
-      'subtotal',
-      'deliveryFee',
-      'discount',
-      'total',
-    ])
-    .select([
-      'promoCode',
-      'paymentMethod',
-      'paymentProvider',
-      'receiptIssued',
-      'receiptNumber',
-      'moneyOutcome',
-    ])
-    .select(
-      sql<string>`to_char(placed_at at time zone ${period.timezone}, 'YYYY-MM-DD HH24:MI')`.as(
-        'localTime',
-      ),
-    )
+export const inBatch = (orders: ReturnType<typeof placedIn>, { after, limit }: Batch) =>
+  orders
     .$if(after !== undefined, (query) =>
       query.where(
         sql<boolean>`(placed_at, id) > (${after?.placedAt}::timestamptz, ${after?.id}::uuid)`,
@@ -123,12 +115,22 @@ const selectSales = (db: Db, period: Period, { after, limit }: SaleBatch, isVoid
     .orderBy('id')
     .limit(limit);
 
-/** Selects nothing about the customer, so nothing about them can reach the sales export. */
-export function listSales(db: Db, period: Period, batch: SaleBatch, isVoided: boolean) {
-  return selectSales(db, period, batch, isVoided).execute();
-}
+export type Sale = Awaited<ReturnType<typeof listSales>>[number];
 
-export function listIdSales(db: Db, period: Period, batch: SaleBatch) {
+const selectSales = (db: Db, period: Period, batch: Batch) =>
+  inBatch(sold(db, period), batch)
+    .select(['id', 'number', 'placedAt', 'fulfilment', 'lines', 'receiptIssued', 'receiptNumber'])
+    .select(['subtotal', 'deliveryFee', 'discount', 'total', 'promoCode'])
+    .select(['paymentMethod', 'paymentProvider', 'paidOnline', 'balance', 'writtenOff']);
+
+/** Selects nothing about the customer, so nothing about them can reach the sales export. */
+export const listSales = (db: Db, period: Period, batch: Batch) =>
+  selectSales(db, period, batch).execute();
+
+export const listVoids = (db: Db, period: Period, batch: Batch): Promise<StoredOrder[]> =>
+  inBatch(voided(db, period), batch).selectAll().execute();
+
+export function listIdSales(db: Db, period: Period, batch: Batch) {
   return selectSales(db, period, batch)
     .select('idDiscount')
     .where('idDiscount', 'is not', null)

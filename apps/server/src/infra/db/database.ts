@@ -9,16 +9,16 @@ import {
 import pg from 'pg';
 import { type NamedStatement, type Session, sessionOf } from './session';
 import type { AccountTables } from './tables/accounts';
-import type { CashTables } from './tables/cash';
 import type { InfraTables } from './tables/infra';
+import type { LedgerTables } from './tables/ledger';
 import type { OrderTables } from './tables/orders';
 import type { PaymentTables } from './tables/payments';
 import type { PlaceTables } from './tables/places';
 import type { RestaurantTables } from './tables/restaurants';
 
 export type Tables = AccountTables &
-  CashTables &
   InfraTables &
+  LedgerTables &
   OrderTables &
   PaymentTables &
   PlaceTables &

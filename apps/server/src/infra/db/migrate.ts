@@ -4,6 +4,7 @@ import type { Db } from './database';
 import { describeFailure } from './describe-failure';
 import { firstRelease } from './migrations/first-release';
 import { keysAndMembers } from './migrations/keys-and-members';
+import { ledger } from './migrations/ledger';
 import { pausedPromotions } from './migrations/paused-promotions';
 
 /** The SQL of each migration. One that has been released is never edited: add the next instead. */
@@ -11,6 +12,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0001-first-release': firstRelease,
   '0002-keys-and-members': keysAndMembers,
   '0003-paused-promotions': pausedPromotions,
+  '0004-ledger': ledger,
 };
 
 const fromSql = (statements: string): Migration => ({

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
 const isSale = sql<boolean>`(status = 'delivered' and voided_at is null)`;
+const needsDecision = sql<boolean>`(refund_decision = 'undecided' or (has_stray_cash and money_outcome is null))`;
+const hasRoadReports = sql<boolean>`road_reports <> '[]'`;
 
 /**
  * The SQL twin of each domain rule of the same name, for a query on `orders`. A test holds each pair
@@ -12,5 +14,7 @@ export const orderRules = {
   isOnOffer: sql<boolean>`(status = 'ready' and fulfilment = 'delivery' and rider_id is null)`,
   isSale,
   lacksReceipt: sql<boolean>`(${isSale} and not receipt_issued)`,
-  needsDecision: sql<boolean>`(refund_decision = 'undecided' or (has_stray_cash and money_outcome is null))`,
+  needsDecision,
+  hasRoadReports,
+  isUnsettled: sql<boolean>`(refund_status = 'due' or ${needsDecision} or (closed_at is not null and balance > 0) or ${hasRoadReports})`,
 };

@@ -23,8 +23,12 @@ export function idempotencyOf(
   const hashOf = (sent: unknown) =>
     shortHash(JSON.stringify([request.url, partSent(compared, sent)]));
   const fingerprint = hashOf(request.body ?? {});
-  // The keys that 0.1.0 stored were hashed with the defaults filled in.
-  const isRepeatOf = (stored: Buffer) => stored.equals(fingerprint) || stored.equals(hashOf(body));
+  // The keys that 0.1.0 stored were hashed with the defaults filled in, or for a route that had no body.
+  const isEmpty = hasParts(body) && Object.keys(body).length === 0;
+  const isRepeatOf = (stored: Buffer) =>
+    stored.equals(fingerprint) ||
+    stored.equals(hashOf(body)) ||
+    (isEmpty && stored.equals(shortHash(JSON.stringify([request.url, null]))));
   return { userId: userId ?? SIGNED_OUT, key: shortHash(key), fingerprint, isRepeatOf };
 }
 

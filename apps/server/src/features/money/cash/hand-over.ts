@@ -1,48 +1,110 @@
 import {
+  assertAsSeen,
   type Handover,
   type HandoverInput,
   invalidField,
   problem,
-  topics,
+  recountInput,
+  type RecountInput,
+  type ShortfallInput,
 } from '@food-delivery/contract';
-import { shortfallsOf, sumOf } from '@food-delivery/domain';
-import { publish, type Tx } from '../../../infra/transaction';
-import { lockCashOf } from './cash-store';
 import {
-  findHandover,
-  insertHandover,
-  listCollected,
-  saveShortfalls,
-  takeHeldCash,
-} from './handover-store';
+  movesOfHandover,
+  moving,
+  type OrderMove,
+  takeFrom,
+  totalOfShares,
+} from '@food-delivery/domain';
+import { found } from '../../../infra/http/found';
+import type { Tx } from '../../../infra/transaction';
+import { listMoves } from '../ledger/movement-store';
+import { recordMovements } from '../ledger/record-movements';
+import { listHeldCash, lockCashOf } from './cash-store';
+import { findHandover, insertHandover } from './handover-store';
+import { sharesIn } from './shares';
+
+interface Owner {
+  restaurantId: string;
+  recordedBy: string | null;
+}
+
+async function addTo(
+  tx: Tx,
+  owner: Owner,
+  { id: handoverId, holderId }: { id: string; holderId: string | null },
+  moves: OrderMove[],
+): Promise<Handover> {
+  recordMovements(
+    tx,
+    owner,
+    moves.map((move) => ({ ...move, holderId, handoverId })),
+  );
+  return found(await findHandover(tx.db, owner.restaurantId, handoverId));
+}
 
 export async function confirmHandover(
   tx: Tx,
-  restaurantId: string,
+  owner: Owner,
   { holderId, expected, received, note }: HandoverInput,
 ): Promise<Handover> {
   if (received > expected) throw invalidField('received', 'more-than-held');
-  await lockCashOf(tx.db, restaurantId);
+  if (received < Math.min(0, expected)) throw invalidField('received', 'amount-negative');
 
-  const id = await insertHandover(tx.db, { restaurantId, holderId, received, note, at: tx.now });
-  const amounts = await takeHeldCash(tx.db, { restaurantId, holderId }, id);
-  if (amounts.length === 0 || sumOf(amounts) !== expected) throw problem('cash-changed');
+  const holder = { restaurantId: owner.restaurantId, holderId };
+  await lockCashOf(tx.db, owner.restaurantId);
+  const held = await listHeldCash(tx.db, holder);
+  if (held.length === 0 || totalOfShares(held) !== expected) throw problem('cash-changed');
 
-  await shareShortfall(tx, id);
-  publish(tx, topics.user(holderId), { type: 'money' });
-  return findHandover(tx.db, id);
+  const id = await insertHandover(tx.db, { ...holder, orderCount: held.length, note, at: tx.now });
+  return addTo(tx, owner, { id, holderId }, movesOfHandover(held, received));
 }
 
-export async function shareShortfall({ db }: Tx, handoverId: string): Promise<void> {
-  const { received } = await findHandover(db, handoverId);
-  const records = await listCollected(db, handoverId);
-  const shortfalls = shortfallsOf(
-    records.map(({ collected }) => collected),
-    received,
-  );
-  await saveShortfalls(
-    db,
-    records.map(({ orderId }) => orderId),
-    shortfalls,
-  );
+async function lockHandover({ db }: Tx, { restaurantId }: Owner, handoverId: string) {
+  await lockCashOf(db, restaurantId);
+  const handover = found(await findHandover(db, restaurantId, handoverId));
+  return { handover, moves: await listMoves(db, { handoverId }) };
+}
+
+export async function settleShortfall(
+  tx: Tx,
+  owner: Owner,
+  handoverId: string,
+  { outcome, amount, owed }: ShortfallInput,
+): Promise<Handover> {
+  const { handover, moves } = await lockHandover(tx, owner, handoverId);
+  if (owed !== undefined && owed !== handover.owed) throw problem('shortfall-changed');
+  if (amount > handover.owed) throw invalidField('amount', 'more-than-due');
+
+  const shares = takeFrom(sharesIn('short', moves), amount);
+  const settled =
+    outcome === 'repaid'
+      ? moving(shares, 'repayment', 'short', 'till')
+      : moving(shares, 'write-off', 'short', 'written-off');
+  return addTo(tx, owner, handover, settled);
+}
+
+/** For an amount that was miscounted or mistyped. */
+export async function correctHandover(
+  tx: Tx,
+  owner: Owner,
+  handoverId: string,
+  input: RecountInput,
+): Promise<Handover> {
+  const { handover, moves } = await lockHandover(tx, owner, handoverId);
+  assertAsSeen(recountInput, handover, input);
+  const more = input.received - handover.received;
+  if (more > handover.owed + handover.forgiven) throw invalidField('received', 'more-than-held');
+
+  const handed = moves.filter(({ kind }) => kind !== 'repayment');
+  const corrections = [
+    ...moving(takeFrom(sharesIn('till', handed).reverse(), -more), 'correction', 'till', 'short'),
+    ...moving(takeFrom(sharesIn('short', moves), more), 'correction', 'short', 'till'),
+    ...moving(
+      takeFrom(sharesIn('written-off', moves), more - handover.owed),
+      'correction',
+      'written-off',
+      'till',
+    ),
+  ];
+  return addTo(tx, owner, handover, corrections);
 }

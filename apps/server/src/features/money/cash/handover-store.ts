@@ -1,89 +1,94 @@
-import type { Handover } from '@food-delivery/contract';
+import type { Place } from '@food-delivery/domain';
 import { type Insertable, sql } from 'kysely';
 import type { Db, Tables } from '../../../infra/db/database';
 import { type PageQuery, pastCursor, rowsToRead } from '../../../infra/http/paging';
-import { collected } from './cash-store';
+
+/** The twin of the domain's `effectOn`. */
+const sumIn = (place: Place) => sql<number>`coalesce(sum(case
+  when to_place = ${sql.lit(place)} then amount when from_place = ${sql.lit(place)} then -amount end), 0)`;
+
+const repaid = sql<number>`coalesce(sum(amount) filter (where kind = 'repayment'), 0)`;
 
 const selectHandovers = (db: Db) =>
   db
     .selectFrom('handovers')
     .leftJoin('users', 'users.id', 'handovers.holderId')
-    .select(['handovers.id', 'received', 'note', 'at', 'users.name as holderName'])
-    .select([
-      sql<number>`(select count(*) from cash_records where handover_id = handovers.id)`.as(
-        'orderCount',
-      ),
-      sql<number>`(select sum(shortfall) from cash_records where handover_id = handovers.id)`.as(
-        'shortfall',
-      ),
-    ]);
+    .crossJoinLateral((query) =>
+      query
+        .selectFrom('movements')
+        .select([
+          sql<number>`${sumIn('till')} - ${repaid}`.as('received'),
+          repaid.as('repaid'),
+          sumIn('written-off').as('forgiven'),
+          sumIn('short').as('owed'),
+        ])
+        .whereRef('movements.handoverId', '=', 'handovers.id')
+        .as('sums'),
+    )
+    .select(['handovers.id', 'holderId', 'orderCount', 'note', 'at', 'users.name as holderName'])
+    .select(['received', 'repaid', 'forgiven', 'owed'])
+    .select(sql<number>`repaid + forgiven + owed`.as('shortfall'));
 
-export function findHandover(db: Db, id: string): Promise<Handover> {
-  return selectHandovers(db).where('handovers.id', '=', id).executeTakeFirstOrThrow();
+export function findHandover(db: Db, restaurantId: string, id: string) {
+  return selectHandovers(db)
+    .where('restaurantId', '=', restaurantId)
+    .where('handovers.id', '=', id)
+    .executeTakeFirst();
 }
 
-export function listHandovers(db: Db, restaurantId: string, page: PageQuery): Promise<Handover[]> {
-  return selectHandovers(db)
+const newestFirst = (db: Db, restaurantId: string, page: PageQuery) =>
+  selectHandovers(db)
     .where('restaurantId', '=', restaurantId)
     .where(pastCursor(page, 'handovers', 'at'))
     .orderBy('at', 'desc')
     .orderBy('handovers.id', 'desc')
-    .limit(rowsToRead(page))
+    .limit(rowsToRead(page));
+
+export const listHandovers = (db: Db, restaurantId: string, page: PageQuery) =>
+  newestFirst(db, restaurantId, page).execute();
+
+/** Those that are still owed, and with `settledSince` those that were settled after it. */
+export function listShortfalls(
+  db: Db,
+  restaurantId: string,
+  { holderId, settledSince, ...page }: PageQuery & { holderId?: string; settledSince?: Date },
+) {
+  const short = db
+    .selectFrom('movements')
+    .select('handoverId')
+    .where('restaurantId', '=', restaurantId)
+    .where(sql<boolean>`(from_place = 'short' or to_place = 'short')`)
+    .groupBy('handoverId')
+    .having(sql<boolean>`${sumIn('short')} > 0 or max(at) > ${settledSince ?? null}::timestamptz`);
+  return newestFirst(db, restaurantId, page)
+    .where('handovers.id', '=', sql<string>`any(array${short})`)
+    .where(sql<boolean>`repaid + forgiven + owed > 0`)
+    .$if(holderId !== undefined, (query) => query.where('holderId', '=', holderId ?? null))
     .execute();
 }
 
-/** The holder is looked up, so that an id that is nobody's is no different from someone with no cash. */
+/** One person's, in the order of their ids. */
+export function listHandoversOf(db: Db, holderId: string, after: string, limit: number) {
+  return selectHandovers(db)
+    .where('holderId', '=', holderId)
+    .where('handovers.id', '>', after)
+    .orderBy('handovers.id')
+    .limit(limit)
+    .execute();
+}
+
 export async function insertHandover(
   db: Db,
-  { holderId, ...handover }: Insertable<Tables['handovers']> & { holderId: string },
+  handover: Insertable<Tables['handovers']>,
 ): Promise<string> {
   const { id } = await db
     .insertInto('handovers')
-    .values({
-      ...handover,
-      holderId: db.selectFrom('users').select('id').where('id', '=', holderId),
-    })
+    .values(handover)
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
 }
 
-/** Returns the amounts that were taken. */
-export async function takeHeldCash(
-  db: Db,
-  holder: { restaurantId: string; holderId: string },
-  handoverId: string,
-): Promise<number[]> {
-  const records = await db
-    .updateTable('cashRecords')
-    .set({ isHeld: false, handoverId })
-    .where((row) => row.and(holder))
-    .where(sql<boolean>`is_held`)
-    .returning('amount')
-    .execute();
-  return records.map(({ amount }) => amount);
-}
-
-/** Oldest first. */
-export function listCollected(db: Db, handoverId: string) {
-  return db
-    .selectFrom('cashRecords')
-    .select(['orderId', collected.as('collected')])
-    .where('handoverId', '=', handoverId)
-    .orderBy('collectedAt')
-    .orderBy('orderId')
-    .execute();
-}
-
-export async function saveShortfalls(
-  db: Db,
-  orderIds: string[],
-  shortfalls: number[],
-): Promise<void> {
-  await sql`
-    update cash_records set shortfall = shares.shortfall
-    from unnest(${orderIds}::uuid[], ${shortfalls}::bigint[]) as shares (order_id, shortfall)
-    where cash_records.order_id = shares.order_id and cash_records.shortfall <> shares.shortfall`.execute(
-    db,
-  );
+export async function forgetHandoverNotes(db: Db, userId: string): Promise<void> {
+  await db.updateTable('handovers').set({ note: '' }).where('holderId', '=', userId).execute();
 }

@@ -14,11 +14,14 @@ export function listPayments(db: Db, orderId: string): Promise<Payment[]> {
     .execute();
 }
 
-export function findPayment(db: Db, externalId: string): Promise<Payment | undefined> {
+export function findPayment(
+  db: Db,
+  which: { id: string } | { externalId: string },
+): Promise<Payment | undefined> {
   return db
     .selectFrom('payments')
     .selectAll()
-    .where('externalId', '=', externalId)
+    .where((row) => row.and(which))
     .executeTakeFirst();
 }
 

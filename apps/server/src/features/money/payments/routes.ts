@@ -1,4 +1,5 @@
 import { paymentEndpoints, problem } from '@food-delivery/contract';
+import { isByHand } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import { implement } from '../../../infra/http/routes';
 import { transact } from '../../../infra/transaction';
@@ -15,9 +16,9 @@ export const paymentRoutes = implement(paymentEndpoints, {
   },
 
   async reportPayment({ body }, services) {
-    const payment = found(await findPayment(services.db, body.external_id));
+    const payment = found(await findPayment(services.db, { externalId: body.external_id }));
     // Only someone who has looked in the restaurant's wallet can say that a transfer arrived.
-    if (payment.provider === 'transfer') throw problem('forbidden');
+    if (isByHand(payment.provider)) throw problem('forbidden');
     await transact(services, (tx) => settlePayment(tx, payment, body.status));
     return { received: true };
   },

@@ -3,7 +3,6 @@ import { stageOf, type StoredOrder, SYSTEM } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Tx } from '../../../infra/transaction';
 import { commandOrder, lockOrder } from '../../orders';
-import { openRefunds } from './open-refunds';
 import { movePayment, type Payment, PAYMENT_MOVES } from './payment-store';
 
 /** Applies a provider's report on an attempt. Reports may repeat, and may come in any order and at any time. */
@@ -15,12 +14,17 @@ export async function settlePayment(
   const order = found(await lockOrder(tx.db, payment.orderId));
   if (!(await movePayment(tx.db, payment.id, PAYMENT_MOVES[status]))) return order;
 
-  if (stageOf(order) === 'unpaid') {
-    const type = status === 'PAID' ? 'confirmPayment' : 'failPayment';
-    return commandOrder(tx, order, { type }, SYSTEM);
-  }
-  if (status === 'EXPIRED') return order;
+  const isAwaited = stageOf(order) === 'unpaid';
+  if (status === 'EXPIRED')
+    return isAwaited ? commandOrder(tx, order, { type: 'failPayment' }, SYSTEM) : order;
 
-  await openRefunds(tx, { id: payment.id });
-  return commandOrder(tx, order, { type: 'oweRefund' }, SYSTEM);
+  const { id: paymentId, amount } = payment;
+  const arrival = { kind: 'payment', from: 'customer', to: 'account', amount, paymentId } as const;
+  const moves = [{ ...arrival, isExtra: !isAwaited }];
+  return commandOrder(
+    tx,
+    order,
+    { type: isAwaited ? 'confirmPayment' : 'oweRefund', moves },
+    SYSTEM,
+  );
 }

@@ -25,7 +25,7 @@ export async function registerTestPayPage(app: FastifyInstance, services: Servic
   const { db, installation } = services;
 
   async function findTestPayment(externalId: string) {
-    const payment = await findPayment(db, externalId);
+    const payment = await findPayment(db, { externalId });
     return found(payment?.provider === 'test' ? payment : undefined);
   }
 

@@ -1,19 +1,37 @@
-import { transferEndpoints } from '@food-delivery/contract';
+import { assertAsSeen, type Claim, refundTarget, transferEndpoints } from '@food-delivery/contract';
 import { HOUR } from '../../../infra/clock';
 import { found } from '../../../infra/http/found';
 import { toPage } from '../../../infra/http/paging';
-import { implement } from '../../../infra/http/routes';
+import { type Caller, implement } from '../../../infra/http/routes';
 import { spendTry } from '../../../infra/rate-limit';
+import type { Services } from '../../../infra/services';
 import { touch, transact } from '../../../infra/transaction';
 import { openPhoto } from '../../media';
-import { findOrders, lockOrder, showOrder, withOrder } from '../../orders';
+import { findOrders, lockOrder, showOrder } from '../../orders';
+import { listUnsettledClaims } from './claim-list-store';
 import { claimPayment } from './claim-payment';
-import { listUnsettledClaims, saveRefundAccount } from './claim-store';
-import { settleClaim } from './settle-claim';
+import { saveRefundAccount } from './claim-store';
+import {
+  beginSettling,
+  recordArrival,
+  recordNoMoney,
+  recordRefund,
+  type Settling,
+} from './settle-claim';
 import { viewTransfer } from './view-transfer';
+import { withTransfers } from './with-transfers';
 
 /** Each one is encoded afresh. */
 const QR_DOWNLOADS = { name: 'transfer-qr', max: 100, windowSeconds: HOUR };
+
+function settle(
+  { caller, params }: { caller: Caller; params: { restaurantId: string; claimId: string } },
+  services: Services,
+  work: (settling: Settling) => Promise<Claim>,
+): Promise<Claim> {
+  const key = { restaurantId: params.restaurantId, id: params.claimId };
+  return transact(services, async (tx) => work(await beginSettling(tx, key, caller)));
+}
 
 export const transferRoutes = implement(transferEndpoints, {
   getTransfer: ({ params, caller }, services) => viewTransfer(services, params.orderId, caller),
@@ -31,13 +49,14 @@ export const transferRoutes = implement(transferEndpoints, {
   },
 
   claimPayment: (call, services) =>
-    withOrder(call, services, (tx, order, actor) => claimPayment(tx, order, actor, call.body)),
-  setRefundAccount: ({ params: { orderId }, caller, body }, services) =>
+    withTransfers(call, services, (tx, order, actor) => claimPayment(tx, order, actor, call.body)),
+  setRefundAccount: ({ params: { orderId }, caller, body: { seen, ...refundAccount } }, services) =>
     transact(services, async (tx) => {
       // Locked, so that the details cannot be written just after their owner's account is deleted.
       const { restaurantId } = found(await lockOrder(tx.db, orderId));
-      await viewTransfer(tx, orderId, caller);
-      await saveRefundAccount(tx.db, orderId, body);
+      const latest = (await viewTransfer(tx, orderId, caller)).claims.at(-1);
+      if (latest) assertAsSeen(refundTarget, latest, { refundAccount, seen });
+      await saveRefundAccount(tx.db, orderId, refundAccount);
       touch(tx, restaurantId, 'money');
       return viewTransfer(tx, orderId, caller);
     }),
@@ -59,9 +78,7 @@ export const transferRoutes = implement(transferEndpoints, {
     return { items: await Promise.all(withOrders), nextCursor };
   },
 
-  recordRefund: ({ params: { restaurantId, claimId: id }, caller, body }, services) =>
-    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, body)),
-
-  recordNoMoney: ({ params: { restaurantId, claimId: id }, caller }, services) =>
-    transact(services, (tx) => settleClaim(tx, { restaurantId, id }, caller, null)),
+  recordRefund: (call, services) => settle(call, services, (it) => recordRefund(it, call.body)),
+  recordArrival: (call, services) => settle(call, services, (it) => recordArrival(it, call.body)),
+  recordNoMoney: (call, services) => settle(call, services, recordNoMoney),
 });

@@ -1,5 +1,5 @@
 import { problem, type Transfer } from '@food-delivery/contract';
-import { stageOf } from '@food-delivery/domain';
+import { isByHand, stageOf } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Caller } from '../../../infra/http/routes';
 import type { Services } from '../../../infra/services';
@@ -16,12 +16,12 @@ export async function viewTransfer(
 ): Promise<Transfer> {
   const order = found(await findOrder(db, orderId));
   if (!partyTo(order, caller).roles.includes('customer')) throw problem('forbidden');
-  if (order.paymentProvider !== 'transfer') throw problem('not-found');
+  if (!isByHand(order.paymentProvider)) throw problem('not-found');
 
   const restaurant =
     stageOf(order) === 'unpaid' ? await findRestaurant(db, order.restaurantId) : undefined;
   const isPayable =
-    restaurant?.suspendedAt === null && onlinePaymentOf(restaurant, payments) === 'transfer';
+    restaurant?.suspendedAt === null && isByHand(onlinePaymentOf(restaurant, payments));
   const [first] = await listPayments(db, orderId);
   return {
     amount: first?.amount ?? order.total,

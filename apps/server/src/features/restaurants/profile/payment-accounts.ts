@@ -6,7 +6,7 @@ import {
   type PaymentAccountsInput,
   type User,
 } from '@food-delivery/contract';
-import type { PaymentProviderName } from '@food-delivery/domain';
+import { isByHand, type PaymentProviderName } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { PaymentProvider } from '../../../infra/payment-provider';
 import type { Tx } from '../../../infra/transaction';
@@ -18,7 +18,7 @@ export function onlinePaymentOf(
   { approvedAt, paymentAccounts }: RestaurantRow,
   { name }: PaymentProvider,
 ): PaymentProviderName | null {
-  return name !== 'transfer' || (approvedAt !== null && paymentAccounts.length > 0) ? name : null;
+  return !isByHand(name) || (approvedAt !== null && paymentAccounts.length > 0) ? name : null;
 }
 
 export const viewPaymentAccounts = ({ paymentAccounts, approvedAt }: RestaurantRow) => ({

@@ -1,6 +1,6 @@
 import type { OrderEvent } from '@food-delivery/contract';
-import type { OrderLine, StoredOrder } from '@food-delivery/domain';
-import type { Generated } from 'kysely';
+import type { BillChange, RoadReport, StoredOrder } from '@food-delivery/domain';
+import type { ColumnType, Generated } from 'kysely';
 import type { JsonList, Timestamp } from './columns';
 
 export interface OrderTables {
@@ -15,11 +15,17 @@ export interface OrderTables {
   };
   orderNumbers: { restaurantId: string; day: string; number: number };
   /** A row is the whole order, so that reading one needs no join. */
-  orders: Omit<StoredOrder, 'lines'> & { lines: JsonList<OrderLine> };
-  orderEvents: Omit<OrderEvent, 'actorName'> & {
+  orders: Omit<StoredOrder, 'lines' | 'roadReports'> & {
+    lines: JsonList<StoredOrder['lines'][number]>;
+    roadReports: JsonList<RoadReport>;
+  };
+  orderEvents: Omit<OrderEvent, 'actorName' | 'billChanges'> & {
     orderId: string;
     restaurantId: string;
     actorId: string | null;
+    /** Who lost the order by this event, or whose delivery it reports. */
+    riderId: string | null;
+    billChanges: ColumnType<BillChange[] | null, string | null | undefined, never>;
   };
   blocks: {
     id: Generated<string>;

@@ -22,17 +22,8 @@ export interface PaymentTables {
   claims: Omit<Claim, 'refundReference' | 'createdAt'> & {
     orderId: string;
     restaurantId: string;
-    isRepeated: boolean;
+    referenceKey: string;
     refundReference: Generated<string>;
     createdAt: Timestamp;
-  };
-  /** Keyed by its payment, so that no payment is refunded twice. */
-  refunds: {
-    paymentId: string;
-    orderId: string;
-    restaurantId: string;
-    amount: number;
-    createdAt: Timestamp;
-    completedAt: Timestamp | null;
   };
 }

@@ -1,0 +1,94 @@
+import {
+  type OrderMove,
+  type PaymentProviderName,
+  referenceKey,
+  touches,
+} from '@food-delivery/domain';
+import { sql } from 'kysely';
+import type { Db } from '../../../infra/db/database';
+import { prepare } from '../../../infra/db/prepare';
+import type { TransactionDb } from '../../../infra/db/run-transaction';
+
+export interface NewMovement extends OrderMove {
+  provider?: PaymentProviderName | null;
+  handoverId?: string;
+}
+
+interface Batch {
+  restaurantId: string;
+  recordedBy: string | null;
+  at: string;
+}
+
+/** The owner's pocket is the till, so their own cash needs no hand-over. */
+const placeOf = (column: string) => sql`case
+  when ${sql.ref(column)} = 'pocket' and "holderId" = restaurants.owner_id then 'till'
+  else ${sql.ref(column)} end`;
+
+const insertBatch = prepare(
+  (db, { restaurantId, recordedBy, at, rows }: Batch & { rows: string }) => ({
+    compile: () =>
+      sql`
+      with added as (
+        insert into movements (restaurant_id, order_id, placed_at, at, amount, kind, from_place, to_place, is_extra,
+          provider, account, reference, reference_key, payment_id, handover_id, holder_id, recorded_by)
+        select restaurants.id, "orderId", (select placed_at from orders where id = "orderId"), ${at}::timestamptz,
+          amount, kind, ${placeOf('from')}, ${placeOf('to')}, coalesce("isExtra", false), provider,
+          coalesce(account, ''), coalesce(reference, ''), "referenceKey", "paymentId", "handoverId", "holderId",
+          ${recordedBy}::uuid
+        from restaurants, jsonb_to_recordset(${rows}::jsonb) as given ("orderId" uuid, amount bigint, kind text,
+          "from" text, "to" text, "isExtra" boolean, provider text, account text, reference text,
+          "referenceKey" text, "paymentId" uuid, "handoverId" uuid, "holderId" uuid)
+        where restaurants.id = ${restaurantId}
+        returning *
+      )
+      insert into held_cash (restaurant_id, holder_id, order_id, amount, collected_at)
+      select restaurant_id, holder_id, order_id, sum(case to_place when 'pocket' then amount else -amount end), min(at)
+      from added where holder_id is not null and 'pocket' in (from_place, to_place)
+      group by 1, 2, 3
+      on conflict (restaurant_id, holder_id, order_id) do update set amount = held_cash.amount + excluded.amount`.compile(
+        db,
+      ),
+  }),
+);
+
+const forgetEmptied = prepare((db, { restaurantId }: { restaurantId: string }) =>
+  db
+    .deleteFrom('heldCash')
+    .where('restaurantId', '=', restaurantId)
+    .where('amount', '=', sql.lit(0)),
+);
+
+/** The ledger's one writer. It keeps `held_cash` equal to the pockets' sums in the same statement. */
+export function insertMovements(db: TransactionDb, batch: Batch, movements: NewMovement[]): void {
+  const rows = movements.map((move) => ({
+    ...move,
+    referenceKey: referenceKey(move.reference ?? ''),
+  }));
+  db.include(insertBatch.all(db, { ...batch, rows: JSON.stringify(rows) }));
+  if (movements.some((move) => touches(move, 'pocket')))
+    db.include(forgetEmptied.all(db, { restaurantId: batch.restaurantId }));
+}
+
+export type StoredMove = Awaited<ReturnType<typeof listMoves>>[number];
+
+/** Oldest first. */
+export function listMoves(db: Db, which: { orderId: string } | { handoverId: string }) {
+  return db
+    .selectFrom('movements')
+    .select(['orderId', 'kind', 'amount', 'fromPlace as from', 'toPlace as to'])
+    .select(['isExtra', 'paymentId', 'handoverId', 'holderId'])
+    .where((row) => row.and(which))
+    .orderBy('id')
+    .execute();
+}
+
+/** A wallet's number is often its owner's own phone number. */
+export async function forgetAccountNames(db: Db, restaurantIds: string[]): Promise<void> {
+  await db
+    .updateTable('movements')
+    .set({ account: '' })
+    .where('restaurantId', '=', sql<string>`any(${restaurantIds})`)
+    .where('account', '<>', '')
+    .execute();
+}

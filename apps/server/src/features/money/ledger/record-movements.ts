@@ -1,0 +1,37 @@
+import { topics } from '@food-delivery/contract';
+import { type Move, type OrderChange, touches } from '@food-delivery/domain';
+import { publish, touch, type Tx } from '../../../infra/transaction';
+import { lockCashOf } from '../cash/cash-store';
+import { takeBackCash } from '../cash/take-back-cash';
+import { insertMovements, type NewMovement } from './movement-store';
+
+/** Adds movements to a restaurant's ledger, and tells the screens of all whom they concern. */
+export function recordMovements(
+  tx: Tx,
+  { restaurantId, recordedBy }: { restaurantId: string; recordedBy: string | null },
+  movements: NewMovement[],
+): void {
+  insertMovements(tx.db, { restaurantId, recordedBy, at: tx.now.toISOString() }, movements);
+  touch(tx, restaurantId, 'money');
+  for (const holderId of new Set(movements.flatMap((move) => move.holderId ?? [])))
+    publish(tx, topics.user(holderId), { type: 'money' });
+}
+
+const leavesPocket = ({ from }: Move) => from === 'pocket';
+
+/** Writes what a command moved, in that command's own transaction. */
+export async function followMoves(tx: Tx, { before, after, actor, moves }: OrderChange) {
+  if (moves.length === 0) return;
+  const { id: orderId, restaurantId, paymentProvider } = after;
+  if (moves.some(leavesPocket)) await lockCashOf(tx.db, restaurantId);
+
+  for (const move of moves) {
+    // Money that is sent with no payment behind it is a refund by the owner's own hand.
+    const provider = move.paymentId ? paymentProvider : 'transfer';
+    const movements =
+      leavesPocket(move) && move.kind === 'correction'
+        ? await takeBackCash(tx.db, before, move)
+        : [{ ...move, orderId, provider: touches(move, 'account') ? provider : null }];
+    recordMovements(tx, { restaurantId, recordedBy: actor.id }, movements);
+  }
+}
