@@ -18,6 +18,9 @@ const monthAndDay = (day: DateTime) => `${nameOf(day, { month: 'short' })} ${day
 /** `6:05 PM`. */
 export const formatTime = (time: string | Date) => read(time).toFormat('h:mm a');
 
+/** `Jan 6`. */
+export const formatDay = (date: string) => monthAndDay(read(date));
+
 /** `Jan 6, 2027`. */
 export const formatDate = (time: string | Date) => `${monthAndDay(read(time))}, ${read(time).year}`;
 

@@ -5,6 +5,7 @@ export { OrderDetailScreen } from '../features/kitchen/order-detail/order-detail
 export { PastOrdersScreen } from '../features/kitchen/order-search/past-orders-screen';
 export { RatingsScreen } from '../features/kitchen/order-search/ratings-screen';
 export { ReceiptsScreen } from '../features/kitchen/order-search/receipts-screen';
+export { ClosingScreen } from '../features/owner/closing/closing-screen';
 export { ChecklistScreen } from '../features/owner/getting-started/checklist-screen';
 export { ShareScreen } from '../features/owner/getting-started/share-screen';
 export { ItemEditScreen } from '../features/owner/menu/item-edit-screen';

@@ -58,6 +58,7 @@ export const linking: LinkingOptions<RootParams> = {
       Blocked: 'kitchen/blocked',
       Cash: 'kitchen/cash',
       Settle: 'kitchen/settle',
+      Closing: 'kitchen/closing',
       Receipts: 'kitchen/receipts',
       PastOrders: 'kitchen/past-orders',
     },

@@ -90,6 +90,7 @@ export function RootNavigator() {
           />
           <Stack.Screen name="Blocked" component={kitchen.screen('BlockedScreen')} />
           <Stack.Screen name="Settle" component={kitchen.screen('SettleScreen')} />
+          <Stack.Screen name="Closing" component={kitchen.screen('ClosingScreen')} />
           <Stack.Screen name="Receipts" component={kitchen.screen('ReceiptsScreen')} />
           <Stack.Screen name="PastOrders" component={kitchen.screen('PastOrdersScreen')} />
         </Stack.Group>

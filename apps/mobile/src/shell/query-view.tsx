@@ -67,3 +67,13 @@ export function pickFrom<Data, Picked>(
   const isMissing = query.data !== undefined && data === undefined;
   return { ...query, data, error: isMissing ? problem('not-found') : query.error };
 }
+
+/** Several queries as one, whose data waits for them all: part of it would pass for the whole. */
+export function together<Data>(queries: QueryState<unknown>[], data: Data): QueryState<Data> {
+  return {
+    data: queries.every((query) => query.data !== undefined) ? data : undefined,
+    error: queries.find(({ error }) => error)?.error ?? null,
+    isPaused: queries.some(({ isPaused }) => isPaused),
+    refetch: () => queries.forEach(({ refetch }) => void refetch()),
+  };
+}

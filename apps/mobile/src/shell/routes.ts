@@ -44,6 +44,7 @@ interface Screens {
   Blocked: undefined;
   Cash: undefined;
   Settle: undefined;
+  Closing: undefined;
   Receipts: undefined;
   PastOrders: undefined;
 }

@@ -11,6 +11,7 @@ const FIELD_CAUSES = {
   'too-few': 'must have at least {limit}',
   'too-many': 'must have at most {limit}',
   'whole-number': 'must be a whole number',
+  'amount-zero': 'must be more than zero',
   'amount-negative': 'must not be negative',
   'amount-too-large': 'is too large an amount',
   'invalid-email': 'is not an email address',

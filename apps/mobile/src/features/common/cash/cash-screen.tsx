@@ -1,37 +1,37 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { loadMore } from '../../../data/orders';
 import { useUser } from '../../../data/session-state';
 import { useWorkplaceIfAny } from '../../../data/workplace';
-import { formatDateTime } from '../../../i18n/format-time';
 import { OfflineBanner } from '../../../shell/offline-banner';
-import { QueryView } from '../../../shell/query-view';
+import { QueryView, together } from '../../../shell/query-view';
 import { useGoBack } from '../../../shell/use-go-back';
-import { useMoney } from '../../../shell/use-money';
-import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Columns } from '../../../ui/columns';
 import { EmptyState } from '../../../ui/empty-state';
 import { Header } from '../../../ui/header';
-import { ListCard } from '../../../ui/list-card';
-import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { HandoverSheet } from './handover-sheet';
 import { HolderCard } from './holder-card';
-import { type RestaurantCash, useCash, useHandovers } from './use-cash';
+import { PastHandovers } from './past-handovers';
+import { type HandoverQuestion, PastHandoverSheet } from './shortfall-sheets';
+import { Shortfalls } from './shortfalls';
+import { type RestaurantCash, useCash, useHandovers, useShortfalls } from './use-cash';
 
 export function CashScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack('Kitchen');
   const isOwner = useWorkplaceIfAny()?.isOwner;
-  const query = useCash();
+  const [cash, shortfalls, past] = [useCash(), useShortfalls(), useHandovers()];
+  const [asked, setAsked] = useState<HandoverQuestion>();
+  const { data: held = [] } = cash;
+  const { data: short = [] } = shortfalls;
+  const known = [...short.flatMap(({ handovers }) => handovers), ...(past.data ?? [])];
 
-  const holders = (
-    <QueryView query={query}>
-      {(loaded) =>
-        loaded.length === 0 ? (
+  const open = (
+    <QueryView query={together([cash, shortfalls], held.length + short.length)}>
+      {(count) =>
+        count === 0 ? (
           <EmptyState
             icon={Banknote}
             tone="success"
@@ -39,10 +39,18 @@ export function CashScreen() {
             message={t('cash.emptyMessage')}
           />
         ) : (
-          loaded.map((cash) => <Holders key={cash.place.restaurantId} cash={cash} />)
+          <>
+            {held.map((each) => (
+              <Holders key={each.place.restaurantId} cash={each} />
+            ))}
+            <Shortfalls places={short} onAsk={setAsked} />
+          </>
         )
       }
     </QueryView>
+  );
+  const history = (
+    <PastHandovers query={past} onCorrect={(handover) => setAsked({ kind: 'recount', handover })} />
   );
 
   return (
@@ -51,7 +59,14 @@ export function CashScreen() {
       header={<Header title={t('cash.title')} onBack={goBack} />}
       banner={<OfflineBanner />}
     >
-      {isOwner ? <Columns main={holders} side={<PastHandovers />} /> : holders}
+      {isOwner ? <Columns main={open} side={history} /> : open}
+      {isOwner && asked && (
+        <PastHandoverSheet
+          kind={asked.kind}
+          handover={known.find(({ id }) => id === asked.handover.id) ?? asked.handover}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -75,40 +90,4 @@ function Holders({ cash: { place, isReceiving, holders } }: { cash: RestaurantCa
     </>
   );
   return hasOtherPlaces ? <Section title={place.restaurantName}>{cards}</Section> : cards;
-}
-
-function PastHandovers() {
-  const { t } = useTranslation();
-  const money = useMoney();
-  const query = useHandovers();
-  if (!query.data?.length) return null;
-
-  return (
-    <Section title={t('cash.past')}>
-      <ListCard>
-        {query.data.map(({ id, holderName, at, orderCount, received, shortfall, note }) => (
-          <ListRow
-            key={id}
-            title={`${holderName ?? t('cash.formerRider')} · ${money(received)}`}
-            subtitle={[formatDateTime(at), t('reports.orders', { count: orderCount }), note]
-              .filter(Boolean)
-              .join(' · ')}
-            trailing={
-              shortfall > 0 && (
-                <Badge tone="danger" label={t('cash.short', { amount: money(shortfall) })} />
-              )
-            }
-          />
-        ))}
-      </ListCard>
-      {query.hasNextPage && (
-        <Button
-          variant="quiet"
-          label={t('common.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => loadMore(query)}
-        />
-      )}
-    </Section>
-  );
 }

@@ -28,6 +28,7 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
   const createOnce = useCreateOnce<HandoverInput>();
   const received = useWatch({ control: form.control, name: 'received' });
   const shortfall = expected - received;
+  const isPayingBack = expected < 0;
 
   function countAgain() {
     setExpected(holder.amount);
@@ -45,9 +46,21 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
   });
 
   return (
-    <Sheet title={t('cash.receiveFrom', { name: holder.name })} isOpen onClose={onClose}>
-      <ShortForm form={form} label={t('cash.confirm')} onSubmit={submit}>
-        <AmountRow variant="total" label={t('cash.expected')} amount={money(expected)} />
+    <Sheet
+      title={t(isPayingBack ? 'cash.payBackTo' : 'cash.receiveFrom', { name: holder.name })}
+      isOpen
+      onClose={onClose}
+    >
+      <ShortForm
+        form={form}
+        label={t(isPayingBack ? 'cash.confirmPaid' : 'cash.confirm')}
+        onSubmit={submit}
+      >
+        <AmountRow
+          variant="total"
+          label={t(isPayingBack ? 'cash.fromTill' : 'cash.expected')}
+          amount={money(Math.abs(expected))}
+        />
         {holder.amount !== expected && (
           <Banner
             tone="warning"
@@ -55,7 +68,9 @@ export function HandoverSheet({ holder, onClose }: { holder: CashHolder; onClose
             action={{ label: t('cash.countAgain'), onPress: countAgain }}
           />
         )}
-        <FormMoneyField name="received" label={t('cash.received')} selectTextOnFocus />
+        {!isPayingBack && (
+          <FormMoneyField name="received" label={t('cash.received')} selectTextOnFocus />
+        )}
         {shortfall > 0 && (
           <>
             <Banner tone="warning" message={t('cash.willBeShort', { amount: money(shortfall) })} />

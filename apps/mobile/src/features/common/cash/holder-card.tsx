@@ -25,23 +25,29 @@ export function HolderCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
+  const isOwed = amount < 0;
 
   return (
     <Card padding="none" gap="none" aria-label={name}>
       <Stack padding="lg">
         <Stack gap="none" accessible>
           <Text variant="label" tone="muted">
-            {t('cash.holds', { name, count: orderCount })}
+            {isOwed ? t('cash.owedTo', { name }) : t('cash.holds', { name, count: orderCount })}
           </Text>
           <Text variant="display" isTabular>
-            {money(amount)}
+            {money(Math.abs(amount))}
           </Text>
+          {isOwed && (
+            <Text variant="small" tone="muted">
+              {t('cash.owedWhy')}
+            </Text>
+          )}
         </Stack>
         {onReceive && (
           <Button
             size="large"
-            label={t('cash.receive')}
-            aria-label={t('cash.receiveFrom', { name })}
+            label={t(isOwed ? 'cash.payBack' : 'cash.receive')}
+            aria-label={t(isOwed ? 'cash.payBackTo' : 'cash.receiveFrom', { name })}
             onPress={onReceive}
           />
         )}

@@ -1,13 +1,13 @@
-import { type CashHolder, type Membership, subjects } from '@food-delivery/contract';
+import { type CashHolder, type Handover, type Membership, subjects } from '@food-delivery/contract';
 import { sumOf } from '@food-delivery/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { cashHoldersQuery } from '../../../data/cash';
+import { cashHoldersQuery, shortfallsQuery } from '../../../data/cash';
 import { isOrderInProgress } from '../../../data/orders';
 import { useUser } from '../../../data/session-state';
-import { useWorkplace, useWorkplaceIfAny } from '../../../data/workplace';
-import type { QueryState } from '../../../shell/query-view';
+import { useWorkplaceIfAny } from '../../../data/workplace';
+import { type QueryState, together } from '../../../shell/query-view';
 
 export interface RestaurantCash {
   place: Membership;
@@ -34,28 +34,53 @@ export function useCash(): QueryState<RestaurantCash[]> {
       holders: all.filter((held) => isReceiving || held.userId === userId),
     };
   });
-  return {
-    // Part of it would pass for the whole.
-    data: queries.every(({ data }) => data)
-      ? cash.filter(({ holders }) => holders.length > 0)
-      : undefined,
-    error: queries.find(({ error }) => error)?.error ?? null,
-    isPaused: queries.some(({ isPaused }) => isPaused),
-    refetch: () => queries.forEach(({ refetch }) => void refetch()),
-  };
+  return together(
+    queries,
+    cash.filter(({ holders }) => holders.length > 0),
+  );
+}
+
+export interface RestaurantShortfalls {
+  place: Membership;
+  handovers: Handover[];
+}
+
+/** The person's own shortfalls at every restaurant, and for an owner all that are still owed. */
+export function useShortfalls(): QueryState<RestaurantShortfalls[]> {
+  const { id: userId, memberships } = useUser();
+  const workplaceId = useWorkplaceIfAny()?.restaurantId;
+  const enabled = useIsFocused();
+  const places = memberships.filter(
+    ({ isOwner, restaurantId }) => !isOwner || restaurantId === workplaceId,
+  );
+  const queries = useQueries({
+    queries: places.map((place) => ({ ...shortfallsQuery(place, userId), enabled })),
+  });
+
+  const shortfalls = places.map((place, index) => ({
+    place,
+    handovers: queries[index]?.data?.filter(({ owed }) => owed > 0 || !place.isOwner) ?? [],
+  }));
+  return together(
+    queries,
+    shortfalls.filter(({ handovers }) => handovers.length > 0),
+  );
 }
 
 /** What everyone in `useCash` holds, or one person alone. */
 export function useCashTotal(holderId?: string): number {
   const holders = useCash().data?.flatMap((cash) => cash.holders) ?? [];
   return sumOf(
-    holders.filter(({ userId }) => userId === (holderId ?? userId)).map(({ amount }) => amount),
+    holders
+      .filter(({ userId }) => userId === (holderId ?? userId))
+      .map(({ amount }) => Math.max(0, amount)),
   );
 }
 
 export function useHandovers() {
-  const { restaurantId } = useWorkplace();
+  const { restaurantId = '', isOwner = false } = useWorkplaceIfAny() ?? {};
   return useInfiniteQuery({
+    enabled: isOwner,
     queryKey: ['cash', restaurantId, 'handovers'],
     queryFn: ({ pageParam: cursor }: { pageParam: string | null }) =>
       api.listHandovers({

@@ -1,37 +1,43 @@
-import { everyPage, subjects } from '@food-delivery/contract';
-import { needsDecision } from '@food-delivery/domain';
-import { useQuery } from '@tanstack/react-query';
+import { type OrderToSettle, subjects } from '@food-delivery/contract';
+import { isClaimUnsettled, isUnsettled } from '@food-delivery/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { useOrderSearch } from '../../../data/orders';
+import { findOrder } from '../../../data/order-cache';
+import { newer } from '../../../data/order-lists';
 import { useWithPending } from '../../../data/pending-orders';
-import { refetchAfresh } from '../../../data/query-client';
 import { useWorkplace } from '../../../data/workplace';
 
-const claimsKey = (restaurantId: string) => ['orders', 'claims', restaurantId];
+/** One page is enough for a badge, which stops counting at 99. */
+const PAGE_SIZE = 100;
 
-export const reloadClaims = (restaurantId: string) => refetchAfresh(claimsKey(restaurantId));
+const stillWaits = ({ order, claims }: OrderToSettle) =>
+  isUnsettled(order) || claims.some(({ status }) => isClaimUnsettled(status));
 
-/** All the money that waits for the owner's word. Staff have none. */
+/** The orders whose money waits for the owner, less those just answered here. Staff have none. */
 export function useUnsettled() {
   const { restaurantId, isOwner } = useWorkplace();
   const withPending = useWithPending();
-  const orders = useOrderSearch(restaurantId, { needs: 'decision' }, { enabled: isOwner });
-  const claims = useQuery({
-    queryKey: claimsKey(restaurantId),
-    queryFn: () =>
-      everyPage((cursor) =>
-        api.listClaimsToSettle({ params: { restaurantId }, query: { cursor } }),
-      ),
+  const query = useInfiniteQuery({
+    queryKey: ['orders', 'unsettled', restaurantId],
+    queryFn: ({ pageParam: cursor }: { pageParam: string | null }) =>
+      api.listOrdersToSettle({
+        params: { restaurantId },
+        query: { cursor: cursor ?? undefined, limit: PAGE_SIZE },
+      }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
     enabled: isOwner,
     meta: {
       dependsOn: [subjects.orders(restaurantId), subjects.money(restaurantId)],
       isTransient: true,
     },
   });
-  return { orders, claims, undecided: orders.data?.map(withPending).filter(needsDecision) ?? [] };
+  // An answer leaves the queue before this list has been fetched again.
+  const items = query.data
+    ?.map((item) => ({ ...item, order: withPending(newer(findOrder(item.id), item.order)) }))
+    .filter(stillWaits);
+  return { query, items: items ?? [] };
 }
 
-export function useUnsettledCount(): number {
-  const { claims, undecided } = useUnsettled();
-  return undecided.length + (claims.data?.length ?? 0);
-}
+export const useUnsettledCount = () => useUnsettled().items.length;

@@ -1,28 +1,42 @@
 import type { Order } from '@food-delivery/contract';
-import { moneyOutcomesOf, ORDER_COMMANDS } from '@food-delivery/domain';
-import { Controller } from 'react-hook-form';
+import {
+  confirmedCash,
+  type MoneyOutcome,
+  moneyOutcomesOf,
+  ORDER_COMMANDS,
+} from '@food-delivery/domain';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormChoice } from '../../../forms/form-choice';
 import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';
 import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';
-import { Field } from '../../../ui/field';
-import { RadioGroup } from '../../../ui/radio-group';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { act, closeOrderSheet } from './order-sheet';
+import { returnedBy, ReturnedByField } from './returned-by-field';
 
 export function VoidSheet({ order }: { order: Order }) {
   const { t } = useTranslation();
   const money = useMoney();
-  const { control, submitWith } = useContractForm(ORDER_COMMANDS.void.route.body, { reason: '' });
-  const submit = submitWith((input) => act(order, { type: 'void', ...input }));
-  const question = t('settle.moneyQuestion', { amount: money(order.total) });
-  const outcomes = moneyOutcomesOf(order).map((value) => ({
-    value,
-    label: t(`settle.outcome.${value}`),
-    hint: value === 'returned' && order.paidOnline > 0 ? t('board.willBeRefunded') : undefined,
-  }));
+  const cash = confirmedCash(order);
+  const returnsCash = (outcome: unknown) => outcome === 'returned' && cash > 0;
+  const input = ORDER_COMMANDS.void.route.body.shape({
+    returnedBy: returnedBy.optional().when('money', {
+      is: returnsCash,
+      then: () => returnedBy,
+      otherwise: (schema) => schema.strip(),
+    }),
+  });
+  const form = useContractForm(input, { reason: '' });
+  const chosen = useWatch({ control: form.control, name: 'money' });
+  const submit = form.submitWith((typed) => act(order, { type: 'void', ...typed }));
+
+  const hintOf = (outcome: MoneyOutcome) =>
+    outcome !== 'kept' && order.paidOnline > 0
+      ? t('settle.onlineWillBeDue', { amount: money(order.paidOnline) })
+      : undefined;
 
   return (
     <Sheet
@@ -31,22 +45,20 @@ export function VoidSheet({ order }: { order: Order }) {
       onClose={closeOrderSheet}
       footer={<Button size="large" variant="danger" label={t('settle.void')} onPress={submit} />}
     >
-      <Text tone="muted">{t('settle.voidMessage')}</Text>
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('board.reason')}
-        hint={t('settle.voidReasonHint')}
-      />
-      <Controller
-        control={control}
-        name="money"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <Field label={question} error={error?.message}>
-            <RadioGroup label={question} options={outcomes} value={value} onChange={onChange} />
-          </Field>
-        )}
-      />
+      <FormProvider {...form}>
+        <Text tone="muted">{t('settle.voidMessage')}</Text>
+        <FormTextField name="reason" label={t('board.reason')} hint={t('settle.voidReasonHint')} />
+        <FormChoice
+          name="money"
+          label={t('settle.moneyQuestion', { amount: money(order.paidOnline + cash) })}
+          options={moneyOutcomesOf(order).map((value) => ({
+            value,
+            label: t(`settle.outcome.${value}`),
+            hint: hintOf(value),
+          }))}
+        />
+        {returnsCash(chosen) && <ReturnedByField order={order} />}
+      </FormProvider>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { lacksReceipt } from '@food-delivery/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
@@ -25,6 +26,14 @@ export function ClosingUp() {
   return (
     <Section title={t('more.closingUp')}>
       <ListCard>
+        {isOwner && (
+          <ListRow
+            icon={ListChecks}
+            title={t('closing.title')}
+            subtitle={t('closing.hint')}
+            onPress={() => navigation.navigate('Closing')}
+          />
+        )}
         <CashRow />
         {isOwner && (
           <ListRow

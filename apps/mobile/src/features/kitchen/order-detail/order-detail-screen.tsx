@@ -24,7 +24,6 @@ import { Section } from '../../../ui/section';
 import { NextActions, useNextActions } from '../../common/order-actions/next-actions';
 import { askAbout } from '../../common/order-actions/order-sheet';
 import { OtherActions } from '../../common/order-actions/other-actions';
-import { OwnerDecisions } from '../../common/order-actions/owner-decisions';
 import { QueueNotices } from '../../common/order-actions/queue-notices';
 import { IdClaim } from '../../common/order-display/id-claim';
 import { OrderBadges } from '../../common/order-display/order-badges';
@@ -37,6 +36,7 @@ import { ClaimFacts } from '../board/claim-facts';
 import { OrderClock } from '../board/order-clock';
 import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
+import { OwnerMoney, OwnerQuestions } from './owner-money';
 import { ReceiptFields } from './receipt-fields';
 
 export function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>) {
@@ -64,6 +64,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
   const actor = actorOf(order, useUser());
   const actions = useNextActions(order);
   const canAssign = canCommand(order, 'assign', actor);
+  const isOwner = actor.roles.includes('owner');
   const subtitle = `${t('orderRecord.title')} · ${formatDateTime(order.placedAt)}`;
 
   const record = (
@@ -91,7 +92,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
             message={t('settle.voidedBecause', { reason: order.voidReason })}
           />
         )}
-        <OwnerDecisions order={order} />
+        {isOwner && <OwnerQuestions order={order} />}
         {order.claim && <ClaimFacts order={order} claim={order.claim} />}
         <OrderLines order={order} />
         <IdClaim order={order} />
@@ -100,6 +101,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
         <OrderTotals order={order} />
         <PaymentState order={order} />
       </Card>
+      {isOwner && <OwnerMoney order={order} />}
       {order.rating && (
         <Card>
           <GivenRating rating={order.rating} />

@@ -1,9 +1,12 @@
 import type { Order } from '@food-delivery/contract';
 import { ORDER_COMMANDS } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
+import { useOrderSearch } from '../../../data/orders';
 import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';
 import { useLeaveGuard } from '../../../forms/use-leave-guard';
+import { formatDateTime } from '../../../i18n/format-time';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
@@ -43,6 +46,7 @@ export function ReceiptFields({ order }: { order: Order }) {
           label={t('orderDetail.receiptNumber')}
           onSubmitEditing={() => save(true)}
         />
+        {receiptNumber !== '' && <RepeatNotice order={order} />}
         {isDirty && (
           <Button
             variant="secondary"
@@ -52,5 +56,21 @@ export function ReceiptFields({ order }: { order: Order }) {
         )}
       </Card>
     </Section>
+  );
+}
+
+/** A number that was saved offline, or on two devices at once, could not be checked at the time. */
+function RepeatNotice({ order: { id, restaurantId, receiptNumber } }: { order: Order }) {
+  const { t } = useTranslation();
+  const found = useOrderSearch(restaurantId, { receiptNumber }).data;
+  const other = found?.find((order) => order.id !== id);
+  if (!other) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      title={t('receipts.alsoOn', { receiptNumber })}
+      message={t('receipts.repeat', { number: other.number, time: formatDateTime(other.placedAt) })}
+    />
   );
 }

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
+import { paymentAccountsQuery } from '../../../data/payment-accounts';
 import { queryClient } from '../../../data/query-client';
 import { useUser } from '../../../data/session-state';
 import { useWorkplace } from '../../../data/workplace';
@@ -23,7 +24,6 @@ import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { blankProof, ProofField } from '../../common/identity/proof-field';
 import { AccountFields } from '../../common/order-display/account-rows';
-import { paymentAccountsQuery } from './use-payment-accounts';
 
 export interface AccountEdit {
   /** Left out for a new one. */

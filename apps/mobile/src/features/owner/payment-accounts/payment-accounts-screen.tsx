@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { paymentAccountsQuery } from '../../../data/payment-accounts';
 import { useServerInfo } from '../../../data/server-info';
 import { useUser } from '../../../data/session-state';
 import { useWorkplace } from '../../../data/workplace';
@@ -25,7 +26,6 @@ import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { mailCode } from '../../common/identity/code-field';
 import { type AccountEdit, PaymentAccountSheet } from './payment-account-sheet';
-import { paymentAccountsQuery } from './use-payment-accounts';
 
 export function PaymentAccountsScreen() {
   const { t } = useTranslation();

@@ -20,6 +20,7 @@ export function presetsFor(today: string) {
     { name: 'month', range: between(now.minus({ days: 29 }), now) },
     { name: 'thisMonth', range: between(now.startOf('month'), now) },
     { name: 'lastMonth', range: between(lastMonth.startOf('month'), lastMonth.endOf('month')) },
+    { name: 'thisYear', range: between(now.startOf('year'), now) },
   ] as const;
 }
 

@@ -9,36 +9,41 @@ import { Text } from '../../../ui/text';
 import { makeStyles } from '../../../ui/theme';
 import { radius, stroke } from '../../../ui/tokens';
 
-interface RankedBarsProps {
-  title: string;
+interface BarsProps {
   /** `share` is from 0 to 1. */
   rows: { key: string; label: string; detail: string; sales: number; share: number }[];
 }
 
-export function RankedBars({ title, rows }: RankedBarsProps) {
+export function RankedBars({ title, rows }: BarsProps & { title: string }) {
+  return (
+    <Section title={title}>
+      <Bars rows={rows} />
+    </Section>
+  );
+}
+
+export function Bars({ rows }: BarsProps) {
   const styles = useStyles();
   const money = useMoney();
 
   return (
-    <Section title={title}>
-      <Card gap="lg">
-        {rows.map(({ key, label, detail, sales, share }) => (
-          <Stack key={key} accessible gap="xs">
-            <Row align="flex-start">
-              <Subtitled subtitle={detail}>
-                <Text variant="strong">{label}</Text>
-              </Subtitled>
-              <Text isTabular style={styles.amount}>
-                {money(sales)}
-              </Text>
-            </Row>
-            <View style={styles.track}>
-              <View style={[styles.fill, { width: `${share * 100}%` }]} />
-            </View>
-          </Stack>
-        ))}
-      </Card>
-    </Section>
+    <Card gap="lg">
+      {rows.map(({ key, label, detail, sales, share }) => (
+        <Stack key={key} accessible gap="xs">
+          <Row align="flex-start">
+            <Subtitled subtitle={detail}>
+              <Text variant="strong">{label}</Text>
+            </Subtitled>
+            <Text isTabular style={styles.amount}>
+              {money(sales)}
+            </Text>
+          </Row>
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: `${share * 100}%` }]} />
+          </View>
+        </Stack>
+      ))}
+    </Card>
   );
 }
 

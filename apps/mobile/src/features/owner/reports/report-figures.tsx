@@ -5,16 +5,29 @@ import { useMoney } from '../../../shell/use-money';
 import { Banner } from '../../../ui/banner';
 import { Columns } from '../../../ui/columns';
 import { EmptyState } from '../../../ui/empty-state';
-import { CashAndVoids } from './cash-and-voids';
+import { CashFigures, RefundFigures } from './cash-and-refunds';
 import { HeadlineTiles } from './headline-tiles';
-import { HourlyChart } from './hourly-chart';
 import { IdDiscountTotals } from './id-discount-totals';
+import { LedgerExport } from './ledger-export';
+import { LostOrders } from './lost-orders';
 import { MissingReceipts } from './missing-receipts';
 import { RankedBars } from './ranked-bars';
+import { SalesByDay } from './sales-by-day';
+import { SalesByHour } from './sales-by-hour';
+import { VoidedOrders } from './voided-orders';
 
 export function ReportFigures({ report }: { report: Report }) {
   const { t } = useTranslation();
   const money = useMoney();
+  const losses = <LostOrders losses={report.lostOrders} />;
+  const besidesSales = (
+    <>
+      <CashFigures cash={report.cash} />
+      <RefundFigures refunds={report.refunds} />
+      <VoidedOrders report={report} />
+      <LedgerExport range={report} />
+    </>
+  );
   if (report.orderCount === 0) {
     return (
       <>
@@ -23,7 +36,8 @@ export function ReportFigures({ report }: { report: Report }) {
           title={t('reports.emptyTitle')}
           message={t('reports.emptyMessage')}
         />
-        <CashAndVoids report={report} />
+        {losses}
+        {besidesSales}
       </>
     );
   }
@@ -43,6 +57,13 @@ export function ReportFigures({ report }: { report: Report }) {
     sales,
     share: sales / (report.grossSales || 1),
   }));
+  const unpaid = {
+    key: 'unpaid',
+    label: t('reports.unpaid'),
+    detail: t('reports.unpaidHint'),
+    sales: report.unpaid,
+    share: report.unpaid / (report.grossSales || 1),
+  };
 
   const ways = report.byFulfilment.map(({ fulfilment, orderCount, sales }) => ({
     key: fulfilment,
@@ -60,14 +81,19 @@ export function ReportFigures({ report }: { report: Report }) {
       main={
         <>
           <HeadlineTiles report={report} />
-          <HourlyChart hours={report.salesByHour} />
+          {report.salesByDay.length > 1 && <SalesByDay days={report.salesByDay} />}
+          <SalesByHour hours={report.salesByHour} />
+          {losses}
           {report.missingReceiptCount > 0 && <MissingReceipts report={report} />}
         </>
       }
       side={
         <>
           <RankedBars title={t('reports.topItems')} rows={topItems} />
-          <RankedBars title={t('reports.byPayment')} rows={methods} />
+          <RankedBars
+            title={t('reports.byPayment')}
+            rows={report.unpaid > 0 ? [...methods, unpaid] : methods}
+          />
           {hasPickups && <RankedBars title={t('pickup.choice')} rows={ways} />}
           {report.testSales > 0 && (
             <Banner
@@ -76,7 +102,7 @@ export function ReportFigures({ report }: { report: Report }) {
             />
           )}
           <IdDiscountTotals report={report} />
-          <CashAndVoids report={report} />
+          {besidesSales}
         </>
       }
     />

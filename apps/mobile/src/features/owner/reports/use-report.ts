@@ -19,7 +19,11 @@ export function useReport(restaurantId: string, range: ReportQuery) {
   });
 }
 
-const EXPORTS = { 'order-record': api.getReportCsv, 'senior-pwd-discounts': api.getIdDiscountCsv };
+const EXPORTS = {
+  'order-record': api.getReportCsv,
+  ledger: api.getLedgerCsv,
+  'senior-pwd-discounts': api.getIdDiscountCsv,
+};
 
 export function useCsvExport(restaurantId: string, name: keyof typeof EXPORTS) {
   return useMutation({

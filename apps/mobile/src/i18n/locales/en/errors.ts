@@ -10,6 +10,7 @@ const field = {
   'too-few': 'Add at least {{limit}}',
   'too-many': 'There can be at most {{limit}}',
   'whole-number': 'Use a whole number',
+  'amount-zero': 'Enter an amount above zero',
   'amount-negative': 'This can’t be below zero',
   'amount-too-large': 'This amount is too large',
   'invalid-email': 'Enter an email like name@example.com',

@@ -6,6 +6,7 @@ import { cart } from './cart';
 import { cash } from './cash';
 import { checklist } from './checklist';
 import { checkout } from './checkout';
+import { closing } from './closing';
 import { common } from './common';
 import { deals } from './deals';
 import { errors } from './errors';
@@ -54,6 +55,7 @@ export const en = {
   cash,
   checklist,
   checkout,
+  closing,
   common,
   deals,
   errors,

@@ -7,4 +7,5 @@ export const receipts = {
   repeat: 'It is on order {{number}} of {{time}}.',
   useAnyway: 'Use it anyway',
   change: 'Change it',
+  alsoOn: 'Receipt {{receiptNumber}} is also on another order',
 } as const;

@@ -12,6 +12,7 @@ export const errors: Translation<typeof english> = {
     'too-few': 'Maglagay ng hindi bababa sa {{limit}}',
     'too-many': 'Hanggang {{limit}} lang ang puwede',
     'whole-number': 'Gumamit ng buong numero',
+    'amount-zero': 'Maglagay ng halagang higit sa zero',
     'amount-negative': 'Hindi ito puwedeng mas mababa sa zero',
     'amount-too-large': 'Masyadong malaki ang halagang ito',
     'invalid-email': 'Maglagay ng email gaya ng name@example.com',

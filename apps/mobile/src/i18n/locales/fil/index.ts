@@ -7,6 +7,7 @@ import { cart } from './cart';
 import { cash } from './cash';
 import { checklist } from './checklist';
 import { checkout } from './checkout';
+import { closing } from './closing';
 import { common } from './common';
 import { deals } from './deals';
 import { errors } from './errors';
@@ -55,6 +56,7 @@ export const fil: Translation<typeof en> = {
   cash,
   checklist,
   checkout,
+  closing,
   common,
   deals,
   errors,

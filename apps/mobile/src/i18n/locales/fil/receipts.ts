@@ -11,4 +11,5 @@ export const receipts: Translation<typeof english> = {
   repeat: 'Nasa order {{number}} ito noong {{time}}.',
   useAnyway: 'Gamitin pa rin',
   change: 'Palitan',
+  alsoOn: 'Nasa ibang order din ang resibo {{receiptNumber}}',
 };

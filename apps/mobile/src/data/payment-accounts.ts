@@ -1,6 +1,6 @@
 import { subjects } from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
-import { api } from '../../../data/api';
+import { api } from './api';
 
 export const paymentAccountsQuery = (restaurantId: string) =>
   queryOptions({
