@@ -112,6 +112,11 @@ export function changesIn(scene: Scene): Record<ScreenName, Change | Reason> {
           body: { provider: 'GCash', accountName, accountNumber: '0917 765 4321' },
         }),
     },
+    Closing: asOwner(async (receiptNumber) => {
+      const body = { receiptIssued: true, receiptNumber };
+      for (const name of ['Ana', 'Ben'])
+        await owner.recordReceipt({ ...on(await deliver(await orderAs(name))), body });
+    }),
 
     Menu: asOwner((name) => shop.addItem({ name })),
     ItemEdit: { make: describe(shop.platter.id) },

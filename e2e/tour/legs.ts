@@ -1,6 +1,7 @@
 import { customerStops } from './stops/customer';
 import { entranceStops } from './stops/entrance';
 import { kitchenStops } from './stops/kitchen';
+import { moneyStops } from './stops/money';
 import { orderStops } from './stops/orders';
 import { ownerStops } from './stops/owner';
 import type { Leg, ScreenName } from './stop';
@@ -10,6 +11,7 @@ const legs = {
   customer: customerStops,
   orders: orderStops,
   kitchen: kitchenStops,
+  money: moneyStops,
   owner: ownerStops,
 };
 

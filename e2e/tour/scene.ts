@@ -4,6 +4,7 @@ import { createTown, PASSWORD, type Town } from '../../packages/contract/test/to
 import { runCommand } from '../../scripts/lib/run-command';
 import type { RunningServer, ServerOptions } from '../../scripts/lib/start-server';
 import { type BusyShop, openBusyShop } from './busy-shop';
+import { leaveMoneyOpen } from './scene-money';
 import { placeOrders } from './scene-orders';
 
 /** The sample town, where orders wait for as long as a tour takes. */
@@ -56,11 +57,18 @@ async function hireSharedRider(town: Town, shop: BusyShop) {
   return sharedRider;
 }
 
-/** Adds to the sample town a restaurant in mid-rush, and people who have nothing yet. */
+/** Adds to the sample town a restaurant in mid-rush, one at closing time, and people who have nothing yet. */
 export async function setScene(server: RunningServer) {
   const town = createTown(server.url);
   const [shop, customer] = [await openBusyShop(town), await settleCustomer(town)];
-  await runCommand(path.join(server.dataDir, 'demo'), 'restaurants', 'approve', shop.id);
+  const carinderia = await town.openShop({ name: 'Carinderia ni Aling Bebang' });
+  await carinderia.addWallet();
+  await Promise.all(
+    [shop, carinderia].map(({ id }) =>
+      runCommand(path.join(server.dataDir, 'demo'), 'restaurants', 'approve', id),
+    ),
+  );
+  const lateShop = await leaveMoneyOpen(town, carinderia);
   const rider = await shop.hire({ isRider: true });
   const orders = await placeOrders(shop, customer, rider);
   const invite = await shop.owner.api.inviteStaff({
@@ -83,6 +91,7 @@ export async function setScene(server: RunningServer) {
     rider,
     shop,
     emptyShop,
+    lateShop,
     orders,
     addressId: customer.addressId,
     inviteToken: invite.inviteToken,
@@ -94,6 +103,8 @@ export async function setScene(server: RunningServer) {
       sampleCustomer: sample('customer'),
       owner: account(shop.owner),
       newOwner: account(emptyShop.owner),
+      lateOwner: account(carinderia.owner),
+      lateRider: account(lateShop.rider),
       sampleOwner: sample('owner'),
       rider: account(rider),
       sharedRider: account(await hireSharedRider(town, shop)),

@@ -219,6 +219,8 @@ function newerChangeTests() {
     const { page, expectError } = await openAs(shop.owner, 'phone');
     await openTab(page, 'More');
     await press(page, /^Payments to settle/);
+    await press(page, 'It arrived');
+    await press(page, 'Confirm');
     await press(page, 'Record refund');
     await fill(page, { 'Refund’s reference number': '99998888' });
 

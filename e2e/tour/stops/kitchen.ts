@@ -94,26 +94,5 @@ export const kitchenStops = (({ orders }, t) => {
       { who: 'owner', path: '/app/kitchen/receipts' },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/receipts' },
     ],
-    Cash: [
-      {
-        who: 'owner',
-        path: '/app/kitchen/cash',
-        views: { receive: pressing(t('cash.receiveFrom', { name: 'Sample Rider' })) },
-      },
-      { who: 'rider', state: 'rider', path: '/app/kitchen/cash' },
-      { who: 'sharedRider', state: 'shared', path: '/app/kitchen/cash' },
-      { who: 'newOwner', state: 'empty', path: '/app/kitchen/cash' },
-    ],
-    Settle: [
-      {
-        who: 'owner',
-        path: '/app/kitchen/settle',
-        views: {
-          refund: pressing(t('settle.recordRefund')),
-          'no-money': pressing(t('settle.noMoney')),
-        },
-      },
-      { who: 'newOwner', state: 'empty', path: '/app/kitchen/settle' },
-    ],
   };
 }) satisfies Leg;

@@ -4,7 +4,7 @@ import { oneOf } from '@food-delivery/domain/fields';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../data/session-state';
 import { FormChoice } from '../../../forms/form-choice';
-import { useOrderMoney } from '../order-display/money-history';
+import { useOrderMoney } from '../order-display/use-order-money';
 
 /** Programs may leave this out, but a person is always asked. */
 export const returnedBy = oneOf(REFUND_PAYERS);

@@ -27,4 +27,5 @@ export function confirmAnswer({ number }: Order, answer: string, message?: strin
 }
 
 /** Also after a refusal, which means that what is on screen is out of date. */
-export const reloadOrders = () => refetchAfresh(['orders']);
+export const reloadOrders = () =>
+  Promise.all([refetchAfresh(['orders']), refetchAfresh(['order-money'])]);

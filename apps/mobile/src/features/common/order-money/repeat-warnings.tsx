@@ -1,6 +1,6 @@
 import type { FlaggedClaim } from '@food-delivery/contract';
 import { isClaimUnconfirmed } from '@food-delivery/domain';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../ui/banner';
 
@@ -19,7 +19,8 @@ export function RepeatWarnings({
     .filter(({ status }) => status !== 'carried')
     .map(({ orderId, number, status }) => {
       const fate = isClaimUnconfirmed(status) ? 'reported' : 'received';
-      const onPress = () => navigation.navigate('OrderDetail', { orderId });
+      // From one order's detail, `navigate` would put the other in its place.
+      const onPress = () => navigation.dispatch(StackActions.push('OrderDetail', { orderId }));
       return (
         <Banner
           key={`${orderId} ${status}`}

@@ -1,6 +1,5 @@
 import { isRefusal, problem } from '@food-delivery/contract';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../../../data/workplace';
 import { OfflineBanner } from '../../../shell/offline-banner';
@@ -26,12 +25,10 @@ export function ClosingScreen() {
   const goBack = useGoBack('Kitchen');
   const money = useMoney();
   const { restaurantName, isOwner } = useWorkplace();
-  const [chosen, setChosen] = useState<{ date: string; today: string }>();
-  const { query, freshness } = useClosing(chosen?.date);
+  const { query, freshness, days, choose } = useClosing();
   const error = isOwner ? query.error : problem('owner-only');
   const closing = isRefusal(error) ? undefined : query.data;
   const ticks = useTicks(closing);
-  const days = closing ?? chosen;
 
   const footer = closing && (
     <>
@@ -57,7 +54,7 @@ export function ClosingScreen() {
         <DayPicker
           date={days.date}
           today={days.today}
-          onChange={(date) => setChosen({ date, today: days.today })}
+          onChange={(date) => choose({ date, today: days.today })}
         />
       )}
       <QueryView query={{ ...query, error }}>

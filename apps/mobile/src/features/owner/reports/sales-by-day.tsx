@@ -17,7 +17,7 @@ const MOST_ROWS = 10;
 const MOST_COLUMNS = 62;
 const AXIS_PARTS = 4;
 
-function byMonth(days: Days): Days {
+export function byMonth(days: Days): Days {
   const months = new Set(days.map(({ date }) => date.slice(0, 'YYYY-MM'.length)));
   return [...months].map((month) => {
     const own = days.filter(({ date }) => date.startsWith(month));

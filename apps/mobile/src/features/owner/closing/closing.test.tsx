@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, restartApp, see, until } from '../../../../test/app';
+import { device } from '../../../../test/device';
+import { cashShop, openFromMore, transferShop } from '../../../../test/money';
+
+jest.mock('../../../platform/server-url', () => ({ serverUrl: process.env.TRANSFER_SERVER_URL }));
+
+const CLOSE = /^Close the day/;
+const countTill = () => press('I counted it, and it matches', 'checkbox');
+
+test('a day is done only when nothing is open, all is ticked and the figures are current', async () => {
+  const { shop, paid, delivered, handOver, issueReceipt } = await transferShop();
+  await issueReceipt(await delivered(await paid('10010001')), '1');
+  await issueReceipt(await delivered(), '2');
+  await openFromMore(shop.owner, CLOSE);
+
+  await see('Sample Rider holds ₱299.00');
+  await countTill();
+  await press(/^₱299.00 · Ref. 10010001/, 'checkbox');
+  await see('Not done yet: some things are still open');
+
+  // The till's tick was for a till without this cash.
+  await handOver(29_900);
+  await see('Not done yet: 1 to tick');
+  await countTill();
+  await see('All done');
+
+  await press('Share as text');
+  await until(() =>
+    expect(device.sharedMessages().at(-1)).toMatch(
+      /All done.*\[x] Should be in the till: ₱299.00.*\[x] ₱299.00 · Ref. 10010001.*not an official receipt or a Z-reading/s,
+    ),
+  );
+
+  device.goOffline();
+  await see(/may be out of date/);
+  expect(screen.queryByText('All done')).toBeNull();
+});
+
+test('ticks belong to their day, and outlast a restart', async () => {
+  const { shop } = await cashShop();
+  await openFromMore(shop.owner, CLOSE);
+  await countTill();
+  await see('All done');
+
+  await press('Previous day');
+  await see('Not done yet: 1 to tick');
+
+  restartApp();
+  await openTab(/^More/);
+  await press(CLOSE);
+  expect(await see('All done')).toBeVisible();
+});
