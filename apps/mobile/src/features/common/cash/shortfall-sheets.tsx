@@ -65,9 +65,9 @@ function ShortfallSheet({
 function RecountSheet({ handover, onClose }: SheetProps) {
   const { t } = useTranslation();
   const money = useMoney();
-  const { id: handoverId, holderName, at, received, shortfall, repaid, forgiven } = handover;
+  const { id: handoverId, holderName, at, received, owed, forgiven } = handover;
   const params = { restaurantId: useWorkplace().restaurantId, handoverId };
-  const most = received + shortfall - repaid - forgiven;
+  const inFull = received + owed;
 
   const save = (amount: number, seen: number) =>
     api
@@ -79,10 +79,10 @@ function RecountSheet({ handover, onClose }: SheetProps) {
       title={t('cash.recount.action')}
       basis={{ label: t('settle.onRecord'), amount: received }}
       label={t('cash.received')}
-      rule={moneyField().max(most, 'more-than-held')}
+      rule={moneyField().max(inFull + forgiven, 'more-than-held')}
       describe={(amount) =>
-        amount < most
-          ? t('cash.restOwed', { amount: money(most - amount) })
+        amount < inFull
+          ? t('cash.restOwed', { amount: money(inFull - amount) })
           : t('cash.recount.nothingOwed')
       }
       buttonLabel={t('common.save')}

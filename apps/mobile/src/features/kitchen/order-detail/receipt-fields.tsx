@@ -46,7 +46,7 @@ export function ReceiptFields({ order }: { order: Order }) {
           label={t('orderDetail.receiptNumber')}
           onSubmitEditing={() => save(true)}
         />
-        {receiptNumber !== '' && <RepeatNotice order={order} />}
+        {receiptNumber !== '' && !order.voidedAt && <RepeatNotice order={order} />}
         {isDirty && (
           <Button
             variant="secondary"
@@ -63,7 +63,8 @@ export function ReceiptFields({ order }: { order: Order }) {
 function RepeatNotice({ order: { id, restaurantId, receiptNumber } }: { order: Order }) {
   const { t } = useTranslation();
   const found = useOrderSearch(restaurantId, { receiptNumber }).data;
-  const other = found?.find((order) => order.id !== id);
+  // A voided order's receipt may be written anew.
+  const other = found?.find((order) => order.id !== id && !order.voidedAt);
   if (!other) return null;
 
   return (
