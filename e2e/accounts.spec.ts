@@ -164,5 +164,8 @@ test('an online payment that fails can be retried, and a rejected order is refun
   await expect(text(page, 'Paid online')).toBeVisible();
   await shop.advance(order, 'reject');
 
+  await expect(text(page, 'Your test payment of ₱299.00 was refunded.')).toBeVisible();
+  await press(page, 'Back');
+  await openTab(page, 'Orders');
   await expect(text(page, 'Refunded')).toBeVisible();
 });

@@ -316,7 +316,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(second, 'Delivered, order 3');
     await shop.advance(order, 'cancel');
     await second.context().setOffline(false);
-    await expect(text(second, /The cash that was taken is on record/)).toBeVisible();
+    await expect(text(second, /that you took is on your record/)).toBeVisible();
   });
 
   await test.step('the owner settles both, and takes the cash', async () => {

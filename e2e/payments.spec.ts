@@ -144,10 +144,14 @@ test('after Not received the customer corrects the reference or pays cash, and a
   await orderByTransfer(page);
   await claim(page, '1111');
   await press(board, 'Not received, order 1');
-  await press(page, /^Try paying again/);
-  await claim(page, '1112');
-  await press(board, 'Received, order 1');
-  await expect(card(board, 'New', '1')).toContainText('Paid online');
+  await press(page, 'Check the reference number');
+  await fill(page, { 'Reference number': '1112' });
+  await press(page, 'Send this number');
+  await expect(card(board, 'Payments to confirm', '1')).toContainText('Ref. 1112');
+  await press(board, 'Received, and accept at 20 min, order 1');
+  await expect(card(board, 'Preparing', '1')).toContainText('Paid online');
+  await expect(text(page, 'Your transfer was received')).toBeVisible();
+  await expect(text(page, /^Ref\. /)).toHaveText(['Ref. 1112']);
 
   await orderByTransfer(page);
   await claim(page, '1112');
@@ -155,6 +159,8 @@ test('after Not received the customer corrects the reference or pays cash, and a
   await press(board, 'Not received, order 2');
   await expect(text(page, /^The restaurant couldn’t find your transfer/)).toBeVisible();
   await press(page, 'Pay cash instead');
+  await expect(text(page, /The owner will still look for your transfer/)).toBeVisible();
+  await button(page, 'Pay cash instead').last().click();
   await expect(card(board, 'New', '2')).toContainText('Cash on delivery');
 
   await openTab(board, 'More, 2');
@@ -167,7 +173,7 @@ test('after Not received the customer corrects the reference or pays cash, and a
     .getByRole('button', { name: 'No money arrived' })
     .click();
   await press(board, 'Confirm');
-  await expect(text(page, 'No money arrived')).toBeVisible();
+  await expect(text(page, 'The owner looked, and no money arrived')).toBeVisible();
 });
 
 test('a rejected, an overtaken and a late transfer all wait for the owner, who refunds them', async ({
@@ -217,8 +223,47 @@ test('a rejected, an overtaken and a late transfer all wait for the owner, who r
   await press(board, 'Mark as refunded');
 
   await expect(entry(3)).toBeHidden();
-  await expect(text(page, 'Refund ref. 77770001')).toBeVisible();
+  await expect(text(page, 'Ref. 77770001')).toBeVisible();
   await expect(text(page, 'Refund due')).toHaveCount(0);
+});
+
+test('a short transfer leaves cash for the door, and once cancelled it pays for the next order', async ({
+  town,
+  server,
+  openAs,
+}) => {
+  const shop = await openPayableShop(town, server);
+  const { page: board } = await openAs(shop.owner, 'tablet');
+  const { page } = await openAs(await town.newCustomer(), 'phone');
+  const restInCash = text(page, /Pay the other ₱49.00 in cash/);
+
+  await orderByTransfer(page);
+  await claim(page, '5005');
+  await press(board, 'A different amount, order 1');
+  await fill(board, { 'Amount that arrived': '250' });
+  await press(board, 'Received, and accept later');
+  await expect(card(board, 'New', '1')).toContainText('₱49.00 due in cash');
+  await expect(restInCash).toBeVisible();
+  await press(page, 'Cancel order');
+  await expect(text(page, /^The restaurant will refund your ₱250.00/)).toBeVisible();
+  await press(page, 'Yes, cancel it');
+  await expect(text(page, /^The restaurant owes you ₱250.00/)).toBeVisible();
+  const cancelled = page.url();
+
+  await orderByTransfer(page);
+  await expect(heading(page, 'You already sent ₱250.00')).toBeVisible();
+  await press(page, 'Use that transfer');
+  await expect(card(board, 'Payments to confirm', '2')).toContainText(
+    'Sent earlier for cancelled order 1',
+  );
+  await press(board, 'Received, and accept at 20 min, order 2');
+  await expect(card(board, 'Preparing', '2')).toContainText('₱49.00 due in cash');
+  await expect(text(page, 'Paid with your earlier transfer')).toBeVisible();
+  await expect(restInCash).toBeVisible();
+
+  await page.goto(cancelled);
+  await expect(text(page, 'Used for your next order')).toBeVisible();
+  await expect(text(page, /owes you/)).toHaveCount(0);
 });
 
 test('a senior gets the discount over a smaller code, and the rider checks the ID', async ({
@@ -311,7 +356,7 @@ test('in the demo, a simulated kitchen confirms a transfer by itself', async ({ 
     await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
     await claim(page, '12345678');
 
-    await expect(text(page, 'Received')).toBeVisible({ timeout: 30_000 });
+    await expect(text(page, 'Your transfer was received')).toBeVisible({ timeout: 30_000 });
     await page.close();
   } finally {
     await demo.remove();

@@ -131,9 +131,9 @@ test('a town of the last release carries on in this build', async ({ server, ope
   await test.step('the kitchen finishes its part of every open order', async () => {
     await showWholeLists(cook);
     await customer.goto(`/app/orders/${String(orders.ids.unpaid)}`);
-    await press(customer, /^Try paying again/);
+    await press(customer, 'Check the reference number');
     await fill(customer, { 'Reference number': '5555' });
-    await press(customer, 'I’ve sent it');
+    await press(customer, 'Send this number');
     await step(cook, 'Received', 'unpaid');
 
     for (const { number } of waiting) {

@@ -46,7 +46,8 @@ export function changesIn(scene: Scene): Record<ScreenName, Change | Reason> {
     await rider.api.dispatchOrder(on(placed));
     return placed;
   }
-  const deliver = async (placed: Order) => rider.api.deliverOrder(on(await giveToRider(placed)));
+  const deliver = async (placed: Order) =>
+    rider.api.deliverOrder({ ...on(await giveToRider(placed)), body: {} });
 
   async function renameWallet(accountName: string) {
     const { accounts } = await owner.getPaymentAccounts({ params });

@@ -41,7 +41,7 @@ export async function placeOrders(shop: BusyShop, customer: Customer, rider: Rid
     return ready;
   }
   const deliver = async (changes?: Partial<OrderRequest>) =>
-    rider.api.deliverOrder(on(await sendOut(changes)));
+    rider.api.deliverOrder({ ...on(await sendOut(changes)), body: {} });
 
   const rated = await deliver();
   const comment = 'Still hot when it came, and the rider found our gate without calling.';

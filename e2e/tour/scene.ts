@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { SAMPLE_PASSWORD, sampleEmail } from '../../apps/server/src/demo/sample-people';
 import { createTown, PASSWORD, type Town } from '../../packages/contract/test/town';
 import { runCommand } from '../../scripts/lib/run-command';
@@ -32,7 +33,10 @@ async function settleCustomer(town: Town) {
   return { ...person, addressId: address.id };
 }
 
-/** Rides for a second restaurant too, so their cards and their cash say which. */
+/**
+ * Rides for a second restaurant too, so their cards and their cash say which. Another rider there
+ * has reported their order delivered.
+ */
 async function hireSharedRider(town: Town, shop: BusyShop) {
   const sharedRider = await shop.hire({ isRider: true });
   await sharedRider.api.updateMe({ body: { name: 'Second Rider' } });
@@ -42,6 +46,7 @@ async function hireSharedRider(town: Town, shop: BusyShop) {
     body: await otherShop.owner.api.inviteStaff({ params: otherShop.params, body: secondJob }),
   });
   const neighbour = await town.newCustomer();
+  const lateRider = await otherShop.hire({ isRider: true });
   for (const isDelivered of [true, false]) {
     const { id: orderId } = await otherShop.advance(
       await otherShop.order(neighbour),
@@ -51,10 +56,14 @@ async function hireSharedRider(town: Town, shop: BusyShop) {
     const step = { params: { orderId }, idempotencyKey: '' };
     await sharedRider.api.assignOrder({ ...step, body: { riderId: sharedRider.id } });
     if (isDelivered)
-      await sharedRider.api.dispatchOrder(step).then(() => sharedRider.api.deliverOrder(step));
+      await sharedRider.api
+        .dispatchOrder(step)
+        .then(() => sharedRider.api.deliverOrder({ ...step, body: {} }));
+    else
+      await expect(lateRider.api.deliverOrder({ ...step, body: {} })).rejects.toThrow('isReported');
   }
 
-  return sharedRider;
+  return { sharedRider, otherOwner: otherShop.owner };
 }
 
 /** Adds to the sample town a restaurant in mid-rush, one at closing time, and people who have nothing yet. */
@@ -85,6 +94,8 @@ export async function setScene(server: RunningServer) {
   await owner.api.deleteItem({ params: { ...params, itemId: item.id } });
   await owner.api.deleteCategory({ params: { ...params, categoryId: category.id }, query: {} });
 
+  const { sharedRider, otherOwner } = await hireSharedRider(town, shop);
+
   return {
     town,
     customer,
@@ -107,7 +118,8 @@ export async function setScene(server: RunningServer) {
       lateRider: account(lateShop.rider),
       sampleOwner: sample('owner'),
       rider: account(rider),
-      sharedRider: account(await hireSharedRider(town, shop)),
+      sharedRider: account(sharedRider),
+      otherOwner: account(otherOwner),
       sampleRider: sample('rider'),
     },
   };

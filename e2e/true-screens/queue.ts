@@ -24,8 +24,49 @@ export function queueTests() {
     await rider.api.dispatchOrder({ params, idempotencyKey: '' });
     await page.context().setOffline(false);
 
-    await expect(text(page, /^Its rider or its time had changed/)).toBeVisible({ timeout: 30_000 });
+    await expect(text(page, /^The order had changed meanwhile/)).toBeVisible({ timeout: 30_000 });
     await expect(card(page, 'Out')).toBeVisible();
+  });
+
+  test('an offline rider delivers while the kitchen picks another: the kitchen confirms it, and the cash is theirs', async ({
+    town,
+    openAs,
+  }) => {
+    const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+    const [first, second] = [
+      await shop.hire({ isRider: true }),
+      await shop.hire({ isRider: true }),
+    ];
+    await second.api.updateMe({ body: { name: 'Second Rider' } });
+    await shop.advance(await shop.order(customer), 'accept', 'ready');
+    const { page: board } = await openAs(shop.owner, 'tablet');
+    const { page: other } = await openAs(second, 'phone');
+    const { page, expectError } = await openAs(first, 'phone');
+    await expect(button(page, 'Take this order, order 1')).toBeVisible();
+    expectError('offline');
+    for (const status of [403, 404, 409]) expectError({ status, path: /\/orders\// });
+
+    await page.context().setOffline(true);
+    await press(page, 'Take this order, order 1');
+    await expect(text(page, /Get it from the kitchen/)).toBeVisible();
+    await press(page, 'Start delivery, order 1');
+    await press(page, 'Delivered, order 1');
+    await press(board, 'Pick a rider, order 1');
+    await press(board, /^Second Rider/);
+    await expect(button(other, 'Start delivery, order 1')).toBeVisible();
+    await page.context().setOffline(false);
+
+    await expect(text(page, /The ₱299.00 that you took is on your record/)).toBeVisible({
+      timeout: 30_000,
+    });
+    await expect(text(other, 'Someone has reported this order delivered')).toBeVisible();
+    await expect(card(board, 'Ready')).toContainText(
+      'Sample Rider says it was deliveredTook ₱299.00 in cash',
+    );
+    await press(board, 'Yes, it was delivered, order 1');
+    await expect(card(board, 'Done today')).toContainText('Paid in cash');
+    await expect(text(other, 'Order 1 is no longer yours to deliver.')).toBeVisible();
+    await expect(text(page, '₱299.00 to hand over')).toBeVisible();
   });
 
   test('a Delivered that is undone never reaches the server, and one that is left does', async ({

@@ -53,6 +53,7 @@ export const kitchenStops = (({ orders }, t) => {
           'sold-out': tool(t('rush.soldOut')),
           'to-cook': tool(t('rush.toCook')),
           payments: column(t('board.segment.payments')),
+          amount: pressing(actionOn(t('board.claim.otherAmount'), orders.claimed)),
           preparing: column(t('board.segment.preparing')),
           more: pressing(t('board.moreFor', { number: orders.preparing.number })),
           rider: column(t('board.segment.ready'), actionOn(t('board.action.assign'), orders.ready)),
@@ -60,6 +61,15 @@ export const kitchenStops = (({ orders }, t) => {
         },
       },
       { who: 'newOwner', state: 'empty', path: '/app/kitchen/orders' },
+      {
+        who: 'otherOwner',
+        state: 'reported',
+        path: '/app/kitchen/orders',
+        views: {
+          ready: column(t('board.segment.ready')),
+          deny: pressing(starting(t('board.report.answer.not-delivered'))),
+        },
+      },
       {
         who: 'sampleOwner',
         state: 'question',

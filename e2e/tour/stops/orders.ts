@@ -22,7 +22,7 @@ export const orderStops = (({ orders }, t) => {
       tracking('pickup'),
       tracking('delivered'),
       tracking('claimed', { cash: pressing(t('tracking.payCash')) }),
-      tracking('notReceived'),
+      tracking('notReceived', { reference: pressing(t('transfer.check')) }),
       tracking('refundDue', { account: pressing(t('transfer.askRefundAccount')) }),
     ],
     Pay: [{ who: 'customer', path: `/app/orders/${orders.unpaid.id}/pay` }],

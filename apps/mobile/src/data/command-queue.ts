@@ -1,4 +1,4 @@
-import type { Order, ProblemCode } from '@food-delivery/contract';
+import type { Order, Problem, ProblemCode } from '@food-delivery/contract';
 import { type RoutedCommand, sightOf } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
@@ -16,6 +16,8 @@ import { createUserStore } from './user-store';
 /** A command that the server refused. It stays on show until someone dismisses it. */
 export interface DroppedCommand extends QueuedCommand {
   code: ProblemCode;
+  /** A Delivered that is on record all the same, with its cash, for the kitchen to confirm. */
+  isReported?: boolean;
 }
 
 interface Queue {
@@ -36,8 +38,11 @@ const queue = createUserStore('commands', EMPTY, {
   }),
 });
 
+const isDeliver = ({ command }: QueuedCommand) => command.type === 'deliver';
+
 export const usePendingCommands = () => queue.use((state) => state.pending);
 export const useDroppedCommands = () => queue.use((state) => state.dropped);
+export const useHasRefusedDelivery = () => queue.use(({ dropped }) => dropped.some(isDeliver));
 
 /**
  * Online or not, a command is stored first and sent second, so the offline path runs every day. It
@@ -87,11 +92,20 @@ function remove({ key }: QueuedCommand) {
   queue.update(({ pending }) => ({ pending: pending.filter((command) => command.key !== key) }));
 }
 
-/** Later steps of the same order usually fall with the first, and one notice covers them all. */
-function drop(queued: QueuedCommand, code: ProblemCode) {
+/**
+ * Later steps of the same order usually fall with the first, and one notice covers them all. A
+ * Delivered is sent whatever fell before it, and what became of it is the news that matters.
+ */
+function drop(queued: QueuedCommand, { code, document: { isReported } }: Problem) {
   const isSameOrder = ({ orderId }: QueuedCommand) => orderId === queued.orderId;
-  const isFollowUp = queue.read().dropped.some(isSameOrder);
-  if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
+  const isEarlierStep = (other: QueuedCommand) => isSameOrder(other) && !isDeliver(other);
+  if (isDeliver(queued) || !queue.read().dropped.some(isEarlierStep))
+    queue.update(({ dropped }) => ({
+      dropped: [
+        ...dropped.filter((other) => !isEarlierStep(other)),
+        { ...queued, code, isReported },
+      ],
+    }));
   remove(queued);
   // Marking out rested on that choice of rider, and would send another one off with the food.
   if (queued.command.type === 'assign')
@@ -100,8 +114,8 @@ function drop(queued: QueuedCommand, code: ProblemCode) {
       .pending.filter((later) => isSameOrder(later) && later.command.type === 'dispatch')
       .forEach(remove);
   catchUpOn(queued.orderId);
-  // The server notes the cash of a Delivered that it refuses.
-  if (queued.command.type === 'deliver') void reloadCash();
+  if (isReported) void reloadCash();
+  if ([queued, ...queue.read().pending.filter(isSameOrder)].some(isDeliver)) return;
   showToast({
     kind: 'error',
     title: i18n.t('errors.commandDropped', { number: queued.orderNumber }),
@@ -123,7 +137,7 @@ export function replayQueue(): Promise<void> {
         storeOrder(order);
         remove(queued);
       },
-      onRefused: (queued, { code }) => drop(queued, code),
+      onRefused: drop,
     });
   }));
 }

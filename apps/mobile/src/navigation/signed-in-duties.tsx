@@ -1,3 +1,4 @@
+import { useHasRefusedDelivery } from '../data/command-queue';
 import { useIsMember } from '../data/workplace';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
 import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
@@ -16,11 +17,13 @@ export function SignedInDuties() {
     onRefused: () => navigateWhenReady('Checkout', undefined),
   });
   const isMember = useIsMember();
+  // A rider who was removed on the road must still learn what became of their Delivered.
+  const hasRefusedDelivery = useHasRefusedDelivery();
 
   return (
     <>
       <PasswordSheetHost />
-      {isMember && <WorkDuties />}
+      {(isMember || hasRefusedDelivery) && <WorkDuties />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   OrderSheetHost,
   useKitchenSheetsAhead,
 } from '../features/common/order-actions/order-sheet-host';
+import { useRefusedDeliveries } from '../features/common/order-actions/use-refused-deliveries';
 import { useKitchenAlerts } from '../features/kitchen/board/use-kitchen-alerts';
 import { LocationSharer } from '../features/rider/deliveries/location-sharer';
 import { useDeliveryAlerts } from '../features/rider/deliveries/use-delivery-alerts';
@@ -11,7 +12,7 @@ import { useDeliveryAlerts } from '../features/rider/deliveries/use-delivery-ale
 /** What must go on whichever screen is open, for a member of a restaurant. */
 export function WorkDuties() {
   const restaurantId = useWorkplaceIfAny()?.restaurantId;
-  const alerts = useDeliveryAlerts();
+  const alerts = [...useRefusedDeliveries(), ...useDeliveryAlerts()];
 
   return (
     <>

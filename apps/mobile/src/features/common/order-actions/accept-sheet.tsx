@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { MAX_PREP_MINUTES, ORDER_COMMANDS } from '@food-delivery/domain';
+import { ORDER_COMMANDS } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormNumberField } from '../../../forms/form-number-field';
@@ -11,13 +11,14 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { IdClaim } from '../order-display/id-claim';
 import { act, closeOrderSheet } from './order-sheet';
+import { useUsualMinutes } from './use-usual-minutes';
 
 const COMMON_MINUTES = [10, 15, 20, 30, 45, 60];
 
-export function AcceptSheet({ order, usualMinutes }: { order: Order; usualMinutes: number }) {
+export function AcceptSheet({ order }: { order: Order }) {
   const { t } = useTranslation();
   const accept = (prepMinutes: number) => act(order, { type: 'accept', prepMinutes });
-  const usual = Math.min(usualMinutes, MAX_PREP_MINUTES);
+  const usual = useUsualMinutes(order.restaurantId);
   const choices = [...new Set([...COMMON_MINUTES, usual])].sort((a, b) => a - b);
 
   return (

@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { canCommand } from '@food-delivery/domain';
+import { canCommand, hasRoadReports } from '@food-delivery/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { actorOf } from '../../../data/sight';
@@ -9,12 +9,12 @@ import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { describeAction } from '../order-display/describe-action';
-import { act, answerClaim, askAbout } from './order-sheet';
+import { ClaimActions } from './claim-actions';
+import { act, askAbout } from './order-sheet';
 
 /** Of those that the state table allows, the first is the large button and the second the small. */
 const PREFERENCE = [
   'confirmClaim',
-  'refuseClaim',
   'accept',
   'reject',
   'prepare',
@@ -28,6 +28,8 @@ type Action = (typeof PREFERENCE)[number];
 
 export function useNextActions(order: Order): Action[] {
   const actor = actorOf(order, useUser());
+  // Going on before a rider's report is answered would send the food, or count its cash, twice.
+  if (hasRoadReports(order)) return [];
   const isWanted = (type: Action) => type !== 'assign' || order.riderId === null;
   return PREFERENCE.filter((type) => isWanted(type) && canCommand(order, type, actor)).slice(0, 2);
 }
@@ -46,9 +48,10 @@ export function NextActions({ order, actions, hasMore = false }: NextActionsProp
     if (type === 'accept' || type === 'reject' || type === 'assign' || type === 'checkId')
       askAbout(order, type);
     else if (type === 'dispatch' && order.riderId === null) askAbout(order, type);
-    else if (type === 'confirmClaim' || type === 'refuseClaim') answerClaim(order, type);
-    else act(order, { type });
+    else if (type !== 'confirmClaim') act(order, { type });
   }
+
+  if (order.claim) return <ClaimActions order={order} claim={order.claim} />;
 
   const [large, small] = actions.map((type, rank) => (
     <Button

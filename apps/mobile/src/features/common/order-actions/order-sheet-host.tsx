@@ -1,5 +1,4 @@
-import type { Order } from '@food-delivery/contract';
-import { canCommand, isRestaurantsView, kitchenMinutes } from '@food-delivery/domain';
+import { canCommand, isRestaurantsView } from '@food-delivery/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { kitchenQuery } from '../../../data/kitchen';
@@ -11,6 +10,7 @@ import { actorOf } from '../../../data/sight';
 import { ridersQuery } from '../../../data/staff';
 import { Sheet } from '../../../ui/sheet';
 import { AcceptSheet } from './accept-sheet';
+import { AmountSheet } from './amount-sheet';
 import { IdCheckSheet } from './id-check-sheet';
 import { closeOrderSheet, type Question, useOrderSheet } from './order-sheet';
 import { OtherActions } from './other-actions';
@@ -18,8 +18,6 @@ import { OvertakenSheet } from './overtaken-sheet';
 import { ReasonSheet } from './reason-sheet';
 import { RiderSheet } from './rider-sheet';
 import { VoidSheet } from './void-sheet';
-
-const FALLBACK_PREP_MINUTES = 20;
 
 /** Loads the riders and the usual prep time ahead, so that both questions can be asked offline. */
 export function useKitchenSheetsAhead(restaurantId: string): void {
@@ -50,7 +48,9 @@ function OrderSheet({ kind, orderId, number }: Question) {
 
   switch (kind) {
     case 'accept':
-      return <AcceptAsUsual order={order} />;
+      return <AcceptSheet order={order} />;
+    case 'confirmClaim':
+      return order.claim && <AmountSheet order={order} claim={order.claim} />;
     case 'assign':
     case 'dispatch':
       return <RiderSheet order={order} isLeaving={kind === 'dispatch'} />;
@@ -67,10 +67,4 @@ function OrderSheet({ kind, orderId, number }: Question) {
     default:
       return <ReasonSheet order={order} type={kind} />;
   }
-}
-
-function AcceptAsUsual({ order }: { order: Order }) {
-  const { data: menu } = useQuery({ ...menuQuery(order.restaurantId), refetchOnMount: false });
-  const usualMinutes = menu ? kitchenMinutes(menu.restaurant) : FALLBACK_PREP_MINUTES;
-  return <AcceptSheet order={order} usualMinutes={usualMinutes} />;
 }

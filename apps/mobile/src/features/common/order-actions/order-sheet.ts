@@ -1,5 +1,5 @@
 import type { Order } from '@food-delivery/contract';
-import { type RoutedCommand, type Sight, sightOf } from '@food-delivery/domain';
+import { cashDue, type RoutedCommand, type Sight, sightOf } from '@food-delivery/domain';
 import { create } from 'zustand';
 import { giveCommand } from '../../../data/command-queue';
 import { onAccountChange } from '../../../data/session-state';
@@ -15,6 +15,7 @@ export type SheetKind =
   | 'failDelivery'
   | 'void'
   | 'checkId'
+  | 'confirmClaim'
   | 'more';
 
 export interface Question {
@@ -32,19 +33,17 @@ export const closeOrderSheet = () => useOrderSheet.setState({ open: undefined })
 onAccountChange(closeOrderSheet);
 
 export function askAbout(order: Order, kind: SheetKind): void {
-  const seen = kind === 'callOff' ? sightOf(order, kind) : undefined;
+  const seen = kind === 'callOff' || kind === 'confirmClaim' ? sightOf(order, kind) : undefined;
   useOrderSheet.setState({ open: { kind, orderId: order.id, number: order.number, seen } });
 }
 
 export function act(order: Order, given: RoutedCommand): void {
-  const command = { ...given, seen: useOrderSheet.getState().open?.seen };
+  // What the screen said to collect is what was taken, whatever has become of the order since.
+  const cash = given.type === 'deliver' && { cash: cashDue(order) };
+  const command = { ...given, ...cash, seen: useOrderSheet.getState().open?.seen };
   closeOrderSheet();
   const { type } = command;
   if (type === 'deliver' || type === 'callOff')
     giveWithUndo(order, command, i18n.t(`board.undoable.${type}`, { number: order.number }));
   else giveCommand(order, command);
-}
-
-export function answerClaim(order: Order, type: 'confirmClaim' | 'refuseClaim'): void {
-  if (order.claim) act(order, { type, claimId: order.claim.id });
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,15 +7,14 @@ import {
   useDroppedCommands,
 } from '../../../data/command-queue';
 import { useIsOnline } from '../../../data/connection';
-import { useCachedOrder } from '../../../data/orders';
 import { Banner } from '../../../ui/banner';
-import { useCash } from '../cash/use-cash';
 
 /** Whether commands are getting through, and any that the server turned down. */
 export function QueueNotices() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [dropped] = useDroppedCommands();
+  // A refused Delivered has an alert of its own.
+  const dropped = useDroppedCommands().find(({ command }) => command.type !== 'deliver');
 
   return (
     <>
@@ -26,31 +26,17 @@ export function QueueNotices() {
           message={t('board.reconnectingMessage')}
         />
       )}
-      {dropped && <DroppedNotice dropped={dropped} />}
+      {dropped && (
+        <Banner
+          tone="danger"
+          title={t('errors.commandDropped', { number: dropped.orderNumber })}
+          message={describeRefusal(dropped, t)}
+          action={{ label: t('board.dismiss'), onPress: () => dismissDropped(dropped.key) }}
+        />
+      )}
     </>
   );
 }
 
-/** A rider may have no sight of the order, but it is in their own cash. */
-function useIsCashNoted(orderId: string): boolean {
-  const order = useCachedOrder(orderId);
-  const held = useCash().data?.flatMap(({ holders }) => holders.flatMap(({ orders }) => orders));
-  const isHeld = held?.some(({ id, isStray }) => id === orderId && isStray) ?? false;
-  return isHeld || order?.hasStrayCash === true;
-}
-
-function DroppedNotice({ dropped }: { dropped: DroppedCommand }) {
-  const { t } = useTranslation();
-  const { key, orderId, orderNumber, code } = dropped;
-  const isCashNoted = useIsCashNoted(orderId);
-  const reason = t(code === 'not-found' ? 'board.outOfSight' : `errors.problem.${code}`);
-
-  return (
-    <Banner
-      tone="danger"
-      title={t('errors.commandDropped', { number: orderNumber })}
-      message={isCashNoted ? t('board.strayCashNoted') : reason}
-      action={{ label: t('board.dismiss'), onPress: () => dismissDropped(key) }}
-    />
-  );
-}
+export const describeRefusal = ({ code }: DroppedCommand, t: TFunction) =>
+  t(code === 'not-found' ? 'board.outOfSight' : `errors.problem.${code}`);

@@ -16,3 +16,22 @@ test('a ticket says to collect cash only while the order is open', async () => {
   expect(await printAfter('accept', 'ready', 'dispatch', 'deliver')).toEqual(['Paid in cash']);
   expect(await printAfter('reject')).toBeNull();
 });
+
+test('a ticket follows the balance of a part payment', async () => {
+  const town = newTown();
+  const shop = await town.openShop();
+  const order = await shop.advance(await shop.order(await town.newCustomer()), 'accept');
+  const amountsOf = (changes: Partial<typeof order>) =>
+    ticketHtml({ ...order, ...changes }, 58, { t: i18n.t, money: formatAmount })
+      .replace(/<[^>]+>/g, '')
+      .match(/Total299.00(.*)This is not/)?.[1];
+  const delivered = { status: 'delivered', closedAt: order.updatedAt } as const;
+
+  expect(amountsOf({ paidOnline: 25_000 })).toBe('Paid online250.00Collect in cash49.00');
+  expect(amountsOf({ paidOnline: 30_000 })).toBe(
+    'Paid online300.00Refund due1.00Paid. Collect nothing.',
+  );
+  expect(amountsOf({ ...delivered, paidOnline: 25_000, paidCash: 4000 })).toBe(
+    'Paid online250.00Paid in cash40.00Not paid yet9.00',
+  );
+});

@@ -3,8 +3,10 @@ import {
   awaitsIdCheck,
   cashDue,
   changeDue,
+  confirmedCash,
   isLostSale,
   isTestPayment,
+  refundDue,
 } from '@food-delivery/domain';
 import escapeHtml from 'escape-html';
 import type { TFunction } from 'i18next';
@@ -62,10 +64,24 @@ export function ticketHtml(order: Order, paper: Paper, { t, money }: Wording): s
   /** What to do at the door or, on a reprint, what was done. */
   function cashLines() {
     const cash = cashDue(order);
-    if (isLostSale(order.status)) return [];
+    const ifAny = (label: string, value: number, look?: string) =>
+      amount(label, value > 0 ? value : null, look);
+    const online = ifAny(t('orderRecord.payment.paid'), order.paidOnline);
+    const refunds = [
+      ifAny(t('orderRecord.payment.refundDue'), refundDue(order)),
+      ifAny(t('orderRecord.payment.refunded'), order.refunded),
+    ];
     if (order.closedAt)
-      return cash > 0 ? [amount(t('orderRecord.payment.collected'), cash, 'strong')] : [];
+      return [
+        online,
+        ifAny(t('orderRecord.payment.collected'), confirmedCash(order), 'strong'),
+        ifAny(t('orderRecord.payment.pending'), cash, 'strong'),
+        ifAny(t('money.owner.write-off'), order.writtenOff),
+        ...refunds,
+      ];
     return [
+      online,
+      ...refunds,
       cash > 0
         ? amount(t('rider.collect'), cash, 'strong')
         : line(t('rider.collectNothing'), 'strong'),

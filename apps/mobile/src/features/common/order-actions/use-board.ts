@@ -24,14 +24,16 @@ export type Board = Record<Column | 'payments', ShownOrder[]>;
 const ascending = (a: string | null, b: string | null) =>
   Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
 
-/** Work is taken oldest first, while the day's finished orders show the latest first. */
+/** Work is taken oldest first. Finished orders show the latest first, after any with a report to answer. */
 function sortIntoColumns(orders: ShownOrder[]): Board {
   const board: Board = { payments: [], new: [], preparing: [], ready: [], out: [], done: [] };
   const sinceOf = ({ submittedAt, expiresAt }: ShownOrder) => submittedAt ?? expiresAt;
   for (const order of orders.filter(isOnBoard).sort((a, b) => ascending(sinceOf(a), sinceOf(b)))) {
     board[order.claim ? 'payments' : COLUMN_OF[order.status]].push(order);
   }
-  board.done.sort((a, b) => ascending(b.closedAt, a.closedAt));
+  board.done.sort(
+    (a, b) => b.roadReports.length - a.roadReports.length || ascending(b.closedAt, a.closedAt),
+  );
   return board;
 }
 

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { pictureUri } from '../../../data/connection';
 import { formatDateTime } from '../../../i18n/format-time';
 import { useMoney } from '../../../shell/use-money';
-import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Picture } from '../../../ui/picture';
@@ -16,7 +15,7 @@ import { Stack } from '../../../ui/stack';
 import { Stars } from '../../../ui/stars';
 import { Text } from '../../../ui/text';
 import { summariseLines } from '../../common/order-display/order-wording';
-import { TestPaymentBadge } from '../../common/order-display/payment-state';
+import { BalanceBadges, TestPaymentBadge } from '../../common/order-display/payment-state';
 import { describeStage, StageBadge } from '../../common/order-display/stage-badge';
 import { ReorderButton } from './reorder-button';
 
@@ -57,9 +56,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
         <Row wraps fills>
           <StageBadge order={order} />
           {order.rating && <Stars value={order.rating.stars} />}
-          {order.refundStatus === 'due' && (
-            <Badge tone="warning" label={t('orderRecord.payment.refundDue')} />
-          )}
+          <BalanceBadges order={order} />
           <TestPaymentBadge order={order} />
         </Row>
         {order.closedAt ? (

@@ -1,17 +1,15 @@
-import { claimInput, type ClaimInput, type Order } from '@food-delivery/contract';
+import { claimInput, type Order } from '@food-delivery/contract';
 import { stageOf } from '@food-delivery/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../../data/api';
-import { storeOrder } from '../../../data/order-cache';
 import { useOrder } from '../../../data/orders';
 import { useServerInfo } from '../../../data/server-info';
 import { FormFooter } from '../../../forms/form-footer';
-import { FormTextField } from '../../../forms/form-text-field';
 import { useContractForm } from '../../../forms/use-contract-form';
-import { useCreateOnce } from '../../../forms/use-create-once';
 import { formatTime } from '../../../i18n/format-time';
+import { showToast } from '../../../platform/toast';
 import { LoadingScreen } from '../../../shell/loading-screen';
 import { OfflineBanner } from '../../../shell/offline-banner';
 import { QueryView } from '../../../shell/query-view';
@@ -22,8 +20,13 @@ import { ChipRow } from '../../../ui/chip-row';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
+import { EarlierTransfer } from './earlier-transfer';
 import { PayeeCard } from './payee-card';
+import { ReferenceField } from './reference-field';
+import { ReferenceSheet } from './reference-sheet';
 import { useChosenAccount } from './use-chosen-account';
+import { useLatestClaim } from './use-latest-claim';
+import { useSendClaim } from './use-send-claim';
 import { useTransfer } from './use-transfer';
 
 export function PayScreen({ route }: ScreenProps<'Pay'>) {
@@ -46,36 +49,19 @@ function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
   const isAwaited = stageOf(order) === 'unpaid';
   const form = useContractForm(claimInput, { reference: '' });
 
-  const createOnce = useCreateOnce<ClaimInput>();
+  const sendClaim = useSendClaim(order.id);
+  const latest = useLatestClaim(order);
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  // As the screen opened, so that a report whose reply was lost does not become a second transfer.
+  const [isAnother] = useState(order.claimedAt !== null && order.claim === null);
 
   const submit = form.submitWith(async ({ reference }) => {
     // The money may have gone to an account that has been replaced, so its successor is not named.
-    const accountId = (replaced ?? account)?.id;
-    storeOrder(
-      await createOnce(
-        { reference, accountId },
-        {
-          create: (body, idempotencyKey) =>
-            api.claimPayment({ params: { orderId: order.id }, idempotencyKey, body }),
-        },
-      ),
-    );
+    const after = await sendClaim({ reference, accountId: (replaced ?? account)?.id, isAnother });
+    if (after.claim?.reference !== reference && after.hasLooseClaim)
+      showToast({ kind: 'done', title: t('transfer.sent.owner') });
     onDone();
   });
-
-  const claim = (
-    <Section title={t(isAwaited ? 'transfer.stepClaim' : 'transfer.alreadySent')}>
-      <FormTextField
-        control={form.control}
-        name="reference"
-        label={t('transfer.reference')}
-        hint={t('transfer.referenceHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={submit}
-      />
-    </Section>
-  );
 
   return (
     <Screen
@@ -101,6 +87,14 @@ function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
       }
       footer={<FormFooter form={form} label={t('transfer.submit')} onPress={submit} />}
     >
+      {isAnother && latest && (
+        <Banner
+          tone="warning"
+          message={t('transfer.reportedBefore', { reference: latest.reference })}
+          action={{ label: t('transfer.correctShort'), onPress: () => setIsCorrecting(true) }}
+        />
+      )}
+      {isAwaited && !isAnother && <EarlierTransfer order={order} onUsed={onDone} />}
       {isAwaited && (
         <QueryView query={query}>
           {({ amount }) =>
@@ -126,7 +120,17 @@ function PayForm({ order, onDone }: { order: Order; onDone: () => void }) {
           }
         </QueryView>
       )}
-      {claim}
+      <Section title={t(isAwaited ? 'transfer.stepClaim' : 'transfer.alreadySent')}>
+        <ReferenceField control={form.control} onSubmit={submit} />
+      </Section>
+      {isCorrecting && latest && (
+        <ReferenceSheet
+          order={order}
+          claim={latest}
+          onClose={() => setIsCorrecting(false)}
+          onSent={onDone}
+        />
+      )}
     </Screen>
   );
 }
@@ -142,7 +146,6 @@ function PayNotice({ order }: { order: Order }) {
         message={t(order.claim ? 'tracking.detail.claimed' : 'transfer.notAwaited')}
       />
     );
-  if (order.lastPaymentFailed) return <Banner tone="warning" message={t('transfer.notFound')} />;
   return (
     <Banner
       icon={Clock}

@@ -1,4 +1,5 @@
 import type { Order } from '@food-delivery/contract';
+import { isByHand } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +14,16 @@ import { useMoney } from '../../../shell/use-money';
 import { Button } from '../../../ui/button';
 import { confirm } from '../../../ui/confirm';
 import { openInvoice } from './open-invoice';
+import type { CorrectedClaim } from './reference-sheet';
+import { useLatestClaim } from './use-latest-claim';
 
-/** The two ways forward for an unpaid order. Anything that moves money is never queued. */
-export function PaymentActions({ order }: { order: Order }) {
+interface PaymentActionsProps {
+  order: Order;
+  onCorrect: (claim: CorrectedClaim) => void;
+}
+
+/** The ways forward for an unpaid order. Anything that moves money is never queued. */
+export function PaymentActions({ order, onCorrect }: PaymentActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const money = useMoney();
@@ -34,7 +42,9 @@ export function PaymentActions({ order }: { order: Order }) {
     },
     onError: () => catchUpOn(order.id),
   });
-  const isTransfer = order.paymentProvider === 'transfer';
+  const isTransfer = isByHand(order.paymentProvider);
+  const isReported = order.claimedAt !== null;
+  const latest = useLatestClaim(order);
   const lastFailure = order.lastPaymentFailed
     ? t(isTransfer ? 'transfer.notFound' : 'tracking.paymentFailed')
     : undefined;
@@ -42,16 +52,33 @@ export function PaymentActions({ order }: { order: Order }) {
   async function switchToCash() {
     const question = {
       title: t('transfer.cashTitle'),
-      message: t('transfer.willBeRefunded'),
+      message: t('transfer.cashMessage', { amount: money(order.total) }),
       confirmLabel: t('tracking.payCash'),
     };
-    if (!order.claim || (await confirm(question))) mutate('cash');
+    if (!isReported || (await confirm(question))) mutate('cash');
   }
 
   return (
     <>
       <FormError message={error ? describeError(error) : lastFailure} />
-      {!order.claim && (
+      {isReported && (
+        <Button
+          label={t(order.claim ? 'transfer.correct' : 'transfer.check')}
+          variant={order.claim ? 'secondary' : 'primary'}
+          size={order.claim ? 'normal' : 'large'}
+          isDisabled={!isOnline || !latest}
+          onPress={() => latest && onCorrect(latest)}
+        />
+      )}
+      {isReported && !order.claim && (
+        <Button
+          label={t('transfer.sendNew')}
+          variant="secondary"
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('Pay', params)}
+        />
+      )}
+      {!isReported && (
         <Button
           label={t(order.lastPaymentFailed ? 'tracking.payAgain' : 'tracking.pay')}
           trailing={money(order.total)}

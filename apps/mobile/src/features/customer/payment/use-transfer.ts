@@ -1,4 +1,5 @@
 import { type Order, subjects } from '@food-delivery/contract';
+import { isByHand } from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { useUser } from '../../../data/session-state';
@@ -8,7 +9,7 @@ export function useTransfer({ id: orderId, restaurantId, version, paymentProvide
   return useQuery({
     queryKey: ['transfer', orderId, version],
     queryFn: () => api.getTransfer({ params: { orderId } }),
-    enabled: paymentProvider === 'transfer',
+    enabled: isByHand(paymentProvider),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: {

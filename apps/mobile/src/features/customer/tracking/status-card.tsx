@@ -1,20 +1,11 @@
 import type { Order, RiderLocation } from '@food-delivery/contract';
-import {
-  awaitsIdCheck,
-  awaitsPayment,
-  cashDue,
-  isAtHandover,
-  isCooking,
-  stageOf,
-} from '@food-delivery/domain';
+import { awaitsIdCheck, awaitsPayment, isCooking, stageOf } from '@food-delivery/domain';
 import type { TFunction } from 'i18next';
-import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import IdCardIcon from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '../../../i18n/format-time';
-import { useMoney } from '../../../shell/use-money';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { Stack } from '../../../ui/stack';
@@ -22,6 +13,7 @@ import { Text } from '../../../ui/text';
 import { OrderProgress } from '../../common/order-display/order-progress';
 import { describeStage, hueOf } from '../../common/order-display/stage-badge';
 import { ArrivalTime } from './arrival-time';
+import { MoneyNews } from './money-news';
 
 function detailOf(order: Order, t: TFunction): string {
   const stage = stageOf(order);
@@ -51,7 +43,6 @@ interface StatusCardProps {
 /** Where the order stands and when it arrives, large enough to read at a glance. */
 export function StatusCard({ order, rider, children }: StatusCardProps) {
   const { t } = useTranslation();
-  const money = useMoney();
   const isUnderWay = order.closedAt === null && !awaitsPayment(order);
 
   return (
@@ -71,13 +62,7 @@ export function StatusCard({ order, rider, children }: StatusCardProps) {
           message={t('tracking.delayed', { count: order.delayMinutes })}
         />
       )}
-      {isAtHandover(order) && cashDue(order) > 0 && (
-        <Banner
-          tone="warning"
-          icon={Banknote}
-          message={t('tracking.cashReady', { amount: money(cashDue(order)) })}
-        />
-      )}
+      <MoneyNews order={order} />
       {isUnderWay && awaitsIdCheck(order) && (
         <Banner icon={IdCardIcon} message={t('idDiscount.haveIdReady')} />
       )}

@@ -1,5 +1,6 @@
 import type { Order } from '@food-delivery/contract';
 import { awaitsPayment } from '@food-delivery/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../data/orders';
 import { OfflineBanner } from '../../../shell/offline-banner';
@@ -13,7 +14,8 @@ import { NotificationPrompt } from '../../common/notifications/notification-prom
 import { PickupPlace } from '../../common/order-display/pickup-place';
 import { ReorderButton } from '../my-orders/reorder-button';
 import { PaymentActions } from '../payment/payment-actions';
-import { TransferHistory } from '../payment/transfer-history';
+import { type CorrectedClaim, ReferenceSheet } from '../payment/reference-sheet';
+import { YourMoney } from '../payment/your-money';
 import { CancelButton } from './cancel-button';
 import { CustomerRecord } from './customer-record';
 import { DeliveryMap } from './delivery-map';
@@ -48,6 +50,7 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
 
 function Tracking({ order }: { order: Order }) {
   const rider = useRiderLocation(order);
+  const [corrected, setCorrected] = useState<CorrectedClaim>();
   const isUnpaid = awaitsPayment(order);
   const isUnderWay = order.closedAt === null && !isUnpaid;
   const destination = isUnderWay && order.addressSnapshot;
@@ -57,13 +60,20 @@ function Tracking({ order }: { order: Order }) {
       main={
         <>
           <StatusCard order={order} rider={rider}>
-            {isUnpaid && <PaymentActions order={order} />}
+            {isUnpaid && <PaymentActions order={order} onCorrect={setCorrected} />}
             {order.status === 'placed' && <CancelButton order={order} />}
             {order.closedAt && <ReorderButton order={order} />}
           </StatusCard>
           <RatingCard order={order} />
-          <TransferHistory order={order} />
           {destination && <DeliveryMap order={order} rider={rider} destination={destination} />}
+          <YourMoney order={order} onCorrect={setCorrected} />
+          {corrected && (
+            <ReferenceSheet
+              order={order}
+              claim={corrected}
+              onClose={() => setCorrected(undefined)}
+            />
+          )}
           {isUnderWay && order.fulfilment === 'pickup' ? (
             <PickupPlace place={order.restaurantSnapshot} />
           ) : (

@@ -4,13 +4,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../../shell/use-money';
 import { Badge } from '../../../ui/badge';
+import { Banner } from '../../../ui/banner';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { TransferDifference } from '../../common/order-display/transfer-difference';
 
 /** What to look for in the restaurant's wallet. */
 export function ClaimFacts({
   order,
-  claim: { reference, account, isRepeated },
+  claim: { reference, account, amount, isRepeated, carriedFrom },
 }: {
   order: Order;
   claim: WaitingClaim;
@@ -21,7 +23,7 @@ export function ClaimFacts({
   return (
     <Stack gap="xs">
       <Text variant="title" isTabular>
-        {money(order.total)}
+        {money(amount)}
       </Text>
       <Text variant="strong" isTabular selectable>
         {t('transfer.referenceIs', { reference })}
@@ -34,6 +36,8 @@ export function ClaimFacts({
       {isRepeated && (
         <Badge tone="danger" isSolid icon={TriangleAlert} label={t('transfer.repeated')} />
       )}
+      {carriedFrom && <Banner message={t('board.claim.carried', { number: carriedFrom })} />}
+      <TransferDifference order={order} amount={amount} />
     </Stack>
   );
 }

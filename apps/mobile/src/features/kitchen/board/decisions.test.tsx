@@ -52,7 +52,7 @@ test('a rider who was picked offline does not take the order from one who has ta
 
   device.goOnline();
 
-  expect(await see(/^Its rider or its time had changed/)).toBeVisible();
+  expect(await see(/^The order had changed meanwhile/)).toBeVisible();
   expect(hasQueuedCommand(params.orderId)).toBe(false);
   expect(await onServer()).toMatchObject({ status: 'ready', riderId: rider.id });
 });

@@ -18,6 +18,7 @@ import { PaymentState } from '../../common/order-display/payment-state';
 import { hueOf } from '../../common/order-display/stage-badge';
 import { ClaimFacts } from './claim-facts';
 import { LateFrame, OrderClock } from './order-clock';
+import { RoadReports } from './road-reports';
 import { TicketLines } from './ticket-lines';
 
 /** A list reuses it for other orders. The keys keep a press that began on one from ending on another. */
@@ -45,8 +46,9 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
           {!claim && <OrderBadges order={order} />}
         </Stack>
       </Pressable>
+      <RoadReports order={order} />
       {claim && <ClaimFacts order={order} claim={claim} />}
-      {!closedAt && !claim && (
+      {!closedAt && (
         <>
           <TicketLines order={order} />
           <IdClaim order={order} />
@@ -66,7 +68,7 @@ export const OrderCard = memo(function OrderCard({ order }: { order: ShownOrder 
         {!claim && <PaymentState order={order} />}
         {riderName && !closedAt ? <Fact icon={Bike} label={riderName} /> : null}
       </Stack>
-      {!closedAt && <NextActions key={orderId} order={order} actions={actions} hasMore={!claim} />}
+      {!closedAt && <NextActions key={orderId} order={order} actions={actions} hasMore />}
       {readyBy && isCooking(status) && <LateFrame readyBy={readyBy} />}
     </Card>
   );

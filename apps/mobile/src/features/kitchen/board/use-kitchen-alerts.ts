@@ -9,6 +9,7 @@ import type { Alert } from '../../common/notifications/alert-bar';
 import { useBoard } from '../../common/order-actions/use-board';
 import { chooseSection } from './chosen-section';
 import { useCancellations } from './use-cancellations';
+import { useReportAlert } from './use-report-alert';
 
 /** The ringing follows from the board itself, so it stops on every device when the last is answered. */
 export function useKitchenAlerts(): Alert[] {
@@ -24,6 +25,7 @@ export function useKitchenAlerts(): Alert[] {
   const count = unseen.filter(({ claim }) => !claim).length;
   const screen = useScreenName();
   const { numbers, dismiss } = useCancellations(board, screen === 'Deliveries');
+  const reports = useReportAlert(board);
   const isRinging = waiting.length > 0;
 
   useEffect(() => {
@@ -60,5 +62,5 @@ export function useKitchenAlerts(): Alert[] {
       action: { label: t('board.gotIt'), onPress: dismiss },
     });
   }
-  return alerts;
+  return [...alerts, ...reports];
 }

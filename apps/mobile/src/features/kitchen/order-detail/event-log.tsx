@@ -1,14 +1,17 @@
 import type { Order } from '@food-delivery/contract';
+import type { BillChange } from '@food-delivery/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { formatTime } from '../../../i18n/format-time';
+import { useMoney } from '../../../shell/use-money';
 import { Card } from '../../../ui/card';
 import { Section } from '../../../ui/section';
 import { Timeline } from '../../../ui/timeline';
 
 export function EventLog({ order: { id: orderId, version, fulfilment } }: { order: Order }) {
   const { t } = useTranslation();
+  const money = useMoney();
   const { data } = useQuery({
     queryKey: ['order-events', orderId, version],
     queryFn: () => api.listOrderEvents({ params: { orderId } }),
@@ -18,7 +21,13 @@ export function EventLog({ order: { id: orderId, version, fulfilment } }: { orde
   });
   if (!data) return null;
 
-  const steps = data.items.map(({ type, at, actorName }) => ({
+  const describeChange = ({ part, from, to }: BillChange) =>
+    t('orderDetail.billChange', {
+      part: t(`orderDetail.billPart.${part}`),
+      from: money(Math.abs(from)),
+      to: money(Math.abs(to)),
+    });
+  const steps = data.items.map(({ type, at, actorName, billChanges }) => ({
     label: t(
       fulfilment === 'pickup' && (type === 'deliver' || type === 'failDelivery')
         ? `pickup.action.${type}`
@@ -26,7 +35,7 @@ export function EventLog({ order: { id: orderId, version, fulfilment } }: { orde
     ),
     state: 'done' as const,
     time: formatTime(at),
-    detail: actorName ?? undefined,
+    detail: [...billChanges.map(describeChange), ...(actorName ? [actorName] : [])].join('\n'),
   }));
   return (
     <Section title={t('orderDetail.log')}>

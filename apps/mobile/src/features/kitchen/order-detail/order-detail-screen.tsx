@@ -34,6 +34,7 @@ import { hueOf } from '../../common/order-display/stage-badge';
 import { GivenRating } from '../../common/restaurant/rating-views';
 import { ClaimFacts } from '../board/claim-facts';
 import { OrderClock } from '../board/order-clock';
+import { RoadReports } from '../board/road-reports';
 import { CustomerContact } from './customer-contact';
 import { EventLog } from './event-log';
 import { OwnerMoney, OwnerQuestions } from './owner-money';
@@ -74,6 +75,7 @@ function OrderDetail({ order, onBack }: { order: ShownOrder; onBack: () => void 
           <OrderBadges order={order} />
           <OrderClock order={order} />
         </Row>
+        <RoadReports order={order} />
         {order.rejectReason ? (
           <Banner
             tone="neutral"

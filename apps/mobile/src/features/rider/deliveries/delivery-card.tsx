@@ -1,4 +1,4 @@
-import { awaitsIdCheck } from '@food-delivery/domain';
+import { awaitsIdCheck, hasRoadReports } from '@food-delivery/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
@@ -45,6 +45,7 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: Props) {
         </Row>
         <OrderBadges order={order} />
       </Row>
+      {hasRoadReports(order) && <ReportedDelivered order={order} />}
       <Pickup order={order} />
       {isTaken && order.addressSnapshot ? <Door order={order} /> : <Area order={order} />}
       {isTaken && <IdClaim order={order} />}
@@ -72,6 +73,23 @@ export const DeliveryCard = memo(function DeliveryCard({ order }: Props) {
     </Card>
   );
 });
+
+/** The customer may have the food already, and may have paid for it. */
+function ReportedDelivered({ order }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Banner tone="danger" title={t('rider.reportedByOther')} message={t('rider.askFirst')} />
+      <CallKitchen order={order} />
+    </>
+  );
+}
+
+function CallKitchen({ order: { restaurantSnapshot } }: Props) {
+  const { t } = useTranslation();
+  const { name, phone } = restaurantSnapshot;
+  return phone ? <CallButton name={name} phone={phone} label={t('rider.callKitchen')} /> : null;
+}
 
 /** On every offer. After that, only someone with several restaurants needs to be told which. */
 function Pickup({ order: { riderId, status, restaurantSnapshot } }: Props) {
@@ -135,12 +153,8 @@ function Dishes({ order }: Props) {
 
 /** The customer, or else the kitchen, which has their address. */
 function Contacts({ order }: Props) {
-  const { t } = useTranslation();
-  const { addressSnapshot: address, customerName, customerPhone, restaurantSnapshot } = order;
-  if (!address) {
-    const { name, phone } = restaurantSnapshot;
-    return phone ? <CallButton name={name} phone={phone} label={t('rider.callKitchen')} /> : null;
-  }
+  const { addressSnapshot: address, customerName, customerPhone } = order;
+  if (!address) return hasRoadReports(order) ? null : <CallKitchen order={order} />;
   return (
     <EvenRow>
       <CallButton name={customerName} phone={customerPhone} />

@@ -4,7 +4,7 @@ import { findOrder } from '../../../data/order-cache';
 import type { Delivery } from './use-deliveries';
 
 export interface DeliveryNews {
-  kind: 'assigned' | 'cancelled' | 'withdrawn';
+  kind: 'assigned' | 'cancelled' | 'withdrawn' | 'reported';
   orderId: string;
   number: string;
   restaurantName: string;
@@ -38,5 +38,12 @@ export function newsBetween(before: Delivery[], after: Delivery[], userId: strin
     return isCancelled ? newsOf('cancelled', stored) : [];
   });
   const given = own.filter(({ id }) => !wasOwn(id));
-  return [...departures, ...given.map((order) => newsOf('assigned', order))];
+  const reported = own.filter(({ id, roadReports }) =>
+    before.some(({ stored }) => stored.id === id && stored.roadReports.length < roadReports.length),
+  );
+  return [
+    ...departures,
+    ...given.map((order) => newsOf('assigned', order)),
+    ...reported.map((order) => newsOf('reported', order)),
+  ];
 }

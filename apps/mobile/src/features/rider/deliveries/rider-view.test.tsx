@@ -185,7 +185,7 @@ test('cash taken for a cancelled order is said to be on record, though the rider
   await shop.advance(order, 'cancel');
   device.goOnline();
 
-  expect(await see(/The cash that was taken is on record/)).toBeVisible();
+  expect(await see(/The ₱299.00 that you took is on your record/)).toBeVisible();
   await expect(rider.api.getOrder(on(order))).rejects.toThrow('not-found');
 });
 

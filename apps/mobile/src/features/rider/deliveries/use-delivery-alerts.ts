@@ -14,9 +14,10 @@ import { type Delivery, useQueuedDeliveries } from './use-deliveries';
 const LOOKS = {
   cancelled: { tone: 'danger', icon: CircleX, words: 'board.cancelledNews' },
   withdrawn: { tone: 'danger', icon: CircleX, words: 'rider.withdrawnNews' },
+  reported: { tone: 'danger', icon: Bike, words: 'rider.reportedNews' },
   assigned: { tone: 'info', icon: Bike, words: 'rider.assignedNews' },
 } as const;
-const KINDS = ['cancelled', 'withdrawn', 'assigned'] as const;
+const KINDS = ['cancelled', 'withdrawn', 'reported', 'assigned'] as const;
 
 const useUnread = create<{ news: DeliveryNews[] }>(() => ({ news: [] }));
 
@@ -27,11 +28,13 @@ function add(fresh: DeliveryNews[]) {
   playOnce(fresh.every(({ kind }) => kind === 'assigned') ? 'notice' : 'cancelled');
 }
 
-/** Word that an order was taken away is wrong once its rider has taken it again. */
+/** Word that an order was taken away is wrong once its rider has taken it again, and a report's once it is answered. */
 function dropOutdated(deliveries: Delivery[], userId: string) {
-  const isOutdated = ({ kind, orderId }: DeliveryNews) =>
-    kind === 'withdrawn' &&
-    deliveries.some(({ shown }) => shown.id === orderId && isCarriedBy(userId, shown));
+  function isOutdated({ kind, orderId }: DeliveryNews) {
+    const own = deliveries.find(({ shown }) => shown.id === orderId && isCarriedBy(userId, shown));
+    if (kind === 'reported') return !own?.shown.roadReports.length;
+    return kind === 'withdrawn' && own !== undefined;
+  }
   const { news } = useUnread.getState();
   if (news.some(isOutdated)) useUnread.setState({ news: news.filter((item) => !isOutdated(item)) });
 }
@@ -41,7 +44,7 @@ function heed(kind: DeliveryNews['kind']) {
   if (kind === 'assigned') navigateWhenReady('Kitchen', { screen: 'Deliveries' });
 }
 
-/** Orders given to this person, taken from them or cancelled. Each sounds once and stays until heeded. */
+/** Orders given to this person, taken from them, cancelled or reported delivered. Each sounds once and stays until heeded. */
 export function useDeliveryAlerts(): Alert[] {
   const { t } = useTranslation();
   const { id: userId, memberships } = useUser();

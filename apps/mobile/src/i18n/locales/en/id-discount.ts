@@ -11,7 +11,7 @@ export const idDiscount = {
   sharersOf: 'people who share {{name}}',
   markPortions: 'Mark at least one portion.',
   consent:
-    'The ID’s holder agrees that this restaurant sees and keeps these details for its records.',
+    'The ID’s holder agrees that this restaurant sees these details, and has them with this order until I delete my account.',
   remove: 'Remove discount and ID',
   terms:
     'Show the ID when you get the food. Without it you pay the full price; on a prepaid order, the difference is due in cash.',

@@ -10,6 +10,13 @@ export const orderDetail = {
   receiptNumber: 'Receipt number',
   saveNumber: 'Save number',
   log: 'History',
+  billChange: '{{part}}: from {{from}} to {{to}}',
+  billPart: {
+    'delivery-fee': 'Delivery fee',
+    promotion: 'Discount',
+    'id-discount': 'Senior or PWD discount',
+    total: 'Total',
+  },
   actions: 'More',
   rejected: 'Rejected: {{reason}}',
   cancelled: {

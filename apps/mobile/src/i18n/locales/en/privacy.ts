@@ -21,7 +21,7 @@ export const privacy = {
   },
   ids: {
     title: 'Senior citizen and PWD IDs',
-    text: 'The name and number that you give for the discount are kept with that order, for that restaurant’s records. No photo of the ID is taken.',
+    text: 'The name and number that you give for the discount are kept with that order, for that restaurant’s records, until you delete your account. No photo of the ID is taken.',
   },
   outside: {
     title: 'Other services',
@@ -29,7 +29,7 @@ export const privacy = {
   },
   howLong: {
     title: 'How long',
-    text: 'Until you delete your account. Restaurants then keep the amounts, dishes and transfer references of past orders, with nothing that names you. The operator’s backups hold older copies until they are replaced.',
+    text: 'Until you delete your account. Restaurants then keep the amounts, dishes and transfer references of past orders, with nothing that names you. An account that you gave for a refund is kept until that refund is sent. The operator’s backups hold older copies until they are replaced.',
   },
   rights: {
     title: 'Your choices',

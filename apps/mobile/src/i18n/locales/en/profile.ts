@@ -18,7 +18,7 @@ export const profile = {
   unsent_other: '{{count}} changes have not reached the server yet. They will be lost.',
   delete: 'Delete account',
   deleteMessage:
-    'Your name, phone, addresses and notes are removed for good. Restaurants keep the amounts of past orders, with nothing that names you.',
+    'Your name, phone, addresses, notes and ID details are removed for good. Restaurants keep the amounts of past orders, with nothing that names you. An account that you gave for a refund is kept until that refund is sent.',
   deleteOwner: 'Your restaurant closes, and its staff lose their access.',
   deleteConfirm: 'Delete my account',
   deleted: 'Your account was deleted',

@@ -35,7 +35,22 @@ export const tracking = {
   arrivalIn: 'in about {{count}} min',
   arrivalLate: 'any moment now',
   arrivalUnknown: 'Taking longer than expected',
-  cashReady: 'Have {{amount}} ready in cash.',
+  money: {
+    cashReady: 'Have {{amount}} ready in cash.',
+    restInCash:
+      'Less arrived than the total. Pay the other {{amount}} in cash when you get the food.',
+    leftUnpaid: '{{amount}} of this order is still unpaid.',
+    reported:
+      'A rider says that this order was delivered, and the restaurant is confirming it. Don’t pay for it twice.',
+    undecided: 'The owner will decide whether to refund what you paid.',
+    loose:
+      'The owner will look for your transfer. If it arrived, it counts towards this order, and any extra comes back to you.',
+    looseRefund: 'The owner will look for your transfer, and refund it if it arrived.',
+    refundDue: 'The restaurant owes you {{amount}}, and has yet to send it back.',
+    refunding: '{{amount}} is being refunded to you.',
+    refunded: '{{amount}} was refunded to you.',
+    testRefunded: 'Your test payment of {{amount}} was refunded.',
+  },
   map: 'Map of your delivery',
   deliveringTo: 'Delivering to {{address}}',
   riderMarker: 'Rider',
@@ -45,7 +60,15 @@ export const tracking = {
   progress: 'Progress',
   cancel: 'Cancel order',
   cancelTitle: 'Cancel this order?',
-  cancelMessage: 'You can cancel until the restaurant accepts it.',
+  cancelMessage: {
+    none: 'You can cancel until the restaurant accepts it.',
+    unreported:
+      'If you have already sent the money, report its reference number on this order afterwards to get it back.',
+    reported:
+      'The owner will look for your transfer, and refund it if it arrived. Or use it for your next order there.',
+    received: 'The restaurant will refund your {{amount}}. Or use it for your next order there.',
+    paid: 'The {{amount}} that you paid will be refunded.',
+  },
   cancelConfirm: 'Yes, cancel it',
   keep: 'Keep order',
   tooLateToCancel: 'It’s too late to cancel here. Please call the restaurant.',

@@ -21,30 +21,51 @@ export const transfer = {
   demo: 'This is a sample account. Send nothing, and make up a reference number.',
   noAccounts: 'This restaurant can’t take transfers right now. Go back and pay cash instead.',
   notFound:
-    'The restaurant couldn’t find your transfer. Check its reference number and enter it again, or pay cash. Don’t send the money twice.',
+    'The restaurant couldn’t find your transfer. Check its reference number. Don’t send the money twice.',
   sendNothing: 'Don’t send any money now',
   notAwaited:
-    'This order is no longer waiting for payment. If you already sent it, enter the reference number to get it back.',
+    'This order is no longer waiting for payment. If you already sent it, enter the reference number, and the owner will look for it.',
   accountReplaced: 'The restaurant has changed its account',
   accountWas:
     'Send nothing to {{provider}} {{accountNumber}}. If you already have, enter that reference number.',
   alreadySent: 'Already sent the money?',
   sentAnother: 'Report another transfer',
   cashTitle: 'Pay cash instead?',
-  willBeRefunded: 'The restaurant will refund what you paid.',
-  history: 'Your transfer',
-  status: {
-    waiting: 'Being checked',
-    received: 'Received',
-    'not-received': 'Not found',
-    unanswered: 'Refund due',
-    overtaken: 'Refund due',
-    late: 'Refund due',
-    'refund-due': 'Refund due',
-    refunded: 'Refunded',
-    'no-money': 'No money arrived',
+  cashMessage:
+    'You will pay {{amount}} in cash. The owner will still look for your transfer. If it arrived, it counts towards this order, and anything that you paid twice comes back to you.',
+  check: 'Check the reference number',
+  correct: 'Correct the reference',
+  correctThis: 'Correct ref. {{reference}}',
+  correctShort: 'Correct it',
+  sendNew: 'Send a new transfer',
+  reportedBefore:
+    'You have reported ref. {{reference}}. This page is for a second transfer, so correct that number if it was mistyped.',
+  checkTitle: 'Check the reference',
+  notAgain: 'Don’t send the money again',
+  sendReference: 'Send this number',
+  next: {
+    staff:
+      'Compare this with your confirmation. Staff will look for the number that you send, even if it is the same.',
+    owner:
+      'Compare this with your confirmation. The owner will look for the number that you send, even if it is the same.',
+    nobody:
+      'The restaurant has found this transfer. Correcting its number changes only the record.',
   },
-  refundReferenceIs: 'Refund ref. {{reference}}',
+  sent: {
+    staff: 'Staff will look for this number',
+    owner: 'The owner will look for this number',
+    nobody: 'Reference saved',
+  },
+  earlier: {
+    title: 'You already sent {{amount}}',
+    message:
+      'Your transfer for order {{number}}, ref. {{reference}}, has not been refunded. Use it for this order, and send nothing.',
+    short: 'You would pay the other {{amount}} in cash.',
+    over: 'The extra {{amount}} would come back to you.',
+    use: 'Use that transfer',
+    otherwise: 'Or send a new one below, and have that one refunded.',
+  },
+  history: 'Your money',
   askRefundAccount: 'Say where to send a refund',
   refundAccountTitle: 'Where should a refund go?',
   refundGoesTo: 'Refund to {{provider}} {{accountNumber}}, {{accountName}}',

@@ -33,6 +33,7 @@ export const errors: Translation<typeof english> = {
     'below-total': 'Mas mababa ito sa total',
     'more-than-held': 'Sobra iyan sa hawak niya',
     'more-than-due': 'Sobra iyan sa dapat bayaran',
+    'less-than-refunded': 'Mas malaki na riyan ang na-refund',
     'invalid-account-number': 'Ilagay ang mobile number ng wallet o ang numero ng bank account',
     'invalid-reference': 'Ilagay ang reference number na nasa kumpirmasyon ng padala mo',
     'consent-required': 'Lagyan ito ng tsek para makuha ang discount',
@@ -72,11 +73,12 @@ export const errors: Translation<typeof english> = {
     'orders-active': 'Mabubura mo ang account mo kapag tapos na ang mga kasalukuyan mong order.',
     'cash-changed': 'Nagbago ang halaga mula nang buksan mo ito. Bilangin ulit.',
     'shortfall-changed': 'Nagbago ang remittance na ito mula nang buksan mo. Tingnan ito ulit.',
-    'transfer-confirmed': 'Nakumpirma na ng staff ang padalang ito. Itama na lang ang halaga nito.',
+    'transfer-confirmed':
+      'Nakumpirma na ang padalang ito. Ang may-ari ang makakapagtama ng halaga nito.',
     'cash-held': 'Mabubura mo ang account mo kapag na-remit mo na ang hawak mong cash.',
     'refunds-owed': 'Mabubura mo ang account mo kapag nabayaran na ang mga refund ng kainan mo.',
     'refund-on-its-way':
-      'May refund ka pang matatanggap. Hindi mo ito masusubaybayan kapag wala na ang account mo.',
+      'May order kang hindi pa naaayos ang pera. Itatago ang ibinigay mong account para sa refund hanggang maipadala ito, saka buburahin. Kapag wala na ang account mo, hindi mo na ito masusubaybayan o mapapalitan.',
     'category-not-empty': 'Piliin kung saan ililipat ang mga item ng kategoryang ito.',
     'too-large': 'Masyadong malaki iyan para ipadala.',
     'unsupported-media-type': 'Hindi tinatanggap ang ganyang file.',

@@ -14,7 +14,7 @@ export const idDiscount: Translation<typeof english> = {
   sharersOf: 'maghahati sa {{name}}',
   markPortions: 'Pumili ng kahit isang serving.',
   consent:
-    'Pumapayag ang may-ari ng ID na makita at itago ng kainang ito ang mga detalyeng ito para sa mga record nito.',
+    'Pumapayag ang may-ari ng ID na makita ng kainang ito ang mga detalyeng ito, at manatili ang mga ito sa order na ito hanggang burahin ko ang account ko.',
   remove: 'Alisin ang discount at ID',
   terms:
     'Ipakita ang ID pagkuha ng pagkain. Kung wala ito, buong presyo ang babayaran mo; kung bayad na ang order, cash ang ibabayad sa kulang.',

@@ -13,6 +13,13 @@ export const orderDetail: Translation<typeof english> = {
   receiptNumber: 'Numero ng resibo',
   saveNumber: 'I-save ang numero',
   log: 'History',
+  billChange: '{{part}}: mula {{from}}, naging {{to}}',
+  billPart: {
+    'delivery-fee': 'Delivery fee',
+    promotion: 'Discount',
+    'id-discount': 'Senior o PWD discount',
+    total: 'Total',
+  },
   actions: 'Iba pa',
   rejected: 'Tinanggihan: {{reason}}',
   cancelled: {

@@ -24,7 +24,7 @@ export const privacy: Translation<typeof english> = {
   },
   ids: {
     title: 'Mga senior citizen at PWD ID',
-    text: 'Itinatago kasama ng order ang pangalan at numerong ibinigay mo para sa discount, para sa mga record ng kainang iyon. Hindi kinukunan ng litrato ang ID.',
+    text: 'Itinatago kasama ng order ang pangalan at numerong ibinigay mo para sa discount, para sa mga record ng kainang iyon, hanggang burahin mo ang account mo. Hindi kinukunan ng litrato ang ID.',
   },
   outside: {
     title: 'Iba pang serbisyo',
@@ -32,7 +32,7 @@ export const privacy: Translation<typeof english> = {
   },
   howLong: {
     title: 'Gaano katagal',
-    text: 'Hanggang burahin mo ang account mo. Pagkatapos, mananatili sa mga kainan ang mga halaga, item at reference number ng padala ng mga nakaraang order, nang walang anumang tumutukoy sa iyo. May mga lumang kopya sa mga backup ng nagpapatakbo ng server hanggang mapalitan ang mga ito.',
+    text: 'Hanggang burahin mo ang account mo. Pagkatapos, mananatili sa mga kainan ang mga halaga, item at reference number ng padala ng mga nakaraang order, nang walang anumang tumutukoy sa iyo. Itatago ang ibinigay mong account para sa refund hanggang maipadala ang refund na iyon. May mga lumang kopya sa mga backup ng nagpapatakbo ng server hanggang mapalitan ang mga ito.',
   },
   rights: {
     title: 'Mga puwede mong gawin',

@@ -21,7 +21,7 @@ export const profile: Translation<typeof english> = {
   unsent_other: '{{count}} pagbabago ang hindi pa nakakarating sa server at mawawala.',
   delete: 'Burahin ang account',
   deleteMessage:
-    'Tuluyang mabubura ang pangalan, phone number, mga address at mga bilin mo. Mananatili sa mga kainan ang halaga ng mga nakaraang order, nang walang anumang tumutukoy sa iyo.',
+    'Tuluyang mabubura ang pangalan, phone number, mga address, mga bilin at detalye ng ID mo. Mananatili sa mga kainan ang halaga ng mga nakaraang order, nang walang anumang tumutukoy sa iyo. Itatago ang ibinigay mong account para sa refund hanggang maipadala ang refund na iyon.',
   deleteOwner: 'Magsasara ang kainan mo, at mawawalan ng access ang staff nito.',
   deleteConfirm: 'Burahin ang account ko',
   deleted: 'Nabura na ang account mo',

@@ -39,7 +39,22 @@ export const tracking: Translation<typeof english> = {
   arrivalIn: 'mga {{count}} min na lang',
   arrivalLate: 'malapit na',
   arrivalUnknown: 'Mas matagal kaysa sa inaasahan',
-  cashReady: 'Maghanda ng {{amount}} na cash.',
+  money: {
+    cashReady: 'Maghanda ng {{amount}} na cash.',
+    restInCash:
+      'Kulang sa total ang dumating. Bayaran nang cash ang natitirang {{amount}} pagkakuha ng pagkain.',
+    leftUnpaid: 'Hindi pa bayad ang {{amount}} ng order na ito.',
+    reported:
+      'Naihatid na raw ng rider ang order na ito, at kinukumpirma ito ng kainan. Huwag itong bayaran nang dalawang beses.',
+    undecided: 'Ang may-ari ang magpapasya kung ire-refund ang ibinayad mo.',
+    loose:
+      'Hahanapin ng may-ari ang padala mo. Kung dumating ito, ibabawas ito sa order na ito, at ibabalik sa iyo ang anumang sobra.',
+    looseRefund: 'Hahanapin ng may-ari ang padala mo, at ire-refund ito kung dumating.',
+    refundDue: 'May {{amount}} na dapat ibalik sa iyo ang kainan, at hindi pa ito naipapadala.',
+    refunding: 'Nire-refund na sa iyo ang {{amount}}.',
+    refunded: 'Na-refund na sa iyo ang {{amount}}.',
+    testRefunded: 'Na-refund na ang test na bayad mong {{amount}}.',
+  },
   map: 'Mapa ng delivery mo',
   deliveringTo: 'Ihahatid sa {{address}}',
   riderMarker: 'Rider',
@@ -49,7 +64,15 @@ export const tracking: Translation<typeof english> = {
   progress: 'Takbo ng order',
   cancel: 'Kanselahin ang order',
   cancelTitle: 'Kanselahin ang order na ito?',
-  cancelMessage: 'Puwede kang magkansela hangga’t hindi pa ito tinatanggap ng kainan.',
+  cancelMessage: {
+    none: 'Puwede kang magkansela hangga’t hindi pa ito tinatanggap ng kainan.',
+    unreported:
+      'Kung naipadala mo na ang pera, i-report ang reference number nito sa order na ito pagkatapos para maibalik sa iyo.',
+    reported:
+      'Hahanapin ng may-ari ang padala mo, at ire-refund ito kung dumating. O gamitin ito sa susunod mong order doon.',
+    received: 'Ire-refund ng kainan ang {{amount}} mo. O gamitin ito sa susunod mong order doon.',
+    paid: 'Ire-refund ang {{amount}} na ibinayad mo.',
+  },
   cancelConfirm: 'Oo, kanselahin',
   keep: 'Ituloy ang order',
   tooLateToCancel: 'Huli na para magkansela rito. Pakitawagan ang kainan.',

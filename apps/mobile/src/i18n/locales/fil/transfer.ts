@@ -25,30 +25,51 @@ export const transfer: Translation<typeof english> = {
   noAccounts:
     'Hindi makatanggap ng padala ang kainang ito ngayon. Bumalik at magbayad na lang ng cash.',
   notFound:
-    'Hindi nakita ng kainan ang padala mo. I-check ang reference number at ilagay ulit, o magbayad ng cash. Huwag ipadala nang dalawang beses ang pera.',
+    'Hindi nakita ng kainan ang padala mo. I-check ang reference number nito. Huwag ipadala nang dalawang beses ang pera.',
   sendNothing: 'Huwag nang magpadala ng pera',
   notAwaited:
-    'Hindi na naghihintay ng bayad ang order na ito. Kung nakapagpadala ka na, ilagay ang reference number para maibalik ito sa iyo.',
+    'Hindi na naghihintay ng bayad ang order na ito. Kung nakapagpadala ka na, ilagay ang reference number, at hahanapin ito ng may-ari.',
   accountReplaced: 'Pinalitan ng restaurant ang account nito',
   accountWas:
     'Huwag nang magpadala sa {{provider}} {{accountNumber}}. Kung nakapagpadala ka na, ilagay ang reference number niyon.',
   alreadySent: 'Nakapagpadala ka na?',
   sentAnother: 'I-report ang isa pang padala',
   cashTitle: 'Cash na lang ang ibabayad?',
-  willBeRefunded: 'Ire-refund ng kainan ang ibinayad mo.',
-  history: 'Ang padala mo',
-  status: {
-    waiting: 'Tinitingnan',
-    received: 'Natanggap',
-    'not-received': 'Hindi nakita',
-    unanswered: 'Ire-refund',
-    overtaken: 'Ire-refund',
-    late: 'Ire-refund',
-    'refund-due': 'Ire-refund',
-    refunded: 'Na-refund na',
-    'no-money': 'Walang dumating',
+  cashMessage:
+    'Magbabayad ka ng {{amount}} na cash. Hahanapin pa rin ng may-ari ang padala mo. Kung dumating ito, ibabawas ito sa order na ito, at ibabalik sa iyo ang anumang nadoble.',
+  check: 'I-check ang reference number',
+  correct: 'Itama ang reference',
+  correctThis: 'Itama ang ref. {{reference}}',
+  correctShort: 'Itama',
+  sendNew: 'Magpadala ng bago',
+  reportedBefore:
+    'Na-report mo na ang ref. {{reference}}. Para sa pangalawang padala ang page na ito, kaya itama ang numerong iyon kung mali lang ang pagkaka-type.',
+  checkTitle: 'I-check ang reference',
+  notAgain: 'Huwag nang ipadala ulit ang pera',
+  sendReference: 'Ipadala ang numerong ito',
+  next: {
+    staff:
+      'Ihambing ito sa kumpirmasyon mo. Hahanapin ng staff ang numerong ipapadala mo, kahit pareho pa rin.',
+    owner:
+      'Ihambing ito sa kumpirmasyon mo. Hahanapin ng may-ari ang numerong ipapadala mo, kahit pareho pa rin.',
+    nobody:
+      'Nakita na ng kainan ang padalang ito. Record lang ang mababago kapag itinama mo ang numero.',
   },
-  refundReferenceIs: 'Refund ref. {{reference}}',
+  sent: {
+    staff: 'Hahanapin ng staff ang numerong ito',
+    owner: 'Hahanapin ng may-ari ang numerong ito',
+    nobody: 'Na-save ang reference',
+  },
+  earlier: {
+    title: 'Nakapagpadala ka na ng {{amount}}',
+    message:
+      'Hindi pa nare-refund ang padala mo para sa order {{number}}, ref. {{reference}}. Gamitin ito sa order na ito, at huwag nang magpadala.',
+    short: 'Cash ang ibabayad mo sa natitirang {{amount}}.',
+    over: 'Ibabalik sa iyo ang sobrang {{amount}}.',
+    use: 'Gamitin ang padalang iyon',
+    otherwise: 'O magpadala ng bago sa ibaba, at ipa-refund ang nauna.',
+  },
+  history: 'Ang pera mo',
   askRefundAccount: 'Ilagay kung saan ire-refund',
   refundAccountTitle: 'Saan ipapadala ang refund?',
   refundGoesTo: 'Refund sa {{provider}} {{accountNumber}}, {{accountName}}',

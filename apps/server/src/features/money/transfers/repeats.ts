@@ -43,7 +43,8 @@ export async function examineClaim(db: Db, order: StoredOrder, claimId: string) 
   const waiting: WaitingClaim = {
     id,
     reference,
-    account,
+    // A carried transfer is where it was first sent, whichever account this order names.
+    account: carried?.claim.account ?? account,
     amount: carried?.amount ?? amount,
     isRepeated,
     carriedFrom: carried?.order.number ?? null,
