@@ -16,7 +16,8 @@ export function keptOf(order: OrderState): Centavos {
   const isCashKept = moneyOutcome === 'kept' || (hasStrayCash && moneyOutcome === null);
   const cash = confirmedCash(order);
   const wanted = (earnsNothing(order) ? order.withheld : paidOnline) + (isCashKept ? cash : 0);
-  return Math.max(0, Math.min(wanted, paidOnline + paidExtra + cash - refunded));
+  // What was paid beyond the bill stays the customer's, whatever becomes of the order.
+  return Math.max(0, Math.min(wanted, order.total, paidOnline + paidExtra + cash - refunded));
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Closing, Movement } from '@food-delivery/contract';
-import { cashDue, refundDue, sumOf } from '@food-delivery/domain';
+import { cashDue, isKnownToRestaurant, refundDue, sumOf } from '@food-delivery/domain';
 import type { Db } from '../../infra/db/database';
 import { groupBy } from '../../infra/group-by';
 import { toPage } from '../../infra/http/paging';
@@ -67,7 +67,7 @@ export async function buildClosing(
     shortfalls: toPage(shortfalls, {}).items,
     refundsDue: tallyOf(toSettle.map(refundDue)),
     unpaid: tallyOf(toSettle.filter(({ closedAt }) => closedAt !== null).map(cashDue)),
-    toSettleCount: toSettle.length,
+    toSettleCount: toSettle.filter(isKnownToRestaurant).length,
     ...open,
     missingReceiptCount,
     repeatedReceipts,

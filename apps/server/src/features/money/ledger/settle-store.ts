@@ -18,13 +18,14 @@ function toSettle(db: Db, restaurantId: string) {
     .where('id', '=', sql<string>`any(array${ids})`);
 }
 
-/** Oldest first. */
+/** Oldest first. A provider can owe a refund on an order that the restaurant never saw. */
 export function listOrdersToSettle(
   db: Db,
   restaurantId: string,
   page: PageQuery,
 ): Promise<StoredOrder[]> {
   return toSettle(db, restaurantId)
+    .where(orderRules.isKnownToRestaurant)
     .where(pastCursor(page, 'orders', 'placedAt', 'asc'))
     .orderBy('placedAt')
     .orderBy('id')

@@ -22,7 +22,7 @@ async function endWait(db: Db, id: string, { command, moves: [arrival] }: OrderC
   await moveClaims(db, { id }, event);
   if (event === 'refuse') await movePayment(db, id, PAYMENT_MOVES.EXPIRED);
   if (event !== 'confirm' || !arrival) return;
-  await correctClaim(db, id, { amount: arrival.amount });
+  await correctClaim(db, id, { amount: arrival.amount, account: arrival.account });
   await movePayment(db, id, PAYMENT_MOVES.PAID);
 }
 
