@@ -68,6 +68,17 @@ const silenceAfterReload = (page: Page) =>
       return isTouched ? playFreely.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
     };`);
 
+/** Lasts exactly as long as this page. If it ended sooner, the old build would carry on by itself. */
+const poseAsTooOld = (page: Page) =>
+  page.evaluate(() => {
+    const send = fetch;
+    window.fetch = (url, options) => {
+      const headers = new Headers(options?.headers);
+      if (headers.has('x-api-level')) headers.set('x-api-level', '0');
+      return send(url, { ...options, headers });
+    };
+  });
+
 const comeToFront = (page: Page) =>
   page.evaluate(`document.dispatchEvent(new Event('visibilitychange'))`);
 
@@ -267,14 +278,11 @@ test('a tab that is too old says so, and Update brings back the app with its car
   await expect(button(page, /^Place order/)).toBeEnabled();
   expectError({ status: 400, path: /./ });
   await install('two');
-  await page.route(/\/(orders|healthz)$/, (route) =>
-    route.continue({ headers: { ...route.request().headers(), 'x-api-level': '0' } }),
-  );
+  await poseAsTooOld(page);
 
   await press(page, /^Place order/);
   await expect(heading(page, 'Update the app to continue')).toBeVisible();
   expect(await findViolations(page)).toEqual([]);
-  await page.unrouteAll();
   await press(page, 'Update');
 
   await expect(heading(page, 'Placed')).toBeVisible();
