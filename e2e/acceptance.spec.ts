@@ -16,6 +16,7 @@ import {
   signIn,
   text,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -45,7 +46,7 @@ test('2. setup cannot be finished without the acknowledgment', async ({ town, op
   await expect(text(page, 'Tick this acknowledgment to finish')).toBeVisible();
   await expect(text(page, /acknowledgment .* is required/)).toBeInViewport();
   expect((await owner.api.getMe()).memberships).toEqual([]);
-  await page.getByRole('checkbox', { name: /not an accredited POS/ }).click();
+  await pressOn(page.getByRole('checkbox', { name: /not an accredited POS/ }));
   await press(page, 'Finish');
   await expect(text(page, 'New orders ring here')).toBeVisible();
 });
@@ -151,7 +152,7 @@ test('8. a dish that sells out in the cart blocks checkout, and is flagged', asy
   await press(page, /^View cart/);
   await expect(button(page, /^Place order/)).toBeEnabled();
 
-  await staff.getByRole('switch', { name: 'Adobo available' }).click();
+  await pressOn(staff.getByRole('switch', { name: 'Adobo available' }));
 
   await expect(page.getByRole('group', { name: 'Adobo' })).toContainText('No longer available');
   await expect(button(page, /^Place order/)).toBeDisabled();
@@ -193,7 +194,7 @@ test('10. reports count the three delivered orders and not the rejected one', as
   const { page } = await openAs(shop.owner, 'tablet');
 
   await openTab(page, 'Reports');
-  await page.getByRole('radio', { name: 'Last 7 days' }).click();
+  await pressOn(page.getByRole('radio', { name: 'Last 7 days' }));
 
   await expect(field(page, 'Orders, 3')).toBeVisible();
   await expect(field(page, 'Gross sales, ₱1,647.00')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { RunningServer } from '../scripts/lib/start-server';
 import { PASSWORD } from '../packages/contract/test/town';
 import { button, field, fill, heading, openTab, press, signIn, text } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 /** The demo prints its mail. */
@@ -24,7 +25,7 @@ test('someone new signs in by code, chooses to run a restaurant, and lands on Se
   await press(page, 'Send code');
   await fill(page, { Code: await codeFor(server, 'by.code@example.test') });
   await press(page, 'Sign in');
-  await page.getByRole('radio', { name: 'I run a restaurant' }).click();
+  await pressOn(page.getByRole('radio', { name: 'I run a restaurant' }));
   await fill(page, { Name: 'Code Owner', Phone: '9171234567' });
   await press(page, 'Continue');
 
@@ -66,7 +67,7 @@ test('an invited rider signs up from the link, and is shut out when removed', as
   await press(owner, 'Staff');
   await press(owner, 'Invite someone');
   await fill(owner, { Email: 'invited@example.test' });
-  await owner.getByRole('dialog').getByRole('switch', { name: /Rider/ }).click();
+  await pressOn(owner.getByRole('dialog').getByRole('switch', { name: /Rider/ }));
   await press(owner, 'Send invite');
   const link = await field(owner, 'Invite link').inputValue();
   await press(owner, 'Close');

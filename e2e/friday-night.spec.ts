@@ -19,6 +19,7 @@ import {
   text,
   toggle,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve', settings: { PAYMENTS: 'test' } } });
@@ -207,7 +208,7 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
   await press(board, 'Past orders');
   const found = board.getByRole('button', { name: /^Open order/ });
   await board.getByRole('searchbox').fill('sample cust');
-  await board.getByRole('checkbox', { name: 'By date' }).click();
+  await pressOn(board.getByRole('checkbox', { name: 'By date' }));
   await expect(found).toHaveCount(2);
   await choose(board, 'Cancelled');
   await expect(found).toHaveCount(1);

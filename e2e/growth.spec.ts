@@ -18,6 +18,7 @@ import {
   text,
   toggle,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({
@@ -58,10 +59,10 @@ test("from an owner's sign-up, through an imported menu, to a guest's first orde
   });
   await press(owner, /^Monday/);
   await choose(owner, 'Open all day');
-  await owner.getByRole('checkbox', { name: 'Use these hours every day' }).click();
+  await pressOn(owner.getByRole('checkbox', { name: 'Use these hours every day' }));
   await press(owner, 'Done');
   await toggle(owner, /^Offer pickup/);
-  await owner.getByRole('checkbox', { name: /^I understand/ }).click();
+  await pressOn(owner.getByRole('checkbox', { name: /^I understand/ }));
   await press(owner, 'Finish');
 
   await expect(text(owner, '0 of 5 steps done')).toBeVisible();
@@ -212,10 +213,10 @@ test('Home finds dishes, sorts, keeps favourites and orders again', async ({
   await expect(cards).toHaveText([/Loved Kitchen.*Sinigang na Baboy₱250\.00/]);
   await press(page, 'Clear search');
 
-  await page.getByRole('checkbox', { name: 'Favourite: Near Kitchen' }).click();
+  await pressOn(page.getByRole('checkbox', { name: 'Favourite: Near Kitchen' }));
   await expect.poll(async () => (await customer.api.listFavourites()).items).toEqual([near.id]);
   await page.reload();
-  await page.getByRole('checkbox', { name: 'Favourites' }).click();
+  await pressOn(page.getByRole('checkbox', { name: 'Favourites' }));
   await expect(cards).toHaveText([/Near Kitchen/]);
 
   await runCommand(server.dataDir, 'restaurants', 'suspend', 'near kitchen');

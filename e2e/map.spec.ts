@@ -1,4 +1,5 @@
 import { button, fill, openTab, press, signIn, text } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect } from './support/test';
 import { test } from './support/tomtom-test';
 
@@ -12,9 +13,7 @@ test("with a key, the map is TomTom's tiles with their credit, and a pin can be 
   const { page } = await openAs(customer, 'phone');
   await press(page, 'Add an address');
   await fill(page, { 'Search for a street or place': 'marikina', Address: '9 Unlisted Alley' });
-  await button(page, /^Marikina/)
-    .first()
-    .click();
+  await pressOn(button(page, /^Marikina/).first());
 
   await expect.poll(() => tomtom.state.paths.join()).toMatch(/\/map\/1\/tile\/basic\/main\/17\//);
   await press(page, '© TomTom');

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
 import { button, fill, openTab, press, text } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -44,7 +45,7 @@ test('an owner imports a workbook, prices a dish, and exports a file that change
   await press(page, 'Edit Crab');
   await fill(page, { Price: '900' });
   await press(page, 'Save');
-  await crab.click();
+  await pressOn(crab);
   await expect(button(page, 'Edit Crab')).toHaveText(/₱900.00$/);
 
   await press(page, 'Import or export');
@@ -70,7 +71,7 @@ test('an owner is told of an unreadable file, and corrects the columns of the ne
   await expect(text(page, '₱30.00')).toBeVisible();
   await press(page, 'Columns');
   await press(page, 'Delivery, Don’t import');
-  await page.getByRole('radio', { name: 'Price', exact: true }).click();
+  await pressOn(page.getByRole('radio', { name: 'Price', exact: true }));
   await expect(button(page, 'Price, Don’t import')).toBeVisible();
   await press(page, 'Show preview');
   await press(page, 'Import 1 dish');

@@ -11,6 +11,7 @@ import {
   riderMarker,
   text,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 const RESTAURANT = { lat: 15.6215, lng: 120.948 };
@@ -55,8 +56,8 @@ test("an order goes from a new customer's phone to their door, and outlives a re
     await fill(customer, { 'Search restaurants and dishes': 'kanto' });
     await press(customer, /Kusina sa Kanto/);
     await press(customer, /^Chicken Adobo/);
-    await customer.getByRole('radio', { name: /Garlic rice/ }).click();
-    await customer.getByRole('checkbox', { name: /Fried egg/ }).click();
+    await pressOn(customer.getByRole('radio', { name: /Garlic rice/ }));
+    await pressOn(customer.getByRole('checkbox', { name: /Fried egg/ }));
     await press(customer, 'Increase Quantity');
     await press(customer, /^Add to cart\s*₱340\.00/);
     await press(customer, /^View cart/);
@@ -123,12 +124,13 @@ test('staff reject a sample order with a reason', async ({ openApp }) => {
   await expect(field(page, 'Reason')).toHaveAccessibleDescription('This is needed');
   await press(page, 'The kitchen is too busy');
   await press(page, 'Reject order');
-  await page
-    .getByRole('region', { name: 'Done today' })
-    .getByRole('group')
-    .filter({ hasText: 'Simulated Customer' })
-    .getByRole('button')
-    .click();
+  await pressOn(
+    page
+      .getByRole('region', { name: 'Done today' })
+      .getByRole('group')
+      .filter({ hasText: 'Simulated Customer' })
+      .getByRole('button'),
+  );
 
   await expect(text(page, 'Rejected: The kitchen is too busy')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { button, field, fill, openTab, press, text } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -26,7 +27,7 @@ test('an owner adds a dish with a photo and options, arranges the menu and delet
   ).setFiles({ name: 'buko.jpg', mimeType: 'image/jpeg', buffer: await photo.jpeg().toBuffer() });
   await expect(button(page, 'Replace: Photo')).toBeVisible();
   await press(page, 'Add option group');
-  await page.getByRole('switch', { name: 'Customers must choose' }).click();
+  await pressOn(page.getByRole('switch', { name: 'Customers must choose' }));
   await fill(page, { 'Group name': 'Size', 'Choice 1': 'Small', 'Extra price': '-10' });
   await press(page, 'Save');
 
@@ -114,7 +115,7 @@ test('an owner changes the hours as they would type them, and records a receipt'
 
   await page.goto('/app/kitchen/settings');
   await press(page, /^Friday/);
-  await page.getByRole('radio', { name: 'Open at set times' }).click();
+  await pressOn(page.getByRole('radio', { name: 'Open at set times' }));
   await fill(page, { Opens: '6pm', Closes: '2' });
   await expect(text(page, '2:00 AM the next day')).toBeVisible();
   await press(page, 'Done');

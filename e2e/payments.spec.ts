@@ -16,6 +16,7 @@ import {
   press,
   text,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -44,9 +45,6 @@ async function claim(page: Page, reference: string) {
 }
 
 async function download(page: Page, name: string) {
-  // Figures that are still arriving move the button, and a press at that moment is ignored.
-  await page.waitForLoadState('networkidle');
-  await button(page, name).click({ trial: true });
   const started = page.waitForEvent('download');
   await press(page, name);
   return readFile(await (await started).path());
@@ -162,10 +160,9 @@ test('after Not received the customer corrects the reference or pays cash, and a
   await expect(board.getByRole('group', { name: 'Order 1' })).toContainText(
     'paid under another reference',
   );
-  await board
-    .getByRole('group', { name: 'Order 2' })
-    .getByRole('button', { name: 'No money arrived' })
-    .click();
+  await pressOn(
+    board.getByRole('group', { name: 'Order 2' }).getByRole('button', { name: 'No money arrived' }),
+  );
   await press(board, 'Confirm');
   await expect(text(page, 'No money arrived')).toBeVisible();
 });
@@ -212,7 +209,7 @@ test('a rejected, an overtaken and a late transfer all wait for the owner, who r
   await expect(entry(1)).toContainText('then cancelled or switched to cash');
   await expect(entry(2)).toContainText('after the order stopped waiting');
   await expect(entry(3)).toContainText('Refund to Maya 0998 765 4321, Sample Customer');
-  await entry(3).getByRole('button', { name: 'Record refund' }).click();
+  await pressOn(entry(3).getByRole('button', { name: 'Record refund' }));
   await fill(board, { 'Refund’s reference number': '7777 0001' });
   await press(board, 'Mark as refunded');
 
@@ -242,7 +239,7 @@ test('a senior gets the discount over a smaller code, and the rider checks the I
     await press(page, 'Senior citizen or PWD discount');
     await fill(page, { 'Name on the ID': 'Lola Sample', 'ID number': '007-123' });
     await press(page, 'Increase their servings of Kare-kare');
-    await page.getByRole('checkbox', { name: /agrees/ }).click();
+    await pressOn(page.getByRole('checkbox', { name: /agrees/ }));
     await press(page, 'Use this ID');
     await expect(text(page, /the difference is due in cash\.$/)).toBeVisible();
   }
@@ -279,6 +276,7 @@ test('a senior gets the discount over a smaller code, and the rider checks the I
   );
   await expect(text(page, 'Have ₱80.00 ready in cash.')).toBeVisible();
   await press(rider, 'Delivered, order 2');
+  await expect(card(board, 'Done today', '2')).toBeVisible();
 
   await checkOutAsSenior();
   await press(page, /^Place order/);
@@ -303,9 +301,7 @@ test('in the demo, a simulated kitchen confirms a transfer by itself', async ({ 
     const { page } = await openApp('phone', { baseURL: demo.url });
     await press(page, 'Try as Customer');
     await openTab(page, 'Orders');
-    await button(page, /^Reorder from/)
-      .first()
-      .click();
+    await pressOn(button(page, /^Reorder from/).first());
     await choose(page, /^Pay online/);
     await press(page, /^Place order/);
     await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();

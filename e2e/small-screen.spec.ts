@@ -1,5 +1,6 @@
 import type { BrowserContextOptions } from '@playwright/test';
 import { button, openTab, press, text } from './support/actions';
+import { pressOn } from './support/press-on';
 import { type Device, expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve' } });
@@ -32,7 +33,7 @@ for (const [screen, device, options] of BOARDS) {
     await button(page, 'Reject, order 1').scrollIntoViewIfNeeded();
     await expect(pinned).toBeHidden();
     await button(page, 'Open order 1').scrollIntoViewIfNeeded();
-    await pinned.click();
+    await pressOn(pinned);
     await press(page, '20 min');
     await press(page, 'Accept #2');
     await press(page, '20 min');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, fill, press } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { type Person, test } from '../support/test';
 import { test as withTomTom } from '../support/tomtom-test';
 import { watchActivity } from '../tour/settle';
@@ -17,9 +18,7 @@ function photographer(person: Person, width: string) {
 
 async function pickPlace(page: Page) {
   await fill(page, { 'Search for a street or place': 'marikina' });
-  await button(page, /^Marikina/)
-    .first()
-    .click();
+  await pressOn(button(page, /^Marikina/).first());
 }
 
 for (const [width, device] of Object.entries(DEVICE_AT)) {

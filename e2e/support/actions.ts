@@ -1,12 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { PASSWORD } from '../../packages/contract/test/town';
+import { pressOn } from './press-on';
 
 type Name = string | RegExp;
 
 export const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
-export const press = (page: Page, name: Name) => button(page, name).click();
+export const press = (page: Page, name: Name) => pressOn(button(page, name));
 export const openTab = (page: Page, name: Name) =>
-  page.getByRole('tab', { name, exact: true }).click();
+  pressOn(page.getByRole('tab', { name, exact: true }));
 export const heading = (page: Page, name: Name) => page.getByRole('heading', { name, exact: true });
 
 /** Screens under the top one stay in the page, hidden. */
@@ -64,9 +65,9 @@ export const chimes = (page: Page) =>
   );
 
 export const choose = (page: Page, name: Name) =>
-  page.getByRole('radio', { name, exact: true }).click();
+  pressOn(page.getByRole('radio', { name, exact: true }));
 export const toggle = (page: Page, name: Name) =>
-  page.getByRole('switch', { name, exact: true }).click();
+  pressOn(page.getByRole('switch', { name, exact: true }));
 
 export const notificationsShown = (page: Page) =>
   page.evaluate<string[]>(

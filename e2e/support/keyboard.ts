@@ -1,4 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
+import { untilSteady } from './press-on';
 
 const MAX_TABS = 60;
 
@@ -16,6 +17,7 @@ async function tabTo(control: Locator) {
 export async function pressByKey(control: Locator, key: 'Enter' | 'Space' = 'Enter') {
   await tabTo(control);
   await expect(control).not.toHaveCSS('outline-style', 'none');
+  await control.evaluate(untilSteady);
   await control.page().keyboard.press(key);
 }
 

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { button } from './actions';
+import { pressOn } from './press-on';
 
 /** What a person taps when the app puts a question in their way. */
 const GO_ON = /^(Confirm|Continue|Next|OK|Yes)\b/;
@@ -23,7 +24,7 @@ export async function tapsToReach(goal: Locator, page: Page, leadThere: RegExp[]
   async function tapNext() {
     for (const name of [GO_ON, ...leadThere].filter((each) => !tapped.includes(each))) {
       if (!(await isUnderFinger(button(page, name)))) continue;
-      await button(page, name).tap();
+      await pressOn(button(page, name), 'tap');
       tapped.push(name);
       return;
     }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button } from '../support/actions';
+import { pressOn } from '../support/press-on';
 
 type Name = string | RegExp;
 
@@ -11,5 +12,5 @@ export const starting = (words: string) =>
 export const pressing =
   (...names: Name[]) =>
   async (page: Page) => {
-    for (const name of names) await button(page, name).last().click();
+    for (const name of names) await pressOn(button(page, name).last());
   };

@@ -3,6 +3,7 @@ import { i18n } from '../../apps/mobile/src/i18n';
 import { fil } from '../../apps/mobile/src/i18n/locales/fil';
 import type { Language } from '../../packages/contract/src';
 import { button, fill } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { type Device, expect, type Person, test as base } from '../support/test';
 import { breakServer, mendServer } from './failing-server';
 import { type Scene, setScene, TOUR_SERVER } from './scene';
@@ -75,7 +76,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           if (who !== 'guest') {
             const { email, password } = scene.people[who];
             await fill(page, { [t('auth.email')]: email, [t('auth.password')]: password });
-            await button(page, t('auth.signIn')).click();
+            await pressOn(button(page, t('auth.signIn')));
             await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 30_000 });
           }
           return { ...person, settle: watchActivity(page) };

@@ -11,6 +11,7 @@ import {
   signIn,
   text,
 } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { expect, test } from '../support/test';
 
 const placeOrder = (page: Page) => button(page, /^Place order/);
@@ -58,7 +59,7 @@ export function checkoutTests() {
       'The delivery fee was ₱49.00 and is now ₱59.00.',
       'SAVE10 no longer applies. This promotion has been used up.',
     );
-    await placeOrder(page).click();
+    await pressOn(placeOrder(page));
     await expect(heading(page, 'Placed')).toBeVisible();
     expect(await myOrders()).toMatchObject([{ total: 35_900, promoCode: '' }]);
   });
@@ -118,7 +119,7 @@ export function checkoutTests() {
     const main = await placeOrder(page).boundingBox();
     expect(undo && undo.y + undo.height).toBeLessThan(main?.y ?? 0);
     await press(page, 'Edit Lumpia');
-    await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).click();
+    await pressOn(page.getByRole('dialog').getByRole('button', { name: 'Undo' }));
     await press(page, 'Close');
 
     await expect(page.getByRole('group', { name: /^(Adobo|Lumpia)$/ })).toHaveText([
@@ -146,7 +147,7 @@ export function checkoutTests() {
       return route.continue({ postData: late });
     });
 
-    await placeOrder(page).click();
+    await pressOn(placeOrder(page));
     await expect(text(page, 'It can’t be changed while it is being sent.')).toBeVisible();
     await expect(button(page, 'Remove Adobo')).toBeHidden();
     await press(page, 'Back');
@@ -230,7 +231,7 @@ export function checkoutTests() {
     await press(page, /^View cart/);
     await press(page, 'I already have an account');
     await signIn(page, customer);
-    await placeOrder(page).click();
+    await pressOn(placeOrder(page));
     await expect(heading(page, 'Placed')).toBeVisible();
     await page.goBack();
 
@@ -250,10 +251,10 @@ export function checkoutTests() {
     await town.openShop({ name: 'Other Grill', cuisine: 'Barbecue' });
     const { page, expectError } = await openAs(customer, 'phone');
     const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });
-    await chip('Barbecue').click();
+    await pressOn(chip('Barbecue'));
     await expect(text(page, shop.name)).toBeHidden();
 
-    await chip('Pickup').click();
+    await pressOn(chip('Pickup'));
     await expect(chip('Barbecue')).toBeHidden();
     await expect(text(page, shop.name)).toBeVisible();
 

@@ -5,6 +5,7 @@ import { PASSWORD, type Town } from '../../packages/contract/test/town';
 import { runCommand } from '../../scripts/lib/run-command';
 import type { RunningServer } from '../../scripts/lib/start-server';
 import { at, button, choose, field, fill, openTab, press, text } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { expect, type Person, test } from '../support/test';
 
 const UNREACHABLE = /^Can’t (reach the server|sign in right now)/;
@@ -309,7 +310,7 @@ function pinTests() {
       Cuisine: 'Filipino',
       'Street address': '1 Market Road',
     });
-    await page.getByRole('checkbox').click();
+    await pressOn(page.getByRole('checkbox'));
 
     await press(page, 'Finish');
 
@@ -337,9 +338,7 @@ function pinTests() {
     );
     const pick = async (street: string) => {
       await fill(page, { 'Search for a street or place': street });
-      await button(page, new RegExp(`^${street}`))
-        .first()
-        .click();
+      await pressOn(button(page, new RegExp(`^${street}`)).first());
     };
     await press(page, 'Add an address');
     await page

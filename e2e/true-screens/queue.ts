@@ -1,4 +1,5 @@
 import { button, card, press, text } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { expect, test } from '../support/test';
 
 export function queueTests() {
@@ -57,7 +58,7 @@ export function queueTests() {
     const [shop, customer] = [await town.openShop(), await town.newCustomer()];
     await shop.advance(await shop.order(customer), 'accept');
     const { page } = await openAs(await shop.hire(), 'phone');
-    await page.getByRole('tab', { name: /^Preparing/ }).click();
+    await pressOn(page.getByRole('tab', { name: /^Preparing/ }));
     await press(page, 'Open order 1');
     await expect(text(page, 'Only the owner can block a customer.')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Order, StaffMember } from '../../../packages/contract/src';
 import { button } from '../../support/actions';
+import { pressOn } from '../../support/press-on';
 import { pressing, starting } from '../steps';
 import type { Leg, Stop } from '../stop';
 
@@ -26,7 +27,7 @@ export const kitchenStops = (({ orders }, t) => {
     (label: string, ...buttons: string[]) =>
     async (page: Page) => {
       const segment = page.getByRole('tab', { name: starting(label) });
-      if (await segment.isVisible()) await segment.click();
+      if (await segment.isVisible()) await pressOn(segment);
       await pressing(...buttons)(page);
     };
 
@@ -35,7 +36,7 @@ export const kitchenStops = (({ orders }, t) => {
     (...labels: string[]) =>
     async (page: Page) => {
       const opener = button(page, t('board.openTools'));
-      if (await opener.isVisible()) await opener.click();
+      if (await opener.isVisible()) await pressOn(opener);
       await pressing(...labels)(page);
     };
 

@@ -51,6 +51,17 @@ test('a control that has just appeared takes no tap, and one a moment later', ()
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
+test('a press is cancelled when it is ignored, and only then', () => {
+  const event = { preventDefault: jest.fn() };
+  for (const presses of [0, 1]) {
+    touch();
+    act(() => void handlers().onPress(event));
+    expect(onPress).toHaveBeenCalledTimes(presses);
+    expect(event.preventDefault).toHaveBeenCalledTimes(1);
+    wait(SETTLE_MS);
+  }
+});
+
 test.each(Object.entries(DISTURBANCES))('nor does one that has just %s', (_name, disturb) => {
   wait(SETTLE_MS);
   disturb();

@@ -98,8 +98,10 @@ export function useSteadyPress(meaning: string | undefined, onPress: () => void)
       guard.current?.touch(nativeEvent);
       return false;
     },
-    onPress: () => {
+    /** A press that is ignored is cancelled, which tells whatever drives the page to press again. */
+    onPress: (event?: Pick<GestureResponderEvent, 'preventDefault'>) => {
       if (guard.current?.admit() ?? true) onPress();
+      else event?.preventDefault();
     },
   };
 }
