@@ -1,7 +1,12 @@
 import { buildStale } from '../build/build-stale';
 import { npm } from '../lib/run';
 import { eslintAll, knip, layers, prettier, types } from './lint-steps';
-import { provideChromium, provideOwnPostgres, providePostgres } from './prerequisites';
+import {
+  provideChromium,
+  provideOwnPostgres,
+  providePostgres,
+  provideWebKit,
+} from './prerequisites';
 import { runJest, runPlaywright } from './run-tests';
 import { runAll, type Step, type Turn } from './step';
 import { tallyOne } from './tally';
@@ -25,6 +30,12 @@ export const browserTests = (files: string[]): Step => ({
   prepare: provideChromium,
   run: afterBuilding((turn) => runPlaywright(turn, files)),
 });
+
+const webKit: Step = {
+  name: 'webkit',
+  prepare: provideWebKit,
+  run: afterBuilding((turn) => runPlaywright(turn, ['--config=e2e/webkit'])),
+};
 
 export const jestProject = (name: string): Step => ({
   name,
@@ -60,6 +71,7 @@ export const STEPS: Step[] = [
   { ...jestProject('server-postgres'), prepare: providePostgres },
   jestProject('server-embedded'),
   onBuiltServer(jestProject('android')),
+  webKit,
   { name: 'export', hasWorkers: true, run: exportForPhones },
   onBuiltServer(jestProject('ios')),
   onBuiltServer({ name: 'soak', hasWorkers: true, prepare: provideOwnPostgres, run: soak }),
