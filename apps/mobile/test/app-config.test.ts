@@ -18,10 +18,10 @@ function introspect(serverUrl: string) {
   });
 }
 
-test('a release asks for no more than it needs, and explains itself in both languages', () => {
-  const { ios, android } = JSON.parse(introspect('https://food.example.test').stdout)._internal
-    .modResults;
+const { ios, android } = JSON.parse(introspect('https://food.example.test').stdout)._internal
+  .modResults;
 
+test('a release asks for no more than it needs, and explains itself in both languages', () => {
   const prompts = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(prompts.sort()).toEqual(Object.keys(filipino.ios));
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
@@ -41,6 +41,19 @@ test('a release asks for no more than it needs, and explains itself in both lang
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test("a release claims its server's restaurant and invite links, and no others", () => {
+  expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:food.example.test',
+  ]);
+
+  const [activity] = android.manifest.manifest.application[0].activity;
+  const verified = activity['intent-filter'].find(({ $ }) => $?.['android:autoVerify']);
+  const claimed = verified.data.map(
+    ({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`,
+  );
+  expect(claimed).toEqual(['https://food.example.test/r/', 'https://food.example.test/app/join/']);
 });
 
 test('a release is not built for a server that a phone would refuse', () => {

@@ -28,6 +28,10 @@ export const device = {
   sendToBackground: () => setInFront(false),
   bringToFront: () => setInFront(true),
   openLink: (url: string) => emit('url', { url }),
+  /** The link that starts the app. The system is as slow to tell it as a cheap phone that is busy. */
+  launchBy(url: string) {
+    phone.launchLink = () => new Promise((resolve) => setTimeout(() => resolve(url), 300));
+  },
 
   /** Moves `Date.now()` ahead. Timers are not affected. */
   passTime(milliseconds: number) {

@@ -13,6 +13,7 @@ export interface ShownNotification {
 interface PhoneState {
   isOnline: boolean;
   isInFront: boolean;
+  launchLink: () => Promise<string | null>;
   /** Someone who is asked says yes, so only 'denied' refuses. */
   permissions: Record<'location' | 'notifications' | 'photos', Permission>;
   isLocationOn: boolean;
@@ -47,6 +48,7 @@ interface PhoneState {
 export const newPhoneState = (): PhoneState => ({
   isOnline: true,
   isInFront: true,
+  launchLink: () => Promise.resolve(null),
   permissions: { location: 'undetermined', notifications: 'undetermined', photos: 'undetermined' },
   isLocationOn: true,
   isLocationPrecise: true,

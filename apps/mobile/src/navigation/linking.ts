@@ -1,10 +1,13 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { serverUrl } from '../platform/server-url';
 import type { RootParams } from '../shell/routes';
 
 /** Every screen's URL. On a phone, `fooddelivery://app/…` opens the same screens. */
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['fooddelivery://', serverUrl],
+  // The library's own gives up after 150 ms, and a slow phone would open without the link.
+  getInitialURL: () => Linking.getInitialURL().catch(() => null),
   // A restaurant's link is as short as it can be, and so lies outside /app.
   getStateFromPath(path, options) {
     const [, slug] = /^\/?r\/([\w-]+)/.exec(path) ?? [];

@@ -10,7 +10,7 @@ export const AppState = {
 
 export const Linking = {
   addEventListener: listen,
-  getInitialURL: () => Promise.resolve(null),
+  getInitialURL: () => phone.launchLink(),
   openSettings: () => Linking.openURL('app-settings:'),
   openURL(url: string) {
     phone.openedUrls.push(url);
