@@ -10,6 +10,7 @@ import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { cart } from '../../common/cart/cart';
 import { CompleteProfileScreen } from '../../common/identity/complete-profile-screen';
+import { useAddresses } from '../addresses/use-addresses';
 import { CheckoutForm } from './checkout-form';
 import { GuestCheckout } from './guest-checkout';
 import { RefusalNotice } from './refusal-notice';
@@ -29,6 +30,7 @@ function Checkout({ isGuest }: { isGuest: boolean }) {
     lines.length > 0 ? restaurant?.id : undefined,
   );
   const query = useQuery({ ...menuQuery(restaurantId ?? ''), enabled: restaurantId !== undefined });
+  const addresses = useAddresses();
   const inDoubt = cart.use((state) => state.inDoubt);
   const title = t('checkout.title');
 
@@ -46,6 +48,9 @@ function Checkout({ isGuest }: { isGuest: boolean }) {
     );
   }
   if (!query.data) return <LoadingScreen title={title} onBack={goBack} query={query} />;
+  // Until they have come, the form would tell someone who has an address to add one.
+  if (!isGuest && !addresses.data)
+    return <LoadingScreen title={title} onBack={goBack} query={addresses} />;
   const Form = isGuest ? GuestCheckout : CheckoutForm;
   return (
     <Form

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PASSWORD } from '../../../../../../packages/contract/test/town';
 import {
   addToCart,
@@ -11,6 +11,7 @@ import {
   until,
 } from '../../../../test/app';
 import { device } from '../../../../test/device';
+import { api } from '../../../data/api';
 import { setUser } from '../../../data/session-state';
 import { applyLanguage, chooseLanguage } from '../../../i18n/language';
 import { serverUrl } from '../../../platform/server-url';
@@ -66,4 +67,23 @@ test('a phone set to Tagalog gets Filipino', async () => {
   await openApp(await newTown().newCustomer());
 
   expect(await see('Mga order')).toBeVisible();
+});
+
+test('someone who signs in at checkout is not told to add the address that they have', async () => {
+  const town = newTown();
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  await openApp();
+  await see('New here? Create an account');
+  const listAddresses = api.listAddresses;
+  const slowList = jest.spyOn(api, 'listAddresses').mockImplementation(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    return listAddresses();
+  });
+
+  device.openLink(`${serverUrl}/r/${shop.slug}`);
+  await fillCartAndSignIn(customer);
+
+  await see('Deliver to');
+  slowList.mockRestore();
+  expect(screen.getByText('12 Sampaguita Street')).toBeVisible();
 });
