@@ -44,7 +44,7 @@ test('a socket opened while offline closes abnormally', async () => {
 
 test('a picked photo is uploaded as the file field of a form', async () => {
   device.setPhotoToPick(Buffer.from('the picture'));
-  const photo = await pickPhoto({ width: 800, height: 600 });
+  const photo = await new Promise((resolve) => pickPhoto({ width: 800, height: 600 }, resolve));
   if (typeof photo === 'string') throw new Error(photo);
 
   const response = await fetch(url, { method: 'POST', body: photoForm(photo) });

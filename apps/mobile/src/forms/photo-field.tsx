@@ -7,7 +7,7 @@ import { api } from '../data/api';
 import { pictureUri } from '../data/connection';
 import { describeError } from '../i18n/describe-error';
 import { pickPhoto } from '../platform/photos';
-import { photoForm } from '../platform/picked-photo';
+import { type ComingPhoto, photoForm } from '../platform/picked-photo';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { IconButton } from '../ui/icon-button';
@@ -43,8 +43,8 @@ export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
     error,
   } = useMutation({
     mutationKey: FILLING_FORM,
-    async mutationFn() {
-      const photo = await pickPhoto(SIZES[shape]);
+    async mutationFn(coming: ComingPhoto) {
+      const photo = await coming;
       if (typeof photo === 'string') return photo === 'cancelled' ? null : t(`photos.${photo}`);
       onChange((await api.uploadPhoto({ body: photoForm(photo) })).url);
       return null;
@@ -68,7 +68,7 @@ export function PhotoField({ name, label, shape = 'square' }: PhotoFieldProps) {
             label={action}
             aria-label={t('photos.named', { action, label })}
             isLoading={isPending}
-            onPress={() => mutate()}
+            onPress={() => pickPhoto(SIZES[shape], mutate)}
           />
           {value && (
             <IconButton

@@ -1,3 +1,4 @@
+/** Before Safari 16.4 and Chrome 113 a cancel is never told, so nothing may be held up for this. */
 export function chooseInBrowser(accept: string): Promise<File | undefined> {
   const input = document.createElement('input');
   input.type = 'file';

@@ -1,15 +1,16 @@
 import { File } from 'expo-file-system';
 import ImagePicker from 'react-native-image-crop-picker';
-import type { PhotoSize, PickedPhoto } from './picked-photo';
+import type { ComingPhoto, NoPhoto, PhotoSize } from './picked-photo';
 
-type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
+/**
+ * Lets the person choose a photo, cropped and resized to the given size in pixels. `onComing` is
+ * called once an outcome is sure to follow: in a browser, not before a file has been chosen.
+ */
+export function pickPhoto(size: PhotoSize, onComing: (photo: ComingPhoto) => void): void {
+  onComing(openPicker(size));
+}
 
-/** Lets the person choose a photo, cropped and resized to the given size in pixels. */
-export async function pickPhoto({
-  width,
-  height,
-  isWhole = false,
-}: PhotoSize): Promise<PickedPhoto | NoPhoto> {
+async function openPicker({ width, height, isWhole = false }: PhotoSize): ComingPhoto {
   try {
     const { path } = await ImagePicker.openPicker({
       ...(isWhole
@@ -23,7 +24,7 @@ export async function pickPhoto({
     // Android answers with a URI, and iOS with a bare path.
     const uri = path.startsWith('/') ? `file://${path}` : path;
     // Expo's fetch refuses React Native's { uri } form parts. It sends a File by reading its bytes.
-    return { uri, file: new File(uri) };
+    return new File(uri);
   } catch (error) {
     return whyNoPhoto(error);
   }

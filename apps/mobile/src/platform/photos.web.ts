@@ -1,23 +1,32 @@
 import { chooseInBrowser } from './browser-file-chooser';
 import type * as Native from './photos';
+import type { ComingPhoto, PhotoSize } from './picked-photo';
 
-export const pickPhoto: typeof Native.pickPhoto = async ({ width, height, isWhole }) => {
-  const chosen = await chooseInBrowser('image/*');
-  if (!chosen) return 'cancelled';
+export const pickPhoto: typeof Native.pickPhoto = (size, onComing) =>
+  void chooseInBrowser('image/*').then((chosen) => chosen && onComing(shrink(chosen, size)));
 
-  // Decoding turns the picture upright, as its EXIF orientation asks.
-  const image = await createImageBitmap(chosen).catch(() => undefined);
-  if (!image) return 'unreadable';
+async function shrink(chosen: File, { width, height, isWhole }: PhotoSize): ComingPhoto {
+  // An element is drawn upright, as its EXIF orientation asks. Safari 15's createImageBitmap is not.
+  const image = Object.assign(new Image(), { src: URL.createObjectURL(chosen) });
+  try {
+    await image.decode();
+    const fit = Math.min(1, width / image.width, height / image.height);
+    const photo = await (isWhole
+      ? cropToCentre(image, Math.round(image.width * fit), Math.round(image.height * fit))
+      : cropToCentre(image, width, height));
+    return photo ?? 'unreadable';
+  } catch {
+    return 'unreadable';
+  } finally {
+    URL.revokeObjectURL(image.src);
+  }
+}
 
-  const fit = Math.min(1, width / image.width, height / image.height);
-  const file = await (isWhole
-    ? cropToCentre(image, Math.round(image.width * fit), Math.round(image.height * fit))
-    : cropToCentre(image, width, height));
-  image.close();
-  return file ? { uri: URL.createObjectURL(file), file } : 'unreadable';
-};
-
-function cropToCentre(image: ImageBitmap, width: number, height: number): Promise<Blob | null> {
+function cropToCentre(
+  image: HTMLImageElement,
+  width: number,
+  height: number,
+): Promise<Blob | null> {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
   if (!context) return Promise.resolve(null);

@@ -5,14 +5,13 @@ export interface PhotoSize {
   isWhole?: boolean;
 }
 
-export interface PickedPhoto {
-  /** Shows the photo on this device, before it is uploaded. */
-  uri: string;
-  file: Blob;
-}
+export type NoPhoto = 'cancelled' | 'denied' | 'unreadable';
 
-export function photoForm({ file }: PickedPhoto): FormData {
+/** It is still being chosen, cropped or shrunk. Never rejects. */
+export type ComingPhoto = Promise<Blob | NoPhoto>;
+
+export function photoForm(photo: Blob): FormData {
   const form = new FormData();
-  form.append('file', file);
+  form.append('file', photo);
   return form;
 }
