@@ -52,7 +52,7 @@ const project = (platform, tests) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|partysocket)',
+    '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@maplibre|partysocket)',
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {

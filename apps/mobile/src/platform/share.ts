@@ -3,8 +3,9 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 function createCacheFile(name: string): File {
-  // A restaurant's name can hold a slash, which would be read as a folder.
-  const file = new File(Paths.cache, name.replace(/[/\\]/g, '-'));
+  // A restaurant's name can hold a slash, which would be read as a folder. The library leaves the
+  // other four unescaped in the file's URI, and Android then refuses to parse it.
+  const file = new File(Paths.cache, name.replace(/[/\\[\]|^]/g, '-'));
   file.create({ overwrite: true });
   return file;
 }
