@@ -13,7 +13,7 @@ interface SharingNotice {
   notificationBody: string;
 }
 
-/** 'coarse' has started too, but with a permission that is good only to a kilometre or more. */
+/** 'coarse' has started too, but is good only to a kilometre or more. */
 export type SharingOutcome = 'started' | 'coarse' | NoFix;
 
 const TASK = 'share-rider-location';
@@ -29,11 +29,17 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ 
   if (newest) await relayFix(toFix(newest), stopSharingLocation);
 });
 
-/** Call while the app is in front: Android starts a foreground service at no other time. */
-export function startSharingLocation(notice: SharingNotice): Promise<SharingOutcome> {
+/**
+ * Call while the app is in front: Android starts a foreground service at no other time.
+ * A browser knows nothing until its fixes come, and tells `onChange` what each one shows.
+ */
+export const startSharingLocation: (
+  notice: SharingNotice,
+  onChange?: (outcome: SharingOutcome) => void,
+) => Promise<SharingOutcome> = (notice) => {
   openRelay();
   return takeTurns(TASK, () => startUpdates(notice)).catch(() => 'unavailable');
-}
+};
 
 export function stopSharingLocation(): Promise<void> {
   closeRelay();

@@ -17,7 +17,8 @@ export async function beginSharing(): Promise<void> {
     notificationTitle: i18n.t('rider.noticeTitle'),
     notificationBody: i18n.t('rider.sharing'),
   };
-  useSharing.setState({ state: await startSharingLocation(notice) });
+  const show = (state: SharingOutcome) => useSharing.setState({ state });
+  show(await startSharingLocation(notice, show));
 }
 
 /** Shares the rider's position while one of their orders is out, and at no other time. */
