@@ -7,9 +7,12 @@ import type { Town } from '../packages/contract/test/town';
 import { ROOT } from '../scripts/lib/root';
 import { runCommand } from '../scripts/lib/run-command';
 import type { RunningServer } from '../scripts/lib/start-server';
-import { button, choose, fill, heading, openTab, press, signIn, text } from './support/actions';
+import { at, button, choose, fill, heading, openTab, press, signIn, text } from './support/actions';
+import { findViolations } from './support/axe';
 import {
   BLOCK_STORAGE,
+  imitateMessenger,
+  imitateTooOld,
   newerApisIn,
   OLDEST_BROWSERS,
   REMOVE_NEWER_APIS,
@@ -88,6 +91,8 @@ for (const [browser, imitation] of Object.entries({
     await page.addInitScript(`{${imitation}}`);
 
     await orderByTransfer(page, shop.slug, customer);
+    // The setting that blocks storage usually blocks cookies too.
+    if (imitation === BLOCK_STORAGE) await page.context().clearCookies();
     await fill(page, { 'Reference number': '1234567890123' });
     await press(page, 'I’ve sent it');
     await expect(heading(page, 'Checking payment')).toBeVisible();
@@ -106,17 +111,22 @@ test("a browser that is too old keeps a plain menu with the restaurant's phone n
 }) => {
   const shop = await town.openShop();
   const { page } = await openApp('phone', { serviceWorkers: 'block' });
-  await page.route('**/r/*', async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(/@supports [^{]+/, '@supports (unknown: 1)');
-    await route.fulfill({ response, body });
-  });
+  await imitateTooOld(page);
+  await page.addInitScript('navigator.serviceWorker.register = async () => (window.isKept = true)');
 
   await page.goto(`/r/${shop.slug}`, { waitUntil: 'networkidle' });
 
   await expect(text(page, /^This browser is too old/)).toBeVisible();
   await expect(page.getByRole('link')).toHaveAttribute('href', /^tel:.*281234567$/);
   await expect(page.getByRole('article')).toContainText('Adobo₱250.00');
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    expect(await findViolations(page)).toEqual([]);
+  }
+  expect(
+    await page.evaluate('window.isKept'),
+    'an app that cannot run is kept offline',
+  ).toBeUndefined();
 });
 
 test('a cleared storage signs nobody out, and signs nobody back in who had left', async ({
@@ -149,14 +159,14 @@ test('a cleared storage signs nobody out, and signs nobody back in who had left'
   expect(refreshes).toBe(0);
 });
 
-test('inside Messenger, a QR code and a download each offer another way', async ({
+test('inside Messenger, a QR code, an alert and a download each offer another way', async ({
   town,
   server,
   openApp,
 }) => {
   const [shop, customer] = [await openPayableShop(town, server), await town.newCustomer()];
-  const userAgent = 'Mozilla/5.0 (Linux; Android 10; wv) Chrome/87.0 [FB_IAB/Orca-Android;]';
-  const { page } = await openApp('phone', { userAgent, serviceWorkers: 'block' });
+  const { page } = await openApp('phone', { serviceWorkers: 'block' });
+  await imitateMessenger(page);
 
   await orderByTransfer(page, shop.slug, customer);
   await expect(text(page, 'Take a screenshot of this QR code.')).toBeVisible();
@@ -164,7 +174,64 @@ test('inside Messenger, a QR code and a download each offer another way', async 
   const qr = await page.getByRole('img', { name: 'QR code' }).boundingBox();
   expect(qr?.height).toBe(qr?.width);
 
+  await page.goto(`/app/orders/${(await shop.order(customer)).id}`);
+  await expect(text(page, /^This browser can’t alert you/)).toBeVisible();
+
   await page.goto('/app/profile');
   await press(page, 'Download my data');
   await expect(text(page, /Open this page in Chrome or Safari/)).toBeVisible();
+});
+
+test('a file chooser that closes without a word holds up no form, and a photo is kept upright', async ({
+  town,
+  openAs,
+}) => {
+  const shop = await town.openShop();
+  const { page } = await openAs(shop.owner, 'phone', { serviceWorkers: 'block' });
+  await page.goto(`/app/kitchen/dish/${shop.item.id}`);
+  async function openChooser() {
+    const chooser = page.waitForEvent('filechooser');
+    await press(page, 'Add photo: Photo');
+    return chooser;
+  }
+
+  await openChooser();
+  await expect(button(page, 'Save')).toBeEnabled();
+
+  // Stored on its side with white at the left, which is the top once it is turned as its EXIF asks.
+  const buffer = await sharp({
+    create: { width: 50, height: 100, channels: 3, background: 'white' },
+  })
+    .extend({ right: 50, background: 'black' })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const upload = page.waitForResponse(
+    (reply) => reply.request().method() === 'POST' && reply.url().includes('photos'),
+  );
+  await (await openChooser()).setFiles({ name: 'adobo.jpg', mimeType: 'image/jpeg', buffer });
+  const stored = await page.request.get(((await (await upload).json()) as { url: string }).url);
+  const corners = await sharp(await stored.body())
+    .resize(2, 2, { kernel: 'nearest' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([...corners].map((grey) => grey > 128)).toEqual([true, true, false, false]);
+});
+
+test('a rider in a browser is warned for as long as their position is coarse', async ({
+  town,
+  openAs,
+}) => {
+  const shop = await town.openShop();
+  const rider = await shop.hire({ isRider: true });
+  await shop.advance(await shop.order(await town.newCustomer()), 'accept', 'ready');
+  const geolocation = { ...at(town.centre), accuracy: 2000 };
+  const { page } = await openAs(rider, 'phone', { geolocation, permissions: ['geolocation'] });
+  await press(page, /^Take this order/);
+  await press(page, /^Start delivery/);
+
+  await expect(text(page, /^The customer sees only roughly/)).toBeVisible();
+  await page.context().setGeolocation({ ...geolocation, accuracy: 15 });
+  await expect(text(page, 'Keep this page open to share your location.')).toBeVisible();
 });

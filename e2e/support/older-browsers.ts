@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 /** The oldest browsers that the docs promise. */
 export const OLDEST_BROWSERS = ['chrome87', 'firefox90', 'safari15'];
 
@@ -45,6 +47,24 @@ export const BLOCK_STORAGE = `
   for (const name of ['localStorage', 'sessionStorage']) Object.defineProperty(window, name, { get: refuse });
   IDBFactory.prototype.open = refuse;
   LockManager.prototype.request = LockManager.prototype.query = () => Promise.reject(refusal());`;
+
+/** Messenger's browser on Android. */
+export async function imitateMessenger(page: Page) {
+  await page.addInitScript(`
+    delete window.Notification;
+    Object.defineProperty(navigator, 'userAgent', {
+      value: 'Mozilla/5.0 (Linux; Android 10; wv) Chrome/87.0 [FB_IAB/Orca-Android;]',
+    });`);
+}
+
+/** Serves restaurants' links with a condition in their style sheet that this browser fails. */
+export async function imitateTooOld(page: Page) {
+  await page.route('**/r/*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/@supports [^{]+/, '@supports (unknown: 1)');
+    await route.fulfill({ response, body });
+  });
+}
 
 function spellingOf({ owner, name }: (typeof apis)[number]) {
   if (owner === 'window') return name;

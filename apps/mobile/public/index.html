@@ -45,6 +45,12 @@
         html {
           background: #15110e;
         }
+        /* Chrome 76 to 80 know the preference but not color-scheme, and would write in black. */
+        #too-old,
+        #first-look,
+        #first-look a {
+          color: #fff;
+        }
       }
       body {
         margin: 0;

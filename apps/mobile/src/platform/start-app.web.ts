@@ -1,10 +1,9 @@
 import { registerRootComponent } from 'expo';
 import type * as Native from './start-app';
+import { isTooOld, tooOldNotice } from './too-old-browser';
 
-/** The page shows its notice only in a browser that is too old, and must then stay as it is. */
 export const startApp: typeof Native.startApp = (app) => {
-  const notice = document.getElementById('too-old');
-  if (notice && getComputedStyle(notice).display !== 'none') return;
-  notice?.remove();
+  if (isTooOld) return;
+  tooOldNotice?.remove();
   registerRootComponent(app);
 };

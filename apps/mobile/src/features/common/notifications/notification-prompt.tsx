@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerInfo } from '../../../data/server-info';
 import { storedWord } from '../../../data/stored';
+import { isInAppBrowser } from '../../../platform/in-app-browser';
 import {
   notificationPermission,
   requestNotificationPermission,
@@ -42,6 +43,8 @@ export function NotificationPrompt({ isAtWork = false }) {
 
   if (permission === 'denied' && isAtWork && canPush)
     return <Banner tone="warning" icon={Bell} message={t('notifications.blocked')} />;
+  if (permission === 'unsupported' && isInAppBrowser)
+    return <Banner icon={Bell} message={t('notifications.inAppBrowser')} />;
   if (permission !== 'undetermined') return null;
 
   const onPress = () => void requestNotificationPermission().then(() => refetch());
