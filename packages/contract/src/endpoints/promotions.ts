@@ -87,7 +87,7 @@ export const promotionInput = shape({
     }
     return isPercentage(value) || createError({ path: 'value', message: 'invalid-percentage' });
   })
-  // Only while it runs, so that one which is stored with such a cap can still be ended.
+  // Only while it runs, so that one which is stored with such a cap can still be paused or ended.
   .test(
     ({ type, maxDiscount, active }, { createError }) =>
       !(active && type === 'percent' && maxDiscount === 0) ||

@@ -37,10 +37,10 @@ export async function changePromotion(
 ): Promise<Promotion> {
   const stored = found(await lockPromotion(tx.db, key));
   assertAsSeen(promotionInput, stored, { ...changes, seen });
-  // Some rules span fields, so the promotion is checked whole, as it would be stored.
-  const checked = check(promotionInput, { ...stored, ...changes });
-  if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
   const state = stateAfter(stored, changes.active, pauses);
+  // Some rules span fields, so the promotion is checked whole, as it would be stored.
+  const checked = check(promotionInput, { ...stored, ...changes, ...state });
+  if (checked.errors) throw problem('invalid-input', { errors: checked.errors });
   return updatePromotion(tx.db, key.id, { ...checked.value, ...state }).catch(
     blameDuplicateOn('code'),
   );

@@ -1,7 +1,8 @@
 import {
   type Promotion,
-  promotionInput,
+  type PromotionChanges,
   type PromotionInput,
+  promotionInput,
   type Restaurant,
 } from '@food-delivery/contract';
 import { useQuery } from '@tanstack/react-query';
@@ -27,7 +28,7 @@ import { Stack } from '../../../ui/stack';
 import { wholeDays } from '../../common/restaurant/restaurant-days';
 import { PromotionFields } from './promotion-fields';
 import { hasRunOut, stateOf } from './promotion-state';
-import { reloadPromotions, usePromotions } from './use-promotions';
+import { usePromotions } from './use-promotions';
 
 const TWO_WEEKS_MS = 13 * 24 * 60 * 60 * 1000;
 
@@ -97,7 +98,6 @@ function PromotionForm({
   function leave() {
     markSaved();
     goBack();
-    void reloadPromotions();
   }
 
   /** Starting a promotion that nobody could use would only look as if it had worked. */
@@ -113,19 +113,28 @@ function PromotionForm({
   }
 
   const save = form.saveThen(leave);
-  const pause = form.saveThen(leave, { extra: { isPaused: true } });
+  const saveAndPause = form.saveThen(leave, { extra: { isPaused: true } });
   const start = form.saveThen(leave, { extra: { active: true }, isReady: canRun });
 
-  async function end({ id: promotionId, code }: Promotion) {
+  /** Without the form's checks, which terms that an earlier release stored may no longer pass. */
+  async function stop({ id: promotionId }: Promotion, body: PromotionChanges) {
+    await api.updatePromotion({ params: { restaurantId, promotionId }, body });
+    leave();
+  }
+
+  function pause(running: Promotion) {
+    if (form.isDirty) saveAndPause();
+    else stop(running, { isPaused: true }).catch(toastError);
+  }
+
+  async function end(running: Promotion) {
     const isSure = await confirm({
-      title: t('promotions.endTitle', { code }),
+      title: t('promotions.endTitle', { code: running.code }),
       message: t(form.isDirty ? 'promotions.endMessageUnsaved' : 'promotions.endMessage'),
       confirmLabel: t('promotions.endConfirm'),
       isDestructive: true,
     });
-    if (!isSure) return;
-    await api.updatePromotion({ params: { restaurantId, promotionId }, body: { active: false } });
-    leave();
+    if (isSure) await stop(running, { active: false });
   }
 
   const state = promotion && stateOf(promotion);
@@ -145,7 +154,7 @@ function PromotionForm({
           <Button
             variant="secondary"
             label={t(state === 'paused' ? 'promotions.resume' : 'promotions.pause')}
-            onPress={state === 'paused' ? start : pause}
+            onPress={state === 'paused' ? start : () => pause(promotion)}
           />
           <Button
             variant="quiet"

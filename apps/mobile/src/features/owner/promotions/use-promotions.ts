@@ -1,7 +1,6 @@
 import { everyPage, type Promotion, subjects } from '@food-delivery/contract';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
-import { queryClient } from '../../../data/query-client';
 import { serverNow } from '../../../data/server-time';
 
 /** One that starts or ends moves to another part of the list. */
@@ -22,5 +21,3 @@ export function usePromotions(restaurantId: string) {
     meta: { dependsOn: [subjects.promotions(restaurantId)] },
   });
 }
-
-export const reloadPromotions = () => queryClient.invalidateQueries({ queryKey: ['promotions'] });
