@@ -65,13 +65,23 @@ export function orderableLine({ lines, problems }: Quote, index: number): OrderL
   return problems.some(({ lineIndex }) => lineIndex === index) ? undefined : lines[index];
 }
 
-/** Everything about an order that someone else has changed since its customer last saw it. */
-export function cartChanges(seen: SeenCart, now: QuotedCart): CartChange[] {
+/** The changes that can leave the total as it was. The server looks for these too. */
+export function changesOfOrder(
+  seen: Omit<SeenCart, 'paymentMethod'>,
+  now: Pick<QuotedCart, 'quote' | 'fulfilment' | 'address'>,
+): CartChange[] {
   return [
     ...seen.lines.flatMap((line, index) => changesOfLine(line, orderableLine(now.quote, index))),
     ...(now.fulfilment === 'delivery'
-      ? [...changesOfDelivery(seen, now), ...changesOfAddress(seen, now)]
+      ? [...changesOfDelivery(seen, now.quote), ...changesOfAddress(seen.address, now.address)]
       : []),
+  ];
+}
+
+/** Everything about an order that someone else has changed since its customer last saw it. */
+export function cartChanges(seen: SeenCart, now: QuotedCart): CartChange[] {
+  return [
+    ...changesOfOrder(seen, now),
     ...changesOfDiscount(seen, now),
     ...(seen.paymentMethod === now.paymentMethod ? [] : [{ kind: 'cash-only' } as const]),
   ];
@@ -88,14 +98,16 @@ function changesOfLine(seen: SeenLine, priced: OrderLine | undefined): CartChang
   return changes;
 }
 
-function changesOfDelivery(seen: SeenCart, { quote }: QuotedCart): CartChange[] {
-  const { deliveryFee: to } = quote;
+function changesOfDelivery(
+  seen: Pick<SeenCart, 'fulfilment' | 'deliveryFee'>,
+  { deliveryFee: to }: Quote,
+): CartChange[] {
   if (seen.fulfilment === 'pickup') return [{ kind: 'no-pickup', fee: to }];
   const from = seen.deliveryFee ?? to;
   return from === to ? [] : [{ kind: 'fee', from, to }];
 }
 
-function changesOfAddress({ address: from }: SeenCart, { address: to }: QuotedCart): CartChange[] {
+function changesOfAddress(from: SeenCart['address'], to: QuotedCart['address']): CartChange[] {
   if (!from || to === undefined) return [];
   if (to === null) return [{ kind: 'address-gone', line: from.line }];
   if (from.line !== to.line) return [{ kind: 'address', from: from.line, to: to.line }];

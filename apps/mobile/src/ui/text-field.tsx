@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { useInputStyles } from './input-styles';
 import { Text } from './text';
 import { useInk } from './theme';
+import { useTypingMark } from './typing';
 import { useUnfinishedWork } from './unfinished-work';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -35,6 +36,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const [wasTypedIn, setWasTypedIn] = useState(false);
   useUnfinishedWork(wasTypedIn && Boolean(inputProps.value));
+  useTypingMark(isFocused);
 
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>

@@ -25,6 +25,7 @@ const PROBLEMS = {
   'rider-taken': [409, 'Another rider has this order'],
   'id-unchecked': [409, 'Say first whether the senior or PWD ID was shown'],
   'total-changed': [409, 'The total is not the one that was expected'],
+  'cart-changed': [409, 'A dish, the fee or the address is not as it was seen'],
   'checkout-expired': [409, 'The order arrived too long after it was sent'],
   'orders-active': [409, 'Wait until your orders in progress have ended'],
   'cash-changed': [409, 'The cash that this person holds is not the amount expected'],

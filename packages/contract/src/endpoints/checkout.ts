@@ -16,6 +16,8 @@ import {
   list,
   money,
   oneOf,
+  point,
+  rawText,
   shape,
   text,
   tidied,
@@ -30,6 +32,7 @@ import { promotionTerms } from './promotions';
 export const MAX_CART_LINES = 100;
 export const MAX_NOTE_LENGTH = 300;
 const MAX_PICKS_A_LINE = 100;
+const MAX_SEEN_LENGTH = 1_000;
 
 const note = text(MAX_NOTE_LENGTH).default('');
 
@@ -75,6 +78,20 @@ export const idCardInput = shape({
 });
 export type IdCard = InferType<typeof idCardInput>;
 
+const seenCart = shape({
+  /** One for each of the order's lines: its name, the price of one with its options, and their names. */
+  lines: list(
+    shape({
+      name: rawText(MAX_SEEN_LENGTH),
+      each: integer(0, Number.MAX_SAFE_INTEGER),
+      options: list(rawText(MAX_SEEN_LENGTH), MAX_PICKS_A_LINE).optional(),
+    }),
+    MAX_CART_LINES,
+  ),
+  address: shape({ line: rawText(MAX_SEEN_LENGTH), ...point }).optional(),
+  deliveryFee: money().optional(),
+});
+
 const orderInput = shape({
   ...cartFields,
   paymentMethod: oneOf(PAYMENT_METHODS),
@@ -85,6 +102,8 @@ const orderInput = shape({
   idCard: idCardInput.optional(),
   /** The total that the customer saw. If the server's differs, the order is refused. */
   expectedTotal: integer(0, Number.MAX_SAFE_INTEGER).optional(),
+  /** What the customer saw besides the total. If any of it has changed, the order is refused. */
+  seen: seenCart.optional(),
   /** From the quote. A request that first arrives later is refused: nobody wants yesterday's dinner. */
   validUntil: instant().optional(),
 });

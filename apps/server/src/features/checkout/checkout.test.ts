@@ -79,6 +79,27 @@ test("a pause, a sold-out dish and another restaurant's dish all block it", asyn
   ]);
 });
 
+test('a dish, a fee or an address that is not as it was seen is refused, though the total is', async () => {
+  const { shop, customer, place, orderCount } = await scene();
+  const [{ line, lat, lng }] = (await customer.get('/addresses')).body.items;
+  const dish = { name: shop.item.name, each: 25_000, options: [] };
+  const seen = { lines: [dish], deliveryFee: 4_900, address: { line, lat, lng } };
+
+  for (const earlier of [
+    { lines: [{ ...dish, name: 'Sisig' }] },
+    { lines: [{ ...dish, options: ['Large'] }] },
+    { lines: [{ ...dish, each: 24_000 }], deliveryFee: 5_900 },
+    { address: { ...seen.address, line: '1 Other Street' } },
+    { address: { ...seen.address, lat: lat + 0.001 } },
+  ]) {
+    const { body } = await place({ expectedTotal: 29_900, seen: { ...seen, ...earlier } });
+    expect(body).toMatchObject({ status: 409, code: 'cart-changed' });
+  }
+
+  expect(await orderCount()).toBe(0);
+  await place({ expectedTotal: 29_900, seen }).expect(201);
+});
+
 test("a total that the customer did not see, a stale request or another's address is refused", async () => {
   const { shop, customer, place, orderCount } = await scene();
   const { validUntil } = (await customer.post('/quotes', shop.cart(customer)).expect(200)).body;
@@ -139,7 +160,7 @@ describe('promotions', () => {
     expect(await usedUpBy(customer)).toEqual([]);
   });
 
-  test('a cap of zero is refused, and one that is stored is no deal but can be ended', async () => {
+  test('a cap of zero is refused, and one that is stored is no deal but can be paused or ended', async () => {
     const { shop, customer } = await scene();
     const { id } = await shop.addPromotion();
     const path = `${shop.path}/promotions/${id}`;
@@ -153,6 +174,8 @@ describe('promotions', () => {
       .where('id', '=', id)
       .execute();
     expect((await customer.get(`${shop.path}/menu`)).body.restaurant.deals).toEqual([]);
+    await shop.owner.patch(path, { isPaused: true }).expect(200);
+    await shop.owner.patch(path, { isPaused: false }).expect(400);
     await shop.owner.patch(path, { active: false }).expect(200);
   });
 

@@ -6,6 +6,7 @@ import {
   problem,
 } from '@food-delivery/contract';
 import {
+  changesOfOrder,
   distanceKm,
   type IdDiscount,
   type IdSaving,
@@ -38,6 +39,10 @@ export async function placeOrder(
   if (request.expectedTotal !== undefined && request.expectedTotal !== pricing.total) {
     throw problem('total-changed', { total: pricing.total });
   }
+  const { seen, fulfilment = 'delivery' } = request;
+  const now = { quote: cart.priced, fulfilment, address };
+  if (seen && changesOfOrder({ ...seen, fulfilment }, now).length > 0)
+    throw problem('cart-changed');
   const paymentProvider =
     request.paymentMethod === 'online' ? onlinePaymentOf(restaurant, tx.payments) : null;
   if (request.paymentMethod === 'online' && !paymentProvider)
@@ -56,7 +61,7 @@ export async function placeOrder(
     customerId,
     customerName: customer.name,
     customerPhone: customer.phone,
-    fulfilment: request.fulfilment ?? 'delivery',
+    fulfilment,
     addressSnapshot: address && snapshotOf(address),
     distanceKm: address ? distanceKm(restaurant, address) : 0,
     note: request.note,

@@ -98,26 +98,31 @@ test('a fee that rose is named and not charged, until the customer accepts it', 
   expect(await myOrders()).toMatchObject([{ total: 30_900 }]);
 });
 
-test('a price that rises while the order is being sent is named, and nothing is placed', async () => {
-  const { shop, customer, myOrders } = await scene();
-  await openApp(customer);
-  await checkOut(shop.name);
-  const params = { ...shop.params, itemId: shop.item.id };
-  const phoneFetch = globalThis.fetch;
-  const sends = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
-    if (init?.headers?.['idempotency-key'])
-      await shop.owner.api.updateItem({ params, body: { price: 30_000 } });
-    return phoneFetch(url, init);
-  });
+test.each([
+  ['a price that rises', { price: 30_000 }, 'Adobo was ₱250.00 and is now ₱300.00.', '₱349.00'],
+  ['a dish that is renamed', { name: 'Sisig' }, /Adobo.*Sisig/, '₱299.00'],
+])(
+  '%s while the order is being sent is named, and nothing is placed',
+  async (_what, body, notice, amount) => {
+    const { shop, customer, myOrders } = await scene();
+    await openApp(customer);
+    await checkOut(shop.name);
+    const params = { ...shop.params, itemId: shop.item.id };
+    const phoneFetch = globalThis.fetch;
+    const sends = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) => {
+      if (init?.headers?.['idempotency-key']) await shop.owner.api.updateItem({ params, body });
+      return phoneFetch(url, init);
+    });
 
-  await press(/^Place order/);
+    await press(/^Place order/);
 
-  expect(await see('Adobo was ₱250.00 and is now ₱300.00.')).toBeVisible();
-  sends.mockRestore();
-  expect(await see('Your order was not placed')).toBeVisible();
-  expect(await total('₱349.00')).toBeDisabled();
-  expect(await myOrders()).toEqual([]);
-});
+    expect(await see(notice)).toBeVisible();
+    sends.mockRestore();
+    expect(await see('Your order was not placed')).toBeVisible();
+    expect(await total(amount)).toBeDisabled();
+    expect(await myOrders()).toEqual([]);
+  },
+);
 
 test('a senior discount follows its dish through a new note, a removal and an Undo', async () => {
   const { shop, customer } = await scene();

@@ -1,8 +1,10 @@
 import { isRefusal, type OrderRequest } from '@food-delivery/contract';
-import { awaitsPayment } from '@food-delivery/domain';
+import { awaitsPayment, seenLineOf } from '@food-delivery/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../../data/connection';
 import { FormError } from '../../../forms/form-error';
 import { describeError } from '../../../i18n/describe-error';
@@ -12,8 +14,9 @@ import { useCurrency, useMoney } from '../../../shell/use-money';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Text } from '../../../ui/text';
+import { useIsTyping } from '../../../ui/typing';
 import { useIsWide } from '../../../ui/use-breakpoint';
-import { cart } from '../../common/cart/cart';
+import { cart, seenAddressOf } from '../../common/cart/cart';
 import { openInvoice } from '../payment/open-invoice';
 import { ChangesNotice } from './changes-notice';
 import { CheckoutBlock } from './checkout-block';
@@ -29,6 +32,7 @@ export function PlaceOrderFooter({ quote }: { quote: CartQuote }) {
   const money = useMoney();
   const isOnline = useIsOnline();
   const isWide = useIsWide();
+  const isTyping = useIsTyping();
   const unseen = useCartChanges(quote);
   const { request, priced, blocks, promoProblem, validUntil } = quote;
   const { paymentMethod } = quote.quoted;
@@ -76,8 +80,26 @@ export function PlaceOrderFooter({ quote }: { quote: CartQuote }) {
       idCard: priced.idSaving ? cart.read().idCard : undefined,
       note: cart.read().note,
       expectedTotal: priced.total,
+      seen: {
+        lines: priced.lines.map(seenLineOf),
+        address: seenAddressOf(quote.quoted.address),
+        deliveryFee: priced.deliveryFee,
+      },
       validUntil,
     });
+  }
+
+  // Above a keyboard, the list of changes would cover the field.
+  if (unseen.isAnyUnseen && isTyping) {
+    return (
+      <Button
+        size="large"
+        variant="secondary"
+        icon={TriangleAlert}
+        label={t('checkout.reviewChanges')}
+        onPress={() => Keyboard.dismiss()}
+      />
+    );
   }
 
   const isHeldUp = blocks.length > 0 || unseen.isAnyUnseen;

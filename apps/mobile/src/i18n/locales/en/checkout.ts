@@ -44,6 +44,7 @@ export const checkout = {
     'code-lost': '{{code}} no longer applies. {{reason}}.',
     'cash-only': 'Online payment is not offered now, so you pay in cash.',
   },
+  reviewChanges: 'See what has changed',
   acknowledge: 'Accept the changes',
   offline: 'You can place your order once you’re back online.',
   paying: {

@@ -61,6 +61,7 @@ const problem = {
   'order-expired': 'The time to accept this order ran out.',
   'rider-taken': 'Another rider has this order.',
   'id-unchecked': 'Check the customer’s ID first.',
+  'cart-changed': 'Something in your order has changed. Check it, then place your order again.',
   'total-changed': 'The total has changed. Check it, then place your order again.',
   'checkout-expired':
     'It took too long to get through, so it never reached the restaurant. Your cart is still here.',

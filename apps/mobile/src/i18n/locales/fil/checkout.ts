@@ -48,6 +48,7 @@ export const checkout: Translation<typeof english> = {
     'code-lost': 'Hindi na magagamit ang {{code}}. {{reason}}.',
     'cash-only': 'Walang online na bayad ngayon, kaya cash ang ibabayad mo.',
   },
+  reviewChanges: 'Tingnan ang nagbago',
   acknowledge: 'Tanggapin ang mga pagbabago',
   offline: 'Makakaorder ka kapag online ka na ulit.',
   paying: {

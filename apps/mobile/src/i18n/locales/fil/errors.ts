@@ -63,6 +63,7 @@ export const errors: Translation<typeof english> = {
     'order-expired': 'Naubos na ang oras para tanggapin ang order na ito.',
     'rider-taken': 'Nasa ibang rider na ang order na ito.',
     'id-unchecked': 'I-check muna ang ID ng customer.',
+    'cart-changed': 'May nagbago sa order mo. I-check ito, saka umorder ulit.',
     'total-changed': 'Nagbago ang total. I-check ito, saka umorder ulit.',
     'checkout-expired':
       'Masyadong natagalan ang pagpapadala, kaya hindi ito nakarating sa kainan. Nandito pa rin ang cart mo.',
