@@ -11,6 +11,8 @@ import { api } from '../../../data/api';
 import { sendOnce } from '../../../data/connection';
 import { signInWith } from '../../../data/session';
 import { useCreateOnce } from '../../../forms/use-create-once';
+import { i18n } from '../../../i18n';
+import { confirm } from '../../../ui/confirm';
 
 const clientOf = ({ accessToken }: Session) =>
   createClient(endpoints, (endpoint, input) => sendOnce(endpoint, input, accessToken));
@@ -27,9 +29,19 @@ async function findMade(earlier: SignUpInput[], idempotencyKey: string) {
   return undefined;
 }
 
+/** The first address may be no typo: the phone may have been handed to someone else. */
+const agreesToDelete = (email: string) =>
+  confirm({
+    title: i18n.t('auth.firstTry.title'),
+    message: i18n.t('auth.firstTry.message', { email }),
+    confirmLabel: i18n.t('auth.firstTry.delete'),
+    cancelLabel: i18n.t('auth.firstTry.keep'),
+    isDestructive: true,
+  });
+
 /**
  * Gives the account that an unanswered try made the details typed since. An address cannot be
- * changed, so the account at a mistyped one is deleted, and there is then no session to return.
+ * changed, so another one gets an account of its own, and there is then no session to return.
  */
 async function correct(earlier: SignUpInput[], idempotencyKey: string, body: SignUpInput) {
   const made = await findMade(earlier, idempotencyKey);
@@ -38,7 +50,8 @@ async function correct(earlier: SignUpInput[], idempotencyKey: string, body: Sig
   const { email, password, ...profile } = body;
   const account = clientOf(session);
   if (email !== sent.email) {
-    await account.deleteMe({ body: { password: sent.password } });
+    if (await agreesToDelete(sent.email))
+      await account.deleteMe({ body: { password: sent.password } });
     return undefined;
   }
   const user = await account.updateMe({ body: profile });

@@ -13,6 +13,13 @@ export const auth = {
   role: 'What brings you here?',
   roles: { customer: 'I want to order', owner: 'I run a restaurant' },
   unreachable: 'Can’t sign in right now',
+  firstTry: {
+    title: 'Delete the first account?',
+    message:
+      'Your first try went through, and made an account for {{email}}. Delete it if that address was a mistake. Either way, you go on with the new address.',
+    delete: 'Delete it',
+    keep: 'Keep it',
+  },
   forcedOut: 'You were signed out. Sign in again to carry on.',
   useCode: 'Use an email code',
   forgot: 'Forgot password?',

@@ -16,6 +16,13 @@ export const auth: Translation<typeof english> = {
   role: 'Ano ang gagawin mo rito?',
   roles: { customer: 'Oorder ako', owner: 'May kainan ako' },
   unreachable: 'Hindi makapag-sign in ngayon',
+  firstTry: {
+    title: 'Burahin ang unang account?',
+    message:
+      'Pumasok ang una mong subok, at may account na para sa {{email}}. Burahin ito kung mali ang email na iyon. Alinman ang piliin mo, magpapatuloy ka gamit ang bagong email.',
+    delete: 'Burahin',
+    keep: 'Huwag burahin',
+  },
   forcedOut: 'Na-sign out ka. Mag-sign in ulit para magpatuloy.',
   useCode: 'Gumamit ng email code',
   forgot: 'Nalimutan ang password?',
