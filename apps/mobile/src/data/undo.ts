@@ -3,6 +3,7 @@ import type { RoutedCommand } from '@food-delivery/domain';
 import { onForegroundChange } from '../platform/foreground';
 import { i18n } from '../i18n';
 import { showToast, UNDO_MS } from '../platform/toast';
+import { offerUndo } from '../ui/undo-offers';
 import { giveCommand, releaseCommand, withdrawCommand } from './command-queue';
 
 /**
@@ -15,11 +16,7 @@ export function giveWithUndo(order: Order, command: RoutedCommand, title: string
     if (withdrawCommand(key)) end();
     else showToast({ kind: 'error', title: i18n.t('board.tooLateToUndo') });
   };
-  const dismiss = showToast({
-    kind: 'info',
-    title,
-    action: { label: i18n.t('common.undo'), onPress: undo },
-  });
+  const dismiss = offerUndo(title, undo);
 
   // A phone that goes into a pocket stops its timers, and the customer would not hear for an hour.
   const stopWatching = onForegroundChange((isInFront) => isInFront || send());

@@ -7,6 +7,7 @@ import { Sheet } from './sheet';
 import { SETTLE_MS } from './steady-press';
 import { Text } from './text';
 import { Toasts } from './toasts';
+import { offerUndo } from './undo-offers';
 
 const LONG = 'This restaurant is not taking orders right now. Try again later.';
 
@@ -21,10 +22,10 @@ function App({ isSheetOpen = false }) {
   );
 }
 
-function offerUndo() {
-  const onPress = jest.fn();
-  act(() => void showToast({ title: 'Removed', kind: 'info', action: { label: 'Undo', onPress } }));
-  return onPress;
+function offer(title = 'Removed') {
+  const undo = jest.fn();
+  act(() => void offerUndo(title, undo));
+  return undo;
 }
 
 beforeEach(() => void jest.useFakeTimers());
@@ -53,7 +54,7 @@ test('what an iPhone would cut is drawn whole and announced, once, in front of a
 
 test('an action outlasts other news, and is taken once', () => {
   render(<App />);
-  const onPress = offerUndo();
+  const onPress = offer();
   act(() => void showToast({ title: LONG, kind: 'error' }));
 
   act(() => jest.advanceTimersByTime(SETTLE_MS));
@@ -65,10 +66,25 @@ test('an action outlasts other news, and is taken once', () => {
 
 test('an action is offered for a few seconds only', () => {
   render(<App />);
-  offerUndo();
+  offer();
 
   act(() => jest.advanceTimersByTime(UNDO_MS - 1));
   expect(screen.getByText('Removed')).toBeTruthy();
   act(() => jest.advanceTimersByTime(1));
   expect(screen.queryByText('Removed')).toBeNull();
+});
+
+test('a second Undo leaves the first its whole time, and each takes back its own', () => {
+  render(<App />);
+  const first = offer('Order 1 delivered');
+  act(() => jest.advanceTimersByTime(1000));
+  const second = offer('Order 2 delivered');
+  act(() => jest.advanceTimersByTime(UNDO_MS - 1001));
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[1]);
+
+  expect([first.mock.calls.length, second.mock.calls.length]).toEqual([1, 0]);
+  expect(screen.getByText('Order 2 delivered')).toBeTruthy();
+  act(() => jest.advanceTimersByTime(1001));
+  expect(screen.queryByText('Order 2 delivered')).toBeNull();
 });

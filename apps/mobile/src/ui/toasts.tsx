@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { dismissToast, type Toast, UNDO_MS, useToasts } from '../platform/toast';
 import { ToastBar } from './toast-bar';
 import { space } from './tokens';
+import { useUndoOffers } from './undo-offers';
 
 const LEAST_MS = 4000;
 const READING_MS_PER_CHARACTER = 70;
@@ -35,15 +36,19 @@ function Slot({ layer, isOffered = true }: { layer: Layer; isOffered?: boolean }
   const isInFront = useIsInFront(layer, isOffered);
   const news = useToasts((toasts) => (isInFront ? toasts.news : undefined));
   const offer = useToasts((toasts) => (isInFront ? toasts.offer : undefined));
+  const undos = useUndoOffers(({ offers }) => (isInFront ? offers : undefined));
 
   return (
     // It is there while empty too: a browser reads out only what enters a region that it knows.
     <View
       aria-live={Platform.OS === 'web' ? 'polite' : undefined}
-      style={[styles.slot, (news ?? offer) && styles.filled]}
+      style={[styles.slot, (news ?? offer ?? undos?.[0]) && styles.filled]}
     >
       {news && <ToastBar toast={news} />}
       {offer && <ToastBar toast={offer} />}
+      {undos?.map(({ id, toast }) => (
+        <ToastBar key={id} toast={toast} />
+      ))}
     </View>
   );
 }

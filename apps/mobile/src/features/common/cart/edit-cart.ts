@@ -1,8 +1,9 @@
 import { MAX_CART_LINES, type Restaurant } from '@food-delivery/contract';
 import { MAX_QUANTITY, type SeenAddress, sumOf } from '@food-delivery/domain';
 import { i18n } from '../../../i18n';
-import { showToast, type Toast } from '../../../platform/toast';
+import { showToast } from '../../../platform/toast';
 import { confirm } from '../../../ui/confirm';
+import { offerUndo } from '../../../ui/undo-offers';
 import {
   type Cart,
   cart,
@@ -19,9 +20,8 @@ function refuse(title: string): false {
   return false;
 }
 
-/** Takes the toast away as soon as it is no longer true of the cart. */
-function showWhile(isTrue: (now: Cart) => boolean, toast: Toast) {
-  const withdraw = showToast(toast);
+/** Takes a toast away as soon as it is no longer true of the cart. */
+function keepWhile(isTrue: (now: Cart) => boolean, withdraw: () => void) {
   const stop = cart.use.subscribe((now) => {
     if (isTrue(now)) return;
     withdraw();
@@ -33,7 +33,7 @@ const isLocked = ({ inDoubt }: Cart) => inDoubt !== null;
 
 function isUnlocked(): boolean {
   if (!isLocked(cart.read())) return true;
-  showWhile(isLocked, { kind: 'error', title: i18n.t('cart.locked') });
+  keepWhile(isLocked, showToast({ kind: 'error', title: i18n.t('cart.locked') }));
   return false;
 }
 
@@ -109,9 +109,8 @@ export function removeLine(entry: CartEntry): void {
     });
   }
   // The dish must not join an order that has been sent, or another restaurant's cart.
-  showWhile((now) => !isLocked(now) && now.restaurant?.id === restaurant?.id, {
-    kind: 'info',
-    title: i18n.t('cart.removed', { name: entry.name }),
-    action: { label: i18n.t('common.undo'), onPress: putBack },
-  });
+  keepWhile(
+    (now) => !isLocked(now) && now.restaurant?.id === restaurant?.id,
+    offerUndo(i18n.t('cart.removed', { name: entry.name }), putBack),
+  );
 }
