@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { pictureUri } from '../../../data/connection';
 import { FormError } from '../../../forms/form-error';
 import { useMoney } from '../../../shell/use-money';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Picture } from '../../../ui/picture';
 import { QuantityStepper } from '../../../ui/quantity-stepper';
@@ -31,21 +32,29 @@ export function DishSheet({ item, editing, onDone, onClose }: DishSheetProps) {
     editing ?? { itemId: item.id, qty: 1, choiceIds: [], note: '' },
   );
   const [hasTried, setHasTried] = useState(false);
-  // A pick that has since left the menu or sold out could never be unpicked.
-  const choiceIds = item.optionGroups
+  const picks = item.optionGroups
     .flatMap(({ choices }) => choices)
-    .filter(({ id, available }) => available && draft.choiceIds.includes(id))
-    .map(({ id }) => id);
+    .filter(({ id }) => draft.choiceIds.includes(id));
+  // A pick that has since left the menu or sold out could never be unpicked.
+  const choiceIds = picks.filter(({ available }) => available).map(({ id }) => id);
+  const soldOut = item.available ? picks.filter(({ available }) => !available) : [item];
   const entry = entryOf({ ...draft, choiceIds, note: draft.note.trim() }, item);
   const unmet = item.optionGroups.find((group) => !isGroupSatisfied(group, choiceIds));
 
   const footer = (
     <>
+      {soldOut.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('cart.soldOut', { names: soldOut.map(({ name }) => name).join(', ') })}
+        />
+      )}
       {hasTried && unmet && <FormError message={`${unmet.name}: ${describePicks(unmet, t)}`} />}
       <Button
         size="large"
         label={t(editing ? 'restaurant.update' : 'restaurant.add')}
         trailing={money(entry.each * entry.qty)}
+        isDisabled={!item.available}
         onPress={() => (unmet ? setHasTried(true) : onDone(entry))}
       />
     </>

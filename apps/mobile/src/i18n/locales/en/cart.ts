@@ -8,6 +8,7 @@ export const cart = {
   replaced: 'This cart has taken the place of your earlier one from {{name}}.',
   removed: '{{name}} removed',
   locked: 'Your order is still being sent. The cart is locked until we have the answer.',
+  soldOut: 'No longer available: {{names}}',
   notPlaced: 'Your order was not placed',
   tooMany: 'A cart holds at most {{count}} of one item',
   full: 'A cart holds at most {{count}} different items',

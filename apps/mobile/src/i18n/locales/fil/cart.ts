@@ -12,6 +12,7 @@ export const cart: Translation<typeof english> = {
   replaced: 'Napalitan ng cart na ito ang nauna mong cart sa {{name}}.',
   removed: 'Inalis ang {{name}}',
   locked: 'Ipinapadala pa ang order mo. Naka-lock ang cart hangga’t wala pang sagot.',
+  soldOut: 'Hindi na available: {{names}}',
   notPlaced: 'Hindi pumasok ang order mo',
   tooMany: 'Hanggang {{count}} lang ng isang item ang kasya sa cart',
   full: 'Hanggang {{count}} magkakaibang item lang ang kasya sa cart',
