@@ -3,6 +3,7 @@ import { type RoutedCommand, sightOf } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
+import { playOnce } from '../platform/sound';
 import { showToast } from '../platform/toast';
 import { api } from './api';
 import { reloadCash } from './cash';
@@ -91,7 +92,11 @@ function remove({ key }: QueuedCommand) {
 function drop(queued: QueuedCommand, code: ProblemCode) {
   const isSameOrder = ({ orderId }: QueuedCommand) => orderId === queued.orderId;
   const isFollowUp = queue.read().dropped.some(isSameOrder);
-  if (!isFollowUp) queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
+  if (!isFollowUp) {
+    queue.update(({ dropped }) => ({ dropped: [...dropped, { ...queued, code }] }));
+    // It comes when the signal does, which may be with the phone in a pocket.
+    playOnce('cancelled');
+  }
   remove(queued);
   // Marking out rested on that choice of rider, and would send another one off with the food.
   if (queued.command.type === 'assign')

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useIsMember } from '../data/workplace';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
 import { useOrderNotifications } from '../features/common/notifications/use-order-notifications';
@@ -16,11 +17,14 @@ export function SignedInDuties() {
     onRefused: () => navigateWhenReady('Checkout', undefined),
   });
   const isMember = useIsMember();
+  // Someone who is taken off the team must still be told of the orders that went with that.
+  const [wasMember, setWasMember] = useState(isMember);
+  if (isMember && !wasMember) setWasMember(true);
 
   return (
     <>
       <PasswordSheetHost />
-      {isMember && <WorkDuties />}
+      {wasMember && <WorkDuties />}
     </>
   );
 }

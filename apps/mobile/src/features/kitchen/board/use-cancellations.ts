@@ -12,7 +12,7 @@ const dismiss = () => useUnread.setState({ numbers: [] });
  * Orders that others have cancelled. Each sounds once and stays until dismissed. Someone on the road
  * hears only of their own, and those are news of their deliveries.
  */
-export function useCancellations(board: Board | undefined, isRiding: boolean) {
+export function useCancellations(board: Board | undefined, isOnDeliveries: boolean) {
   const { id: userId } = useUser();
   const standingIds = useRef(new Set<string>());
 
@@ -27,12 +27,13 @@ export function useCancellations(board: Board | undefined, isRiding: boolean) {
     standingIds.current = new Set(
       orders.filter(({ status }) => status !== 'cancelled').map(({ id }) => id),
     );
+    const isRiding = isOnDeliveries && board?.out.some(({ riderId }) => riderId === userId);
     if (isRiding || fresh.length === 0) return;
     playOnce('cancelled');
     useUnread.setState(({ numbers }) => ({
       numbers: [...new Set([...numbers, ...fresh.map(({ number }) => number)])],
     }));
-  }, [board, userId, isRiding]);
+  }, [board, userId, isOnDeliveries]);
   useEffect(() => dismiss, []);
 
   return { numbers: useUnread().numbers, dismiss };

@@ -135,6 +135,55 @@ test('a rider hears of an order that is given, taken away or cancelled, and keep
   );
 });
 
+test.each(['switched off', 'removed'])(
+  'a rider who is %s hears, on any screen, that their order has gone',
+  async (how) => {
+    const { shop, rider, ready, give } = await scene();
+    await give(await ready(), rider.id);
+    await openApp(rider);
+    await see(ADDRESS);
+    await isLive();
+    await openTab('More');
+    await press('Order food');
+
+    const params = { ...shop.params, staffId: rider.staffId };
+    if (how === 'removed') await shop.owner.api.removeStaff({ params });
+    else await shop.owner.api.updateStaff({ params, body: { isRider: false } });
+
+    expect(await see('Order 1 is no longer yours to deliver.')).toBeVisible();
+    expect(device.chimes()).toBe(1);
+  },
+);
+
+test('a rider hears that an order which they took with no signal went to someone else', async () => {
+  const { shop, rider, ready, give } = await scene();
+  const order = await ready();
+  await openApp(rider);
+  await see('#1');
+  device.goOffline();
+  await press('Take this order, order 1');
+  await give(order, shop.owner.id);
+
+  device.goOnline();
+
+  await until(() => expect(device.chimes()).toBe(1));
+  expect(screen.queryByText('Start delivery')).toBeNull();
+});
+
+test('a cook who is looking at Deliveries, with nothing on the road, hears of a cancellation', async () => {
+  const { shop, ready } = await scene();
+  const order = await ready();
+  await openApp(await shop.hire({ isRider: true, isKitchen: true }));
+  await openTab(/^(Orders|Board)/);
+  await screen.findByRole('tab', { name: 'Ready, 1' });
+  await openTab(/^Deliveries/);
+
+  await shop.advance(order, 'cancel');
+
+  expect(await see('Order 1 was cancelled.')).toBeVisible();
+  expect(device.chimes()).toBe(1);
+});
+
 test('word that an order was taken away goes when its rider takes it again', async () => {
   const { shop, rider, ready, give } = await scene();
   const other = await shop.hire({ isRider: true });
