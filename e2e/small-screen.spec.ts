@@ -1,5 +1,5 @@
 import type { BrowserContextOptions } from '@playwright/test';
-import { button, openTab, press, text } from './support/actions';
+import { addToCart, button, field, openTab, press, text } from './support/actions';
 import { pressOn } from './support/press-on';
 import { type Device, expect, test } from './support/test';
 
@@ -48,6 +48,54 @@ for (const [screen, device, options] of BOARDS) {
     await expect(text(page, '#1')).toBeVisible();
   });
 }
+
+test('a rider sees the cash and the main button, however long the notes are', async ({
+  town,
+  openAs,
+}) => {
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  const rider = await shop.hire({ isRider: true });
+  const note = 'Past the chapel, second alley on the left, mind the dog. '.repeat(5);
+  await customer.api.updateAddress({
+    params: { addressId: customer.addressId },
+    body: { notes: note },
+  });
+  const order = await shop.advance(await shop.order(customer, { note }), 'accept', 'ready');
+  const { page } = await openAs(rider, 'phone');
+
+  await press(page, 'Take this order, order 1');
+  for (const step of ['Start delivery #1', 'Delivered #1']) {
+    await expect(button(page, step)).toBeInViewport({ ratio: 1 });
+    await expect(text(page, '₱299.00')).toBeInViewport({ ratio: 1 });
+    await press(page, step);
+  }
+
+  await expect
+    .poll(() => shop.owner.api.getOrder({ params: { orderId: order.id } }))
+    .toMatchObject({ status: 'delivered' });
+});
+
+test('above a keyboard, changes to the order wait behind a button and leave the field in view', async ({
+  town,
+  openAs,
+}) => {
+  const [shop, customer] = [await town.openShop(), await town.newCustomer()];
+  const { page } = await openAs(customer, 'phone');
+  await addToCart(page, shop.name, 'Adobo');
+  await press(page, /^View cart/);
+  await page.setViewportSize({ width: 360, height: 380 });
+  const code = field(page, 'Promo code');
+  await code.fill('SAV');
+
+  const body = { name: 'Chicken and pork adobo', price: 26_000 };
+  await shop.owner.api.updateItem({ params: { ...shop.params, itemId: shop.item.id }, body });
+
+  await expect(button(page, 'See what has changed')).toBeVisible();
+  await expect(code).toBeInViewport({ ratio: 0.9 });
+  await press(page, 'See what has changed');
+  await press(page, 'Accept the changes');
+  await expect(button(page, /^Place order.*₱309\.00/)).toBeEnabled();
+});
 
 test('a deal on a menu is taken to checkout with one tap', async ({ town, openAs }) => {
   const [shop, customer] = [await town.openShop(), await town.newCustomer()];

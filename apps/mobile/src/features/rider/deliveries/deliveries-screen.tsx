@@ -13,8 +13,9 @@ import { Banner } from '../../../ui/banner';
 import { EmptyState } from '../../../ui/empty-state';
 import { Fact } from '../../../ui/fact';
 import { Header } from '../../../ui/header';
-import { LongList } from '../../../ui/long-list';
+import { PinnedList } from '../../../ui/pinned-list';
 import { Screen } from '../../../ui/screen';
+import { space } from '../../../ui/tokens';
 import { useIsWide } from '../../../ui/use-breakpoint';
 import { useCashTotal } from '../../common/cash/use-cash';
 import { NotificationPrompt } from '../../common/notifications/notification-prompt';
@@ -22,7 +23,11 @@ import { QueueNotices } from '../../common/order-actions/queue-notices';
 import { DeliveryCard } from './delivery-card';
 import { beginSharing, useSharing } from './location-sharer';
 import { ordersOut } from './report-position';
+import { RiderAction } from './rider-action';
 import { useDeliveries } from './use-deliveries';
+
+/** The list's and the card's padding. */
+const ABOVE_RULER = space.xl;
 
 export function DeliveriesScreen() {
   const { t } = useTranslation();
@@ -47,22 +52,24 @@ export function DeliveriesScreen() {
       banner={notices}
     >
       <QueryView query={query}>
-        {(orders) => (
-          <LongList
-            items={orders}
-            keyOf={({ id }) => id}
-            columns={isWide ? 2 : 1}
-            empty={
-              <EmptyState
-                icon={Bike}
-                title={t('rider.emptyTitle')}
-                message={t('rider.emptyMessage')}
-              />
-            }
-          >
-            {(order) => <DeliveryCard key={order.id} order={order} />}
-          </LongList>
-        )}
+        {(orders) =>
+          orders[0] ? (
+            <PinnedList
+              items={orders}
+              columns={isWide ? 2 : 1}
+              pinned={<RiderAction order={orders[0]} isPinned />}
+              footOf={(height) => height + ABOVE_RULER}
+            >
+              {(order, ruler) => <DeliveryCard key={order.id} order={order} ruler={ruler} />}
+            </PinnedList>
+          ) : (
+            <EmptyState
+              icon={Bike}
+              title={t('rider.emptyTitle')}
+              message={t('rider.emptyMessage')}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -1,8 +1,7 @@
-import { awaitsIdCheck } from '@food-delivery/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../data/connection';
 import type { ShownOrder } from '../../../data/pending-orders';
@@ -18,40 +17,48 @@ import { Note } from '../../../ui/note';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { act, askAbout } from '../../common/order-actions/order-sheet';
+import { askAbout } from '../../common/order-actions/order-sheet';
 import { IdClaim } from '../../common/order-display/id-claim';
 import { OrderBadges } from '../../common/order-display/order-badges';
 import { summariseLines } from '../../common/order-display/order-wording';
 import { TestPaymentBadge } from '../../common/order-display/payment-state';
 import { CashAtDoor } from './cash-at-door';
+import { RiderAction } from './rider-action';
 
 interface Props {
   order: ShownOrder;
 }
 
-export const DeliveryCard = memo(function DeliveryCard({ order }: Props) {
+export const DeliveryCard = memo(function DeliveryCard({
+  order,
+  ruler,
+}: Props & { ruler?: ReactNode }) {
   const { t } = useTranslation();
   const { number, status } = order;
   const isTaken = order.riderId !== null;
 
   return (
     <Card status={status} gap="sm" aria-label={t('board.order', { number })}>
-      <Row justify="space-between" wraps>
-        <Row align="baseline">
-          <Text variant="display" isTabular>
-            {t('board.number', { number })}
-          </Text>
-          <Text tone="muted">{t('home.distance', { km: order.distanceKm.toFixed(1) })}</Text>
+      <Stack gap="sm">
+        {ruler}
+        <Row justify="space-between" wraps>
+          <Row align="baseline">
+            <Text variant="display" isTabular>
+              {t('board.number', { number })}
+            </Text>
+            <Text tone="muted">{t('home.distance', { km: order.distanceKm.toFixed(1) })}</Text>
+          </Row>
+          <OrderBadges order={order} />
         </Row>
-        <OrderBadges order={order} />
-      </Row>
-      <Pickup order={order} />
-      {isTaken && order.addressSnapshot ? <Door order={order} /> : <Area order={order} />}
-      {isTaken && <IdClaim order={order} />}
-      <CashAtDoor order={order} />
-      <TestPaymentBadge order={order} />
-      {isTaken && <Contacts order={order} />}
-      <RiderAction order={order} />
+        <Pickup order={order} />
+        {isTaken && order.addressSnapshot ? <Door order={order} /> : <Area order={order} />}
+        <CashAtDoor order={order} />
+        <TestPaymentBadge order={order} />
+        {isTaken && <IdClaim order={order} />}
+        {isTaken && order.addressSnapshot && <Notes order={order} />}
+        {isTaken && <Contacts order={order} />}
+        <RiderAction order={order} />
+      </Stack>
       {status === 'out' && order.idDiscount?.check === 'missing' && (
         <Button
           variant="quiet"
@@ -109,17 +116,23 @@ function Area({ order: { area, addressSnapshot, riderId } }: Props) {
   );
 }
 
-function Door({ order }: Props) {
+function Door({ order: { addressSnapshot: address, customerName } }: Props) {
+  return (
+    <Stack gap="xs">
+      <Text variant="heading">{address?.line}</Text>
+      <Text tone="muted" numberOfLines={1}>
+        {customerName}
+      </Text>
+    </Stack>
+  );
+}
+
+/** They can be long, so they come after the cash. */
+function Notes({ order }: Props) {
   const { t } = useTranslation();
-  const { addressSnapshot: address, customerName, note } = order;
+  const { addressSnapshot: address, note } = order;
   return (
     <>
-      <Stack gap="xs">
-        <Text variant="heading">{address?.line}</Text>
-        <Text tone="muted" numberOfLines={1}>
-          {customerName}
-        </Text>
-      </Stack>
       {address?.notes ? <Note text={address.notes} /> : null}
       {note ? <Note title={t('orderRecord.wholeOrder')} text={note} /> : null}
       {order.status !== 'out' && <Dishes order={order} />}
@@ -147,27 +160,4 @@ function Contacts({ order }: Props) {
       <NavigateButton to={address} />
     </EvenRow>
   );
-}
-
-function RiderAction({ order }: Props) {
-  const { t } = useTranslation();
-  const { id: riderId, name: riderName } = useUser();
-  const button = (label: string, onPress: () => void) => (
-    <Button
-      size="large"
-      label={label}
-      aria-label={t('board.actionOn', { action: label, number: order.number })}
-      onPress={onPress}
-    />
-  );
-
-  if (order.riderId === null)
-    return button(t('rider.take'), () => act(order, { type: 'assign', riderId, riderName }));
-  if (order.status === 'ready')
-    return button(t('rider.start'), () => act(order, { type: 'dispatch' }));
-  if (order.status === 'out' && awaitsIdCheck(order))
-    return button(t('board.action.checkId'), () => askAbout(order, 'checkId'));
-  if (order.status === 'out')
-    return button(t('rider.delivered'), () => act(order, { type: 'deliver' }));
-  return <Banner tone="neutral" message={t('rider.inKitchen')} />;
 }
