@@ -66,8 +66,8 @@ export function changesIn(scene: Scene): Record<ScreenName, Change | Reason> {
     Setup: NO_DATA,
     MenuImport: 'It shows a file, and the import is planned afresh when it is confirmed',
     Share: "It shows the restaurant's link, which never changes",
-    Join: 'An invite has no topic that its holder may hear, and joining checks it again',
 
+    Join: { make: rename },
     Link: { make: describe(shop.item.id) },
     Home: {
       stop: { who: 'customer' },

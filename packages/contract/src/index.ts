@@ -43,5 +43,5 @@ export * from './endpoints/staff';
 export * from './endpoints/system';
 export * from './endpoints/transfers';
 export * from './live';
+export * from './menu-change';
 export * from './notice-wording';
-export * from './stock-change';

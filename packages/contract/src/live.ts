@@ -4,7 +4,7 @@ import type { InferType } from 'yup';
 import type { ProblemCode } from './core/problems';
 import type { HintType } from './core/subjects';
 import type { RiderLocation } from './endpoints/delivery';
-import type { StockChange } from './stock-change';
+import type { MenuChange } from './menu-change';
 
 export const LIVE_PATH = '/live';
 
@@ -56,8 +56,9 @@ export interface CrowdAdvice {
 /** What is published on a topic. Events are hints to refetch: the database is the truth. */
 export type LiveEvent =
   | { type: 'order'; orderId: string; status: OrderStatus; version: number }
-  | { type: HintType }
-  | ({ type: 'stock' } & StockChange)
+  /** On the town's topics, `restaurantId` says that only that restaurant's own entry has changed. */
+  | { type: HintType; restaurantId?: string }
+  | MenuChange
   | ({ type: 'rider' } & RiderLocation)
   | ({ type: 'notification'; kind: NotificationKind } & OrderNotice);
 

@@ -1,6 +1,6 @@
 import { subjects } from '@food-delivery/contract';
 import { screen } from '@testing-library/react-native';
-import { newTown, openApp, see, until } from '../../test/app';
+import { newTown, openApp, press, see, until } from '../../test/app';
 import { device } from '../../test/device';
 import { cutSockets, PhoneWebSocket } from '../../test/network';
 import { serverUrl } from '../platform/server-url';
@@ -42,6 +42,49 @@ test('a dish sells out on an open menu with no request, unless the menu has miss
   await sellOut(true);
   await until(() => expect(screen.queryByText('Unavailable')).toBeNull());
   expect(menuRequests()).toHaveLength(1);
+});
+
+test('a dish that sells out under its open sheet cannot be added until it is back', async () => {
+  const { sellOut } = await openMenuSignedOut();
+  await press(/^Adobo/);
+  const add = () => screen.getByRole('button', { name: /^Add to cart/ });
+
+  await sellOut(false);
+  await see('No longer available: Adobo');
+  expect(add()).toBeDisabled();
+
+  await sellOut(true);
+  await until(() => expect(add()).toBeEnabled());
+});
+
+test('a pause and its end reach an open menu with no request', async () => {
+  const { shop, menuRequests } = await openMenuSignedOut();
+  const pause = (isPaused: boolean) =>
+    shop.owner.api.pauseRestaurant({ params: shop.params, body: { isPaused } });
+
+  await pause(true);
+  await see(/^Paused|not taking orders/i);
+  await pause(false);
+  await until(() => expect(screen.queryByText(/^Paused|not taking orders/i)).toBeNull());
+
+  expect(menuRequests()).toHaveLength(0);
+});
+
+test('Home is fetched again for a restaurant that it lists or that moves near, and for no other', async () => {
+  const town = newTown();
+  const [near, far] = [await town.openShop(), await newTown().openShop({ name: 'Far Kitchen' })];
+  await openApp(await town.newCustomer());
+  await see(near.name);
+  const [home] = queryClient.getQueryCache().findAll({ queryKey: ['nearby'], type: 'active' });
+  await until(() => expect(isHearing(subjects.anyStorefront().topic)).toBe(true));
+  await until(() => expect(queryClient.isFetching()).toBe(0));
+
+  // Other tests open restaurants on this server, so a count of requests would prove nothing.
+  const ignores = ({ id }) => home.meta.absorb({ type: 'storefront', restaurantId: id });
+  await until(() => expect([ignores(near), ignores(far)]).toEqual([false, true]));
+
+  await far.owner.api.updateRestaurant({ params: far.params, body: town.centre });
+  await see('Far Kitchen');
 });
 
 test('a burst of edits costs an open menu a few requests, and it ends on the last', async () => {

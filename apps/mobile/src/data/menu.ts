@@ -3,7 +3,7 @@ import {
   type Menu,
   type Restaurant,
   subjects,
-  withStock,
+  withChange,
 } from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
@@ -13,14 +13,17 @@ const menuKey = (restaurantId: string) => ['menu', restaurantId];
 
 /** Everything that can change a menu, and so the price of a cart. */
 export const menuSubjects = (restaurantId: string) =>
-  [subjects.storefront, subjects.menu, subjects.stock].map((subject) => subject(restaurantId));
+  [subjects.storefront, subjects.menu, subjects.stock, subjects.rush].map((subject) =>
+    subject(restaurantId),
+  );
 
-/** A dish that sells out costs no request, unless this copy has missed something or is changing. */
-function applyStock(queryKey: string[], event: LiveEvent): boolean {
+/** A sold-out dish or a pause costs no request, unless this copy has missed something or is changing. */
+function applyChange(queryKey: string[], event: LiveEvent): boolean {
   const isChanging =
     queryClient.isFetching({ queryKey }) + queryClient.isMutating({ mutationKey: queryKey }) > 0;
   const menu = queryClient.getQueryData<Menu>(queryKey);
-  const changed = event.type === 'stock' && menu && !isChanging && withStock(menu, event);
+  const isWhole = event.type === 'stock' || event.type === 'rush';
+  const changed = isWhole && menu && !isChanging && withChange(menu, event);
   if (changed) queryClient.setQueryData(queryKey, changed);
   return Boolean(changed);
 }
@@ -32,7 +35,7 @@ export const menuQuery = (restaurantId: string) =>
     queryFn: () => api.getMenu({ params: { restaurantId } }),
     meta: {
       dependsOn: menuSubjects(restaurantId),
-      absorb: (event) => applyStock(menuKey(restaurantId), event),
+      absorb: (event) => applyChange(menuKey(restaurantId), event),
     },
   });
 

@@ -74,7 +74,7 @@ export function decideOn(
     );
     await touchFromOutside(db, {
       restaurantId: restaurant.id,
-      touches: ['storefront', 'kitchen', 'paymentAccounts'],
+      touches: ['storefront', 'anyStorefront', 'kitchen', 'paymentAccounts'],
     });
     console.log(describe({ ...restaurant, ...changed }));
   });

@@ -1,4 +1,4 @@
-import { hintsOf, type LiveEvent, type RestaurantSubjectName } from '@food-delivery/contract';
+import { hintsOf, type LiveEvent, type SubjectName } from '@food-delivery/contract';
 import { runTransaction } from './db/run-transaction';
 import type { Services, Tx } from './services';
 
@@ -23,7 +23,7 @@ export function publish(tx: Tx, topic: string, event: LiveEvent): void {
 }
 
 /** For a change that no endpoint's `touches` covers, such as a follower's or a timeout's. */
-export function touch(tx: Tx, restaurantId: string, ...names: RestaurantSubjectName[]): void {
+export function touch(tx: Tx, restaurantId: string, ...names: SubjectName[]): void {
   tx.afterCommit(() => tx.live.hint(hintsOf(names, restaurantId)));
 }
 

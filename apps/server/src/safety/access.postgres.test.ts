@@ -86,6 +86,7 @@ test.each(EXPECTED.filter(isTopic))('$row', async ({ row, answers }) => {
     'topic:offers': topics.offers(shop.id),
     'topic:owner': topics.owner(shop.id),
     'topic:restaurant': topics.restaurant(shop.id),
+    'topic:invites': topics.invites(shop.id),
     'topic:town': topics.town(),
     'topic:dishes': topics.dishes(),
     'topic:rider': topics.rider(orderId),
@@ -101,6 +102,7 @@ test.each(EXPECTED.filter(isTopic))('$row', async ({ row, answers }) => {
   await people.rider.post(`/orders/${orderId}/deliver`).expect(200);
   await shop.addPromotion({ code: `CODE${orderId.slice(0, 8)}` });
   await shop.addItem({ name: `Dish ${orderId}` });
+  await shop.owner.post(`${shop.path}/staff`, { email: `${orderId}@example.test` }).expect(201);
   // A public topic gathers its hints, so they can come after the answer to a ping.
   if (isPublicTopic(topic ?? '')) await sleep(500);
   await Promise.all(lines.map(({ settle }) => settle()));

@@ -12,7 +12,7 @@ const TABLE: [answers: string, names: string][] = [
      resetByLink listRestaurants getRestaurant getMenu getLinkedMenu getPhoto getPlaces
      getPlacesVersion getStreetTile getInvite signInAsSample`],
   ['ok  | ok  ok  | ok  | ok  ok  ok  | ok  | ok  ok  | 401 | 401',
-    'topic:restaurant topic:town topic:dishes'],
+    'topic:restaurant topic:invites topic:town topic:dishes'],
   ['ok  | ok  ok  | ok  | ok  ok  ok  | ok  | ok  ok  | 401 | 401', 'useEmailCode getMapStyle'],
   ['401 | 401 401 | 401 | 401 401 401 | 401 | 401 401 | 401 | 401', 'reportPayment getTomTomTile'],
 

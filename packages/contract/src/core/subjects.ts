@@ -4,6 +4,8 @@ import { topics } from './topics';
 export interface Subject<Type extends string = string> {
   type: Type;
   topic: string;
+  /** Narrows a subject of the whole town to one restaurant. */
+  restaurantId?: string;
 }
 
 const subject =
@@ -11,12 +13,13 @@ const subject =
   (id: string): Subject<Type> => ({ type, topic: topicOf(id) });
 
 const ofRestaurant = {
-  /** What customers see of it besides the menu: profile, hours, a pause, busy mode and deals. */
+  /** What customers see of it besides the menu: profile, hours and deals. */
   storefront: subject('storefront', topics.restaurant),
   menu: subject('menu', topics.restaurant),
   kitchen: subject('kitchen', topics.board),
   money: subject('money', topics.board),
   staff: subject('staff', topics.board),
+  invites: subject('invites', topics.invites),
   promotions: subject('promotions', topics.owner),
   blocks: subject('blocks', topics.owner),
   paymentAccounts: subject('payment-accounts', topics.owner),
@@ -41,6 +44,7 @@ const described = {
   ownOrders: subject('order', topics.user),
   riderPosition: subject('rider', topics.rider),
   stock: subject('stock', topics.restaurant),
+  rush: subject('rush', topics.restaurant),
 };
 
 /** No event tells of this one. The kitchen's `changesAt` does. */
@@ -52,7 +56,6 @@ const hinted = { ...ofRestaurant, ...ofPerson, ...ofTown };
 export const subjects = { ...hinted, ...described, day };
 
 export type SubjectName = keyof typeof subjects;
-export type RestaurantSubjectName = keyof typeof ofRestaurant;
 
 /** The events that say only that their subject has changed. */
 export type HintType = ReturnType<(typeof hinted)[keyof typeof hinted]>['type'];
@@ -60,9 +63,13 @@ export type HintType = ReturnType<(typeof hinted)[keyof typeof hinted]>['type'];
 const isIn = <Group extends object>(group: Group, name: PropertyKey): name is keyof Group =>
   name in group;
 
-/** A change to one restaurant is also a change to the lists that show them all. */
+/**
+ * A change to one restaurant is also a change to the lists that show it. One that can bring it into
+ * another list must touch `anyStorefront` itself.
+ */
 const ALSO_TOUCHES: Partial<Record<SubjectName, keyof typeof ofTown>> = {
   storefront: 'anyStorefront',
+  rush: 'anyStorefront',
   menu: 'anyMenu',
   stock: 'anyMenu',
 };
@@ -84,7 +91,9 @@ export function hintsOf(
   const places = restaurantId ? [{ restaurantId }] : (writer?.memberships ?? []);
   return touches.flatMap((name): Subject<HintType>[] => {
     const wider = ALSO_TOUCHES[name];
-    const lists = wider && places.length > 0 ? [ofTown[wider]()] : [];
+    const lists = wider
+      ? places.map((place) => ({ ...ofTown[wider](), restaurantId: place.restaurantId }))
+      : [];
     if (isIn(ofRestaurant, name))
       return [...places.map((place) => ofRestaurant[name](place.restaurantId)), ...lists];
     if (isIn(ofPerson, name)) return writer ? [ofPerson[name](writer.id)] : [];

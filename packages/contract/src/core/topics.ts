@@ -11,6 +11,8 @@ export const topics = {
   user: (userId: string) => `user:${userId}`,
   /** A restaurant and its menu, for anyone. */
   restaurant: (restaurantId: string) => `restaurant:${restaurantId}`,
+  /** That a restaurant's invites may have changed, for whoever has one open. It names nobody. */
+  invites: (restaurantId: string) => `invites:${restaurantId}`,
   /** The list of restaurants, for anyone. */
   town: () => 'town',
   /** Every menu at once, for anyone who is searching them. */
@@ -19,4 +21,4 @@ export const topics = {
 
 /** These need no token, and may have thousands of listeners. */
 export const isPublicTopic = (topic: string) =>
-  /^(town|dishes|restaurant:[\da-f-]{36})$/.test(topic);
+  /^(town|dishes|(restaurant|invites):[\da-f-]{36})$/.test(topic);

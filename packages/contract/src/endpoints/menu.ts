@@ -22,7 +22,7 @@ const category = shape(categoryFields);
 const menu = shape({
   restaurant,
   categories: out.list(shape({ ...categoryFields, items: out.list(menuItem) })),
-  /** Replaced by every change to its categories or dishes. */
+  /** Replaced by every change to its categories or dishes, and by a pause or busy mode. */
   menuVersion: out.text,
   /** When the clock alone next changes the restaurant, or brings back something sold out. */
   changesAt: out.time.nullable(),

@@ -118,7 +118,7 @@ export const restaurantEndpoints = defineEndpoints({
     summary: "Change a restaurant's profile or hours",
     method: 'PATCH',
     path: '/restaurants/:restaurantId',
-    touches: ['kitchen', 'storefront', 'staff'],
+    touches: ['kitchen', 'storefront', 'anyStorefront', 'staff', 'invites'],
     access: 'owner',
     body: restaurantChanges,
     output: restaurant,

@@ -1,4 +1,4 @@
-import { topics } from '@food-delivery/contract';
+import { topics, withChange } from '@food-delivery/contract';
 import { everyDay } from '@food-delivery/domain';
 import { newCustomer } from '../../../test/people';
 import { openShop, type Shop } from '../../../test/shop';
@@ -34,6 +34,25 @@ test('a signed-out menu is sent a sold-out dish itself, and only a hint of anyth
     },
     { type: 'storefront', topic, spreadMs: 3 },
   ]);
+});
+
+test('a pause and busy mode are sent themselves, and bring a copy of the menu to what the server has', async () => {
+  const shop = await openShop(server);
+  let menu = await menuOf(shop);
+  const [guest, home] = [await watch(shop), await listen(server, undefined, topics.town())];
+
+  for (const [count, [path, body]] of [
+    ['busy', { extraMinutes: 15, forMinutes: 50 }],
+    ['pause', { isPaused: true, minutes: 30 }],
+  ].entries()) {
+    await shop.owner.put(`${shop.path}/${path}`, body).expect(200);
+    menu = withChange(menu, await guest.next('rush', count + 1));
+    expect(menu).toEqual(await menuOf(shop));
+  }
+
+  expect(guest.heard.map(({ type }) => type)).not.toContain('storefront');
+  await home.next('storefront');
+  expect(home.heard).toContainEqual(expect.objectContaining({ restaurantId: shop.id }));
 });
 
 test('a listener learns how large the crowd is, and how long the topic has been quiet', async () => {

@@ -3,7 +3,7 @@ import { DAY, secondsAfter } from '../../infra/clock';
 import { touch, type Tx } from '../../infra/transaction';
 import { mailJob, sendNotice } from '../notifications';
 import { findUser } from '../people';
-import { lockRestaurant, updateRestaurant } from '../restaurants';
+import { changeRush, lockRestaurant, updateRestaurant } from '../restaurants';
 import { findOrder, hasAnsweredSince } from './order-list-store';
 
 const PAUSE_MINUTES = 30;
@@ -25,13 +25,13 @@ export async function countMissedOrder(tx: Tx, order: StoredOrder): Promise<void
   }
 
   const pausedUntil = minutesAfter(tx.now, PAUSE_MINUTES);
-  await updateRestaurant(tx.db, id, {
+  await changeRush(tx, restaurant, {
     isPaused: true,
     pausedUntil,
     autoPausedAt: tx.now,
     missedOrderId: null,
   });
-  touch(tx, id, 'kitchen', 'storefront');
+  touch(tx, id, 'kitchen', 'rush');
   if (ownerId) await tellOwner(tx, ownerId, [previous, order]);
 }
 

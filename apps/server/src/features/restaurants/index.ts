@@ -6,6 +6,7 @@ export { deleteMembershipsOf } from './members/staff-store';
 export { listDeals, usesLeft } from './profile/deal-store';
 export { closeRestaurant, registerRestaurant } from './profile/edit-restaurant';
 export { followRating } from './profile/follow-rating';
+export { changeRush } from './profile/kitchen';
 export { listRestaurantsNear } from './profile/nearby-store';
 export { describeAccount, onlinePaymentOf, setPaymentAccounts } from './profile/payment-accounts';
 export {

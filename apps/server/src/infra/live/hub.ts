@@ -48,7 +48,7 @@ export function createLiveHub(relay?: (topic: string, text: string) => void) {
     deliver,
     publish,
     hint: (changed: Subject<HintType>[]) =>
-      changed.forEach(({ topic, type }) => publish(topic, { type })),
+      changed.forEach(({ topic, ...event }) => publish(topic, event)),
     announceRightsChange: (userId: string) => broadcast(rightsTopic(userId), ''),
   };
 }

@@ -1,11 +1,11 @@
-import { hintsOf, type RestaurantSubjectName } from '@food-delivery/contract';
+import { hintsOf, type SubjectName } from '@food-delivery/contract';
 import type { Db } from '../db/database';
 import { jobRunner } from '../outbox/job-runner';
 import { defineJob } from '../outbox/jobs';
 
 interface Change {
   restaurantId: string;
-  touches: RestaurantSubjectName[];
+  touches: SubjectName[];
 }
 
 const changeJob = defineJob<Change>('outside-change', { maxAttempts: 1 });

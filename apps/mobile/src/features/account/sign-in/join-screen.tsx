@@ -1,8 +1,9 @@
-import { isProblem, type Membership, membershipOf } from '@food-delivery/contract';
+import { isProblem, type Membership, membershipOf, subjects } from '@food-delivery/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Bike from 'lucide-react-native/icons/bike';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { reloadUser, signOut } from '../../../data/session';
@@ -21,22 +22,32 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { AuthLayout } from '../../common/identity/auth-layout';
 import { CompleteProfileScreen } from '../../common/identity/complete-profile-screen';
+import { SignInButtons } from '../../common/identity/sign-in-buttons';
 
 const JOBS = [
   { job: 'isKitchen', icon: ChefHat },
   { job: 'isRider', icon: Bike },
 ] as const;
 
+/** It follows changes from when a reply has named its restaurant until the link is spent. */
+function useInvite(inviteToken: string) {
+  const [restaurantId, setRestaurantId] = useState<string>();
+  const query = useQuery({
+    queryKey: ['invite', inviteToken],
+    queryFn: () => api.getInvite({ params: { inviteToken } }),
+    gcTime: 0,
+    meta: { dependsOn: restaurantId ? [subjects.invites(restaurantId)] : [], isTransient: true },
+  });
+  const openAt = isProblem(query.error, 'invite-invalid') ? undefined : query.data?.restaurantId;
+  if (openAt !== restaurantId) setRestaurantId(openAt);
+  return query;
+}
+
 /** It exists signed in and signed out, so the invite is still here once the person has signed in. */
 export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
   const { t } = useTranslation();
   const user = useSession((state) => state.user);
-  const query = useQuery({
-    queryKey: ['invite', params.inviteToken],
-    queryFn: () => api.getInvite({ params }),
-    gcTime: 0,
-    meta: { dependsOn: [], isTransient: true },
-  });
+  const query = useInvite(params.inviteToken);
   if (user && !user.name) return <CompleteProfileScreen isRoleKnown />;
 
   const { restaurantId } = (isProblem(query.error) ? query.error.document : query.data) ?? {};
@@ -64,7 +75,10 @@ export function JoinScreen({ route: { params } }: ScreenProps<'Join'>) {
               {user ? (
                 <Accept inviteToken={params.inviteToken} email={user.email} />
               ) : (
-                <SignInFirst />
+                <>
+                  <Text>{t('join.signedOut')}</Text>
+                  <SignInButtons />
+                </>
               )}
             </Section>
           )}
@@ -109,22 +123,6 @@ function Accept({ inviteToken, email }: { inviteToken: string; email: string }) 
         variant="quiet"
         label={t('join.notNow')}
         onPress={() => navigation.reset({ routes: [{ name: 'Ordering' }] })}
-      />
-    </>
-  );
-}
-
-function SignInFirst() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      <Text>{t('join.signedOut')}</Text>
-      <Button size="large" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
-      <Button
-        variant="secondary"
-        label={t('join.haveAccount')}
-        onPress={() => navigation.navigate('SignIn')}
       />
     </>
   );

@@ -73,6 +73,26 @@ test("an invite's page names the restaurant and what it allows, and says when it
   expect(screen.queryByText('Create account')).toBeNull();
 });
 
+test("an open invite's page follows the owner's switches, and a withdrawal", async () => {
+  const shop = await newTown().openShop();
+  const body = { email: 'rider@example.test', isRider: true };
+  const { id: staffId, inviteToken } = await shop.owner.api.inviteStaff({
+    params: shop.params,
+    body,
+  });
+  const params = { ...shop.params, staffId };
+  await openApp();
+  await see('Sign in');
+  device.openLink(`fooddelivery://app/join/${inviteToken}`);
+  await see('Join Sample Kitchen');
+
+  await shop.owner.api.updateStaff({ params, body: { isKitchen: true } });
+  expect(await see(/^You see every order/)).toBeVisible();
+
+  await shop.owner.api.removeStaff({ params });
+  expect(await see('This link no longer works')).toBeVisible();
+});
+
 test('a member who opens their used link is told that they have joined', async () => {
   const town = newTown();
   const [shop, person] = [await town.openShop(), await town.signUp()];

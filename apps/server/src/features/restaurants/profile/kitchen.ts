@@ -1,5 +1,6 @@
-import type { BusyInput, Kitchen, PauseInput } from '@food-delivery/contract';
+import { type BusyInput, type Kitchen, type PauseInput, topics } from '@food-delivery/contract';
 import {
+  availabilityChangesAt,
   earliestOf,
   minutesAfter,
   nextMidnight,
@@ -9,13 +10,15 @@ import {
 } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Services } from '../../../infra/services';
-import type { Tx } from '../../../infra/transaction';
+import { publish, type Tx } from '../../../infra/transaction';
 import {
   hasHadOrders,
+  lockMenu,
   lockRestaurant,
   type RestaurantRow,
   updateRestaurant,
 } from './restaurant-store';
+import { availabilityOf } from './view-restaurant';
 
 export async function viewKitchen(
   { db, clock }: Services,
@@ -40,6 +43,24 @@ export async function viewKitchen(
   };
 }
 
+/** Open menus are sent the change itself, so that thousands of them need ask for nothing. */
+export async function changeRush(
+  tx: Tx,
+  { id, menuVersion: from }: RestaurantRow,
+  changes: Parameters<typeof updateRestaurant>[2],
+): Promise<RestaurantRow> {
+  await lockMenu(tx.db, id);
+  const changed = await updateRestaurant(tx.db, id, changes);
+  publish(tx, topics.restaurant(id), {
+    type: 'rush',
+    from,
+    to: changed.menuVersion,
+    ...availabilityOf(changed, tx.now),
+    changesAt: availabilityChangesAt(changed, tx.now),
+  });
+  return changed;
+}
+
 /** Whoever pauses or resumes is at the board, so the count of missed orders starts again. */
 export async function setPause(
   tx: Tx,
@@ -49,7 +70,7 @@ export async function setPause(
   const restaurant = found(await lockRestaurant(tx.db, id));
   const timedEnd = minutes ? minutesAfter(tx.now, minutes) : null;
   const end = untilNextOpening ? nextReopening(restaurant, tx.now) : timedEnd;
-  return updateRestaurant(tx.db, id, {
+  return changeRush(tx, restaurant, {
     isPaused,
     pausedUntil: isPaused ? end : null,
     autoPausedAt: null,
@@ -57,11 +78,12 @@ export async function setPause(
   });
 }
 
-export function setBusy(
+export async function setBusy(
   tx: Tx,
   id: string,
   { extraMinutes, forMinutes }: BusyInput,
 ): Promise<RestaurantRow> {
   const busyUntil = extraMinutes > 0 ? minutesAfter(tx.now, forMinutes) : null;
-  return updateRestaurant(tx.db, id, { busyMinutes: extraMinutes, busyUntil });
+  const restaurant = found(await lockRestaurant(tx.db, id));
+  return changeRush(tx, restaurant, { busyMinutes: extraMinutes, busyUntil });
 }
