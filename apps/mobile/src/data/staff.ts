@@ -1,7 +1,6 @@
 import { subjects } from '@food-delivery/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { api } from './api';
-import { refetchAfresh } from './query-client';
 
 export const staffQuery = (restaurantId: string) =>
   queryOptions({
@@ -16,5 +15,3 @@ export const ridersQuery = (restaurantId: string) =>
     queryFn: async () => (await api.listRiders({ params: { restaurantId } })).items,
     meta: { dependsOn: [subjects.staff(restaurantId)] },
   });
-
-export const reloadStaff = () => refetchAfresh(['staff']);

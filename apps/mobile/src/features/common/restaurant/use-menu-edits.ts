@@ -11,9 +11,6 @@ import { menuQuery } from '../../../data/menu';
 import { queryClient } from '../../../data/query-client';
 import { toastError } from '../../../shell/toast-error';
 
-export const reloadMenu = (restaurantId: string) =>
-  queryClient.invalidateQueries(menuQuery(restaurantId));
-
 interface QuickEdit {
   show: (categories: MenuCategory[]) => MenuCategory[];
   send: () => Promise<unknown>;
@@ -50,8 +47,10 @@ export function useMenuEdits(restaurantId: string) {
       queryClient.setQueryData(queryKey, before);
       toastError(error);
     },
+    // What was shown ahead, or taken back, is a guess until the last edit has had its answer.
     onSettled() {
-      if (queryClient.isMutating({ mutationKey: queryKey }) === 1) void reloadMenu(restaurantId);
+      if (queryClient.isMutating({ mutationKey: queryKey }) === 1)
+        void queryClient.invalidateQueries({ queryKey });
     },
   });
 

@@ -7,7 +7,6 @@ import { showToast } from '../../../platform/toast';
 import { useGoBack } from '../../../shell/use-go-back';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
-import { reloadMenu } from '../../common/restaurant/use-menu-edits';
 import { type Previewed, sendMenuFile } from './use-menu-file';
 
 interface ConfirmImportProps {
@@ -34,8 +33,6 @@ export function ConfirmImport({
       const counts = { added: added.length, changed: changed.length };
       showToast({ kind: 'done', title: t('menuImport.done', counts) });
     },
-    // An import whose reply was lost may have gone through.
-    onSettled: () => void reloadMenu(restaurantId),
   });
 
   return (

@@ -12,7 +12,6 @@ import { Field } from '../../../ui/field';
 import { RadioGroup } from '../../../ui/radio-group';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { reloadMenu } from '../../common/restaurant/use-menu-edits';
 
 interface CategorySheetProps {
   restaurantId: string;
@@ -33,10 +32,7 @@ export function CategorySheet({ restaurantId, category, categories, onClose }: C
     update: (categoryId, body) =>
       api.renameCategory({ params: { restaurantId, categoryId }, body }),
   });
-  const save = form.saveThen(async () => {
-    await reloadMenu(restaurantId);
-    onClose();
-  });
+  const save = form.saveThen(onClose);
 
   if (category && isDeleting) {
     return (
@@ -93,7 +89,6 @@ function Deletion({
       }),
     onSuccess: onDone,
     onError: toastError,
-    onSettled: () => reloadMenu(restaurantId),
   });
 
   if (items.length > 0 && !moveTo) return <Text>{t('menu.onlyCategory')}</Text>;

@@ -26,7 +26,6 @@ import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { Select } from '../../../ui/select';
 import { Stack } from '../../../ui/stack';
-import { reloadMenu } from '../../common/restaurant/use-menu-edits';
 import { OptionGroupsField } from './option-groups-field';
 
 const BLANK = { name: '', description: '', photoUrl: null, available: true, optionGroups: [] };
@@ -75,7 +74,6 @@ function ItemForm({
   function leave() {
     markSaved();
     goBack();
-    void reloadMenu(restaurantId);
   }
 
   const save = form.saveThen(({ name }) => {

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { useServerInfo } from '../../../data/server-info';
-import { reloadStaff } from '../../../data/staff';
 import { useWorkplace } from '../../../data/workplace';
 import { FormSwitch } from '../../../forms/form-switch';
 import { FormTextField } from '../../../forms/form-text-field';
@@ -49,7 +48,6 @@ export function InviteSheet({ defaults, onClose }: { defaults: Invitation; onClo
 
   const send = form.submitWith(async (body) => {
     setInvite(await createOnce(body, { create, correct }));
-    await reloadStaff();
   });
 
   // A rider starts without the kitchen, unless the owner has set that switch themselves.

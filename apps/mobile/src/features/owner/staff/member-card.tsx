@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { serverNow } from '../../../data/server-time';
-import { reloadStaff } from '../../../data/staff';
 import { toastError } from '../../../shell/toast-error';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
@@ -30,7 +29,6 @@ export function MemberCard({
   const removal = useMutation({
     mutationFn: () => api.removeStaff({ params: { restaurantId, staffId } }),
     onError: toastError,
-    onSettled: reloadStaff,
   });
 
   async function remove() {
