@@ -27,6 +27,8 @@ export interface Stop {
   before?: Step;
   /** The request that the server is meant to refuse there. */
   refusal?: ExpectedError;
+  /** It shows a spinner for as long as it is looked at. */
+  isWaiting?: boolean;
   /** Sheets and other views, opened in turn. None may change anything on the server. */
   views?: Record<string, Step>;
 }

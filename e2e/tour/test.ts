@@ -82,8 +82,13 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           return { ...person, settle: watchActivity(page) };
         }
 
-        async function visit(visitor: Omit<Sight, 'name' | 'reopen'>, screen: string, stop: Stop) {
-          const { page, settle } = visitor;
+        async function visit(
+          visitor: Awaited<ReturnType<typeof arrive>>,
+          screen: string,
+          stop: Stop,
+        ) {
+          const { page } = visitor;
+          const settle = () => visitor.settle(stop);
           /** The views so far that stay when sheets are closed, such as a column of the board, and the last. */
           const steps: Step[] = [];
           let stored: object | undefined;
@@ -104,7 +109,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           async function see(view?: string) {
             await settle();
             stored ??= await page.evaluate(() => Object.fromEntries(Object.entries(localStorage)));
-            await look({ ...visitor, reopen, name: nameOf(screen, stop.state, view) });
+            await look({ ...visitor, settle, reopen, name: nameOf(screen, stop.state, view) });
           }
 
           if (stop.refusal) visitor.expectError(stop.refusal);

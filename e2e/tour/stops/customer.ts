@@ -16,14 +16,35 @@ export const customerStops = (({ shop, addressId }, t) => {
     await pressing(add, /^Adobo/, add)(page);
   }
 
-  /** As if the owner had since renamed a dish and raised every price. */
-  const ageCart = (page: Page) =>
+  const editCart = (page: Page, edit: string) =>
     page.evaluate(`for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
       const cart = JSON.parse(localStorage[key]);
-      for (const line of cart.lines) line.each -= 2000;
-      cart.lines[0].name = 'Pata';
+      ${edit}
       localStorage[key] = JSON.stringify(cart);
     }`);
+
+  /** As if the owner had since renamed a dish and raised every price. */
+  const ageCart = (page: Page) =>
+    editCart(
+      page,
+      `for (const line of cart.lines) line.each -= 2000; cart.lines[0].name = 'Pata';`,
+    );
+
+  /** As if Place order had been pressed on a link that lets no order through. */
+  async function sendCart(page: Page) {
+    await page.addInitScript(`{
+      const send = fetch;
+      fetch = (url, init) => init?.method === 'POST' && url.endsWith('/orders') ? new Promise(() => {}) : send(url, init);
+    }`);
+    // The app is closed first, or it could hear of the edit and send the order.
+    await page.goto('/healthz');
+    await editCart(
+      page,
+      `const expectedTotal = cart.lines.reduce((sum, { each, qty }) => sum + each * qty, 4900);
+      const request = { restaurantId: '${shop.id}', addressId: '${addressId}', lines: cart.lines, expectedTotal };
+      cart.inDoubt = { key: 'tour', request };`,
+    );
+  }
 
   return {
     Home: [
@@ -61,6 +82,13 @@ export const customerStops = (({ shop, addressId }, t) => {
         },
       },
       { who: 'customer', state: 'changed', before: ageCart, path: '/app/checkout' },
+      {
+        who: 'customer',
+        state: 'sending',
+        before: sendCart,
+        isWaiting: true,
+        path: '/app/checkout',
+      },
       { who: 'newCustomer', state: 'empty', path: '/app/checkout' },
     ],
     AddressEdit: [
