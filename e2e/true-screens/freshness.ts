@@ -1,6 +1,4 @@
 import type { Page } from '@playwright/test';
-import { createPool } from '../../apps/server/src/infra/db/create-pool';
-import { findRunningDatabase } from '../../apps/server/src/infra/db/embedded/folder-lock';
 import { runCommand } from '../../scripts/lib/run-command';
 import { type RunningServer, startServer } from '../../scripts/lib/start-server';
 import { button, openTab, press, text } from '../support/actions';
@@ -10,18 +8,14 @@ import { LEGS } from '../tour/legs';
 import { TOUR_SERVER } from '../tour/scene';
 import type { Leg, ScreenName, Stop } from '../tour/stop';
 import { test as tour } from '../tour/test';
+import { runSql } from './run-sql';
 
 /** The API's shortest pause is a minute, which is too long to wait for. */
-async function endRushSoon({ dataDir }: RunningServer, restaurantId: string) {
-  const running = await findRunningDatabase(dataDir);
-  const pool = createPool({ host: running?.host, user: 'postgres', database: 'postgres' });
-  await pool.query('update restaurants set paused_until = $2, busy_until = $2 where id = $1', [
+const endRushSoon = (server: RunningServer, restaurantId: string) =>
+  runSql(server, 'update restaurants set paused_until = $2, busy_until = $2 where id = $1', [
     restaurantId,
     new Date(Date.now() + 8_000),
   ]);
-  await pool.end();
-  await running?.release();
-}
 
 const wordsOn = (page: Page) =>
   page.evaluate<string>(
