@@ -90,7 +90,7 @@ test('a dish, a fee or an address that is not as it was seen is refused, though 
     { lines: [{ ...dish, options: ['Large'] }] },
     { lines: [{ ...dish, each: 24_000 }], deliveryFee: 5_900 },
     { address: { ...seen.address, line: '1 Other Street' } },
-    { address: { ...seen.address, lat: lat + 0.001 } },
+    { address: { ...seen.address, lat: Number(lat) + 0.001 } },
   ]) {
     const { body } = await place({ expectedTotal: 29_900, seen: { ...seen, ...earlier } });
     expect(body).toMatchObject({ status: 409, code: 'cart-changed' });

@@ -41,12 +41,12 @@ test('a pause and busy mode are sent themselves, and bring a copy of the menu to
   let menu = await menuOf(shop);
   const [guest, home] = [await watch(shop), await listen(server, undefined, topics.town())];
 
-  for (const [count, [path, body]] of [
-    ['busy', { extraMinutes: 15, forMinutes: 50 }],
-    ['pause', { isPaused: true, minutes: 30 }],
-  ].entries()) {
+  for (const { count, path, body } of [
+    { count: 1, path: 'busy', body: { extraMinutes: 15, forMinutes: 50 } },
+    { count: 2, path: 'pause', body: { isPaused: true, minutes: 30 } },
+  ]) {
     await shop.owner.put(`${shop.path}/${path}`, body).expect(200);
-    menu = withChange(menu, await guest.next('rush', count + 1));
+    menu = withChange(menu, await guest.next('rush', count));
     expect(menu).toEqual(await menuOf(shop));
   }
 
