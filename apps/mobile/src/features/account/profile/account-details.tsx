@@ -98,6 +98,7 @@ export function AccountDetails({ children }: { children?: ReactNode }) {
           <ListRow
             icon={Download}
             title={t('privacy.download')}
+            isCommitting
             onPress={() => void downloadMyData().catch(toastError)}
           />
           <ListRow icon={LogOut} title={t('profile.signOut')} onPress={() => void leave()} />
