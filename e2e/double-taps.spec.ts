@@ -1,18 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Page } from '@playwright/test';
 import { doubleTap } from './support/finger';
 import { expect } from './support/test';
+import { holdEffects } from './tour/hold-effects';
 import { LEGS } from './tour/legs';
 import { type Sight, test } from './tour/test';
 
 test.describe.configure({ mode: 'parallel' });
 
-/** POSTs that the app sends by itself. */
-const UNASKED = /\/(auth\/refresh|quotes|location)$/;
 /** Anything longer names a card, which only opens something. */
 const LONGEST_NAME = 50;
-
-const countQueuedCommands = (page: Page) =>
-  page.evaluate(() => Object.values(localStorage).join().split('"queuedAt"').length - 1);
+/** Time for a tap to have led to a request. */
+const AFTERMATH_MS = 150;
 
 /** The topmost controls in view, one of each kind: a list's rows differ only in their numbers. */
 function listControls(page: Page) {
@@ -38,25 +37,6 @@ function listControls(page: Page) {
   }, LONGEST_NAME);
 }
 
-const probes = new WeakMap<Page, { held?: string[] }>();
-
-/** Keeps a page's writes from the server until it is reloaded, so the tour's scene stays as it was. */
-async function holdWrites(page: Page) {
-  const probe = probes.get(page) ?? {};
-  if (!probes.has(page)) {
-    probes.set(page, probe);
-    page.on('domcontentloaded', () => (probe.held = undefined));
-    await page.route(/^(?!.*\/app\/)/, (route) => {
-      const request = route.request();
-      if (!probe.held || request.method() === 'GET' || UNASKED.test(request.url()))
-        return route.fallback();
-      probe.held.push(request.url());
-    });
-  }
-  const held: string[] = (probe.held = []);
-  return { held, release: () => (probe.held = undefined) };
-}
-
 const readScreen = (page: Page) =>
   page.evaluate(() => ({
     url: location.href,
@@ -69,31 +49,28 @@ const readScreen = (page: Page) =>
 async function stepBack(page: Page, before: Awaited<ReturnType<typeof readScreen>>) {
   const now = await readScreen(page);
   if (now.sheets > before.sheets) await page.keyboard.press('Escape');
-  return (await readScreen(page)).words === before.words && now.url === before.url;
+  return isDeepStrictEqual(await readScreen(page), before);
 }
 
-/** Presses a control twice, counts the writes and commands that this sets off, and restores the sight. */
+/** Presses a control twice, counts the writes, calls and downloads that this sets off, and restores the sight. */
 async function effectsOfDoubleTap(
-  { page, reopen }: Sight,
+  { page, settle, reopen }: Sight,
   role: 'button' | 'switch',
   name: string,
 ) {
   const control = page.getByRole(role, { name, exact: true }).last();
   if (!(await control.isVisible())) return 0;
-  const { held, release } = await holdWrites(page);
-  const [queued, shown] = [await countQueuedCommands(page), await readScreen(page)];
+  const [held, shown] = [await holdEffects(page), await readScreen(page)];
 
   await doubleTap(control);
-  await page.waitForTimeout(150);
+  await page.waitForTimeout(AFTERMATH_MS);
 
-  const commands = (await countQueuedCommands(page)) - queued;
-  // A page that is closing sends what waits for Undo, too late to be held.
-  if (commands > 0) await page.evaluate(() => localStorage.clear());
-  // The first command in the queue is a write too.
-  const effects = Math.max(held.length, commands);
-  if (effects === 0 && (await stepBack(page, shown))) release();
-  else await reopen();
-  return effects;
+  const isAsBefore = (await held.count()).writes === 0 && (await stepBack(page, shown));
+  // A file that is still being fetched would be counted against the next control.
+  if (isAsBefore) await settle();
+  const { writes, exits } = await held.count();
+  await (isAsBefore && writes === 0 ? held.release() : reopen());
+  return writes + exits;
 }
 
 for (const [name, leg] of Object.entries(LEGS)) {

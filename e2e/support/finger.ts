@@ -1,39 +1,54 @@
 import { expect, type Locator } from '@playwright/test';
-
-interface Taps {
-  /** The wait before each tap. */
-  waitsMs: number[];
-  /** Holds the taps back until the control that was aimed at has gone or been renamed. */
-  onceGone?: boolean;
-}
+import { untilSteady } from './press-on';
 
 /**
- * Taps the place where a control is, whatever has come to be in it. The page keeps the time, so that a
- * busy machine cannot stretch a wait past the app's own. It returns once the finger is aimed.
+ * A finger over the place where a control is, which taps whatever has come to be there. It is worked
+ * from within the page, so that a busy machine cannot stretch a wait past the app's own.
  */
-export async function aimAt(control: Locator, taps: Taps) {
+async function holdFingerOver(control: Locator) {
   await control.scrollIntoViewIfNeeded();
-  await expect(control, 'it takes presses').not.toHaveCSS('pointer-events', 'none');
-  const finger = await control.evaluateHandle((element, { waitsMs, onceGone }) => {
+  await control.evaluate(untilSteady);
+  return control.evaluateHandle((element) => {
     const { x, y, width, height } = element.getBoundingClientRect();
     const at = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true, cancelable: true };
-    const name = element.ariaLabel;
 
-    async function tap() {
-      while (onceGone && element.checkVisibility() && element.ariaLabel === name)
-        await new Promise(requestAnimationFrame);
-      for (const ms of waitsMs) {
-        await new Promise((resolve) => setTimeout(resolve, ms));
-        const target = document.elementFromPoint(at.clientX, at.clientY);
-        for (const type of ['mousedown', 'mouseup', 'click'])
-          target?.dispatchEvent(new MouseEvent(type, at));
-      }
+    /** False if the app cancels the click, as it does when it ignores a press. */
+    function tap() {
+      const target = document.elementFromPoint(at.clientX, at.clientY);
+      for (const type of ['mousedown', 'mouseup']) target?.dispatchEvent(new MouseEvent(type, at));
+      return target?.dispatchEvent(new MouseEvent('click', at));
     }
-    return { isDone: tap() };
-  }, taps);
-  return { tapped: () => finger.evaluate(({ isDone }) => isDone) };
+    const tapIn = (ms: number) => new Promise((resolve) => setTimeout(() => resolve(tap()), ms));
+    return { element, tap, tapIn };
+  });
 }
 
+/** The second tap follows a first that the app has taken, and lands on whatever that has brought. */
 export async function doubleTap(control: Locator, gapMs = 200) {
-  await (await aimAt(control, { waitsMs: [0, gapMs] })).tapped();
+  await expect(async () => {
+    const finger = await holdFingerOver(control);
+    const wasTaken = await finger.evaluate(async ({ element, tap, tapIn }, ms) => {
+      if (getComputedStyle(element).pointerEvents === 'none' || !tap()) return false;
+      await tapIn(ms);
+      return true;
+    }, gapMs);
+    expect(wasTaken, `${control.toString()} takes a first tap`).toBe(true);
+  }).toPass({ intervals: [500], timeout: 30_000 });
+}
+
+/** Taps a control's place a moment after it has gone or been renamed. It returns once the finger is aimed. */
+export async function tapTooLate(control: Locator, lateByMs: number) {
+  const finger = await holdFingerOver(control);
+  const aimed = await finger.evaluateHandle(({ element, tapIn }, ms) => {
+    const name = element.ariaLabel;
+    const isDone = new Promise((resolve) => {
+      new MutationObserver((_changes, observer) => {
+        if (element.checkVisibility() && element.ariaLabel === name) return;
+        observer.disconnect();
+        resolve(tapIn(ms));
+      }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    });
+    return { isDone };
+  }, lateByMs);
+  return { tapped: () => aimed.evaluate(({ isDone }) => isDone) };
 }

@@ -41,8 +41,16 @@ const nameOf = (...parts: (string | undefined)[]) =>
     .replace(/(?<=[a-z])[A-Z]/g, '-$&')
     .toLowerCase();
 
-const BLANK_PAGE = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' };
 const SHEETS = '[aria-modal=true]';
+
+/** Runs before the app starts, and so after the last page has written to the storage as it closed. */
+function restoreStorage() {
+  const items = sessionStorage.getItem('to-restore');
+  if (!items) return;
+  sessionStorage.removeItem('to-restore');
+  localStorage.clear();
+  Object.assign(localStorage, JSON.parse(items));
+}
 
 async function closeSheets(page: Page) {
   const sheets = page.locator(SHEETS);
@@ -72,6 +80,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             ...RIDER_AT,
           });
           const { page } = person;
+          await page.addInitScript(restoreStorage);
           if (isServerFailing) await breakServer(person);
           if (who !== 'guest') {
             const { email, password } = scene.people[who];
@@ -93,15 +102,12 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           const steps: Step[] = [];
           let stored: object | undefined;
           async function reopen() {
-            // From a page without the app, which would write to the storage as it closes.
-            await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
-            await page.goto('/blank');
             // A guest who has signed in since would be signed in again by the cookie.
             if (stored && !('user' in stored)) await page.context().clearCookies();
-            await page.evaluate((items) => {
-              localStorage.clear();
-              Object.assign(localStorage, items);
-            }, stored);
+            await page.evaluate(
+              (items) => sessionStorage.setItem('to-restore', items),
+              JSON.stringify(stored),
+            );
             await page.goto(stop.path);
             for (const step of [settle, ...steps.flatMap((open) => [open, settle])])
               await step(page);
