@@ -4,6 +4,7 @@ import path from 'node:path';
 import { Mutex, Semaphore } from 'async-mutex';
 import { ROOT } from '../lib/root';
 import { run } from '../lib/run';
+import { describeFailures, type Failure } from './failures';
 import type { Step, Turn } from './step';
 import { addTallies, describeTally, NOTHING, type Tally, tallyOne } from './tally';
 
@@ -11,6 +12,7 @@ import { addTallies, describeTally, NOTHING, type Tally, tallyOne } from './tall
 export const CORES = Math.min(availableParallelism(), 8);
 
 const LOGS = path.join(ROOT, '.cache/logs');
+const TAIL_LINES = 12;
 const SKIPS_FAIL = ['true', '1'].includes(process.env.CI ?? '');
 
 interface Schedule {
@@ -33,8 +35,15 @@ async function attempt(step: Step, turn: Turn) {
     return { tally, detail: count > 1 ? `${tally.passed} of ${count} tests` : '' };
   } catch (error) {
     console.error(`${step.name}:`, error);
-    return { tally: tallyOne(false), detail: '' };
+    const failures = [{ name: step.name, message: String(error) }];
+    return { tally: { ...tallyOne(false), failures }, detail: '' };
   }
+}
+
+/** A step that names no test is known by the end of its output. */
+function failuresOf({ name }: Step, { failed, failures = [] }: Tally, output: string): Failure[] {
+  if (failed === 0 || failures.length > 0) return failures;
+  return [{ name, message: output.trim().split('\n').slice(-TAIL_LINES).join('\n') }];
 }
 
 /** Steps run side by side, so each writes to a file, which is printed whole when the step ends. */
@@ -51,15 +60,18 @@ async function runStep(step: Step, cores: number) {
   await log.close();
 
   const verdict = tally.failed > 0 ? 'FAIL' : tally.skipped > 0 ? 'SKIP' : 'ok';
-  console.log(`\n== ${step.name}: ${verdict} ==\n${await readFile(logFile, 'utf8')}`);
+  const output = await readFile(logFile, 'utf8');
+  console.log(`\n== ${step.name}: ${verdict} ==\n${output}`);
   const line = `${verdict.padEnd(5)}${step.name.padEnd(16)}${seconds.padStart(6)} s  ${detail}`;
-  return { tally, line: line.trimEnd() };
+  return { tally, line: line.trimEnd(), failures: failuresOf(step, tally, output) };
 }
 
-function summarise(results: { tally: Tally; line: string }[]) {
+function summarise(results: { tally: Tally; line: string; failures?: Failure[] }[]) {
   const total = addTallies(results.map(({ tally }) => tally));
   const hasForbiddenSkip = SKIPS_FAIL && total.skipped > 0;
   console.log(`\n${results.map(({ line }) => line).join('\n')}\n`);
+  for (const line of describeFailures(results.flatMap(({ failures = [] }) => failures)))
+    console.log(line);
   console.log(`It took ${process.uptime().toFixed(0)} s on ${CORES} cores.`);
   if (hasForbiddenSkip) console.log('CI is set, so a skip fails the run.');
   console.log(describeTally(total));

@@ -4,36 +4,27 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { tool } from '../lib/run';
 import { playwright } from './prerequisites';
+import { readJestReport, readPlaywrightReport } from './read-reports';
+import { CORES } from './run-steps';
 import type { Turn } from './step';
 import { NOTHING, type Tally } from './tally';
-
-type JestReport = Record<`num${'Passed' | 'Failed' | 'Pending' | 'Todo'}Tests`, number>;
-
-interface PlaywrightReport {
-  stats: Record<'expected' | 'unexpected' | 'flaky' | 'skipped', number>;
-}
 
 export function runJest({ run, cores }: Turn, selection: string[]): Promise<Tally> {
   const args = ['--ci', `--maxWorkers=${cores}`, '--json', ...selection];
   return tallyReport(
     (file) => run(tool('jest', [...args, `--outputFile=${file}`])),
-    (json) => {
-      const report = JSON.parse(json) as JestReport;
-      const skipped = report.numPendingTests + report.numTodoTests;
-      return { passed: report.numPassedTests, failed: report.numFailedTests, skipped };
-    },
+    readJestReport,
   );
 }
 
 export function runPlaywright({ run, cores }: Turn, files: string[]): Promise<Tally> {
-  const options = ['--forbid-only', `--workers=${cores}`, '--reporter=list,json'];
+  // A browser test often waits, and an extra worker uses that time.
+  const workers = Math.min(cores + 1, CORES);
+  const options = ['--forbid-only', `--workers=${workers}`, '--reporter=list,json'];
   const command = playwright('test', ...options, ...files);
   return tallyReport(
     (file) => run(command, { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } }),
-    (json) => {
-      const { expected, unexpected, flaky, skipped } = (JSON.parse(json) as PlaywrightReport).stats;
-      return { passed: expected, failed: unexpected + flaky, skipped };
-    },
+    readPlaywrightReport,
   );
 }
 

@@ -56,7 +56,7 @@ function exportForPhones(turn: Turn) {
 const soak = (turn: Turn) => runAll(turn, [npm('run', 'test:soak', '--', '--short', '--seed=1')]);
 
 /**
- * In the order in which they start. The longest goes first, the linters fill the cores beside it,
+ * In the order in which they start. The longest goes first, steps of one core fill those beside it,
  * and short steps come last, so that no core waits long for the end.
  */
 export const STEPS: Step[] = [
@@ -67,13 +67,13 @@ export const STEPS: Step[] = [
   layers,
   knip,
   build,
-  jestProject('unit'),
-  { ...jestProject('server-postgres'), prepare: providePostgres },
+  onBuiltServer({ ...jestProject('outage'), hasWorkers: false, prepare: provideOwnPostgres }),
   jestProject('server-embedded'),
+  { ...jestProject('server-postgres'), prepare: providePostgres },
   onBuiltServer(jestProject('android')),
   webKit,
-  { name: 'export', hasWorkers: true, run: exportForPhones },
   onBuiltServer(jestProject('ios')),
   onBuiltServer({ name: 'soak', hasWorkers: true, prepare: provideOwnPostgres, run: soak }),
-  onBuiltServer({ ...jestProject('outage'), hasWorkers: false, prepare: provideOwnPostgres }),
+  { name: 'export', hasWorkers: true, run: exportForPhones },
+  jestProject('unit'),
 ];

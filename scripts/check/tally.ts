@@ -1,7 +1,11 @@
+import type { Failure } from './failures';
+
 export interface Tally {
   passed: number;
   failed: number;
   skipped: number;
+  /** What went wrong, where a report of the tests says so. */
+  failures?: Failure[];
 }
 
 export const NOTHING: Tally = { passed: 0, failed: 0, skipped: 0 };
