@@ -2,6 +2,7 @@ import { startServer } from '../scripts/lib/start-server';
 import { createTown } from '../packages/contract/test/town';
 import {
   addToCart,
+  AFTER_UNDO,
   at,
   button,
   card,
@@ -17,9 +18,9 @@ import {
   text,
 } from './support/actions';
 import { pressOn } from './support/press-on';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 const TO_THE_DOOR = ['accept', 'ready', 'dispatch', 'deliver'] as const;
 
@@ -178,7 +179,7 @@ test("9. the rider's marker moves, and goes once the order is delivered", async 
   await expect.poll(() => pixelsToDoor(page), { timeout: 30_000 }).toBeLessThan(atFirst / 2);
   await press(rider, 'Delivered, order 1');
 
-  await expect(riderMarker(page)).toBeHidden();
+  await expect(riderMarker(page)).toBeHidden(AFTER_UNDO);
 });
 
 test('10. reports count the three delivered orders and not the rejected one', async ({

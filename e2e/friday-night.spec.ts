@@ -3,6 +3,7 @@ import { createTown } from '../packages/contract/test/town';
 import { startServer } from '../scripts/lib/start-server';
 import {
   addToCart,
+  AFTER_UNDO,
   at,
   button,
   card,
@@ -60,7 +61,7 @@ test('two boards ring until the last order is answered, and a cancellation sound
   await expect(text(stove, '3 new orders are waiting')).toBeVisible();
   await customer.api.cancelOrder({ params: { orderId: third.id }, idempotencyKey: '', body: {} });
   await expect(text(stove, 'Order 3 was cancelled.')).toBeVisible();
-  expect(await chimes(stove)).toEqual(['cancelled']);
+  await expect.poll(() => chimes(stove)).toEqual(['cancelled']);
 
   await accept(counter, '1');
   await expect(text(stove, '1 new order is waiting')).toBeVisible();
@@ -74,10 +75,9 @@ test('two boards ring until the last order is answered, and a cancellation sound
 
   await press(stove, 'Tools');
   await press(stove, 'Test sound');
-  expect([await chimes(stove), await stove.evaluate('locks')]).toEqual([
-    ['cancelled', 'new_order'],
-    1,
-  ]);
+  await expect
+    .poll(async () => [await chimes(stove), await stove.evaluate('locks')])
+    .toEqual([['cancelled', 'new_order'], 1]);
 
   expectError('offline');
   await stove.context().setOffline(true);
@@ -156,6 +156,10 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
     choiceIds: meal.optionGroups[0]?.choices.map(({ id }) => id) ?? [],
     note: '',
   };
+  const { page: board } = await openAs(await shop.hire(), 'tablet');
+  const { page } = await openAs(customer, 'phone');
+  await openTab(page, 'Orders');
+  // Only now, since the minutes that are expected below hold for half a minute from here.
   await shop.advance(
     await shop.order(customer, { lines: [line], note: '<b>No</b> onions', changeFor: 50_000 }),
     'accept',
@@ -164,9 +168,6 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
     await shop.order(customer, { lines: [{ ...line, qty: 3, choiceIds: [] }] }),
     'accept',
   );
-  const { page: board } = await openAs(await shop.hire(), 'tablet');
-  const { page } = await openAs(customer, 'phone');
-  await openTab(page, 'Orders');
   await press(page, /^Order 1 from/);
 
   await press(board, 'To cook');
@@ -202,7 +203,7 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
   await press(board, 'Cancel the order');
   await expect(
     text(page, 'The restaurant had to cancel this order: A problem in the kitchen'),
-  ).toBeVisible();
+  ).toBeVisible(AFTER_UNDO);
   expect(await chimes(board)).toEqual([]);
 
   await press(board, 'Past orders');
@@ -219,10 +220,10 @@ test('the kitchen sums up, prints, delays and cancels, and finds the order after
 
 test('a late order stands out on the board', async ({ town, openAs }) => {
   const shop = await town.openShop();
-  await shop.advance(await shop.order(await town.newCustomer()), 'accept');
   const { page } = await openAs(shop.owner, 'tablet');
   // With no socket, the page goes by its own clock and not by the server's.
   await page.routeWebSocket(/\/live$/, () => undefined);
+  await shop.advance(await shop.order(await town.newCustomer()), 'accept');
   await page.clock.install();
   await page.reload();
   await expect(text(page, 'Due in 20 min')).toBeVisible();
@@ -270,7 +271,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(board, 'First Rider');
 
     await expect(text(first, 'Order 1 is yours to deliver.')).toBeVisible();
-    expect(await chimes(first)).toEqual(['notice']);
+    await expect.poll(() => chimes(first)).toEqual(['notice']);
     await expect(first.getByRole('group', { name: 'Order 1' })).toContainText(
       'Collect in cash₱274.00Change for ₱500.00₱226.00CallNavigate',
     );
@@ -287,7 +288,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await expect(heading(first, 'No deliveries right now')).toBeVisible();
     await expect(riderMarker(page)).toBeHidden();
     await press(second, 'Delivered, order 1');
-    await expect(text(second, '₱274.00 to hand over')).toBeVisible();
+    await expect(text(second, '₱274.00 to hand over')).toBeVisible(AFTER_UNDO);
   });
 
   await test.step('a prepaid delivery fails', async () => {
@@ -317,7 +318,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await press(second, 'Delivered, order 3');
     await shop.advance(order, 'cancel');
     await second.context().setOffline(false);
-    await expect(text(second, /The cash that was taken is on record/)).toBeVisible();
+    await expect(text(second, /The cash that was taken is on record/)).toBeVisible(AFTER_UNDO);
   });
 
   await test.step('the owner settles both, and takes the cash', async () => {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addToCart, button, card, heading, press, signIn, text } from './support/actions';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 const MAX_FIRST_SCRIPT_BYTES = 350_000;
 const LATER_SCRIPTS = /\/assets\/(kitchen|ordering)-part\./;

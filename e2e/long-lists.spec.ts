@@ -29,6 +29,7 @@ test("Tab goes through a column's cards in their order, as the list reuses its c
   const { page } = await openAs(shop.owner, 'tablet');
   await press(page, 'Accept, order 1');
   await press(page, '20 min');
+  await expect(card(page, 'Preparing')).toBeVisible();
   await button(page, 'Accept, order 2').focus();
 
   for (const number of numbers.slice(2)) {

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
 import { button, fill, openTab, press, text } from './support/actions';
 import { pressOn } from './support/press-on';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 async function choose(page: Page, label: string, name: string, content: string | Buffer) {
   const chooser = page.waitForEvent('filechooser');

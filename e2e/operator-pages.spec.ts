@@ -3,9 +3,9 @@ import path from 'node:path';
 import { ROOT } from '../scripts/lib/root';
 import type { RunningServer } from '../scripts/lib/start-server';
 import { button, fill, press, text } from './support/actions';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve', settings: { ACCEPT_TIMEOUT_SECONDS: '4' } } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 function resetLinkFor({ email }: { email: string }, { dataDir, url }: RunningServer) {
   const command = [path.join(ROOT, 'dist/cli.mjs'), 'accounts', 'reset', email];

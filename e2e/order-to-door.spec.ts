@@ -1,4 +1,5 @@
 import {
+  AFTER_UNDO,
   at,
   card,
   field,
@@ -95,7 +96,7 @@ test("an order goes from a new customer's phone to their door, and outlives a re
     await expect.poll(() => pixelsToDoor(customer), { timeout: 30_000 }).toBeLessThan(atFirst / 2);
 
     await press(rider, `Delivered, order ${number}`);
-    await expect(heading(customer, 'Delivered')).toBeVisible();
+    await expect(heading(customer, 'Delivered')).toBeVisible(AFTER_UNDO);
     await expect(riderMarker(customer)).toBeHidden();
     await expect(card(staff, 'Done today', number)).toContainText('Paid in cash');
   });

@@ -17,9 +17,9 @@ import {
   OLDEST_BROWSERS,
   REMOVE_NEWER_APIS,
 } from './support/older-browsers';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 const WEB_DIR = path.join(ROOT, 'dist/web');
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { button, field, fill, openTab, press, text } from './support/actions';
 import { pressOn } from './support/press-on';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 test('an owner adds a dish with a photo and options, arranges the menu and deletes a category', async ({
   town,

@@ -6,6 +6,7 @@ import { runCommand } from '../scripts/lib/run-command';
 import { type RunningServer, startServer } from '../scripts/lib/start-server';
 import {
   addToCart,
+  AFTER_UNDO,
   button,
   card,
   choose,
@@ -17,9 +18,9 @@ import {
   text,
 } from './support/actions';
 import { pressOn } from './support/press-on';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 async function openPayableShop(town: Town, server: RunningServer, fields = {}) {
   const shop = await town.openShop(fields);
@@ -276,7 +277,7 @@ test('a senior gets the discount over a smaller code, and the rider checks the I
   );
   await expect(text(page, 'Have ₱80.00 ready in cash.')).toBeVisible();
   await press(rider, 'Delivered, order 2');
-  await expect(card(board, 'Done today', '2')).toBeVisible();
+  await expect(card(board, 'Done today', '2')).toBeVisible(AFTER_UNDO);
 
   await checkOutAsSenior();
   await press(page, /^Place order/);

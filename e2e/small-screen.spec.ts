@@ -1,9 +1,9 @@
 import type { BrowserContextOptions } from '@playwright/test';
 import { addToCart, button, field, openTab, press, text } from './support/actions';
 import { pressOn } from './support/press-on';
-import { type Device, expect, test } from './support/test';
+import { type Device, expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 const BOARDS: [string, Device, BrowserContextOptions?][] = [
   ['a phone', 'phone'],

@@ -1,4 +1,4 @@
-import { test } from './support/test';
+import { PLAIN_SERVER, test } from './support/test';
 import { lostReplyTests } from './true-screens/lost-replies';
 import { newerChangeTests } from './true-screens/newer-changes';
 import { pinTests } from './true-screens/pins';
@@ -8,7 +8,7 @@ import { tapTests } from './true-screens/taps';
 import { checkoutTests } from './true-screens/checkout';
 import { freshnessTests } from './true-screens/freshness';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 test.describe.configure({ mode: 'parallel' });
 
 queueTests();

@@ -94,6 +94,7 @@ for (const serviceWorkers of ['allow', 'block'] as const) {
       await openAs(await town.newCustomer(), 'phone', { serviceWorkers }),
     );
     await addToCart(page, shop.name, 'Adobo');
+    if (serviceWorkers === 'allow') await expect.poll(() => keptBuilds(page)).toEqual(['one']);
 
     await server.stop();
     await install('two');
@@ -157,6 +158,8 @@ test("a kitchen's tab goes on ringing, is offered the update, and then says that
   const shop = await town.openShop();
   const page = await withClock(await openAs(shop.owner, 'tablet', NO_WORKER));
   await openTab(page, 'Menu');
+  // The screen's script has come, before the upgrade removes it.
+  await expect(button(page, 'Edit Adobo')).toBeVisible();
   await install('two');
   await comeToFront(page);
 

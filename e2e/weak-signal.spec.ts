@@ -10,9 +10,9 @@ import {
   text,
   whenKeptForOffline,
 } from './support/actions';
-import { expect, test } from './support/test';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 test('the app reopens with no network, shows what it last loaded, and holds checkout', async ({
   town,
@@ -83,6 +83,7 @@ test('two tablets ring until the second of two orders is answered', async ({ tow
   const ringing = async () => [await isRinging(first), await isRinging(second)];
   await shop.order(customer);
   await shop.order(customer);
+  for (const page of [first, second]) await expect(card(page, 'New', '2')).toBeVisible();
 
   await press(first, 'Accept, order 1');
   await press(first, '20 min');

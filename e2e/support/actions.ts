@@ -4,6 +4,9 @@ import { pressOn } from './press-on';
 
 type Name = string | RegExp;
 
+/** For what follows a command that first waits five seconds for Undo. */
+export const AFTER_UNDO = { timeout: 15_000 };
+
 export const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
 export const press = (page: Page, name: Name) => pressOn(button(page, name));
 export const openTab = (page: Page, name: Name) =>

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import {
   startServer,
@@ -6,6 +7,7 @@ import {
 } from '../../scripts/lib/start-server';
 import { createTown, type Town } from '../../packages/contract/test/town';
 import { signIn } from './actions';
+import { msUntilNewDay } from './midnight';
 import { watchErrors, type ExpectedError } from './watch-errors';
 
 export { expect };
@@ -22,6 +24,9 @@ const NOTE_SOUNDS = `
     played.push(this);
     return play.call(this);
   };`;
+
+/** An empty town. Files share a worker, and so a server, only if they use the very same options object. */
+export const PLAIN_SERVER: ServerOptions = { command: 'serve' };
 
 export type Device = keyof typeof DEVICES;
 
@@ -41,6 +46,8 @@ interface TestFixtures {
   ) => Promise<Person>;
   /** Sets the scene through the API. */
   town: Town;
+  /** Holds back a test that would run across midnight. */
+  withinOneDay: undefined;
 }
 
 interface WorkerFixtures {
@@ -60,6 +67,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await server.remove();
     },
     { scope: 'worker', timeout: 150_000 },
+  ],
+
+  withinOneDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      await sleep(msUntilNewDay());
+      await use(undefined);
+    },
+    // With a limit of its own, the wait is not taken from the test's time.
+    { auto: true, timeout: 120_000 },
   ],
 
   baseURL: ({ server }, use) => use(server.url),

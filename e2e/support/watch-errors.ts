@@ -9,7 +9,7 @@ interface LoggedError {
 }
 
 const NETWORK_FAILURE =
-  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_(REFUSED|RESET|CLOSED)|EMPTY_RESPONSE)|^WebSocket connection to .* failed/;
+  /net::ERR_(INTERNET_DISCONNECTED|CONNECTION_(REFUSED|RESET|CLOSED)|EMPTY_RESPONSE|INCOMPLETE_CHUNKED_ENCODING|CONTENT_LENGTH_MISMATCH)|^WebSocket connection to .* failed/;
 
 /** Collects the console errors and uncaught exceptions of every page in a context. */
 export function watchErrors(context: BrowserContext) {

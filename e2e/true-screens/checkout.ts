@@ -247,7 +247,8 @@ export function checkoutTests() {
     town,
     openAs,
   }) => {
-    const { shop, customer } = await scene(town, { offersPickup: true });
+    // Pickup reaches far enough to list the restaurants of other tests.
+    const { shop, customer } = await scene(town, { name: 'Pickup Corner', offersPickup: true });
     await town.openShop({ name: 'Other Grill', cuisine: 'Barbecue' });
     const { page, expectError } = await openAs(customer, 'phone');
     const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });

@@ -14,6 +14,15 @@ export const PASSWORD = 'sinigang-na-baboy';
 
 const unique = () => Math.random().toString(36).slice(2);
 
+const spot = { north: Math.random(), east: Math.random() };
+
+/** Steps of these sizes spread places evenly, where two that are drawn at random can be neighbours. */
+function nextCentre() {
+  spot.north = (spot.north + 0.7548777) % 1;
+  spot.east = (spot.east + 0.5698403) % 1;
+  return { lat: 15.2 + spot.north * 3, lng: 120.7 + spot.east };
+}
+
 export type Town = ReturnType<typeof createTown>;
 
 /**
@@ -21,7 +30,7 @@ export type Town = ReturnType<typeof createTown>;
  * Each town lies somewhere of its own on Luzon, so tests on one server do not see each other.
  */
 export function createTown(serverUrl: string, send: typeof fetch = fetch) {
-  const centre = { lat: 15.2 + Math.random() * 3, lng: 120.7 + Math.random() };
+  const centre = nextCentre();
   const home = { lat: centre.lat + 0.001, lng: centre.lng + 0.001 };
 
   const clientFor = (token?: string) =>
