@@ -9,8 +9,13 @@ export const AFTER_UNDO = { timeout: 15_000 };
 
 export const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
 export const press = (page: Page, name: Name) => pressOn(button(page, name));
-export const openTab = (page: Page, name: Name) =>
-  pressOn(page.getByRole('tab', { name, exact: true }));
+
+/** A tab's name may gain a count at any moment, as in "More, 2". Give the count to wait for it. */
+export function openTab(page: Page, name: Name) {
+  const pattern = typeof name === 'string' ? new RegExp(`^${name}(, \\d+)?$`) : name;
+  return pressOn(page.getByRole('tab', { name: pattern }));
+}
+
 export const heading = (page: Page, name: Name) => page.getByRole('heading', { name, exact: true });
 
 /** Screens under the top one stay in the page, hidden. */
