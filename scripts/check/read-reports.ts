@@ -40,7 +40,7 @@ const failuresInSuite = ({ specs, suites = [] }: JSONReportSuite): Failure[] => 
   ...specs
     .filter(({ ok }) => !ok)
     .map(({ file, line, title, tests }) => ({
-      name: `e2e/${file}:${line} › ${title}`,
+      name: `${file}:${line} › ${title}`,
       message: tests
         .flatMap(({ results }) => results.flatMap(({ errors }) => errors))
         .map(({ message }) => message)
@@ -56,7 +56,7 @@ export function readPlaywrightReport(json: string): Tally {
     failed: stats.unexpected + stats.flaky,
     skipped: stats.skipped,
     failures: [
-      ...errors.map(({ message = '' }) => ({ name: 'e2e', message })),
+      ...errors.map(({ message = '' }) => ({ name: 'Playwright', message })),
       ...suites.flatMap(failuresInSuite),
     ],
   };
