@@ -10,14 +10,10 @@ test("a browser that is too old, and Messenger's", async ({ scene, openAs }) => 
   await imitateMessenger(page);
   await imitateTooOld(page);
 
-  for (const [name, path] of Object.entries({
-    'in-app-pay': `/app/orders/${scene.orders.unpaid.id}/pay`,
-    'in-app-tracking': `/app/orders/${scene.orders.preparing.id}`,
-  })) {
-    await page.goto(path);
-    await settle();
-    await captureBothSchemes({ ...person, name, settle }, 'browsers');
-  }
+  await page.goto(`/app/orders/${scene.orders.preparing.id}`);
+  await settle();
+  await page.getByText(/can’t alert you/).scrollIntoViewIfNeeded();
+  await captureBothSchemes({ ...person, name: 'in-app', settle }, 'browsers');
 
   await page.goto(`/r/${scene.shop.slug}`, { waitUntil: 'networkidle' });
   await captureBothSchemes({ ...person, name: 'too-old', settle }, 'browsers');
