@@ -16,35 +16,30 @@ export const customerStops = (({ shop, addressId }, t) => {
     await pressing(add, /^Adobo/, add)(page);
   }
 
-  const editCart = (page: Page, edit: string) =>
-    page.evaluate(`for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
+  const cartEdit = (edit: string) =>
+    `for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
       const cart = JSON.parse(localStorage[key]);
       ${edit}
       localStorage[key] = JSON.stringify(cart);
-    }`);
+    }`;
 
   /** As if the owner had since renamed a dish and raised every price. */
   const ageCart = (page: Page) =>
-    editCart(
-      page,
-      `for (const line of cart.lines) line.each -= 2000; cart.lines[0].name = 'Pata';`,
+    page.evaluate(
+      cartEdit(`for (const line of cart.lines) line.each -= 2000; cart.lines[0].name = 'Pata';`),
     );
 
-  /** As if Place order had been pressed on a link that lets no order through. */
-  async function sendCart(page: Page) {
-    await page.addInitScript(`{
+  /** Checkout from now on opens as if Place order had been pressed on a link that lets no order through. */
+  const sendCart = (page: Page) =>
+    page.addInitScript(`{
       const send = fetch;
-      fetch = (url, init) => init?.method === 'POST' && url.endsWith('/orders') ? new Promise(() => {}) : send(url, init);
+      const isOrder = (url, init) => init?.method === 'POST' && url.endsWith('/orders');
+      fetch = (url, init) => (isOrder(url, init) ? new Promise(() => {}) : send(url, init));
+      ${cartEdit(`const { lines } = cart;
+      const expectedTotal = lines.reduce((sum, { each, qty }) => sum + each * qty, 4900);
+      const request = { restaurantId: '${shop.id}', addressId: '${addressId}', lines, expectedTotal };
+      cart.inDoubt = location.pathname === '/app/checkout' ? { key: 'tour', request } : null;`)}
     }`);
-    // The app is closed first, or it could hear of the edit and send the order.
-    await page.goto('/healthz');
-    await editCart(
-      page,
-      `const expectedTotal = cart.lines.reduce((sum, { each, qty }) => sum + each * qty, 4900);
-      const request = { restaurantId: '${shop.id}', addressId: '${addressId}', lines: cart.lines, expectedTotal };
-      cart.inDoubt = { key: 'tour', request };`,
-    );
-  }
 
   return {
     Home: [
