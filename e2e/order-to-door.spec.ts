@@ -1,4 +1,5 @@
 import {
+  AFTER_UNDO,
   at,
   card,
   field,
@@ -11,6 +12,7 @@ import {
   riderMarker,
   text,
 } from './support/actions';
+import { pressOn } from './support/press-on';
 import { expect, test } from './support/test';
 
 const RESTAURANT = { lat: 15.6215, lng: 120.948 };
@@ -55,8 +57,8 @@ test("an order goes from a new customer's phone to their door, and outlives a re
     await fill(customer, { 'Search restaurants and dishes': 'kanto' });
     await press(customer, /Kusina sa Kanto/);
     await press(customer, /^Chicken Adobo/);
-    await customer.getByRole('radio', { name: /Garlic rice/ }).click();
-    await customer.getByRole('checkbox', { name: /Fried egg/ }).click();
+    await pressOn(customer.getByRole('radio', { name: /Garlic rice/ }));
+    await pressOn(customer.getByRole('checkbox', { name: /Fried egg/ }));
     await press(customer, 'Increase Quantity');
     await press(customer, /^Add to cart\s*₱340\.00/);
     await press(customer, /^View cart/);
@@ -94,7 +96,7 @@ test("an order goes from a new customer's phone to their door, and outlives a re
     await expect.poll(() => pixelsToDoor(customer), { timeout: 30_000 }).toBeLessThan(atFirst / 2);
 
     await press(rider, `Delivered, order ${number}`);
-    await expect(heading(customer, 'Delivered')).toBeVisible();
+    await expect(heading(customer, 'Delivered')).toBeVisible(AFTER_UNDO);
     await expect(riderMarker(customer)).toBeHidden();
     await expect(card(staff, 'Done today', number)).toContainText('Paid in cash');
   });
@@ -123,12 +125,13 @@ test('staff reject a sample order with a reason', async ({ openApp }) => {
   await expect(field(page, 'Reason')).toHaveAccessibleDescription('This is needed');
   await press(page, 'The kitchen is too busy');
   await press(page, 'Reject order');
-  await page
-    .getByRole('region', { name: 'Done today' })
-    .getByRole('group')
-    .filter({ hasText: 'Simulated Customer' })
-    .getByRole('button')
-    .click();
+  await pressOn(
+    page
+      .getByRole('region', { name: 'Done today' })
+      .getByRole('group')
+      .filter({ hasText: 'Simulated Customer' })
+      .getByRole('button'),
+  );
 
   await expect(text(page, 'Rejected: The kitchen is too busy')).toBeVisible();
 });

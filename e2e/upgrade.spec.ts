@@ -68,6 +68,17 @@ const silenceAfterReload = (page: Page) =>
       return isTouched ? playFreely.call(this) : Promise.reject(new DOMException('', 'NotAllowedError'));
     };`);
 
+/** Lasts exactly as long as this page. If it ended sooner, the old build would carry on by itself. */
+const poseAsTooOld = (page: Page) =>
+  page.evaluate(() => {
+    const send = fetch;
+    window.fetch = (url, options) => {
+      const headers = new Headers(options?.headers);
+      if (headers.has('x-api-level')) headers.set('x-api-level', '0');
+      return send(url, { ...options, headers });
+    };
+  });
+
 const comeToFront = (page: Page) =>
   page.evaluate(`document.dispatchEvent(new Event('visibilitychange'))`);
 
@@ -83,6 +94,7 @@ for (const serviceWorkers of ['allow', 'block'] as const) {
       await openAs(await town.newCustomer(), 'phone', { serviceWorkers }),
     );
     await addToCart(page, shop.name, 'Adobo');
+    if (serviceWorkers === 'allow') await expect.poll(() => keptBuilds(page)).toEqual(['one']);
 
     await server.stop();
     await install('two');
@@ -146,6 +158,8 @@ test("a kitchen's tab goes on ringing, is offered the update, and then says that
   const shop = await town.openShop();
   const page = await withClock(await openAs(shop.owner, 'tablet', NO_WORKER));
   await openTab(page, 'Menu');
+  // The screen's script has come, before the upgrade removes it.
+  await expect(button(page, 'Edit Adobo')).toBeVisible();
   await install('two');
   await comeToFront(page);
 
@@ -267,14 +281,11 @@ test('a tab that is too old says so, and Update brings back the app with its car
   await expect(button(page, /^Place order/)).toBeEnabled();
   expectError({ status: 400, path: /./ });
   await install('two');
-  await page.route(/\/(orders|healthz)$/, (route) =>
-    route.continue({ headers: { ...route.request().headers(), 'x-api-level': '0' } }),
-  );
+  await poseAsTooOld(page);
 
   await press(page, /^Place order/);
   await expect(heading(page, 'Update the app to continue')).toBeVisible();
   expect(await findViolations(page)).toEqual([]);
-  await page.unrouteAll();
   await press(page, 'Update');
 
   await expect(heading(page, 'Placed')).toBeVisible();

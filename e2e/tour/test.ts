@@ -3,6 +3,7 @@ import { i18n } from '../../apps/mobile/src/i18n';
 import { fil } from '../../apps/mobile/src/i18n/locales/fil';
 import type { Language } from '../../packages/contract/src';
 import { button, fill } from '../support/actions';
+import { pressOn } from '../support/press-on';
 import { type Device, expect, type Person, test as base } from '../support/test';
 import { breakServer, mendServer } from './failing-server';
 import { type Scene, setScene, TOUR_SERVER } from './scene';
@@ -40,8 +41,16 @@ const nameOf = (...parts: (string | undefined)[]) =>
     .replace(/(?<=[a-z])[A-Z]/g, '-$&')
     .toLowerCase();
 
-const BLANK_PAGE = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' };
 const SHEETS = '[aria-modal=true]';
+
+/** Runs before the app starts, and so after the last page has written to the storage as it closed. */
+function restoreStorage() {
+  const items = sessionStorage.getItem('to-restore');
+  if (!items) return;
+  sessionStorage.removeItem('to-restore');
+  localStorage.clear();
+  Object.assign(localStorage, JSON.parse(items));
+}
 
 async function closeSheets(page: Page) {
   const sheets = page.locator(SHEETS);
@@ -71,31 +80,34 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
             ...RIDER_AT,
           });
           const { page } = person;
+          await page.addInitScript(restoreStorage);
           if (isServerFailing) await breakServer(person);
           if (who !== 'guest') {
             const { email, password } = scene.people[who];
             await fill(page, { [t('auth.email')]: email, [t('auth.password')]: password });
-            await button(page, t('auth.signIn')).click();
+            await pressOn(button(page, t('auth.signIn')));
             await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 30_000 });
           }
           return { ...person, settle: watchActivity(page) };
         }
 
-        async function visit(visitor: Omit<Sight, 'name' | 'reopen'>, screen: string, stop: Stop) {
-          const { page, settle } = visitor;
+        async function visit(
+          visitor: Awaited<ReturnType<typeof arrive>>,
+          screen: string,
+          stop: Stop,
+        ) {
+          const { page } = visitor;
+          const settle = () => visitor.settle(stop);
           /** The views so far that stay when sheets are closed, such as a column of the board, and the last. */
           const steps: Step[] = [];
           let stored: object | undefined;
           async function reopen() {
-            // From a page without the app, which would write to the storage as it closes.
-            await page.route('/blank', (route) => route.fulfill(BLANK_PAGE), { times: 1 });
-            await page.goto('/blank');
             // A guest who has signed in since would be signed in again by the cookie.
             if (stored && !('user' in stored)) await page.context().clearCookies();
-            await page.evaluate((items) => {
-              localStorage.clear();
-              Object.assign(localStorage, items);
-            }, stored);
+            await page.evaluate(
+              (items) => sessionStorage.setItem('to-restore', items),
+              JSON.stringify(stored),
+            );
             await page.goto(stop.path);
             for (const step of [settle, ...steps.flatMap((open) => [open, settle])])
               await step(page);
@@ -103,7 +115,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
           async function see(view?: string) {
             await settle();
             stored ??= await page.evaluate(() => Object.fromEntries(Object.entries(localStorage)));
-            await look({ ...visitor, reopen, name: nameOf(screen, stop.state, view) });
+            await look({ ...visitor, settle, reopen, name: nameOf(screen, stop.state, view) });
           }
 
           if (stop.refusal) visitor.expectError(stop.refusal);

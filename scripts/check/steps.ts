@@ -1,7 +1,12 @@
 import { buildStale } from '../build/build-stale';
 import { npm } from '../lib/run';
 import { eslintAll, knip, layers, prettier, types } from './lint-steps';
-import { provideChromium, provideOwnPostgres, providePostgres } from './prerequisites';
+import {
+  provideChromium,
+  provideOwnPostgres,
+  providePostgres,
+  provideWebKit,
+} from './prerequisites';
 import { runJest, runPlaywright } from './run-tests';
 import { runAll, type Step, type Turn } from './step';
 import { tallyOne } from './tally';
@@ -26,6 +31,12 @@ export const browserTests = (files: string[]): Step => ({
   run: afterBuilding((turn) => runPlaywright(turn, files)),
 });
 
+const webKit: Step = {
+  name: 'webkit',
+  prepare: provideWebKit,
+  run: afterBuilding((turn) => runPlaywright(turn, ['--config=e2e/webkit'])),
+};
+
 export const jestProject = (name: string): Step => ({
   name,
   hasWorkers: true,
@@ -45,7 +56,7 @@ function exportForPhones(turn: Turn) {
 const soak = (turn: Turn) => runAll(turn, [npm('run', 'test:soak', '--', '--short', '--seed=1')]);
 
 /**
- * In the order in which they start. The longest goes first, the linters fill the cores beside it,
+ * In the order in which they start. The longest goes first, steps of one core fill those beside it,
  * and short steps come last, so that no core waits long for the end.
  */
 export const STEPS: Step[] = [
@@ -56,12 +67,13 @@ export const STEPS: Step[] = [
   layers,
   knip,
   build,
-  jestProject('unit'),
-  { ...jestProject('server-postgres'), prepare: providePostgres },
+  onBuiltServer({ ...jestProject('outage'), hasWorkers: false, prepare: provideOwnPostgres }),
   jestProject('server-embedded'),
+  { ...jestProject('server-postgres'), prepare: providePostgres },
   onBuiltServer(jestProject('android')),
-  { name: 'export', hasWorkers: true, run: exportForPhones },
+  webKit,
   onBuiltServer(jestProject('ios')),
   onBuiltServer({ name: 'soak', hasWorkers: true, prepare: provideOwnPostgres, run: soak }),
-  onBuiltServer({ ...jestProject('outage'), hasWorkers: false, prepare: provideOwnPostgres }),
+  { name: 'export', hasWorkers: true, run: exportForPhones },
+  jestProject('unit'),
 ];

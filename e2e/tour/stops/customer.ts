@@ -16,13 +16,29 @@ export const customerStops = (({ shop, addressId }, t) => {
     await pressing(add, /^Adobo/, add)(page);
   }
 
+  const cartEdit = (edit: string) =>
+    `for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
+      const cart = JSON.parse(localStorage[key]);
+      ${edit}
+      localStorage[key] = JSON.stringify(cart);
+    }`;
+
   /** As if the owner had since renamed a dish and raised every price. */
   const ageCart = (page: Page) =>
-    page.evaluate(`for (const key of Object.keys(localStorage).filter((key) => key.endsWith(':cart'))) {
-      const cart = JSON.parse(localStorage[key]);
-      for (const line of cart.lines) line.each -= 2000;
-      cart.lines[0].name = 'Pata';
-      localStorage[key] = JSON.stringify(cart);
+    page.evaluate(
+      cartEdit(`for (const line of cart.lines) line.each -= 2000; cart.lines[0].name = 'Pata';`),
+    );
+
+  /** Checkout from now on opens as if Place order had been pressed on a link that lets no order through. */
+  const sendCart = (page: Page) =>
+    page.addInitScript(`{
+      const send = fetch;
+      const isOrder = (url, init) => init?.method === 'POST' && url.endsWith('/orders');
+      fetch = (url, init) => (isOrder(url, init) ? new Promise(() => {}) : send(url, init));
+      ${cartEdit(`const { lines } = cart;
+      const expectedTotal = lines.reduce((sum, { each, qty }) => sum + each * qty, 4900);
+      const request = { restaurantId: '${shop.id}', addressId: '${addressId}', lines, expectedTotal };
+      cart.inDoubt = location.pathname === '/app/checkout' ? { key: 'tour', request } : null;`)}
     }`);
 
   return {
@@ -61,6 +77,13 @@ export const customerStops = (({ shop, addressId }, t) => {
         },
       },
       { who: 'customer', state: 'changed', before: ageCart, path: '/app/checkout' },
+      {
+        who: 'customer',
+        state: 'sending',
+        before: sendCart,
+        isWaiting: true,
+        path: '/app/checkout',
+      },
       { who: 'newCustomer', state: 'empty', path: '/app/checkout' },
     ],
     AddressEdit: [

@@ -3,6 +3,7 @@ import { type RoutedCommand, sightOf } from '@food-delivery/domain';
 import { i18n } from '../i18n';
 import { exclusively } from '../platform/exclusive';
 import { randomId } from '../platform/random-id';
+import { playOnce } from '../platform/sound';
 import { showToast } from '../platform/toast';
 import { api } from './api';
 import { reloadCash } from './cash';
@@ -99,13 +100,16 @@ function remove({ key }: QueuedCommand) {
 function drop(queued: QueuedCommand, { code, document: { isReported } }: Problem) {
   const isSameOrder = ({ orderId }: QueuedCommand) => orderId === queued.orderId;
   const isEarlierStep = (other: QueuedCommand) => isSameOrder(other) && !isDeliver(other);
-  if (isDeliver(queued) || !queue.read().dropped.some(isEarlierStep))
+  if (isDeliver(queued) || !queue.read().dropped.some(isEarlierStep)) {
     queue.update(({ dropped }) => ({
       dropped: [
         ...dropped.filter((other) => !isEarlierStep(other)),
         { ...queued, code, isReported },
       ],
     }));
+    // It comes when the signal does, which may be with the phone in a pocket.
+    playOnce('cancelled');
+  }
   remove(queued);
   // Marking out rested on that choice of rider, and would send another one off with the food.
   if (queued.command.type === 'assign')

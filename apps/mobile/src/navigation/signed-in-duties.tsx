@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useHasRefusedDelivery } from '../data/command-queue';
 import { useIsMember } from '../data/workplace';
 import { PasswordSheetHost } from '../features/account/profile/password-sheet';
@@ -19,11 +20,14 @@ export function SignedInDuties() {
   const isMember = useIsMember();
   // A rider who was removed on the road must still learn what became of their Delivered.
   const hasRefusedDelivery = useHasRefusedDelivery();
+  // Someone who is taken off the team must still be told of the orders that went with that.
+  const [wasMember, setWasMember] = useState(isMember);
+  if (isMember && !wasMember) setWasMember(true);
 
   return (
     <>
       <PasswordSheetHost />
-      {(isMember || hasRefusedDelivery) && <WorkDuties />}
+      {(wasMember || hasRefusedDelivery) && <WorkDuties />}
     </>
   );
 }
