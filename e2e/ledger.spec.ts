@@ -4,9 +4,10 @@ import type { Town } from '../packages/contract/test/town';
 import { runCommand } from '../scripts/lib/run-command';
 import type { RunningServer } from '../scripts/lib/start-server';
 import { choose, fill, heading, openTab, press, text } from './support/actions';
-import { expect, test } from './support/test';
+import { pressOn } from './support/press-on';
+import { expect, PLAIN_SERVER, test } from './support/test';
 
-test.use({ serverOptions: { command: 'serve' } });
+test.use({ serverOptions: PLAIN_SERVER });
 
 async function transferShop(town: Town, server: RunningServer) {
   const shop = await town.openShop();
@@ -16,7 +17,7 @@ async function transferShop(town: Town, server: RunningServer) {
 }
 
 const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const tick = (page: Page, name: RegExp) => page.getByRole('checkbox', { name }).click();
+const tick = (page: Page, name: RegExp) => pressOn(page.getByRole('checkbox', { name }));
 
 test('a cash-only shop closes its day from one screen, with a rider who was short', async ({
   town,

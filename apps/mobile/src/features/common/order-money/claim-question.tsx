@@ -24,7 +24,7 @@ export function TransferFacts({ claim: { reference, account } }: { claim: Flagge
   return (
     <Stack gap="none">
       <Text selectable>{t('transfer.referenceIs', { reference })}</Text>
-      {account ? <Text tone="muted">{t('transfer.sentTo', { account })}</Text> : null}
+      {account ? <Text tone="muted">{t('settle.sentTo', { account })}</Text> : null}
     </Stack>
   );
 }

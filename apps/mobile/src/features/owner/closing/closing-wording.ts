@@ -1,10 +1,11 @@
-import type { Closing, Movement } from '@food-delivery/contract';
-import { type Centavos, effectOn } from '@food-delivery/domain';
+import type { Closing } from '@food-delivery/contract';
+import type { Centavos } from '@food-delivery/domain';
 import { i18n } from '../../../i18n';
 import { formatDate, formatTime } from '../../../i18n/format-time';
 import { type OpenItem, openItemsOf } from './open-items';
-import { realWalletsOf, type Ticks, tillTickOf } from './ticks';
+import { type Ticks, tillTickOf } from './ticks';
 import type { Freshness } from './use-closing';
+import { type WalletLine, walletsToCheck } from './wallet-lines';
 
 type Format = (amount: Centavos) => string;
 
@@ -44,10 +45,8 @@ export function tillLinesOf({ till: { collected, handedOver, repaid, refunded } 
 export const nameOfWallet = ({ account }: Closing['wallets'][number]) =>
   account || t('closing.wallet.unknown');
 
-/** A movement as the owner would look for it in the wallet's own history. */
-export function walletLineOf(movement: Movement, money: Format) {
+export function describeLine({ movement, gain }: WalletLine, money: Format) {
   const { kind, at, orderNumber, reference, correctedReference, isRepeated } = movement;
-  const gain = effectOn('account', movement);
   const details = [
     formatTime(at),
     t('board.order', { number: orderNumber }),
@@ -88,11 +87,11 @@ export function closingText({ restaurantName, closing, ticks, freshness }: Summa
       `${box(tillTickOf(closing))} ${t('closing.till.expected')}: ${money(till.expected)}`,
       ...tillLinesOf(closing).map(({ label, amount }) => `- ${label}: ${money(amount)}`),
     ],
-    ...realWalletsOf(closing).map((wallet) => [
+    ...walletsToCheck(closing).map((wallet) => [
       `${nameOfWallet(wallet)}: ${money(wallet.received - wallet.sent)}`,
-      ...wallet.movements.map((movement) => {
-        const { label, hint } = walletLineOf(movement, money);
-        return `${box(movement.id)} ${label} · ${hint}`;
+      ...wallet.lines.map((line) => {
+        const { label, hint } = describeLine(line, money);
+        return `${box(line.tick)} ${label} · ${hint}`;
       }),
     ]),
     ...(openItems.length > 0 ? [[t('closing.open.title'), ...openItems.map(openLine)]] : []),

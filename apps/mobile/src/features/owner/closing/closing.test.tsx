@@ -51,3 +51,14 @@ test('ticks belong to their day, and outlast a restart', async () => {
   await press(CLOSE);
   expect(await see('All done')).toBeVisible();
 });
+
+test('a corrected transfer is one line, with the amount that the wallet shows', async () => {
+  const { shop, leftUnpaid } = await transferShop();
+  await leftUnpaid('10010002', 25_000);
+  await openFromMore(shop.owner, CLOSE);
+
+  await see('₱250.00 · Ref. 10010002');
+  expect(screen.getAllByText(/Ref. 10010002/)).toHaveLength(1);
+  await press(/^Left unpaid/);
+  expect(await see('It was delivered with ₱49.00 still unpaid.')).toBeVisible();
+});

@@ -8,8 +8,9 @@ import { Divider } from '../../../ui/divider';
 import { Section } from '../../../ui/section';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { nameOfWallet, tillLinesOf, walletLineOf } from './closing-wording';
-import { realWalletsOf, type Ticks, tillTickOf } from './ticks';
+import { describeLine, nameOfWallet, tillLinesOf } from './closing-wording';
+import { type Ticks, tillTickOf } from './ticks';
+import { walletsToCheck } from './wallet-lines';
 
 interface CheckProps {
   closing: Closing;
@@ -56,7 +57,7 @@ export function WalletChecks({ closing, ticks }: CheckProps) {
   const { t } = useTranslation();
   const money = useMoney();
 
-  return realWalletsOf(closing).map((wallet) => (
+  return walletsToCheck(closing).map((wallet) => (
     <Section
       key={`${wallet.provider} ${wallet.account}`}
       title={nameOfWallet(wallet)}
@@ -64,12 +65,12 @@ export function WalletChecks({ closing, ticks }: CheckProps) {
     >
       <Card gap="sm" aria-label={nameOfWallet(wallet)}>
         <Stack gap="none">
-          {wallet.movements.map((movement) => (
+          {wallet.lines.map((line) => (
             <Checkbox
-              key={movement.id}
-              {...walletLineOf(movement, money)}
-              isChecked={ticks.has(movement.id)}
-              onChange={(isTicked) => ticks.set(movement.id, isTicked)}
+              key={line.tick}
+              {...describeLine(line, money)}
+              isChecked={ticks.has(line.tick)}
+              onChange={(isTicked) => ticks.set(line.tick, isTicked)}
             />
           ))}
         </Stack>

@@ -1,7 +1,7 @@
 import type { Closing } from '@food-delivery/contract';
-import { isPretend } from '@food-delivery/domain';
 import { createUserStore } from '../../../data/user-store';
 import { useWorkplace } from '../../../data/workplace';
+import { walletsToCheck } from './wallet-lines';
 
 const DAYS_KEPT = 62;
 
@@ -10,10 +10,6 @@ const store = createUserStore<{ days: Record<string, string[]> }>('closing-ticks
 
 /** It names the amount, so it lapses if more cash moves after the till was counted. */
 export const tillTickOf = ({ till }: Closing) => `till ${till.expected}`;
-
-/** Test payments reach no wallet, and so cannot be found in one. */
-export const realWalletsOf = ({ wallets }: Closing) =>
-  wallets.filter(({ provider }) => !isPretend(provider));
 
 export interface Ticks {
   has: (tick: string) => boolean;
@@ -29,7 +25,7 @@ export function useTicks(closing: Closing | undefined): Ticks {
   const has = (tick: string) => ticked.includes(tick);
   const needed = closing && [
     tillTickOf(closing),
-    ...realWalletsOf(closing).flatMap(({ movements }) => movements.map(({ id }) => id)),
+    ...walletsToCheck(closing).flatMap(({ lines }) => lines.map(({ tick }) => tick)),
   ];
 
   function set(tick: string, isTicked: boolean) {

@@ -81,7 +81,7 @@ export const reports = {
     title: 'Refunds',
     sent: 'Paid back',
     due: 'Still due',
-    keptWithoutSale: 'Kept with no sale',
+    keptWithoutSale: 'Kept, or not yet decided',
   },
   ledger: {
     title: 'Ledger',

@@ -39,6 +39,7 @@ export const settle = {
   markRefunded: 'Mark as refunded',
   paidSince:
     'This order was paid under another reference. Say that it arrived only if both transfers did.',
+  sentTo: 'Sent to your {{account}}',
   arrived: 'It arrived',
   otherAmount: 'A different amount arrived',
   findFirst: 'Find {{amount}} with ref. {{reference}} in your own wallet first.',
@@ -58,9 +59,9 @@ export const settle = {
   repeat: {
     title: 'Ref. {{reference}} is also on order {{number}}',
     received:
-      'It was received there. Send nothing back here unless your wallet shows two transfers.',
+      'It was received there. Don’t count or refund it here unless your wallet shows two transfers.',
     refunded:
-      'It was refunded there. Send nothing back here unless your wallet shows two transfers.',
+      'It was refunded there. Don’t count or refund it here unless your wallet shows two transfers.',
     reported: 'Nobody has confirmed it there. One transfer can count for only one of the two.',
   },
   open: 'Open',

@@ -84,7 +84,7 @@ export const reports: Translation<typeof english> = {
     title: 'Mga refund',
     sent: 'Naibalik na',
     due: 'Ire-refund pa',
-    keptWithoutSale: 'Hindi ibinalik, walang benta',
+    keptWithoutSale: 'Hindi ibinalik, o pagpapasyahan pa',
   },
   ledger: {
     title: 'Ledger',

@@ -43,6 +43,7 @@ export const settle: Translation<typeof english> = {
   markRefunded: 'Na-refund ko na',
   paidSince:
     'Nabayaran ang order na ito gamit ang ibang reference number. Sabihing dumating lang kung parehong dumating ang dalawang padala.',
+  sentTo: 'Ipinadala sa {{account}} mo',
   arrived: 'Dumating',
   otherAmount: 'Ibang halaga ang dumating',
   findFirst: 'Hanapin muna sa sarili mong wallet ang {{amount}} na may ref. {{reference}}.',
@@ -63,9 +64,9 @@ export const settle: Translation<typeof english> = {
   repeat: {
     title: 'Nasa order {{number}} din ang ref. {{reference}}',
     received:
-      'Natanggap na ito roon. Huwag mag-refund dito maliban kung dalawang padala ang nasa wallet mo.',
+      'Natanggap na ito roon. Huwag itong ibilang o i-refund dito maliban kung dalawang padala ang nasa wallet mo.',
     refunded:
-      'Na-refund na ito roon. Huwag mag-refund dito maliban kung dalawang padala ang nasa wallet mo.',
+      'Na-refund na ito roon. Huwag itong ibilang o i-refund dito maliban kung dalawang padala ang nasa wallet mo.',
     reported:
       'Wala pang nagkukumpirma nito roon. Sa isang order lang puwedeng ibilang ang isang padala.',
   },
