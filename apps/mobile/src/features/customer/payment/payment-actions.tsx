@@ -54,6 +54,7 @@ export function PaymentActions({ order, onCorrect }: PaymentActionsProps) {
       title: t('transfer.cashTitle'),
       message: t('transfer.cashMessage', { amount: money(order.total) }),
       confirmLabel: t('tracking.payCash'),
+      cancelLabel: t('transfer.keepTransfer'),
     };
     if (!isReported || (await confirm(question))) mutate('cash');
   }

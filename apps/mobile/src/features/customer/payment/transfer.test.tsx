@@ -86,7 +86,7 @@ test('a reference is corrected while it is checked, after Not received and once 
   await see('Your transfer was not found');
   await press('Pay cash instead');
   await see(/^You will pay ₱299.00 in cash. The owner will still look for your transfer/);
-  await press('Cancel');
+  await press('Keep the transfer');
   await correct('Check the reference number', '1113');
   await see('Checking payment');
   await answer('confirmClaim');

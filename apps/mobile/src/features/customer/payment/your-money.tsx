@@ -7,6 +7,7 @@ import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Section } from '../../../ui/section';
+import { Stack } from '../../../ui/stack';
 import { MoneyHistory } from '../../common/order-display/money-history';
 import { useOrderMoney } from '../../common/order-display/use-order-money';
 import { RefundAccountSheet } from './refund-account-sheet';
@@ -45,25 +46,27 @@ export function YourMoney({ order, onCorrect }: YourMoneyProps) {
           <RefundAccount order={order} money={shown} />
         </>
       )}
-      {claims?.map((claim) => (
-        <Button
-          key={claim.id}
-          variant="quiet"
-          label={
-            shown?.claims.length === 1
-              ? t('transfer.correct')
-              : t('transfer.correctThis', { reference: claim.reference })
-          }
-          onPress={() => onCorrect(claim)}
-        />
-      ))}
-      {mayReportLate && (
-        <Button
-          variant="quiet"
-          label={t(claimedAt ? 'transfer.sentAnother' : 'transfer.alreadySent')}
-          onPress={() => navigation.navigate('Pay', { orderId: order.id })}
-        />
-      )}
+      <Stack gap="none">
+        {claims?.map((claim) => (
+          <Button
+            key={claim.id}
+            variant="quiet"
+            label={
+              shown?.claims.length === 1
+                ? t('transfer.correct')
+                : t('transfer.correctThis', { reference: claim.reference })
+            }
+            onPress={() => onCorrect(claim)}
+          />
+        ))}
+        {mayReportLate && (
+          <Button
+            variant="quiet"
+            label={t(claimedAt ? 'transfer.sentAnother' : 'transfer.alreadySent')}
+            onPress={() => navigation.navigate('Pay', { orderId: order.id })}
+          />
+        )}
+      </Stack>
     </Section>
   );
 }

@@ -4,7 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../../shell/use-money';
 import { Badge } from '../../../ui/badge';
-import { Banner } from '../../../ui/banner';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { TransferDifference } from '../../common/order-display/transfer-difference';
@@ -36,7 +35,11 @@ export function ClaimFacts({
       {isRepeated && (
         <Badge tone="danger" isSolid icon={TriangleAlert} label={t('transfer.repeated')} />
       )}
-      {carriedFrom && <Banner message={t('board.claim.carried', { number: carriedFrom })} />}
+      {carriedFrom && (
+        <Text variant="label" tone="info">
+          {t('board.claim.carried', { number: carriedFrom })}
+        </Text>
+      )}
       <TransferDifference order={order} amount={amount} />
     </Stack>
   );

@@ -65,7 +65,7 @@ function Report({ order, report }: { order: Order; report: RoadReport }) {
         return (
           <Button
             key={answer}
-            variant={answer === 'delivered' ? 'primary' : 'secondary'}
+            variant={answer === 'delivered' && !isInstead ? 'primary' : 'secondary'}
             label={label}
             aria-label={t('board.actionOn', { action: label, number })}
             onPress={() => void give(answer)}

@@ -67,7 +67,7 @@ export const board = {
   prepQuestion: 'How long until it is ready?',
   otherMinutes: 'Another time, in minutes',
   claim: {
-    accept: 'Received, and accept at {{count}} min',
+    accept: 'Received, and accept at {{count}}\u00a0min',
     otherAmount: 'A different amount',
     acceptLater: 'Received, and accept later',
     amountTitle: 'Transfer for order {{number}}',
@@ -75,8 +75,7 @@ export const board = {
     amountHint: '{{amount}} was expected, with ref. {{reference}}.',
     short: 'The total is {{total}}, so {{amount}} will be collected in cash.',
     over: 'The total is {{total}}, so {{amount}} will be due back to the customer.',
-    carried:
-      'Sent earlier for cancelled order {{number}}, and not refunded. Received moves it to this order.',
+    carried: 'Sent earlier for cancelled order {{number}}. Received moves it here.',
   },
   report: {
     news_one: 'A rider says that order {{numbers}} was delivered.',

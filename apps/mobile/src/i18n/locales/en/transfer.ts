@@ -31,6 +31,7 @@ export const transfer = {
   alreadySent: 'Already sent the money?',
   sentAnother: 'Report another transfer',
   cashTitle: 'Pay cash instead?',
+  keepTransfer: 'Keep the transfer',
   cashMessage:
     'You will pay {{amount}} in cash. The owner will still look for your transfer. If it arrived, it counts towards this order, and anything that you paid twice comes back to you.',
   check: 'Check the reference number',
@@ -63,7 +64,7 @@ export const transfer = {
     short: 'You would pay the other {{amount}} in cash.',
     over: 'The extra {{amount}} would come back to you.',
     use: 'Use that transfer',
-    otherwise: 'Or send a new one below, and have that one refunded.',
+    otherwise: 'Or send a new transfer below, and the earlier one is refunded.',
   },
   history: 'Your money',
   askRefundAccount: 'Say where to send a refund',

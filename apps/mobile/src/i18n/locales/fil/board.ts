@@ -70,7 +70,7 @@ export const board: Translation<typeof english> = {
   prepQuestion: 'Gaano katagal bago maging handa?',
   otherMinutes: 'Ibang tagal, sa minuto',
   claim: {
-    accept: 'Natanggap, at tanggapin sa {{count}} min',
+    accept: 'Natanggap, at tanggapin sa {{count}}\u00a0min',
     otherAmount: 'Ibang halaga',
     acceptLater: 'Natanggap, at mamaya tatanggapin',
     amountTitle: 'Padala para sa order {{number}}',
@@ -78,8 +78,7 @@ export const board: Translation<typeof english> = {
     amountHint: '{{amount}} ang inaasahan, sa ref. {{reference}}.',
     short: '{{total}} ang total, kaya {{amount}} ang sisingiling cash.',
     over: '{{total}} ang total, kaya {{amount}} ang ibabalik sa customer.',
-    carried:
-      'Ipinadala ito noon para sa nakanselang order {{number}}, at hindi pa nare-refund. Ililipat ito sa order na ito kapag pinindot ang Natanggap.',
+    carried: 'Ipinadala noon para sa nakanselang order {{number}}. Ililipat ito rito ng Natanggap.',
   },
   report: {
     news_one: 'Naihatid na raw ng rider ang order {{numbers}}.',

@@ -35,6 +35,7 @@ export const transfer: Translation<typeof english> = {
   alreadySent: 'Nakapagpadala ka na?',
   sentAnother: 'I-report ang isa pang padala',
   cashTitle: 'Cash na lang ang ibabayad?',
+  keepTransfer: 'Ituloy ang padala',
   cashMessage:
     'Magbabayad ka ng {{amount}} na cash. Hahanapin pa rin ng may-ari ang padala mo. Kung dumating ito, ibabawas ito sa order na ito, at ibabalik sa iyo ang anumang nadoble.',
   check: 'I-check ang reference number',
@@ -67,7 +68,7 @@ export const transfer: Translation<typeof english> = {
     short: 'Cash ang ibabayad mo sa natitirang {{amount}}.',
     over: 'Ibabalik sa iyo ang sobrang {{amount}}.',
     use: 'Gamitin ang padalang iyon',
-    otherwise: 'O magpadala ng bago sa ibaba, at ipa-refund ang nauna.',
+    otherwise: 'O magpadala ng bago sa ibaba, at ire-refund ang nauna.',
   },
   history: 'Ang pera mo',
   askRefundAccount: 'Ilagay kung saan ire-refund',
