@@ -159,7 +159,7 @@ test('after Not received the customer corrects the reference or pays cash, and a
   await expect(text(page, /^The restaurant couldn’t find your transfer/)).toBeVisible();
   await press(page, 'Pay cash instead');
   await expect(text(page, /The owner will still look for your transfer/)).toBeVisible();
-  await button(page, 'Pay cash instead').last().click();
+  await pressOn(button(page, 'Pay cash instead').last());
   await expect(card(board, 'New', '2')).toContainText('Cash on delivery');
 
   // Order 1's mistyped reference was corrected, and left nothing behind.

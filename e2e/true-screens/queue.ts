@@ -41,11 +41,13 @@ export function queueTests() {
     await second.api.updateMe({ body: { name: 'Second Rider' } });
     await shop.advance(await shop.order(customer), 'accept', 'ready');
     const { page: board } = await openAs(shop.owner, 'tablet');
-    const { page: other } = await openAs(second, 'phone');
+    const { page: other, expectError: expectOfOther } = await openAs(second, 'phone');
     const { page, expectError } = await openAs(first, 'phone');
     await expect(button(page, 'Take this order, order 1')).toBeVisible();
     expectError('offline');
     for (const status of [403, 404, 409]) expectError({ status, path: /\/orders\// });
+    // The order leaves their sight once it is confirmed as another's.
+    expectOfOther({ status: 404, path: /\/orders\/[^/]+$/ });
 
     await page.context().setOffline(true);
     await press(page, 'Take this order, order 1');
