@@ -25,6 +25,7 @@ export interface HeadlessApp {
   /** Whether a command is queued or a checkout is in doubt. */
   isWaiting: () => boolean;
   checkOut: (request: OrderRequest) => Promise<unknown>;
-  giveCommand: (order: Order, command: RoutedCommand) => void;
+  /** Returns the command's idempotency key. */
+  giveCommand: (order: Order, command: RoutedCommand) => string;
   close: () => void;
 }

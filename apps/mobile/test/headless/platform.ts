@@ -27,6 +27,7 @@ export const secrets: Secrets = {
 
 export const randomId = randomUUID;
 export const showToast = ignore;
+export const playOnce = ignore;
 export const confirm = () => Promise.resolve(true);
 export const onConnectivityChange = () => ignore;
 export const onForegroundChange = () => ignore;

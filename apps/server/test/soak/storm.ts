@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Cluster } from './cluster';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import { until } from './patience';
 import type { Scene } from './people/scene';
 import type { Phone } from './phone/phone';
@@ -13,17 +13,17 @@ export interface StormSize {
 
 /** Spreads the blows over the orders, and holds customers back so that each lands on a busy server. */
 export async function strikeServers(scene: Scene, cluster: Cluster, dice: Dice, size: StormSize) {
-  const { orders, ledger } = scene;
+  const { orders, witness } = scene;
   const blows = Array.from({ length: size.kills }, () => async () => {
     await cluster.kill(dice.pick(cluster.servers));
-    ledger.count('servers killed');
+    witness.count('servers killed');
   });
   for (let restarts = 0; restarts < size.databaseRestarts; restarts += 1) {
     blows.splice(dice.upTo(blows.length + 1), 0, async () => {
       await cluster.postgres?.stop();
       await sleep(dice.upTo(1_000));
       await cluster.postgres?.start();
-      ledger.count('PostgreSQL restarts');
+      witness.count('PostgreSQL restarts');
     });
   }
 
@@ -38,18 +38,18 @@ export async function strikeServers(scene: Scene, cluster: Cluster, dice: Dice, 
   await until('every order is placed', () => orders.placed >= size.orders);
 }
 
-export async function troublePhones({ network, ledger }: Scene, phones: Phone[], dice: Dice) {
+export async function troublePhones({ network, witness }: Scene, phones: Phone[], dice: Dice) {
   for (let turn = 0; network.weather.isStormy; turn += 1) {
     const phone = dice.pick(phones);
     if (turn % 3 === 0) {
       phone.silenceSockets();
-      ledger.count('sockets silenced');
+      witness.count('sockets silenced');
     } else if (turn % 3 === 1) {
       phone.loseSignal(dice.upTo(3_000));
-      ledger.count('signals lost');
+      witness.count('signals lost');
     } else {
       phone.relaunch();
-      ledger.count('apps killed');
+      witness.count('apps killed');
     }
     await sleep(dice.upTo(1_000));
   }

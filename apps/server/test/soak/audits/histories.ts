@@ -1,11 +1,14 @@
-import type { Entry } from './read-books';
+import { type Entry, sum } from './read-books';
 
 const IN_HAND = 'accepted preparing ready out';
+const COOKED = 'ready out delivered cancelled';
 const ANY = `unpaid claimed placed ${IN_HAND} delivered rejected cancelled`;
 
 /** Where each step may be taken and where it leads. Written apart from the product's own table. */
 const LEGAL: Partial<Record<string, [from: string, to?: string]>> = {
-  claimPayment: ['unpaid', 'claimed'],
+  claimPayment: ['unpaid claimed', 'claimed'],
+  correctClaim: [ANY],
+  flagClaim: ['claimed'],
   confirmClaim: ['claimed', 'placed'],
   refuseClaim: ['claimed', 'unpaid'],
   confirmPayment: ['unpaid', 'placed'],
@@ -29,13 +32,24 @@ const LEGAL: Partial<Record<string, [from: string, to?: string]>> = {
   decideRefund: ['cancelled'],
   noteStrayCash: ['cancelled'],
   settleStrayCash: ['cancelled'],
+  unassign: [IN_HAND],
+  reportDelivery: [COOKED],
+  answerReport: [COOKED],
+  collectBalance: ['delivered'],
+  writeOffBalance: ['delivered'],
+  refund: [ANY],
   claimLate: [`placed ${IN_HAND} delivered rejected cancelled`],
   settleClaim: [ANY],
   oweRefund: [ANY],
   completeRefund: [ANY],
 };
 
-const ONCE_ONLY = ['void', 'decideRefund', 'noteStrayCash', 'settleStrayCash'];
+/** A step that is taken once, or once more for each of these others. */
+const ONCE_ONLY = {
+  void: [],
+  decideRefund: ['answerReport'],
+  settleStrayCash: ['noteStrayCash'],
+};
 
 const statusOf = (stage: string) => (['unpaid', 'claimed'].includes(stage) ? 'placed' : stage);
 
@@ -49,7 +63,8 @@ export function* auditHistory(order: Entry) {
 
   let stage = order.paymentProvider ? 'unpaid' : 'placed';
   for (const { type, status } of steps) {
-    const [from = '', to = stage] = LEGAL[type] ?? [];
+    const isBelieved = type === 'answerReport' && status === 'delivered' && stage !== 'cancelled';
+    const [from = '', to = isBelieved ? 'delivered' : stage] = LEGAL[type] ?? [];
     if (!from.split(' ').includes(stage) || status !== statusOf(to))
       yield `The step ${type} is not legal from ${stage}`;
     stage = to;
@@ -58,6 +73,7 @@ export function* auditHistory(order: Entry) {
     yield 'An order is not where its history ends';
 
   const count = (type: string) => events.filter((event) => event.type === type).length;
-  for (const type of ONCE_ONLY) if (count(type) > 1) yield `The step ${type} was taken twice`;
+  for (const [type, reopeners] of Object.entries<string[]>(ONCE_ONLY))
+    if (count(type) > 1 + sum(reopeners, count)) yield `The step ${type} was taken twice`;
   if (order.delayMinutes !== 5 * count('delay')) yield 'The delays do not add up';
 }

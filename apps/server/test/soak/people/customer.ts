@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { OrderRequest } from '@food-delivery/contract';
 import { isActive } from '@food-delivery/domain';
-import type { Dice } from '../dice';
+import type { Dice } from '../../dice';
 import { until } from '../patience';
 import { followUp } from './follow-up';
 import type { Person, Scene } from './scene';
@@ -17,7 +17,7 @@ interface Menu {
 /** Orders again and again, and taps no second checkout while one is in doubt. */
 export async function beCustomer(scene: Scene, person: Person, addressId: string, menus: Menu[]) {
   const { phone, dice } = person;
-  const { orders, ledger } = scene;
+  const { orders, witness } = scene;
 
   while (!scene.isOver) {
     await sleep(50 + dice.upTo(100));
@@ -36,7 +36,7 @@ export async function beCustomer(scene: Scene, person: Person, addressId: string
       .catch(() => undefined);
     await until('a checkout is no longer in doubt', () => !phone.app().isWaiting());
 
-    const order = ledger.checkouts.get(request.note)?.order;
+    const order = witness.checkouts.get(request.note)?.order;
     if (order) {
       await followUp(scene, person, order.id, request.paymentMethod);
       orders.placed += 1;

@@ -1,13 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { type Client, endpoints, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
+import { endpoints, WEBHOOK_TOKEN_HEADER } from '@food-delivery/contract';
 import type { PaymentMethod } from '@food-delivery/domain';
 import { WEBHOOK_TOKEN } from '../cluster';
 import { insist } from '../patience';
-import type { Person, Scene } from './scene';
-
-type Api = Client<typeof endpoints>;
-type Keyed = Parameters<Api['switchToCash']>[0];
+import { type Person, type Scene, sendOnce } from './scene';
 
 /** What a customer does after checkout. Some change their mind while their money is on its way. */
 export async function followUp(
@@ -16,13 +12,9 @@ export async function followUp(
   orderId: string,
   method: PaymentMethod,
 ) {
-  const { phone, dice } = person;
+  const { dice } = person;
 
-  function tap(send: (api: Api, input: Keyed) => Promise<unknown>) {
-    const input = { params: { orderId }, idempotencyKey: randomUUID() };
-    phone.countTap();
-    return insist(() => send(phone.app().api, input));
-  }
+  const tap = (send: Parameters<typeof sendOnce>[2]) => sendOnce(person, orderId, send);
   function claim() {
     const body = { reference: String(1e12 + dice.upTo(1e9)) };
     return tap((api, input) => api.claimPayment({ ...input, body }));
@@ -59,7 +51,7 @@ export async function followUp(
 }
 
 /** The provider repeats each report until it is acknowledged. An attempt that expired can still be paid. */
-async function payProvider({ network, ledger }: Scene, { phone, dice }: Person, orderId: string) {
+async function payProvider({ network, witness }: Scene, { phone, dice }: Person, orderId: string) {
   const invoice = await insist(() => phone.app().api.payOrder({ params: { orderId } }));
   if (!invoice) return;
   const { external_id } = invoice;
@@ -77,6 +69,6 @@ async function payProvider({ network, ledger }: Scene, { phone, dice }: Person, 
   // Time on the provider's page, in which the order can move on.
   await sleep(dice.upTo(300));
   if (dice.chance(0.1)) await report('EXPIRED');
-  ledger.paid.add(external_id);
+  witness.paid.add(external_id);
   await report('PAID');
 }

@@ -7,7 +7,7 @@ import type { Handset, HeadlessApp } from '../../../../mobile/test/headless/hand
 
 const HEADLESS = path.join(ROOT, 'apps/mobile/test/headless');
 const ADAPTERS =
-  /\/(platform\/(storage|secrets|random-id|server-url|toast|connectivity|foreground)|ui\/confirm)$/;
+  /\/(platform\/(storage|secrets|random-id|server-url|toast|sound|connectivity|foreground)|ui\/confirm)$/;
 
 const hurried =
   (schedule: typeof setInterval, pace: number) =>

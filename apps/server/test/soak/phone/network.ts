@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Cluster } from '../cluster';
-import type { Dice } from '../dice';
-import type { Ledger } from '../ledger';
+import type { Dice } from '../../dice';
+import type { Witness } from '../witness';
 
 const FATES = {
   none: 935,
@@ -23,7 +23,7 @@ const MAX_DELAY_MS = 4_000;
 export type Network = ReturnType<typeof createNetwork>;
 
 /** What lies between the phones and the servers. It misbehaves only while it is stormy. */
-export function createNetwork(cluster: Cluster, ledger: Ledger) {
+export function createNetwork(cluster: Cluster, witness: Witness) {
   const weather = { isStormy: false };
   let inFlight = 0;
 
@@ -35,8 +35,8 @@ export function createNetwork(cluster: Cluster, ledger: Ledger) {
       const response = await fetch(cluster.nextUrl() + path, { ...init, signal: null });
       const { status, headers } = response;
       const text = await response.text();
-      ledger.count('requests answered');
-      ledger.hear(userId, path, init, status, text);
+      witness.count('requests answered');
+      witness.hear(userId, path, init, status, text);
       return new Response(text || null, { status, headers });
     } finally {
       inFlight -= 1;
@@ -48,7 +48,7 @@ export function createNetwork(cluster: Cluster, ledger: Ledger) {
       ? dice.weigh(init.method === 'GET' ? FATES : WRITE_FATES)
       : 'none';
     const delay = () => dice.upTo(dice.chance(0.1) ? MAX_DELAY_MS : MAX_DELAY_MS / 10);
-    if (fate !== 'none') ledger.count(fate);
+    if (fate !== 'none') witness.count(fate);
     if (fate === 'requests lost') throw new Error('The request was lost.');
     if (fate === 'requests repeated') carry(userId, path, init, delay()).catch(() => undefined);
 

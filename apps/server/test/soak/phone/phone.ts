@@ -1,7 +1,7 @@
 import type { Order } from '@food-delivery/contract';
 import WebSocket from 'ws';
-import type { Dice } from '../dice';
-import type { Ledger } from '../ledger';
+import type { Dice } from '../../dice';
+import type { Witness } from '../witness';
 import type { Launch } from './bundle-app';
 import type { Network } from './network';
 
@@ -13,13 +13,14 @@ export function createPhone(
   {
     launch,
     network,
-    ledger,
+    witness,
     dice,
-  }: { launch: Launch; network: Network; ledger: Ledger; dice: Dice },
+  }: { launch: Launch; network: Network; witness: Witness; dice: Dice },
 ) {
   const disk = new Map<string, string>();
   const heardSockets = new Set<WebSocket>();
   let signalBackAt = 0;
+  let isOffline = false;
   let launches = 0;
   let app = open();
 
@@ -45,7 +46,7 @@ export function createPhone(
   function open() {
     const launchNumber = ++launches;
     const isAlive = () => launchNumber === launches;
-    const isReachable = () => isAlive() && performance.now() >= signalBackAt;
+    const isReachable = () => isAlive() && !isOffline && performance.now() >= signalBackAt;
     const newestShown = new Map<string, number>();
 
     async function fetch(path: string, init: RequestInit) {
@@ -57,7 +58,7 @@ export function createPhone(
     function onShow(list: string, orders: Order[]) {
       for (const { id, version } of orders) {
         if (version < (newestShown.get(list + id) ?? 0))
-          ledger.faults.add(`A phone went back to an older version of order ${id} (${list})`);
+          witness.faults.add(`A phone went back to an older version of order ${id} (${list})`);
         else newestShown.set(list + id, version);
       }
     }
@@ -82,9 +83,15 @@ export function createPhone(
   return {
     userId,
     app: () => app,
-    countTap: () => void ledger.taps.set(userId, (ledger.taps.get(userId) ?? 0) + 1),
+    countTap: () => void witness.taps.set(userId, (witness.taps.get(userId) ?? 0) + 1),
     silenceSockets: () => heardSockets.clear(),
     loseSignal: (ms: number) => void (signalBackAt = performance.now() + ms),
+    /** Has no signal for as long as this takes. */
+    async offlineDuring(happening: () => Promise<void>) {
+      isOffline = true;
+      await happening();
+      isOffline = false;
+    },
     relaunch() {
       const killed = app;
       app = open();

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Handover, Order, ProblemDocument } from '@food-delivery/contract';
+import type { Handover, Order, ProblemDocument, ShortfallInput } from '@food-delivery/contract';
 
 /** What the server said to a request that carried an idempotency key. */
 export interface Answer {
@@ -12,17 +12,21 @@ export interface Answer {
   note?: string;
   /** A repeat is answered with the order as it is by then, so this is the earliest that was heard. */
   order?: Pick<Order, 'id' | 'version' | 'status' | 'total'>;
+  /** A problem's code, or `reported` for a Delivered that was put before the kitchen. */
   refusal?: string;
 }
 
+type Settlement = ShortfallInput & { handoverId: string };
+
 export type Counts = Record<string, number>;
-export type Ledger = ReturnType<typeof createLedger>;
+export type Witness = ReturnType<typeof createWitness>;
 
 /** What people did and what the server told them, kept outside the server for the audits. */
-export function createLedger() {
+export function createWitness() {
   const answers = new Map<string, Answer>();
   const checkouts = new Map<string, Answer>();
   const handovers = new Map<string, Handover>();
+  const shortfalls = new Map<string, Settlement>();
   const faults = new Set<string>();
   const counts: Counts = {};
 
@@ -40,15 +44,21 @@ export function createLedger() {
   /** Hears every reply, also those that the network then loses. */
   function hear(userId: string, path: string, init: RequestInit, status: number, text: string) {
     // A step that is refused for its form would pass every audit without ever being tested.
-    if (status === 400 || status === 415) faults.add(`A request was malformed: ${path} ${text}`);
-    if (init.method === 'GET' || status >= 500 || status === 401) return;
+    // The kitchen can pick someone whose Rider has just been switched off, though.
     const action = path.split('/').at(-1) ?? '';
+    const isNoRider = action === 'assign' && text.includes('"unknown"');
+    if ((status === 400 && !isNoRider) || status === 415)
+      faults.add(`A request was malformed: ${path} ${text}`);
+    if (init.method === 'GET' || status >= 500 || status === 401) return;
+    const sent = JSON.parse(typeof init.body === 'string' ? init.body : '{}');
     const key = new Headers(init.headers).get('idempotency-key');
     if (action === 'handovers') {
       const handover = JSON.parse(text) as Handover;
       if (status === 201) handovers.set(handover.id, handover);
+    } else if (key && action === 'shortfall') {
+      if (status === 200) shortfalls.set(key, { ...sent, handoverId: path.split('/').at(-2) });
     } else if (key) {
-      const { note } = JSON.parse(typeof init.body === 'string' ? init.body : '{}') as Answer;
+      const { note } = sent as Answer;
       const orderId = /^\/orders\/([^/]+)\//.exec(path)?.[1];
       hearKeyed(key, { userId, action, orderId, note, ...outcomeOf(status, text) });
     }
@@ -59,12 +69,18 @@ export function createLedger() {
     /** By note. */
     checkouts,
     handovers,
+    /** What the owners were told is repaid or forgiven, by key. */
+    shortfalls,
+    /** Each time that someone took a customer's cash, whatever the server then said. */
+    doors: [] as { orderId: string; userId: string; cash: number }[],
+    /** The keys of decisions that were made on what was known to be out of date. */
+    stale: new Set<string>(),
     /** How many checkouts and commands each person has given. */
     taps: new Map<string, number>(),
     /** The attempts, by external id, for which the payment provider took money. */
     paid: new Set<string>(),
-    /** How the owner settled each claim, by its id. */
-    settled: new Map<string, string>(),
+    /** How much the owner said that each doubtful transfer brought, by its id. */
+    found: new Map<string, number>(),
     faults,
     counts,
     count: (name: string, by = 1) => void (counts[name] = (counts[name] ?? 0) + by),
@@ -90,7 +106,10 @@ function isSameOutcome(a: Answer, b: Answer) {
 }
 
 function outcomeOf(httpStatus: number, text: string) {
-  if (httpStatus >= 400) return { refusal: (JSON.parse(text) as ProblemDocument).code };
+  if (httpStatus >= 400) {
+    const { code, isReported } = JSON.parse(text) as ProblemDocument;
+    return { refusal: isReported ? 'reported' : code };
+  }
   const { id, version, status, total } = JSON.parse(text) as Order;
   return { order: { id, version, status, total } };
 }
