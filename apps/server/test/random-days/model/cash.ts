@@ -17,7 +17,10 @@ export function neverTaken(world: World, ticket: Ticket, taking: Taking) {
   const { by, amount, handoverId } = taking;
   ticket.takings = ticket.takings.filter((other) => other !== taking);
   world.door.push({ day: world.today, taken: -amount, returned: 0 });
-  if (by === OWNER) return addToTill(world, 'collected', -amount);
+  if (by === OWNER) {
+    addToTill(world, 'collected', -amount);
+    return;
+  }
 
   const handover = world.handovers.find(({ id }) => id === handoverId);
   world.pockets.push({

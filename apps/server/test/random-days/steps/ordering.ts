@@ -65,16 +65,15 @@ async function afterLongWait({ server, shop, world }: Scene) {
 }
 
 export const ORDERING_STEPS = {
-  'a cash order': sceneStep(hasRoom, async (scene) => void (await place(scene, 'cod')), {
+  'a cash order': sceneStep(hasRoom, (scene) => place(scene, 'cod'), {
     weight: 0.7,
   }),
-  'an online order': sceneStep(hasRoom, async (scene) => void (await place(scene, 'online')), {
+  'an online order': sceneStep(hasRoom, (scene) => place(scene, 'online'), {
     weight: 0.7,
   }),
 
-  "a senior's online order": sceneStep(
-    hasRoom,
-    async (scene) => void (await place(scene, 'online', { isSenior: true })),
+  "a senior's online order": sceneStep(hasRoom, (scene) =>
+    place(scene, 'online', { isSenior: true }),
   ),
 
   'a switch to cash': orderStep(waitsForPayment, async (ticket, scene) => {

@@ -35,7 +35,7 @@ export const PROVIDER_STEPS = {
   ),
   'the provider repeats a report': orderStep(
     ({ provider }) => provider.paid.length > 0,
-    async ({ provider }, scene) => void (await tell(scene, scene.dice.pick(provider.paid), 'PAID')),
+    ({ provider }, scene) => tell(scene, scene.dice.pick(provider.paid), 'PAID'),
   ),
 
   'an attempt expires, and the customer makes another': orderStep(

@@ -13,14 +13,14 @@ export interface Step {
 
 interface Option {
   ticket?: Ticket;
-  take: () => Promise<void>;
+  take: () => Promise<unknown>;
 }
 
 type Traits = Omit<Step, 'options'>;
 
 export function stepOn<Target extends object>(
   targets: (scene: Scene) => (Target & { ticket?: Ticket })[],
-  take: (target: Target, scene: Scene) => Promise<void>,
+  take: (target: Target, scene: Scene) => Promise<unknown>,
   traits: Traits = {},
 ): Step {
   return {
@@ -32,7 +32,7 @@ export function stepOn<Target extends object>(
 
 export const orderStep = (
   fits: (ticket: Ticket, scene: Scene) => boolean,
-  take: (ticket: Ticket, scene: Scene) => Promise<void>,
+  take: (ticket: Ticket, scene: Scene) => Promise<unknown>,
   traits?: Traits,
 ) =>
   stepOn(
@@ -44,7 +44,7 @@ export const orderStep = (
 
 export const sceneStep = (
   fits: (scene: Scene) => boolean,
-  take: (scene: Scene) => Promise<void>,
+  take: (scene: Scene) => Promise<unknown>,
   traits?: Traits,
 ) =>
   stepOn(

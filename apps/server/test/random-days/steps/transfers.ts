@@ -106,7 +106,7 @@ export const TRANSFER_STEPS = {
 
   'No money is refused for a confirmed transfer': stepOn(
     transfersWhere(({ transfer }) => transfer.state === 'arrived'),
-    async (sent, scene) => void (await settle(scene, sent, 'no-money').expect(409)),
+    (sent, scene) => settle(scene, sent, 'no-money').expect(409),
   ),
   'less came than was confirmed': corrected((amount, scene) => partOf(scene, amount)),
   'more came than was confirmed': corrected((amount, scene) => amount + partOf(scene, 20_000)),
