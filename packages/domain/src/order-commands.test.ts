@@ -39,13 +39,16 @@ const COMMANDS: OrderCommand[] = [
   { type: 'reject', reason: 'Closed' },
   { type: 'callOff', reason: 'No gas' },
   { type: 'failDelivery', reason: 'Nobody home' },
+  {
+    type: 'confirmPayment',
+    moves: [{ kind: 'payment', amount: 100, from: 'customer', to: 'account' }],
+  },
   { type: 'delay', minutes: 5 },
   { type: 'assign', riderId: 'a', riderName: 'a' },
   { type: 'recordReceipt', receiptIssued: true, receiptNumber: '1' },
   ...(
     [
       'switchToCash',
-      'confirmPayment',
       'cancel',
       'expire',
       'prepare',
@@ -60,7 +63,14 @@ const COMMANDS: OrderCommand[] = [
 
 const placed = (paymentMethod: 'cod' | 'online') =>
   newOrderState(
-    { fulfilment: 'delivery', paymentMethod, discount: 0, total: 100, idDiscount: null },
+    {
+      fulfilment: 'delivery',
+      paymentMethod,
+      paymentProvider: 'test',
+      discount: 0,
+      total: 100,
+      idDiscount: null,
+    },
     { now: now.toISOString(), expiresAt },
   );
 
@@ -87,6 +97,7 @@ test('whoever sends whatever, an order takes only legal steps and its money foll
             seen.add(`${before.status} ${order.status} ${actor.roles[0] ?? ''}`);
           if (actor !== customer && actor !== SYSTEM)
             expect(before.paymentMethod === 'cod' || before.paymentStatus === 'paid').toBe(true);
+          if (order.status === 'delivered') expect(order.balance).toBe(0);
           expect(order.closedAt === null).toBe(isActive(order.status));
           expect(order.expiresAt !== null).toBe(order.status === 'placed');
           expect(order.paymentStatus === 'collected').toBe(

@@ -5,7 +5,15 @@ import { openShop } from '../../test/shop';
 const { first, atFirst, atSecond, overlap, stepsOf } = setUpRace();
 
 const TOTAL = 29_900;
-const NO_CASH = { collected: 0, held: 0, handedOver: 0, returned: 0, shortfall: 0 };
+const NO_CASH = {
+  collected: 0,
+  held: 0,
+  handedOver: 0,
+  returned: 0,
+  returnedFromTill: 0,
+  shortfall: 0,
+  forgiven: 0,
+};
 
 async function setScene() {
   const [shop, customer] = [await openShop(first), await newCustomer(first)];

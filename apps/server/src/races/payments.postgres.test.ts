@@ -19,7 +19,12 @@ const CASH = {
 };
 
 const refundsOf = ({ id }: { id: string }) =>
-  first.services.db.selectFrom('refunds').select('amount').where('orderId', '=', id).execute();
+  first.services.db
+    .selectFrom('movements')
+    .select('amount')
+    .where('orderId', '=', id)
+    .where('kind', '=', 'refund')
+    .execute();
 
 test.each([
   ['pay', 'cancel', [200, 200], ['confirmPayment', 'cancel', 'completeRefund'], LOST],

@@ -16,6 +16,8 @@ beforeAll(async () => {
   const optionGroups = [{ name: 'Size', choices: [{ name: 'Large' }] }];
   const item = await shop.addItem({ optionGroups });
   await order(DELIVERED);
+  const short = { holderId: rider.id, expected: 29_900, received: 0 };
+  const handover = await shop.owner.post(`${shop.path}/handovers`, short).expect(201);
   const { orderId } = await order(['claim', 'refuseClaim'], ONLINE);
   const { claims, accounts } = (await customer.get(`/orders/${orderId}/transfer`)).body;
   foreign = {
@@ -31,6 +33,7 @@ beforeAll(async () => {
     customerId: customer.id,
     addressId: customer.addressId,
     claimId: claims[0].id,
+    handoverId: handover.body.id,
     accountId: accounts[0].id,
   };
 });
@@ -55,8 +58,8 @@ const IDS: [endpoints: string, field: string, kind: string, outcome: 'refused' |
   ['updatePromotion', 'params.promotionId', 'promotionId', 'refused'],
   ['updateStaff removeStaff', 'params.staffId', 'staffId', 'refused'],
   ['assignOrder', 'body.riderId', 'riderId', 'refused'],
-  ['assignOrder', 'body.seen.riderId', 'riderId', 'refused'],
-  ['acceptOrder delayOrder cancelOrder', 'body.seen.riderId', 'riderId', 'unused'],
+  ['assignOrder deliverOrder', 'body.seen.riderId', 'riderId', 'refused'],
+  ['acceptOrder delayOrder cancelOrder confirmClaim refuseClaim answerRoadReport collectBalance writeOffBalance', 'body.seen.riderId', 'riderId', 'unused'],
   ['updateItem', 'body.seen.categoryId', 'categoryId', 'unused'],
   ['updateItem', 'body.seen.optionGroups.0.id', 'groupId', 'refused'],
   ['updateItem', 'body.seen.optionGroups.0.choices.0.id', 'choiceId', 'refused'],
@@ -65,10 +68,14 @@ const IDS: [endpoints: string, field: string, kind: string, outcome: 'refused' |
   ['unblockCustomer', 'params.customerId', 'customerId', 'unused'],
   ['listBlocks', 'query.customerId', 'customerId', 'unused'],
   ['confirmClaim refuseClaim', 'body.claimId', 'claimId', 'refused'],
-  ['recordRefund recordNoMoney', 'params.claimId', 'claimId', 'refused'],
+  ['recordRefund recordNoMoney recordArrival', 'params.claimId', 'claimId', 'refused'],
+  ['claimPayment', 'body.corrects', 'claimId', 'refused'],
+  ['settleShortfall correctHandover', 'params.handoverId', 'handoverId', 'refused'],
+  ['refundOrder', 'body.holderId', 'riderId', 'refused'],
   ['getTransferQr', 'params.accountId', 'accountId', 'refused'],
-  ['claimPayment', 'body.accountId', 'accountId', 'unused'],
-  ['listMyOrders listMyDeliveries listBoardOrders searchOrders', 'query.cursor', 'orderId', 'unused'],
+  ['claimPayment refundOrder', 'body.accountId', 'accountId', 'unused'],
+  ['listMyOrders listMyDeliveries listBoardOrders searchOrders listOrdersToSettle', 'query.cursor', 'orderId', 'unused'],
+  ['listShortfalls', 'query.cursor', 'handoverId', 'unused'],
   ['listPromotions', 'query.cursor', 'promotionId', 'unused'],
   ['listClaimsToSettle listBlocks listHandovers listRestaurants', 'query.cursor', 'claimId', 'unused'],
 ];

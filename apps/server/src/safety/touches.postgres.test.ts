@@ -18,13 +18,14 @@ const TOLD_BY: Record<string, string[]> = {
   promotions: ['promotions'],
   orders: ['order'],
   claims: ['order', 'money'],
-  cash_records: ['order', 'money'],
+  movements: ['money'],
+  held_cash: ['money'],
   handovers: ['money'],
   rider_locations: ['rider', 'order'],
   // These change with an order or an account, or before anyone can be watching.
   ...Object.fromEntries(
     `device_tokens email_codes idempotency_keys order_events order_numbers outbox payments photos
-     refunds reset_links sessions sold_lines users`
+     reset_links sessions sold_lines users`
       .split(/\s+/)
       .map((table) => [table, []]),
   ),

@@ -48,6 +48,8 @@ test.each([1, 12])(
       accept: () => shop.owner.post(`/orders/${order.id}/accept`, { prepMinutes: 20 }),
       history: () => customer.get('/orders'),
       report: () => shop.owner.get(`${shop.path}/report`),
+      closing: () => shop.owner.get(`${shop.path}/closing`),
+      ledger: () => shop.owner.get(`${shop.path}/ledger`),
     };
     const counts: Record<string, number> = {};
     for (const [name, send] of Object.entries(requests))
@@ -62,7 +64,9 @@ test.each([1, 12])(
       board: 2,
       accept: 8,
       history: 2,
-      report: 10,
+      report: 15,
+      closing: 11,
+      ledger: 5,
     });
   },
 );

@@ -79,7 +79,12 @@ export const orderExamples: Examples = {
   collectBalance: leftUnpaid({ amount: 100 }),
   writeOffBalance: leftUnpaid({}),
   getOrderMoney: on(DELIVERED),
-  refundOrder: on(['claim', 'confirmClaim', 'reject'], { amount: 100, paidFrom: 'till' }, ONLINE),
+  refundOrder: (cast) =>
+    on(
+      ['claim', 'confirmClaim', 'reject'],
+      { amount: 100, paidFrom: 'pocket', holderId: cast.rider.id },
+      ONLINE,
+    )(cast),
 
   payOrder: on([], undefined, ONLINE),
   switchToCash: on([], undefined, ONLINE),

@@ -58,8 +58,8 @@ export type Transfer = InferType<typeof transfer>;
 export const claimInput = shape({
   reference: reference(),
   accountId: id().optional(),
-  /** The transfer whose reference this corrects. Left out, it is the order's unconfirmed one, if any. */
-  claimId: id().optional(),
+  /** The id of the claim whose reference this corrects. Left out, it is the order's unconfirmed one, if any. */
+  corrects: id().optional(),
   /** This is a second transfer, and corrects nothing. */
   isAnother: flag().optional(),
 });

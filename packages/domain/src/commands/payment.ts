@@ -27,7 +27,7 @@ type NewClaim = Pick<OrderState, 'hasLooseClaim'> & { claim: WaitingClaim };
 const claimAnswer = shape({ claimId: id(), seen });
 const confirmation = claimAnswer.shape({
   amount: money().min(1, 'too-small').optional(),
-  prepMinutes: prepMinutes.optional(),
+  acceptAtMinutes: prepMinutes.optional(),
 });
 /** The server sets `isCarried`, for money that is in the ledger already under another order. */
 type Confirmation = InferType<typeof confirmation> & { isCarried?: boolean };
@@ -87,14 +87,14 @@ export const PAYMENT_COMMANDS = {
       operation: 'confirmClaim',
       path: 'confirmClaim',
       summary:
-        'The transfer arrived, and the order is New. Another `amount` leaves a balance; `prepMinutes` also accepts it',
+        'The transfer arrived, and the order is New. Another `amount` leaves a balance; `acceptAtMinutes` also accepts it, with that prep time',
       body: confirmation,
     },
     from: ['claimed'],
     by: ['kitchen'],
     dependsOn: (order) => ({ ...dependsOnReference(order), carriedFrom: order.claim?.carriedFrom }),
     refuse: (order, input: Confirmation, occasion) => refusalOfAnswer(order, input, occasion),
-    change(order, { prepMinutes: minutes, seen: sight }: Confirmation, occasion) {
+    change(order, { acceptAtMinutes: minutes, seen: sight }: Confirmation, occasion) {
       const { at } = occasion;
       const acceptance = minutes !== undefined && {
         ...changesOfStatus(order, 'accepted', at),

@@ -139,6 +139,7 @@ test('the CSV is an order record with no customer details and no cell that can r
   expect(rows.at(-1)?.slice(2)).toEqual([
     ...['1', '2 × Piña, "big";\'=1+1', '184.00', '49.00', '0.00', '233.00'],
     ...['', 'Cash on delivery', 'Yes', 'No. 000123', 'Delivery'],
+    ...['0.00', '233.00', '0.00'],
   ]);
   expect(text).not.toMatch(/Sample Customer|917|Sampaguita|Lola/);
 });

@@ -23,7 +23,7 @@ export function AmountSheet({ order, claim }: { order: Order; claim: WaitingClai
   const typed = useWatch({ control, name: 'amount' });
   const confirmWith = (prepMinutes?: number) =>
     submitWith(({ amount }) =>
-      act(order, { type: 'confirmClaim', claimId: claim.id, amount, prepMinutes }),
+      act(order, { type: 'confirmClaim', claimId: claim.id, amount, acceptAtMinutes: prepMinutes }),
     );
 
   return (

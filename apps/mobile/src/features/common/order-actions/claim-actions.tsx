@@ -25,7 +25,7 @@ export function ClaimActions({ order, claim }: { order: Order; claim: WaitingCla
     <Stack gap="xs">
       {button(t('board.claim.accept', { count: prepMinutes }), {
         size: 'large',
-        onPress: () => act(order, { type: 'confirmClaim', claimId, prepMinutes }),
+        onPress: () => act(order, { type: 'confirmClaim', claimId, acceptAtMinutes: prepMinutes }),
       })}
       <EvenRow>
         {button(t('board.action.confirmClaim'), {

@@ -33,7 +33,7 @@ export function ReferenceSheet({ order, claim, onClose, onSent = onClose }: Refe
   const looker = awaitsPayment(order) ? 'staff' : 'owner';
 
   const submit = form.submitWith(async ({ reference }) => {
-    const after = await sendClaim({ reference, claimId: claim.id });
+    const after = await sendClaim({ reference, corrects: claim.id });
     const outcome = isUnconfirmed ? outcomeOf(after, claim.id) : 'nobody';
     showToast({ kind: 'done', title: t(`transfer.sent.${outcome}`) });
     onSent();

@@ -1,35 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { newCustomer, PASSWORD } from '../../../../test/people';
-import { openShop } from '../../../../test/shop';
+import { openWithRiders } from '../../../../test/cash-scene';
+import { PASSWORD } from '../../../../test/people';
 import { setUpServer } from '../../../../test/test-server';
 
 const server = setUpServer();
-
-async function openWithRiders() {
-  const [shop, customer] = [await openShop(server), await newCustomer(server)];
-  const riders = [await shop.hire({ isRider: true }), await shop.hire({ isRider: true })] as const;
-  type Rider = (typeof riders)[number];
-
-  async function sendOut(rider: Rider, qty = 1) {
-    const placed = await shop.order(customer, { lines: [{ itemId: shop.item.id, qty }] });
-    const order = await shop.advance(placed, 'accept', 'ready');
-    await rider.post(`/orders/${order.id}/dispatch`).expect(200);
-    return { ...order, path: `/orders/${order.id}` };
-  }
-  async function deliver(rider: Rider, qty = 1) {
-    const order = await sendOut(rider, qty);
-    await rider.post(`${order.path}/deliver`).expect(200);
-    return order;
-  }
-  const handOver = ({ id: holderId }: Rider, expected: number, received: number) =>
-    shop.owner.post(`${shop.path}/handovers`, { holderId, expected, received });
-  const holders = async (as = shop.owner) =>
-    (await as.get(`${shop.path}/cash`).expect(200)).body.items;
-  const cash = async () =>
-    (await shop.owner.get(`${shop.path}/report?from=2020-01-01&to=2029-12-31`)).body.cash;
-
-  return { shop, customer, riders, sendOut, deliver, handOver, holders, cash };
-}
 
 beforeEach(() => server.clock.set('2027-01-08T04:00Z'));
 
@@ -40,7 +14,7 @@ test('the owner sees what each rider holds, and a short hand-over is recorded on
     deliver,
     handOver,
     holders,
-  } = await openWithRiders();
+  } = await openWithRiders(server);
   await deliver(ana);
   await deliver(ana, 2);
   await deliver(ben);
@@ -61,7 +35,7 @@ test('the owner sees what each rider holds, and a short hand-over is recorded on
 });
 
 test('what the owner collects needs no hand-over', async () => {
-  const { shop, customer, holders, cash } = await openWithRiders();
+  const { shop, customer, holders, cash } = await openWithRiders(server);
   await shop.advance(await shop.order(customer), 'accept', 'ready', 'dispatch', 'deliver');
 
   expect([await holders(), (await cash()).handedOver]).toEqual([[], 29_900]);
@@ -73,7 +47,7 @@ test('a Delivered that comes after a cancellation is refused, and its cash is on
     riders: [rider],
     sendOut,
     holders,
-  } = await openWithRiders();
+  } = await openWithRiders(server);
   const order = await sendOut(rider);
   await shop.advance(order, 'cancel');
   const key = randomUUID();
@@ -88,7 +62,9 @@ test('a Delivered that comes after a cancellation is refused, and its cash is on
     (await shop.owner.get(`${shop.path}/order-search?needs=decision`)).body.items,
   ).toMatchObject([{ status: 'cancelled' }]);
   await rider.post(`${order.path}/settleCash`, { money: 'returned' }).expect(403);
-  await shop.owner.post(`${order.path}/settleCash`, { money: 'returned' }).expect(200);
+  await shop.owner
+    .post(`${order.path}/settleCash`, { money: 'returned', returnedBy: 'collector' })
+    .expect(200);
   expect(await holders()).toEqual([]);
 });
 
@@ -99,7 +75,7 @@ test('voiding an order whose cash was never taken clears the shortfall that it c
     deliver,
     handOver,
     cash,
-  } = await openWithRiders();
+  } = await openWithRiders(server);
   const wrong = await deliver(rider);
   await deliver(rider, 2);
   await handOver(rider, 84_800, 54_900).expect(201);
@@ -113,8 +89,13 @@ test('voiding an order whose cash was never taken clears the shortfall that it c
     held: 0,
     handedOver: 54_900,
     returned: 0,
+    returnedFromTill: 0,
     shortfall: 0,
+    forgiven: 0,
   });
+  expect((await shop.owner.get(`${shop.path}/handovers`)).body.items).toMatchObject([
+    { received: 54_900, shortfall: 0 },
+  ]);
 });
 
 test('a rider who holds cash cannot delete their account until it is handed over', async () => {
@@ -123,7 +104,7 @@ test('a rider who holds cash cannot delete their account until it is handed over
     riders: [rider],
     deliver,
     handOver,
-  } = await openWithRiders();
+  } = await openWithRiders(server);
   await deliver(rider);
 
   expect((await rider.delete('/me', { password: PASSWORD })).body.code).toBe('cash-held');
@@ -132,4 +113,80 @@ test('a rider who holds cash cannot delete their account until it is handed over
   expect((await shop.owner.get(`${shop.path}/handovers`)).body.items).toMatchObject([
     { holderName: null, received: 29_900 },
   ]);
+});
+
+test.each([
+  ['till', { held: 29_900, returned: 29_900, returnedFromTill: 29_900 }, 0],
+  ['collector', { held: 0, returned: 29_900, returnedFromTill: 0 }, 0],
+  ['nobody-yet', { held: 29_900, returned: 0 }, -29_900],
+  [undefined, { held: 29_900, returned: 0 }, -29_900],
+])(
+  'cash that is returned by %s leaves the rider with what they really hold',
+  async (returnedBy, figures, balance) => {
+    const { shop, riders, deliver, cash } = await openWithRiders(server);
+    const { path } = await deliver(riders[0]);
+
+    const { body } = await shop.owner
+      .post(`${path}/void`, { reason: 'Cold', money: 'returned', returnedBy })
+      .expect(200);
+
+    expect([await cash(), body.balance]).toMatchObject([{ ...figures, handedOver: 0 }, balance]);
+  },
+);
+
+test('a rider who handed over cash that was never taken is owed it, until the till pays it back', async () => {
+  const {
+    shop,
+    riders: [rider],
+    deliver,
+    handOver,
+    holders,
+    cash,
+  } = await openWithRiders(server);
+  const { path } = await deliver(rider);
+  await handOver(rider, 29_900, 29_900).expect(201);
+
+  await shop.owner
+    .post(`${path}/void`, { reason: 'Wrong order', money: 'never-taken' })
+    .expect(200);
+
+  expect(await cash()).toMatchObject({ collected: 0, handedOver: 29_900, held: -29_900 });
+  expect(await holders(rider)).toMatchObject([{ amount: -29_900 }]);
+  await handOver(rider, -29_900, 0).expect(400);
+  await handOver(rider, -29_900, -29_900).expect(201);
+  expect([await holders(), await cash()]).toMatchObject([[], { handedOver: 0, held: 0 }]);
+});
+
+test('a shortfall is corrected, repaid in part and forgiven, and only its own rider sees it', async () => {
+  const {
+    shop,
+    riders: [ana, ben],
+    deliver,
+    handOver,
+    read,
+    cash,
+  } = await openWithRiders(server);
+  await deliver(ana);
+  await deliver(ana, 2);
+  const path = `${shop.path}/handovers/${(await handOver(ana, 84_800, 8_000).expect(201)).body.id}`;
+  const recount = (received: number, seen?: object) =>
+    shop.owner.put(`${path}/received`, { received, seen });
+  const settle = (outcome: string, amount: number, owed?: number) =>
+    shop.owner.post(`${path}/shortfall`, { outcome, amount, owed });
+
+  await recount(90_000).expect(400);
+  await recount(84_000).expect(200);
+  await recount(80_000, { received: 8_000 }).expect(409);
+  await recount(80_000, { received: 84_000 }).expect(200);
+  await settle('repaid', 4_801).expect(400);
+  await settle('repaid', 3_000, 4_800).expect(200);
+  await settle('repaid', 1_000, 4_800).expect(409);
+  expect((await read('shortfalls', ana)).items).toMatchObject([{ received: 80_000, owed: 1_800 }]);
+  expect((await read('shortfalls', ben)).items).toEqual([]);
+  const { body } = await settle('forgiven', 1_800).expect(200);
+
+  expect(body).toMatchObject({ shortfall: 4_800, repaid: 3_000, forgiven: 1_800, owed: 0 });
+  expect(await cash()).toMatchObject({ handedOver: 83_000, shortfall: 0, forgiven: 1_800 });
+  server.clock.advance(8 * 24 * 3_600);
+  expect((await read('shortfalls', ana)).items).toEqual([]);
 });

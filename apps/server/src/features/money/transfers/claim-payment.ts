@@ -68,8 +68,8 @@ export async function claimPayment(
 }
 
 /** One transfer stays one claim, so that it cannot be both kept and refunded. */
-function claimMeantBy({ claimId, reference, isAnother }: ClaimInput, claims: ClaimRow[]) {
-  if (claimId) return found(claims.find(({ id }) => id === claimId));
+function claimMeantBy({ corrects, reference, isAnother }: ClaimInput, claims: ClaimRow[]) {
+  if (corrects) return found(claims.find(({ id }) => id === corrects));
   const same = claims.findLast((claim) => claim.referenceKey === referenceKey(reference));
   return same ?? claims.findLast(({ status }) => !isAnother && isClaimUnconfirmed(status));
 }
