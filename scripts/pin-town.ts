@@ -8,7 +8,7 @@ import { releaseFile } from '../apps/server/test/releases';
 import { runScript } from './lib/run-script';
 import { startPostgres } from './lib/start-postgres';
 import { type RunningServer, startServer } from './lib/start-server';
-import { fillTown, type PastTown, TOWN_SETTINGS } from './past-town';
+import { fillTown, fillWithOddMoney, type PastTown, TOWN_SETTINGS } from './past-town';
 import { recordOf } from './past-town/record';
 import { by, ONLINE, type Step } from './past-town/take-orders';
 
@@ -38,27 +38,28 @@ async function leaveJobs(server: RunningServer, databaseUrl: string, town: PastT
 }
 
 runScript(async () => {
-  const [cli] = process.argv.slice(2);
+  const [cli, option] = process.argv.slice(2);
+  const name = option === '--odd-money' ? 'odd-money' : 'town';
   if (!cli) throw new Error("Name the release's built command, such as dist/cli.mjs.");
   const release = execFileSync(process.execPath, [cli, '--version'], { encoding: 'utf8' }).trim();
   const DATABASE_URL = await startPostgres();
   const settings = { ...TOWN_SETTINGS, DATABASE_URL };
   const server = await startServer({ command: 'serve', cli, settings });
   try {
-    const town = await fillTown(server);
-    await leaveJobs(server, DATABASE_URL, town);
+    const town = await (name === 'town' ? fillTown : fillWithOddMoney)(server);
+    if (name === 'town') await leaveJobs(server, DATABASE_URL, town);
     const record = await recordOf(town);
     const backup = path.join(server.dataDir, 'town.backup');
     await server.run(['backup', backup]);
 
     // A release is pinned once.
-    await copyFile(backup, releaseFile(release, 'town-backup'), constants.COPYFILE_EXCL);
+    await copyFile(backup, releaseFile(release, `${name}-backup`), constants.COPYFILE_EXCL);
     // One line for each order and each request.
     const json = JSON.stringify(record).replace(
       /"\w+":\{"id":"[\w-]+","version"|\{"by"|"figures"/g,
       '\n$&',
     );
-    await writeFile(releaseFile(release, 'town.json'), `${json}\n`);
+    await writeFile(releaseFile(release, `${name}.json`), `${json}\n`);
     console.log(`Pinned a town of ${release}. Commit the new files in apps/server/test/releases.`);
   } finally {
     await server.remove();

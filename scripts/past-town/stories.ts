@@ -3,7 +3,7 @@ import type { Shop } from './open-shop';
 import { by, ONLINE, type Orders, type Step } from './take-orders';
 
 const PICKUP = { fulfilment: 'pickup', addressId: null };
-const SENIOR = {
+export const SENIOR = {
   idPortions: [{ lineIndex: 0, qty: 1 }],
   idCard: { type: 'senior', name: 'Sample Senior', number: 'SC-12345', consent: true },
 };

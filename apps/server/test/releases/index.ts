@@ -4,11 +4,14 @@ import path from 'node:path';
 import { MIGRATIONS } from '../../src/infra/db/migrate';
 import { sha256 } from '../../src/infra/digest';
 
+/** One has orders in every state, and the other money that went astray. */
+export type TownName = 'town' | 'odd-money';
+
 /**
  * A backup of one small town, a dump of a new database, and the checksums of the migrations; and a
- * backup of a town with orders in every state, with a record of what its people hold.
+ * backup of each past town, with a record of what its people hold.
  */
-type Kind = 'backup' | 'schema.sql' | 'migrations.json' | 'town-backup' | 'town.json';
+type Kind = 'backup' | 'schema.sql' | 'migrations.json' | `${TownName}-backup` | `${TownName}.json`;
 
 export const releaseFile = (release: string, kind: Kind) =>
   path.join(__dirname, `${release}.${kind}`);

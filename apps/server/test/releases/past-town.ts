@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { releaseFile } from '.';
+import { releaseFile, type TownName } from '.';
 import type { TownRecord } from '../../../../scripts/past-town/record';
 import { restore } from '../../src/infra/backup/restore';
 import { connect } from '../../src/infra/db/connect';
@@ -9,10 +9,14 @@ import { startTestServer } from '../test-server';
 export type PastTown = Awaited<ReturnType<typeof openPastTown>>;
 
 /** A release's town on today's server, at the time of its backup. Nobody enters a password. */
-export async function openPastTown(release: string, settings?: NodeJS.ProcessEnv) {
-  const record: TownRecord = JSON.parse(readFileSync(releaseFile(release, 'town.json'), 'utf8'));
+export async function openPastTown(
+  release: string,
+  settings?: NodeJS.ProcessEnv,
+  name: TownName = 'town',
+) {
+  const record: TownRecord = JSON.parse(readFileSync(releaseFile(release, `${name}.json`), 'utf8'));
   const database = await createTestDatabase();
-  await restore(releaseFile(release, 'town-backup'), () => connect(database));
+  await restore(releaseFile(release, `${name}-backup`), () => connect(database));
   const server = await startTestServer(database, settings);
   server.clock.set(record.recordedAt);
 
