@@ -21,6 +21,8 @@ import { flaggedClaim, reference, refundTargetFields } from './transfers';
 export const movement = shape({
   id: out.text,
   at: out.time,
+  /** When the money moved. Only a correction's differs: it has the time of what it corrects. */
+  countsAt: out.time,
   kind: oneOf(MOVEMENT_KINDS),
   /** Always above zero. `from` and `to` give its direction. */
   amount: out.money,
@@ -130,7 +132,7 @@ export const orderMoneyEndpoints = defineEndpoints({
 
 export const ledgerEndpoints = defineEndpoints({
   getLedger: {
-    summary: 'Every movement of money, by the local day on which it was recorded, oldest first',
+    summary: 'Every movement of money, by the local day on which it moved, oldest first',
     method: 'GET',
     path: '/restaurants/:restaurantId/ledger',
     access: 'owner',

@@ -47,7 +47,7 @@ export async function buildClosing(
     repeatedReceipts,
   ] = await Promise.all([
     sumSales(db, period),
-    sumFlows(db, period, 'at'),
+    sumFlows(db, period, 'countsAt'),
     listWalletMovements(db, period),
     listHolders(db, restaurantId),
     listShortfalls(db, restaurantId, {}),

@@ -14,6 +14,7 @@ import {
   csvTable,
   csvTitle,
   type ExportRange,
+  localClock,
   timeColumns,
 } from './csv-export';
 import { totalsOf } from './money-figures';
@@ -72,9 +73,13 @@ export async function* ledgerCsv(
   range: ExportRange,
 ): AsyncGenerator<string> {
   yield csvTitle('Movements of money', restaurantName, range, installation.currency);
-  yield* csvTable(
-    { ...timeColumns(range, ({ at }: Movement) => at), ...COLUMNS },
-    ({ after, limit }) =>
-      listMovements(db, range.period, { after: after && Number(after.id), limit }),
+  const clock = localClock(range);
+  const columns: Columns<Movement> = {
+    ...timeColumns(range, ({ countsAt }: Movement) => countsAt),
+    ...COLUMNS,
+    'Corrected on': ({ kind, at }) => (kind === 'correction' ? clock(at) : ''),
+  };
+  yield* csvTable(columns, ({ after, limit }) =>
+    listMovements(db, range.period, { after: after && Number(after.id), limit }),
   );
 }

@@ -137,6 +137,31 @@ test("sales count on their order's day, and the ledger and the till on the day t
   ]).toEqual([0, 84_000]);
 });
 
+test("yesterday's typo, put right today, changes yesterday's till and wallet and not today's", async () => {
+  const {
+    shop,
+    riders: [rider],
+    deliver,
+    handOver,
+    read,
+  } = await openWithRiders(server);
+  const prepaid = await deliver(rider, 1, ONLINE);
+  await deliver(rider);
+  const handover = (await handOver(rider, 29_900, 2_990).expect(201)).body;
+  const [claim] = (await shop.owner.get(`${prepaid.path}/money`)).body.claims;
+  server.clock.advance(24 * 3_600);
+
+  await shop.owner
+    .put(`${shop.path}/handovers/${handover.id}/received`, { received: 29_900 })
+    .expect(200);
+  await shop.owner.put(`${shop.path}/claims/${claim.id}/received`, { amount: 29_000 }).expect(200);
+
+  expect([await read('closing?date=2027-01-08'), await read('closing')]).toMatchObject([
+    { till: { expected: 29_900 }, wallets: [{ received: 29_000 }] },
+    { till: { expected: 0 }, wallets: [] },
+  ]);
+});
+
 test('the day is done only when nothing is open, held, owed, due or without its own receipt', async () => {
   const {
     shop,

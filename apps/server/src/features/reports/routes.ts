@@ -54,7 +54,7 @@ export const ledgerRoutes = implement(ledgerEndpoints, {
     const { period } = (await rangeOf(services, restaurantId, dates)).range;
     const [rows, flows, toSettle] = await Promise.all([
       listMovements(db, period, { after: cursor, limit: rowsToRead({ limit }) }),
-      sumFlows(db, period, 'at'),
+      sumFlows(db, period, 'countsAt'),
       listAllToSettle(db, restaurantId),
     ]);
     const totals = { ...totalsOf(flows), refundsDue: sumOf(toSettle.map(refundDue)) };

@@ -3,6 +3,7 @@ import { addToTill, type Handover, owedOn, OWNER, pocketOf, type World } from '.
 
 export function takeCash(world: World, ticket: Ticket, taking: Taking) {
   const { by, amount } = taking;
+  taking.day = world.today;
   if (amount > 0 || taking.isInDoubt) ticket.takings.push(taking);
   world.door.push({ day: world.today, taken: amount, returned: 0 });
   if (by === OWNER) addToTill(world, 'collected', amount);
@@ -14,11 +15,11 @@ export function takeCash(world: World, ticket: Ticket, taking: Taking) {
  * only what they made up from their own money.
  */
 export function neverTaken(world: World, ticket: Ticket, taking: Taking) {
-  const { by, amount, handoverId } = taking;
+  const { by, amount, handoverId, day = world.today } = taking;
   ticket.takings = ticket.takings.filter((other) => other !== taking);
-  world.door.push({ day: world.today, taken: -amount, returned: 0 });
+  world.door.push({ day, taken: -amount, returned: 0 });
   if (by === OWNER) {
-    addToTill(world, 'collected', -amount);
+    addToTill(world, 'collected', -amount, day);
     return;
   }
 
@@ -53,7 +54,15 @@ export const cashToReturn = (ticket: Ticket) => Math.min(refundByHandOf(ticket),
 
 export function handOver(world: World, id: string, holder: string, received: number) {
   const expected = pocketOf(world, holder);
-  world.handovers.push({ id, holder, expected, received, repaid: 0, forgiven: 0 });
+  world.handovers.push({
+    id,
+    holder,
+    day: world.today,
+    expected,
+    received,
+    repaid: 0,
+    forgiven: 0,
+  });
   world.pockets = world.pockets.filter(({ name }) => name !== holder);
   addToTill(world, 'handedOver', received);
   for (const taking of world.tickets.flatMap(({ takings }) => takings))

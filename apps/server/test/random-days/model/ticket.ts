@@ -4,6 +4,7 @@ export const sum = <Row>(rows: readonly Row[], amountOf: (row: Row) => number) =
   rows.reduce((total, row) => total + amountOf(row), 0);
 
 export interface Transfer {
+  foundOn?: string;
   id: string;
   digits: string;
   wallet: string;
@@ -18,6 +19,7 @@ export interface Transfer {
 
 /** Cash that someone says they took from the customer. */
 export interface Taking {
+  day?: string;
   by: string;
   amount: number;
   /** Said too late, and the kitchen has yet to believe it. */

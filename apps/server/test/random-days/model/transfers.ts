@@ -33,7 +33,8 @@ export const sourceOf = (world: World, sent: Sent) =>
 
 /** Someone looked in the wallet and found this much, which may be other than was thought. */
 export function find(world: World, { ticket, transfer }: Sent, amount: number) {
-  addToWallet(world, transfer.wallet, amount - transfer.amount);
+  if (transfer.state !== 'arrived') transfer.foundOn = world.today;
+  addToWallet(world, transfer.wallet, amount - transfer.amount, 0, transfer.foundOn);
   if (transfer.state !== 'arrived') transfer.isUnasked = dueOf(ticket) === 0;
   if (amount > 0) transfer.asked = amount;
   Object.assign(transfer, { amount, state: amount > 0 ? 'arrived' : 'no-money' });

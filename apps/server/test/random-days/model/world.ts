@@ -6,6 +6,7 @@ export const PROVIDER = 'the provider';
 export interface Handover {
   id: string;
   holder: string;
+  day: string;
   /** What its holder should have brought. */
   expected: number;
   received: number;
@@ -28,7 +29,7 @@ export function createWorld(firstDay: string) {
     handovers: [] as Handover[],
     /** Each time that the till gained or lost. */
     till: [] as { day: string; line: TillLine; amount: number }[],
-    /** Each time that a wallet did. Taking back a mistake is a receipt below zero. */
+    /** Each time that a wallet did. Taking back a mistake is a receipt below zero, on the mistake's day. */
     wallets: [] as { day: string; wallet: string; received: number; sent: number }[],
     /** Each time that cash passed between a customer and the restaurant's people. */
     door: [] as { day: string; taken: number; returned: number; isFromTill?: boolean }[],
@@ -47,10 +48,16 @@ export function holdersOf(world: World) {
   return [...new Map(open.map(({ name }) => [name, pocketOf(world, name)]))];
 }
 
-export function addToTill({ till, today }: World, line: TillLine, amount: number) {
-  till.push({ day: today, line, amount });
+export function addToTill(world: World, line: TillLine, amount: number, day = world.today) {
+  world.till.push({ day, line, amount });
 }
 
-export function addToWallet({ wallets, today }: World, wallet: string, received: number, sent = 0) {
-  wallets.push({ day: today, wallet, received, sent });
+export function addToWallet(
+  world: World,
+  wallet: string,
+  received: number,
+  sent = 0,
+  day = world.today,
+) {
+  world.wallets.push({ day, wallet, received, sent });
 }

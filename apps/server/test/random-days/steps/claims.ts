@@ -68,7 +68,7 @@ function retype(state: Transfer['state'], isTypo: boolean) {
       const { ticket, transfer } = sent;
       if (isTypo) transfer.digits = scene.newDigits();
       const isOpen = isUnconfirmed(transfer);
-      await report(scene, ticket, transfer.digits, isOpen ? {} : { claimId: transfer.id });
+      await report(scene, ticket, transfer.digits, isOpen ? {} : { corrects: transfer.id });
       if (isOpen) awaitAnswer(sent);
     },
   );

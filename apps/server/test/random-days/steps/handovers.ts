@@ -50,7 +50,7 @@ const recounting = (room: (handover: Handover) => number, sign: 1 | -1) =>
       const input = { received: handover.received + more, seen: { received: handover.received } };
       await bodyOf(shop.owner.put(`${shop.path}/handovers/${handover.id}/received`, input));
       handover.received += more;
-      addToTill(world, 'handedOver', more);
+      addToTill(world, 'handedOver', more, handover.day);
     },
   );
 

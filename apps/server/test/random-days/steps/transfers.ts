@@ -10,7 +10,11 @@ const isFresh = (sent: Sent, { world }: Scene) => isChecking(sent) && !sourceOf(
 
 async function confirm({ ticket, transfer }: Sent, { give, dice }: Scene, amount?: number) {
   const prepMinutes = dice.chance(0.3) ? 20 : undefined;
-  await give(COOK, ticket, 'confirmClaim', { claimId: transfer.id, amount, prepMinutes });
+  await give(COOK, ticket, 'confirmClaim', {
+    claimId: transfer.id,
+    amount,
+    acceptAtMinutes: prepMinutes,
+  });
   ticket.stage = prepMinutes ? 'accepted' : 'new';
 }
 

@@ -8,16 +8,10 @@ import {
   type RecountInput,
   type ShortfallInput,
 } from '@food-delivery/contract';
-import {
-  movesOfHandover,
-  moving,
-  type OrderMove,
-  takeFrom,
-  totalOfShares,
-} from '@food-delivery/domain';
+import { movesOfHandover, moving, takeFrom, totalOfShares } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Tx } from '../../../infra/transaction';
-import { listMoves } from '../ledger/movement-store';
+import { listMoves, type NewMovement } from '../ledger/movement-store';
 import { recordMovements } from '../ledger/record-movements';
 import { listHeldCash, lockCashOf } from './cash-store';
 import { findHandover, insertHandover } from './handover-store';
@@ -32,7 +26,7 @@ async function addTo(
   tx: Tx,
   owner: Owner,
   { id: handoverId, holderId }: { id: string; holderId: string | null },
-  moves: OrderMove[],
+  moves: NewMovement[],
 ): Promise<Handover> {
   recordMovements(
     tx,
@@ -106,5 +100,10 @@ export async function correctHandover(
       'till',
     ),
   ];
-  return addTo(tx, owner, handover, corrections);
+  return addTo(
+    tx,
+    owner,
+    handover,
+    corrections.map((move) => ({ ...move, countsAt: handover.at })),
+  );
 }

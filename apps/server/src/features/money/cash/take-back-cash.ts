@@ -20,7 +20,9 @@ export async function takeBackCash(db: Db, order: StoredOrder, move: Move): Prom
     const own = moves.filter((each) => each.holderId === holderId);
     const missing = share.amount - Math.max(0, amountIn('pocket', own));
     const handoverId = own.findLast((each) => each.handoverId)?.handoverId;
-    movements.push({ ...move, ...share });
+    const collections = own.filter(({ kind }) => kind === 'collection').reverse();
+    for (const { amount, countsAt } of takeFrom(collections, share.amount))
+      movements.push({ ...move, ...share, amount, countsAt });
     if (!handoverId) continue;
     const lifted = await liftShortfall(db, handoverId, { orderId, amount: missing });
     movements.push(...lifted.map((each) => ({ ...each, holderId, handoverId })));
@@ -41,7 +43,7 @@ async function liftShortfall(
       .sort((a, b) => Number(isOwn(b)) - Number(isOwn(a)))
       .map((share) => ({ ...share, place })),
   );
-  return takeFrom(short, amount).flatMap((share) =>
+  const corrections = takeFrom(short, amount).flatMap((share) =>
     isOwn(share)
       ? moving([share], 'correction', share.place, 'pocket')
       : [
@@ -49,4 +51,5 @@ async function liftShortfall(
           ...moving([{ ...share, orderId }], 'correction', 'till', 'pocket'),
         ],
   );
+  return corrections.map((move) => ({ ...move, countsAt: moves[0]?.countsAt }));
 }

@@ -6,9 +6,13 @@ export type Flow = Awaited<ReturnType<typeof sumFlows>>[number];
 
 /**
  * The ledger's amounts, added up by kind and direction. Every total of money is worked out from these,
- * by when they were recorded or by when their orders were placed.
+ * by when the money moved or by when their orders were placed.
  */
-export function sumFlows(db: Db, { restaurantId, start, end }: Span, time: 'at' | 'placedAt') {
+export function sumFlows(
+  db: Db,
+  { restaurantId, start, end }: Span,
+  time: 'countsAt' | 'placedAt',
+) {
   return db
     .selectFrom('movements')
     .select(['kind', 'fromPlace as from', 'toPlace as to', sql<number>`sum(amount)`.as('amount')])

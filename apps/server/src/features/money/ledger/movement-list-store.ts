@@ -34,7 +34,16 @@ const nameOf = (column: string) =>
 const selectMovements = (db: Db) =>
   db
     .selectFrom('movements')
-    .select(['at', 'kind', 'amount', 'fromPlace as from', 'toPlace as to', 'provider', 'account'])
+    .select([
+      'at',
+      'countsAt',
+      'kind',
+      'amount',
+      'fromPlace as from',
+      'toPlace as to',
+      'provider',
+      'account',
+    ])
     .select(['reference', 'orderId', 'isExtra', 'paymentId', 'handoverId', 'holderId'])
     .select([
       sql<string>`movements.id::text`.as('id'),
@@ -62,9 +71,9 @@ export const listMovementsOf = (db: Db, orderIds: string[]) =>
 const during = (db: Db, { restaurantId, start, end }: Span) =>
   selectMovements(db)
     .where('restaurantId', '=', restaurantId)
-    .where('at', '>=', start)
-    .where('at', '<', end)
-    .orderBy('at')
+    .where('countsAt', '>=', start)
+    .where('countsAt', '<', end)
+    .orderBy('countsAt')
     .orderBy('movements.id');
 
 export function listMovements(
@@ -72,7 +81,7 @@ export function listMovements(
   span: Span,
   { after, limit }: { after?: number; limit: number },
 ) {
-  const isPast = sql<boolean>`(at, movements.id) > (select at, id from movements where id = ${after})`;
+  const isPast = sql<boolean>`(counts_at, movements.id) > (select counts_at, id from movements where id = ${after})`;
   return read(
     during(db, span)
       .$if(after !== undefined, (query) => query.where(isPast))

@@ -1,4 +1,5 @@
 import {
+  type Move,
   type OrderMove,
   type PaymentProviderName,
   referenceKey,
@@ -12,6 +13,8 @@ import type { TransactionDb } from '../../../infra/db/run-transaction';
 export interface NewMovement extends OrderMove {
   provider?: PaymentProviderName | null;
   handoverId?: string;
+  /** For a correction: when the movement that it corrects was recorded. */
+  countsAt?: string;
 }
 
 interface Batch {
@@ -30,15 +33,16 @@ const insertBatch = prepare(
     compile: () =>
       sql`
       with added as (
-        insert into movements (restaurant_id, order_id, placed_at, at, amount, kind, from_place, to_place, is_extra,
+        insert into movements (restaurant_id, order_id, placed_at, at, counts_at, amount, kind, from_place, to_place, is_extra,
           provider, account, reference, reference_key, payment_id, handover_id, holder_id, recorded_by)
         select restaurants.id, "orderId", (select placed_at from orders where id = "orderId"), ${at}::timestamptz,
+          coalesce("countsAt", ${at}::timestamptz),
           amount, kind, ${placeOf('from')}, ${placeOf('to')}, coalesce("isExtra", false), provider,
           coalesce(account, ''), coalesce(reference, ''), "referenceKey", "paymentId", "handoverId", "holderId",
           ${recordedBy}::uuid
         from restaurants, jsonb_to_recordset(${rows}::jsonb) as given ("orderId" uuid, amount bigint, kind text,
           "from" text, "to" text, "isExtra" boolean, provider text, account text, reference text,
-          "referenceKey" text, "paymentId" uuid, "handoverId" uuid, "holderId" uuid)
+          "referenceKey" text, "paymentId" uuid, "handoverId" uuid, "holderId" uuid, "countsAt" timestamptz)
         where restaurants.id = ${restaurantId}
         returning *
       )
@@ -77,11 +81,17 @@ export function listMoves(db: Db, which: { orderId: string } | { handoverId: str
   return db
     .selectFrom('movements')
     .select(['orderId', 'kind', 'amount', 'fromPlace as from', 'toPlace as to'])
-    .select(['isExtra', 'paymentId', 'handoverId', 'holderId'])
+    .select(['isExtra', 'paymentId', 'handoverId', 'holderId', 'countsAt'])
     .where((row) => row.and(which))
     .orderBy('id')
     .execute();
 }
+
+/** The latest movement by which a transfer came into this order, a correction among them. */
+export const findArrival = async (db: Db, orderId: string, paymentId: Move['paymentId']) =>
+  (await listMoves(db, { orderId })).findLast(
+    (move) => move.paymentId === paymentId && move.to === 'account',
+  );
 
 /** A wallet's number is often its owner's own phone number. */
 export async function forgetAccountNames(db: Db, restaurantIds: string[]): Promise<void> {

@@ -1,9 +1,10 @@
 import { topics } from '@food-delivery/contract';
-import { type Move, type OrderChange, touches } from '@food-delivery/domain';
+import { type Move, type OrderChange, type StoredOrder, touches } from '@food-delivery/domain';
+import type { Db } from '../../../infra/db/database';
 import { publish, touch, type Tx } from '../../../infra/transaction';
 import { lockCashOf } from '../cash/cash-store';
 import { takeBackCash } from '../cash/take-back-cash';
-import { insertMovements, type NewMovement } from './movement-store';
+import { findArrival, insertMovements, type NewMovement } from './movement-store';
 
 /** Adds movements to a restaurant's ledger, and tells the screens of all whom they concern. */
 export function recordMovements(
@@ -22,16 +23,24 @@ const leavesPocket = ({ from }: Move) => from === 'pocket';
 /** Writes what a command moved, in that command's own transaction. */
 export async function followMoves(tx: Tx, { before, after, actor, moves }: OrderChange) {
   if (moves.length === 0) return;
-  const { id: orderId, restaurantId, paymentProvider } = after;
+  const { restaurantId } = after;
   if (moves.some(leavesPocket)) await lockCashOf(tx.db, restaurantId);
+  for (const move of moves)
+    recordMovements(
+      tx,
+      { restaurantId, recordedBy: actor.id },
+      await movementsOf(tx.db, before, move),
+    );
+}
 
-  for (const move of moves) {
-    // Money that is sent with no payment behind it is a refund by the owner's own hand.
-    const provider = move.paymentId ? paymentProvider : 'transfer';
-    const movements =
-      leavesPocket(move) && move.kind === 'correction'
-        ? await takeBackCash(tx.db, before, move)
-        : [{ ...move, orderId, provider: touches(move, 'account') ? provider : null }];
-    recordMovements(tx, { restaurantId, recordedBy: actor.id }, movements);
-  }
+async function movementsOf(db: Db, order: StoredOrder, move: Move): Promise<NewMovement[]> {
+  const { id: orderId, paymentProvider } = order;
+  const isCorrection = move.kind === 'correction';
+  if (!touches(move, 'account'))
+    return isCorrection ? takeBackCash(db, order, move) : [{ ...move, orderId }];
+
+  // Money that is sent with no payment behind it is a refund by the owner's own hand.
+  const provider = move.paymentId ? paymentProvider : 'transfer';
+  const corrected = isCorrection ? await findArrival(db, orderId, move.paymentId) : undefined;
+  return [{ ...move, orderId, provider, countsAt: corrected?.countsAt }];
 }

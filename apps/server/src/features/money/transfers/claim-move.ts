@@ -1,6 +1,6 @@
 import type { Move } from '@food-delivery/domain';
 import type { Db } from '../../../infra/db/database';
-import { listMoves } from '../ledger/movement-store';
+import { findArrival } from '../ledger/movement-store';
 import type { ClaimRow } from './claim-store';
 
 /** Money of this transfer that reaches the restaurant's account, or leaves it if below zero. */
@@ -16,7 +16,6 @@ export function transferMove(
 
 /** The same for a transfer that is in the ledger already. It counts as its arrival did. */
 export async function claimMove(db: Db, claim: ClaimRow, kind: Move['kind'], amount: number) {
-  const moves = await listMoves(db, { orderId: claim.orderId });
-  const arrival = moves.findLast(({ paymentId, to }) => paymentId === claim.id && to === 'account');
+  const arrival = await findArrival(db, claim.orderId, claim.id);
   return { ...transferMove(claim, kind, amount), isExtra: arrival?.isExtra };
 }

@@ -5,6 +5,7 @@ const tables = /* sql */ `
     order_id uuid not null references orders,
     placed_at timestamptz not null,
     at timestamptz not null,
+    counts_at timestamptz not null,
     amount bigint not null check (amount > 0),
     kind text not null check (kind in ('payment', 'collection', 'refund', 'carry', 'hand-over',
       'shortfall', 'repayment', 'write-off', 'correction')),
@@ -125,15 +126,17 @@ const movements = /* sql */ `
     select step, order_id, at, amount, kind, from_place, to_place, false, null, '', '', null,
       handover_id, holder_id, recorded_by from notes
   )
-  insert into movements (restaurant_id, order_id, placed_at, at, amount, kind, from_place, to_place, is_extra,
+  insert into movements (restaurant_id, order_id, placed_at, at, counts_at, amount, kind, from_place, to_place, is_extra,
     provider, account, reference, reference_key, payment_id, handover_id, holder_id, recorded_by)
-  select restaurant_id, order_id, placed_at, at, amount, kind, from_place, to_place, is_extra,
+  select restaurant_id, order_id, placed_at, at,
+    case kind when 'correction' then min(at) over (partition by order_id, kind in ('collection', 'correction')) else at end as counts_at,
+    amount, kind, from_place, to_place, is_extra,
     provider, account, reference, ${keyOf('reference')}, payment_id, handover_id, holder_id, recorded_by
   from every_one join orders on orders.id = order_id
   order by at, step, placed_at;
 
   create index on movements (order_id);
-  create index on movements (restaurant_id, at, id) include (kind, from_place, to_place, amount);
+  create index on movements (restaurant_id, counts_at, id) include (kind, from_place, to_place, amount);
   create index on movements (restaurant_id, placed_at) include (kind, from_place, to_place, amount);
   create index on movements (restaurant_id, reference_key) where reference_key <> '';
   create index on movements (restaurant_id) where from_place = 'short' or to_place = 'short';

@@ -11,6 +11,8 @@ export interface LedgerTables {
     /** The order's, by which reports count. */
     placedAt: Timestamp;
     at: Timestamp;
+    /** The same, except that a correction has the time of what it corrects. */
+    countsAt: Timestamp;
     amount: number;
     kind: MovementKind;
     fromPlace: Place;
