@@ -273,7 +273,7 @@ test('two riders take, pass on, fail and deliver orders, and the owner closes up
     await expect(text(first, 'Order 1 is yours to deliver.')).toBeVisible();
     await expect.poll(() => chimes(first)).toEqual(['notice']);
     await expect(first.getByRole('group', { name: 'Order 1' })).toContainText(
-      'Collect in cash₱274.00Change for ₱500.00₱226.00CallNavigate',
+      'Collect in cash₱274.00Change for ₱500.00₱226.00Green gate1× AdoboCallNavigate',
     );
   });
 
