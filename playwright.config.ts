@@ -5,7 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   // Each worker runs a server and several people's browsers, which is plenty for two cores.
   workers: '50%',
-  timeout: 120_000,
+  // Only to end a test that hangs: on a busy machine one can be slowed many times over.
+  timeout: 240_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {

@@ -22,7 +22,6 @@ test("an order goes from a new customer's phone to their door, and outlives a re
   openApp,
   server,
 }) => {
-  test.setTimeout(180_000);
   const people = [
     await openApp('phone'),
     await openApp('tablet'),

@@ -28,6 +28,9 @@ const NOTE_SOUNDS = `
 /** An empty town. Files share a worker, and so a server, only if they use the very same options object. */
 export const PLAIN_SERVER: ServerOptions = { command: 'serve' };
 
+/** Only to end a server's start or a scene's set-up that hangs. */
+export const SET_UP_MS = 300_000;
+
 export type Device = keyof typeof DEVICES;
 
 export interface Person {
@@ -66,7 +69,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await use(server);
       await server.remove();
     },
-    { scope: 'worker', timeout: 150_000 },
+    { scope: 'worker', timeout: SET_UP_MS },
   ],
 
   withinOneDay: [

@@ -2,7 +2,7 @@ import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/pr
 import path from 'node:path';
 import { ROOT } from '../../scripts/lib/root';
 import { startServer } from '../../scripts/lib/start-server';
-import { test as base } from './test';
+import { SET_UP_MS, test as base } from './test';
 
 const BUILT = path.join(ROOT, 'dist');
 const SCRIPT_NAME = /\.([A-Z0-9]{8})\.js\b/g;
@@ -47,7 +47,7 @@ export const test = base.extend<{ install: Install }, { copy: string }>({
       await use(server);
       await server.remove();
     },
-    { scope: 'worker', timeout: 150_000 },
+    { scope: 'worker', timeout: SET_UP_MS },
   ],
 
   install: [

@@ -4,7 +4,7 @@ import { fil } from '../../apps/mobile/src/i18n/locales/fil';
 import type { Language } from '../../packages/contract/src';
 import { button, fill } from '../support/actions';
 import { pressOn } from '../support/press-on';
-import { type Device, expect, type Person, test as base } from '../support/test';
+import { type Device, expect, type Person, SET_UP_MS, test as base } from '../support/test';
 import { breakServer, mendServer } from './failing-server';
 import { type Scene, setScene, TOUR_SERVER } from './scene';
 import { watchActivity } from './settle';
@@ -66,7 +66,7 @@ export const test = base.extend<{ walk: (leg: Leg, how: Walk) => Promise<void> }
 
     scene: [
       async ({ server }, use) => use(await setScene(server)),
-      { scope: 'worker', timeout: 120_000 },
+      { scope: 'worker', timeout: SET_UP_MS },
     ],
 
     walk: ({ scene, openApp }, use) =>

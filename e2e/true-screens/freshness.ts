@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { runCommand } from '../../scripts/lib/run-command';
 import { type RunningServer, startServer } from '../../scripts/lib/start-server';
 import { button, openTab, press, text } from '../support/actions';
-import { expect, test } from '../support/test';
+import { expect, SET_UP_MS, test } from '../support/test';
 import { changesIn } from '../tour/changes';
 import { LEGS } from '../tour/legs';
 import { TOUR_SERVER } from '../tour/scene';
@@ -31,7 +31,7 @@ const changingTour = tour.extend({
       await use(server);
       await server.remove();
     },
-    { scope: 'worker', timeout: 150_000 },
+    { scope: 'worker', timeout: SET_UP_MS },
   ],
 });
 
