@@ -2,7 +2,7 @@ import { newCustomer } from './people';
 import type { TestServer } from './test-server';
 import { openPayableShop } from './transfer-order';
 
-export const ALL_DATES = 'from=2020-01-01&to=2029-12-31';
+const ALL_DATES = 'from=2020-01-01&to=2029-12-31';
 
 /** A restaurant with two riders and a customer, whose orders are 299.00 for one dish and 549.00 for two. */
 export async function openWithRiders(server: TestServer) {

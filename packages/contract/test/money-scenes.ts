@@ -28,7 +28,8 @@ export async function moneyScenes(town: Town, shop: Shop) {
 
   /** By the rider, and for cash unless an order is given. */
   async function delivered(order?: Order) {
-    return rider.api.deliverOrder(on(await sendOut(order ?? (await shop.order(customer)))));
+    const out = await sendOut(order ?? (await shop.order(customer)));
+    return rider.api.deliverOrder({ ...on(out), body: {} });
   }
 
   async function handOver(received: number) {

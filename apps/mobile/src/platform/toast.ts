@@ -11,22 +11,14 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-/** What the app itself shows. News has a place of its own, so that it never takes an Undo away. */
-export const useToasts = create<{ news?: Toast; offer?: Toast }>(() => ({}));
+/** The news that the app itself is showing. */
+export const useToasts = create<{ news?: Toast }>(() => ({}));
 
 export function dismissToast(toast: Toast): void {
-  useToasts.setState(({ news, offer }) => ({
-    news: news === toast ? undefined : news,
-    offer: offer === toast ? undefined : offer,
-  }));
+  useToasts.setState(({ news }) => ({ news: news === toast ? undefined : news }));
 }
 
-/**
- * Short news goes to the phone's own toast, and the app draws the rest. The function that comes
- * back takes the toast away early, for an action that can no longer be taken.
- */
-export function showToast(toast: Toast): () => void {
-  if (toast.action) useToasts.setState({ offer: toast });
-  else if (!showSystemToast(toast.title, toast.kind)) useToasts.setState({ news: toast });
-  return () => dismissToast(toast);
+/** Short news goes to the phone's own toast, and the app draws the rest. */
+export function showToast(toast: Omit<Toast, 'action'>): void {
+  if (!showSystemToast(toast.title, toast.kind)) useToasts.setState({ news: toast });
 }

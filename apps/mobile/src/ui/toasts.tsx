@@ -3,7 +3,7 @@ import { use, useEffect, useId } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { dismissToast, type Toast, UNDO_MS, useToasts } from '../platform/toast';
+import { dismissToast, type Toast, useToasts } from '../platform/toast';
 import { ToastBar } from './toast-bar';
 import { space } from './tokens';
 import { useUndoOffers } from './undo-offers';
@@ -35,17 +35,15 @@ function useIsInFront(layer: Layer, isOffered: boolean): boolean {
 function Slot({ layer, isOffered = true }: { layer: Layer; isOffered?: boolean }) {
   const isInFront = useIsInFront(layer, isOffered);
   const news = useToasts((toasts) => (isInFront ? toasts.news : undefined));
-  const offer = useToasts((toasts) => (isInFront ? toasts.offer : undefined));
   const undos = useUndoOffers(({ offers }) => (isInFront ? offers : undefined));
 
   return (
     // It is there while empty too: a browser reads out only what enters a region that it knows.
     <View
       aria-live={Platform.OS === 'web' ? 'polite' : undefined}
-      style={[styles.slot, (news ?? offer ?? undos?.[0]) && styles.filled]}
+      style={[styles.slot, (news ?? undos?.[0]) && styles.filled]}
     >
       {news && <ToastBar toast={news} />}
-      {offer && <ToastBar toast={offer} />}
       {undos?.map(({ id, toast }) => (
         <ToastBar key={id} toast={toast} />
       ))}
@@ -70,9 +68,8 @@ export function FloatingToasts({ layer, top }: { layer: 'root' | 'overlay'; top:
 function useLifetime(toast: Toast | undefined) {
   useEffect(() => {
     if (!toast) return;
-    const { title, action } = toast;
-    AccessibilityInfo.announceForAccessibility(action ? `${title} ${action.label}` : title);
-    const ms = action ? UNDO_MS : Math.max(LEAST_MS, title.length * READING_MS_PER_CHARACTER);
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const ms = Math.max(LEAST_MS, toast.title.length * READING_MS_PER_CHARACTER);
     const timer = setTimeout(() => dismissToast(toast), ms);
     return () => {
       clearTimeout(timer);
@@ -83,9 +80,7 @@ function useLifetime(toast: Toast | undefined) {
 
 /** Mount once, at the root. It announces and ends each toast, and draws it if no screen can. */
 export function Toasts() {
-  const { news, offer } = useToasts();
-  useLifetime(news);
-  useLifetime(offer);
+  useLifetime(useToasts().news);
   return <FloatingToasts layer="root" top={useSafeAreaInsets().top} />;
 }
 

@@ -1,5 +1,5 @@
 import { commandOrder, type CommandHandlers, withOrder } from '../orders';
-import { returnCash } from './refunds/refund-by-hand';
+import { returnCash } from './settling/refund-by-hand';
 import { confirmClaim } from './transfers/confirm-claim';
 import { withTransfers } from './transfers/with-transfers';
 

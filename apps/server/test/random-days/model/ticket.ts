@@ -68,7 +68,7 @@ export const SENIOR_SAVING = 5_000;
 export const totalOf = ({ fullPrice, senior }: Ticket) =>
   fullPrice - (senior === 'unchecked' || senior === 'shown' ? SENIOR_SAVING : 0);
 
-export const isNoSale = ({ stage }: Ticket) => stage === 'void' || stage === 'lost';
+const isNoSale = ({ stage }: Ticket) => stage === 'void' || stage === 'lost';
 export const isOpen = (ticket: Ticket) => !isNoSale(ticket) && ticket.stage !== 'delivered';
 export const waitsForPayment = ({ stage }: Ticket) => stage === 'unpaid' || stage === 'checking';
 
@@ -77,7 +77,7 @@ export const believed = ({ takings }: Ticket) => takings.filter(({ isInDoubt }) 
 export const amountOf = (rows: readonly { amount: number }[]) => sum(rows, ({ amount }) => amount);
 
 export const arrived = ({ transfers }: Ticket) => transfers.filter(({ amount }) => amount > 0);
-export const unsettled = ({ transfers }: Ticket) =>
+const unsettled = ({ transfers }: Ticket) =>
   transfers.filter(({ state }) => state === 'refused' || state === 'loose');
 
 export const cashOf = (ticket: Ticket) => amountOf(believed(ticket));

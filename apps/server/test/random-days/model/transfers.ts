@@ -16,7 +16,7 @@ export const twinsOf = (world: World, { ticket, transfer }: Sent) =>
   );
 
 /** Of a transfer whose order came to nothing, what has not gone back and is not to be kept. */
-export function spareOf({ ticket, transfer: { state, amount, asked, isUnasked } }: Sent) {
+function spareOf({ ticket, transfer: { state, amount, asked, isUnasked } }: Sent) {
   if (ticket.stage !== 'lost' || state === 'carried') return 0;
   if (state !== 'arrived') return asked;
   const isKept = ticket.keeps.online === Infinity && !isUnasked;

@@ -5,16 +5,6 @@ import type { Db } from '../../../infra/db/database';
 
 const ORDERS_LISTED = 100;
 
-/** Makes hand-overs and corrections in one restaurant take turns. Deliveries do not wait for it. */
-export async function lockCashOf(db: Db, restaurantId: string): Promise<void> {
-  await db
-    .selectFrom('restaurants')
-    .select('id')
-    .where('id', '=', restaurantId)
-    .forNoKeyUpdate()
-    .execute();
-}
-
 /** Oldest first. */
 export function listHeldCash(
   db: Db,

@@ -11,11 +11,11 @@ import {
 import { movesOfHandover, moving, takeFrom, totalOfShares } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Tx } from '../../../infra/transaction';
-import { listMoves, type NewMovement } from '../ledger/movement-store';
+import { listMoves, lockCashOf, type NewMovement } from '../ledger/movement-store';
 import { recordMovements } from '../ledger/record-movements';
-import { listHeldCash, lockCashOf } from './cash-store';
+import { sharesIn } from '../ledger/shares';
+import { listHeldCash } from './cash-store';
 import { findHandover, insertHandover } from './handover-store';
-import { sharesIn } from './shares';
 
 interface Owner {
   restaurantId: string;

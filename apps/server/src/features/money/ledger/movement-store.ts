@@ -74,6 +74,16 @@ export function insertMovements(db: TransactionDb, batch: Batch, movements: NewM
     db.include(forgetEmptied.all(db, { restaurantId: batch.restaurantId }));
 }
 
+/** Makes hand-overs and corrections in one restaurant take turns. Deliveries do not wait for it. */
+export async function lockCashOf(db: Db, restaurantId: string): Promise<void> {
+  await db
+    .selectFrom('restaurants')
+    .select('id')
+    .where('id', '=', restaurantId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export type StoredMove = Awaited<ReturnType<typeof listMoves>>[number];
 
 /** Oldest first. */

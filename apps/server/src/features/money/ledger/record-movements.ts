@@ -2,9 +2,8 @@ import { topics } from '@food-delivery/contract';
 import { type Move, type OrderChange, type StoredOrder, touches } from '@food-delivery/domain';
 import type { Db } from '../../../infra/db/database';
 import { publish, touch, type Tx } from '../../../infra/transaction';
-import { lockCashOf } from '../cash/cash-store';
-import { takeBackCash } from '../cash/take-back-cash';
-import { findArrival, insertMovements, type NewMovement } from './movement-store';
+import { findArrival, insertMovements, lockCashOf, type NewMovement } from './movement-store';
+import { takeBackCash } from './take-back-cash';
 
 /** Adds movements to a restaurant's ledger, and tells the screens of all whom they concern. */
 export function recordMovements(

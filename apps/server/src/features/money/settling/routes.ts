@@ -3,10 +3,10 @@ import { found } from '../../../infra/http/found';
 import { onlyPage, toPage } from '../../../infra/http/paging';
 import { implement } from '../../../infra/http/routes';
 import { findOrder, partyTo, showOrder } from '../../orders';
-import { refundOrder } from '../refunds/refund-by-hand';
+import { listReferenceUses } from '../ledger/movement-list-store';
 import { withTransfers } from '../transfers/with-transfers';
-import { listReferenceUses } from './movement-list-store';
 import { asCustomerSees, readMoneyOf, readOrderMoney } from './order-money';
+import { refundOrder } from './refund-by-hand';
 import { listOrdersToSettle } from './settle-store';
 
 export const orderMoneyRoutes = implement(orderMoneyEndpoints, {

@@ -1,6 +1,6 @@
 import { amountIn, type Move, moving, type StoredOrder, takeFrom } from '@food-delivery/domain';
 import type { Db } from '../../../infra/db/database';
-import { listMoves, type NewMovement } from '../ledger/movement-store';
+import { listMoves, type NewMovement } from './movement-store';
 import { collectorsOf, sharesIn } from './shares';
 
 /**

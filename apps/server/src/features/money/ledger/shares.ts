@@ -7,7 +7,7 @@ import {
   sumOf,
 } from '@food-delivery/domain';
 import { groupBy } from '../../../infra/group-by';
-import type { StoredMove } from '../ledger/movement-store';
+import type { StoredMove } from './movement-store';
 
 /** What these movements left in a place, order by order, oldest first. */
 export function sharesIn(place: Place, moves: StoredMove[]): Share[] {

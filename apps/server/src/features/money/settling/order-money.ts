@@ -1,9 +1,9 @@
 import type { FlaggedClaim, OrderMoney } from '@food-delivery/contract';
 import { duesOf, keptOf, type StoredOrder, touches } from '@food-delivery/domain';
 import type { Db } from '../../../infra/db/database';
-import { refundByHand } from '../refunds/automatic-refunds';
+import { type ListedMovement, listMovementsOf } from '../ledger/movement-list-store';
 import { listFlaggedClaims } from '../transfers/claim-list-store';
-import { type ListedMovement, listMovementsOf } from './movement-list-store';
+import { refundByHand } from './automatic-refunds';
 
 function moneyOf(
   order: StoredOrder,

@@ -19,12 +19,12 @@ import {
 import type { Tx } from '../../../infra/transaction';
 import { commandOrder } from '../../orders';
 import { findUser } from '../../people';
-import { collectorsOf } from '../cash/shares';
 import { listMoves } from '../ledger/movement-store';
-import { readOrderMoney } from '../ledger/order-money';
+import { collectorsOf } from '../ledger/shares';
 import { nameAccount } from '../transfers/name-account';
 import { refreshWaitingClaims } from '../transfers/repeats';
 import { refundByHand } from './automatic-refunds';
+import { readOrderMoney } from './order-money';
 
 const REFUND = { kind: 'refund', to: 'customer' } as const;
 

@@ -1,7 +1,7 @@
-import { PAYMENT_SETTINGS, placeOnlineOrder } from '../../../test/online-order';
-import { PASSWORD } from '../../../test/people';
-import { setUpServer } from '../../../test/test-server';
-import { newReference, placeTransferOrder, WALLET } from '../../../test/transfer-order';
+import { PAYMENT_SETTINGS, placeOnlineOrder } from '../../../../test/online-order';
+import { PASSWORD } from '../../../../test/people';
+import { setUpServer } from '../../../../test/test-server';
+import { newReference, placeTransferOrder, WALLET } from '../../../../test/transfer-order';
 
 describe('with transfers', () => {
   const server = setUpServer();
