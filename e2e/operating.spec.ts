@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { freePort } from '../scripts/lib/free-port';
 import { ROOT } from '../scripts/lib/root';
-import { button, card, fill, press } from './support/actions';
+import { AFTER_PLACES_LOAD, button, card, fill, press } from './support/actions';
 import { expect, test } from './support/test';
 
 test.use({ serverOptions: { command: 'serve', settings: { ACCEPT_TIMEOUT_SECONDS: '4' } } });
@@ -60,7 +60,7 @@ test('places that are imported while the server runs reach an open app', async (
     await fill(page, { 'Search for a street or place': words });
   }
   await search('marikina');
-  await expect(button(page, /^Marikina/).first()).toBeVisible();
+  await expect(button(page, /^Marikina/).first()).toBeVisible(AFTER_PLACES_LOAD);
   await press(page, 'Back');
   const file = path.join(server.dataDir, 'places.csv');
   writeFileSync(file, 'name,kind,area,city,lat,lng\nInvented Street,street,Uno,Dos,14.65,121.1\n');
@@ -69,7 +69,7 @@ test('places that are imported while the server runs reach an open app', async (
   await search('invented');
 
   expect(imported).toEqual({ status: 0, output: expect.stringContaining('Imported 1 place') });
-  await expect(button(page, /^Invented Street/)).toContainText('Uno, Dos');
+  await expect(button(page, /^Invented Street/)).toContainText('Uno, Dos', AFTER_PLACES_LOAD);
   expect(server.output()).toContain('Streets and landmarks are missing');
 });
 

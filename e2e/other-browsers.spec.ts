@@ -7,7 +7,18 @@ import type { Town } from '../packages/contract/test/town';
 import { ROOT } from '../scripts/lib/root';
 import { runCommand } from '../scripts/lib/run-command';
 import type { RunningServer } from '../scripts/lib/start-server';
-import { at, button, choose, fill, heading, openTab, press, signIn, text } from './support/actions';
+import {
+  AFTER_PLACES_LOAD,
+  at,
+  button,
+  choose,
+  fill,
+  heading,
+  openTab,
+  press,
+  signIn,
+  text,
+} from './support/actions';
 import { findViolations } from './support/axe';
 import {
   BLOCK_STORAGE,
@@ -101,7 +112,7 @@ for (const [browser, imitation] of Object.entries({
     await openTab(page, 'Profile');
     await press(page, 'Add an address');
     await fill(page, { 'Search for a street or place': 'marikina' });
-    await expect(button(page, /^Marikina/).first()).toBeVisible();
+    await expect(button(page, /^Marikina/).first()).toBeVisible(AFTER_PLACES_LOAD);
   });
 }
 

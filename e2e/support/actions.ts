@@ -7,6 +7,9 @@ type Name = string | RegExp;
 /** For what follows a command that first waits five seconds for Undo. */
 export const AFTER_UNDO = { timeout: 15_000 };
 
+/** For a first search, which waits for the whole list of places to be packed, sent and indexed. */
+export const AFTER_PLACES_LOAD = { timeout: 30_000 };
+
 export const button = (page: Page, name: Name) => page.getByRole('button', { name, exact: true });
 export const press = (page: Page, name: Name) => pressOn(button(page, name));
 
