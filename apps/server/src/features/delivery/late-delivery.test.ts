@@ -143,6 +143,17 @@ test('it is not taken from someone who never had the order, nor when the kitchen
   expect(await holders()).toMatchObject([{ userId: ana.id, amount: 29_900 }]);
 });
 
+test('the kitchen cannot put a cancelled order’s cash on someone who does not work there', async () => {
+  const { shop, customer, order, holders } = await givenToAnother();
+  await shop.advance(order, 'cancel');
+
+  const { body } = await shop.owner.post(`${order.path}/deliver`, {
+    seen: { riderId: customer.id },
+  });
+
+  expect([body.status, body.isReported, await holders()]).toEqual([409, undefined, []]);
+});
+
 test("a prepaid order that was cancelled and eaten is no longer a refund due, but the owner's decision", async () => {
   const { shop, ana, order, answer, report, read, current } = await givenToAnother({
     paymentMethod: 'online',

@@ -48,7 +48,7 @@ async function report(tx: Tx, orderId: string, caller: Caller, input: Delivered)
   const couldHaveIt =
     latest !== undefined ||
     (order.status === 'cancelled' &&
-      (order.riderId === rider.id || sender.roles.includes('kitchen'))) ||
+      (order.riderId === rider.id || (!!rights && sender.roles.includes('kitchen')))) ||
     (rights && (rights.isRider || !rights.isKitchen) && wasOffered(order, events));
   const isStillTheirsToTake =
     order.closedAt === null &&
