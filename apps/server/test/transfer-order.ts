@@ -48,6 +48,7 @@ export async function placeTransferOrder(server: TestServer, at?: Shop) {
       const claimId = (await current()).claim.id;
       return (await shop.owner.post(`${path}/${word}`, { claimId }).expect(200)).body;
     },
+    isFlagged: async () => (await shop.owner.get(path).expect(200)).body.claim.isRepeated,
     toSettle: async () => (await shop.owner.get(`${shop.path}/claims`).expect(200)).body.items,
   };
 }

@@ -43,6 +43,18 @@ export const cashAtDoor = ({ total, paidOnline }: OrderState): Centavos =>
 
 export const refundDue = (order: OrderState): Centavos => duesOf(order).refundDue;
 
+/** What money that turns up can still pay for: a sale's debt counts though it was written off. */
+export const stillPayable = (order: OrderState): Centavos =>
+  cashDue(order) + (isBillDue(order) ? order.writtenOff : 0);
+
+/** How much of a write-off a change proves needless, by paying for what had been given up. */
+export function writeOffRecovered(before: OrderState, after: OrderState): Centavos {
+  if (!isBillDue(after)) return 0;
+  const paid = (order: OrderState) => order.paidOnline + confirmedCash(order);
+  const surplus = refundDue(after) - refundDue(before);
+  return Math.max(0, Math.min(before.writtenOff, paid(after) - paid(before), surplus));
+}
+
 /** The change to bring, if the customer has said what they will pay with. */
 export function changeDue(order: OrderState & { changeFor: Centavos | null }): Centavos | null {
   return order.changeFor === null ? null : Math.max(0, order.changeFor - cashDue(order));

@@ -1,4 +1,4 @@
-import { standingOf } from './balance';
+import { standingOf, writeOffRecovered } from './balance';
 import type { Occasion, StateChanges } from './commands/define-command';
 import { changesOfStatus } from './commands/status-changes';
 import { type Move, withMoves } from './ledger';
@@ -8,8 +8,14 @@ import type { Actor } from './permissions';
 import type { StoredOrder } from './stored-order';
 
 export function movesOf(order: OrderState, command: OrderCommand, occasion: Occasion): Move[] {
-  const moves = ruleOf(command.type).moves?.(order, command, occasion) ?? [];
-  return moves.filter(({ amount }) => amount > 0);
+  const { moves, change } = ruleOf(command.type);
+  const own = (moves?.(order, command, occasion) ?? []).filter(({ amount }) => amount > 0);
+  if (order.writtenOff === 0) return own;
+
+  const after = { ...order, ...change?.(order, command, occasion), ...withMoves(order, own) };
+  const amount = writeOffRecovered(order, after);
+  if (amount === 0) return own;
+  return [...own, { kind: 'correction', amount, from: 'written-off', to: 'customer' }];
 }
 
 /** What a permitted command changes. The server stores it, and an offline board displays it. */

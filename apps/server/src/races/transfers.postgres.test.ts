@@ -54,15 +54,15 @@ test('a claim that overlaps the timeout goes to the owner', async () => {
   expect(await toSettle()).toMatchObject([{ status: 'late' }]);
 });
 
-test('one reference claimed for two orders at once is flagged on the second', async () => {
+test('one reference claimed for two orders at once is flagged on both', async () => {
   const one = await placeTransferOrder(first);
   const other = await placeTransferOrder(first, one.shop);
   const body = { reference: newReference() };
 
-  const replies = await overlap(
+  await overlap(
     atFirst(one.customer, `${one.path}/claim`, body),
     atSecond(other.customer, `${other.path}/claim`, body),
   );
 
-  expect(replies.map((reply) => reply.body.claim.isRepeated)).toEqual([false, true]);
+  expect([await one.isFlagged(), await other.isFlagged()]).toEqual([true, true]);
 });

@@ -116,6 +116,7 @@ export const orderFields = {
     reference: out.text,
     account: out.text,
     amount: out.money,
+    /** Always false for the customer. A carried transfer's first order is no repeat. */
     isRepeated: out.flag,
     /** The number of the cancelled order from which it is carried, if staff confirm it. */
     carriedFrom: out.text.nullable(),

@@ -111,6 +111,14 @@ export function refundByHandOf(ticket: Ticket) {
 export const dueOf = (ticket: Ticket) =>
   isNoSale(ticket) ? 0 : earnedBy(ticket) - (heldOf(ticket) - refundByHandOf(ticket));
 
+/** Money that turns up pays what the owner had given up, before any of it is too much. */
+export function turnUp(ticket: Ticket, happen: () => void) {
+  const before = refundByHandOf(ticket);
+  happen();
+  if (isNoSale(ticket)) return;
+  ticket.writtenOff -= Math.max(0, Math.min(ticket.writtenOff, refundByHandOf(ticket) - before));
+}
+
 export function refundByProviderOf(ticket: Ticket) {
   const { forBill, unasked, returned } = ticket.provider;
   return unasked + (isNoSale(ticket) && ticket.keeps.online === 0 ? forBill : 0) - returned;

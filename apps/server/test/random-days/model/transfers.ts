@@ -35,7 +35,7 @@ export const sourceOf = (world: World, sent: Sent) =>
 export function find(world: World, { ticket, transfer }: Sent, amount: number) {
   if (transfer.state !== 'arrived') transfer.foundOn = world.today;
   addToWallet(world, transfer.wallet, amount - transfer.amount, 0, transfer.foundOn);
-  if (transfer.state !== 'arrived') transfer.isUnasked = dueOf(ticket) === 0;
+  if (transfer.state !== 'arrived') transfer.isUnasked = dueOf({ ...ticket, writtenOff: 0 }) === 0;
   if (amount > 0) transfer.asked = amount;
   Object.assign(transfer, { amount, state: amount > 0 ? 'arrived' : 'no-money' });
 }
@@ -45,7 +45,7 @@ export function carry(world: World, source: Sent, sent: Sent) {
   const [old, amount] = [source.transfer, spareOf(source)];
   if (old.state === 'arrived') {
     old.amount -= amount;
-    Object.assign(sent.transfer, { state: 'arrived', amount });
+    Object.assign(sent.transfer, { state: 'arrived', amount, foundOn: old.foundOn });
   }
   sent.transfer.wallet = old.wallet;
   old.state = 'carried';

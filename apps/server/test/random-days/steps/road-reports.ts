@@ -9,6 +9,7 @@ import {
   refundedOf,
   type Taking,
   type Ticket,
+  turnUp,
 } from '../model/ticket';
 import { OWNER } from '../model/world';
 import { bodyOf, COOK, known, RIDERS, type Scene } from '../scene';
@@ -55,8 +56,10 @@ const answer = (
       const { roadReports } = await bodyOf(scene.person(OWNER).get(`/orders/${ticket.id}`));
       const input = { reportedAt: roadReports[inDoubt(ticket).indexOf(taking)].at, answer: word };
       await scene.give(COOK, ticket, 'answerReport', input);
-      follow(ticket, taking, scene);
-      taking.isInDoubt = false;
+      turnUp(ticket, () => {
+        follow(ticket, taking, scene);
+        taking.isInDoubt = false;
+      });
     },
     { settles: true },
   );

@@ -1,4 +1,4 @@
-import { dueOf, refundedOf, type Ticket } from '../model/ticket';
+import { dueOf, refundedOf, type Ticket, turnUp } from '../model/ticket';
 import { carry, find, refundByTransfer, type Sent, sourceOf, twinsOf } from '../model/transfers';
 import { bodyOf, COOK, known, type Scene } from '../scene';
 import { transfersWhere } from './claims';
@@ -50,7 +50,7 @@ const settle = ({ shop }: Scene, { transfer }: Sent, word: string, input?: objec
 
 async function recordArrival(sent: Sent, scene: Scene, amount: number) {
   await bodyOf(settle(scene, sent, 'received', { amount }));
-  find(scene.world, sent, amount);
+  turnUp(sent.ticket, () => find(scene.world, sent, amount));
   if (sent.ticket.stage === 'unpaid') sent.ticket.stage = 'new';
 }
 

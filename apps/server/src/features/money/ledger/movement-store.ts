@@ -103,6 +103,32 @@ export const findArrival = async (db: Db, orderId: string, paymentId: Move['paym
     (move) => move.paymentId === paymentId && move.to === 'account',
   );
 
+/** When a transfer reached the account, which for a carried one was under an earlier order. */
+export async function findArrivalTime(
+  db: Db,
+  { orderId, paymentId = null }: Pick<OrderMove, 'orderId' | 'paymentId'>,
+): Promise<string | undefined> {
+  const arrival = await db
+    .selectFrom('movements')
+    .select(['id', 'restaurantId', 'kind', 'countsAt'])
+    .where((row) => row.and({ orderId, paymentId, toPlace: 'account' }))
+    .where('kind', '<>', 'correction')
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  if (arrival?.kind !== 'carry') return arrival?.countsAt;
+
+  // Work on a restaurant's transfers takes turns, so the carry just before is this one's other half.
+  const departure = await db
+    .selectFrom('movements')
+    .select(['orderId', 'paymentId'])
+    .where((row) => row.and({ restaurantId: arrival.restaurantId, kind: 'carry' }))
+    .where('id', '<', arrival.id)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  return findArrivalTime(db, departure);
+}
+
 /** A wallet's number is often its owner's own phone number. */
 export async function forgetAccountNames(db: Db, restaurantIds: string[]): Promise<void> {
   await db

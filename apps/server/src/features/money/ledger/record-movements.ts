@@ -2,7 +2,13 @@ import { topics } from '@food-delivery/contract';
 import { type Move, type OrderChange, type StoredOrder, touches } from '@food-delivery/domain';
 import type { Db } from '../../../infra/db/database';
 import { publish, touch, type Tx } from '../../../infra/transaction';
-import { findArrival, insertMovements, lockCashOf, type NewMovement } from './movement-store';
+import {
+  findArrivalTime,
+  insertMovements,
+  listMoves,
+  lockCashOf,
+  type NewMovement,
+} from './movement-store';
 import { takeBackCash } from './take-back-cash';
 
 /** Adds movements to a restaurant's ledger, and tells the screens of all whom they concern. */
@@ -35,11 +41,17 @@ export async function followMoves(tx: Tx, { before, after, actor, moves }: Order
 async function movementsOf(db: Db, order: StoredOrder, move: Move): Promise<NewMovement[]> {
   const { id: orderId, paymentProvider } = order;
   const isCorrection = move.kind === 'correction';
+  if (isCorrection && move.from === 'written-off') {
+    const writeOff = (await listMoves(db, { orderId })).findLast(
+      ({ kind, from }) => kind === 'write-off' && from === 'customer',
+    );
+    return [{ ...move, orderId, countsAt: writeOff?.countsAt }];
+  }
   if (!touches(move, 'account'))
     return isCorrection ? takeBackCash(db, order, move) : [{ ...move, orderId }];
 
   // Money that is sent with no payment behind it is a refund by the owner's own hand.
   const provider = move.paymentId ? paymentProvider : 'transfer';
-  const corrected = isCorrection ? await findArrival(db, orderId, move.paymentId) : undefined;
-  return [{ ...move, orderId, provider, countsAt: corrected?.countsAt }];
+  const countsAt = isCorrection ? await findArrivalTime(db, { ...move, orderId }) : undefined;
+  return [{ ...move, orderId, provider, countsAt }];
 }

@@ -14,7 +14,8 @@ const moneyOf = async ({ shop, path }: Scene) => (await shop.owner.get(`${path}/
 async function claimOnNext({ shop, customer }: Scene, reference: string) {
   const lines = [{ itemId: shop.item.id, qty: 2 }];
   const path = `/orders/${(await shop.order(customer, { paymentMethod: 'online', lines })).id}`;
-  const { claim } = (await customer.post(`${path}/claim`, { reference }).expect(200)).body;
+  await customer.post(`${path}/claim`, { reference }).expect(200);
+  const { claim } = (await shop.owner.get(path)).body;
   const confirm = (seen?: object) =>
     shop.owner.post(`${path}/confirmClaim`, { claimId: claim.id, seen });
   return { path, claim, confirm };
@@ -55,16 +56,14 @@ describe('a reference', () => {
   test('is flagged on both orders by its digits, until one of them is corrected', async () => {
     const first = await placeTransferOrder(server);
     const second = await placeTransferOrder(server, first.shop);
-    const flags = async () => [
-      (await first.current()).claim.isRepeated,
-      (await second.current()).claim.isRepeated,
-    ];
+    const flags = async () => [await first.isFlagged(), await second.isFlagged()];
 
     await first.claim('3000000003').expect(200);
     await second.claim('Ref3000000003').expect(200);
     expect(await flags()).toEqual([true, true]);
     expect((await moneyOf(first)).claims[0].repeats).toMatchObject([{ number: '2' }]);
     expect((await first.customer.get(`${first.path}/money`)).body.claims[0].repeats).toEqual([]);
+    expect((await first.customer.get(first.path)).body.claim.isRepeated).toBe(false);
 
     await second.claim('3000000004').expect(200);
     expect(await flags()).toEqual([false, false]);
@@ -138,6 +137,26 @@ describe('a different amount', () => {
   });
 });
 
+test.each([
+  [25_000, 29_900, { writtenOff: 0, balance: 0 }],
+  [25_000, 27_000, { writtenOff: 2_900, balance: 0 }],
+  [0, 30_000, { writtenOff: 0, balance: -100 }],
+])(
+  'a transfer put down as %i and found to be %i pays what was written off before any is due back',
+  async (first, found, standing) => {
+    const { shop, order, path, claim, answer, current } = await placeTransferOrder(server);
+    const received = `${shop.path}/claims/${(await claim()).body.claim.id}/received`;
+    await answer('confirmClaim');
+    await shop.advance(order, 'accept', 'ready', 'dispatch', 'deliver');
+    await shop.owner.put(received, { amount: first }).expect(200);
+    await shop.owner.post(`${path}/writeOff`).expect(200);
+
+    await shop.owner.put(received, { amount: found }).expect(200);
+
+    expect(await current()).toMatchObject({ ...standing, paidOnline: found });
+  },
+);
+
 describe("a cancelled order's transfer", () => {
   test.each(['confirmed', 'only claimed'])(
     'that was %s is carried to the next order, and came in once',
@@ -148,7 +167,7 @@ describe("a cancelled order's transfer", () => {
       await scene.customer.post(`${scene.path}/cancel`).expect(200);
 
       const next = await claimOnNext(scene, 'Ref3000000003');
-      expect(next.claim).toMatchObject({ carriedFrom: '1', amount: 29_900 });
+      expect(next.claim).toMatchObject({ carriedFrom: '1', amount: 29_900, isRepeated: false });
       expect(await scene.toSettle()).toMatchObject([
         { isRepeated: true, repeats: [{ number: '2' }] },
       ]);
@@ -163,6 +182,27 @@ describe("a cancelled order's transfer", () => {
       });
     },
   );
+
+  test('that is corrected after it was carried counts when it first came', async () => {
+    const scene = await placeTransferOrder(server);
+    const { shop, customer, path } = scene;
+    await scene.claim('3333').expect(200);
+    await scene.answer('confirmClaim');
+    await customer.post(`${path}/cancel`).expect(200);
+    server.clock.advance(60);
+    const next = await claimOnNext(scene, '3333');
+    await next.confirm().expect(200);
+
+    await shop.owner
+      .put(`${shop.path}/claims/${next.claim.id}/received`, { amount: 20_000 })
+      .expect(200);
+
+    const [payment] = (await moneyOf(scene)).movements;
+    expect((await moneyOf({ ...scene, path: next.path })).movements).toMatchObject([
+      { kind: 'carry', countsAt: expect.not.stringMatching(payment.at) },
+      { kind: 'correction', countsAt: payment.at },
+    ]);
+  });
 
   test('is not carried once it has been refunded, even if staff still saw it so', async () => {
     const scene = await placeTransferOrder(server);
@@ -182,13 +222,32 @@ describe("a cancelled order's transfer", () => {
     });
   });
 
+  test('is taken from the order where it was found, and is still flagged if a third has it', async () => {
+    const scene = await placeTransferOrder(server);
+    const { shop, customer, path } = scene;
+    await scene.claim('8888').expect(200);
+    await customer.post(`${path}/cancel`).expect(200);
+    const second = await claimOnNext(scene, '8888');
+    await customer.post(`${second.path}/cancel`).expect(200);
+    await shop.owner
+      .put(`${shop.path}/claims/${second.claim.id}/received`, { amount: 29_900 })
+      .expect(200);
+
+    const third = await claimOnNext(scene, '8888');
+    await third.confirm().expect(200);
+
+    expect(third.claim).toMatchObject({ carriedFrom: '2', isRepeated: true });
+    expect(await totalsOf(scene)).toMatchObject({ transferIn: 29_900, refundsDue: 0 });
+  });
+
   test("is not carried to someone else's order", async () => {
     const first = await placeTransferOrder(server);
     const other = await placeTransferOrder(server, first.shop);
     await first.claim('6666').expect(200);
     await first.customer.post(`${first.path}/cancel`).expect(200);
 
-    expect((await other.claim('6666')).body.claim).toMatchObject({
+    await other.claim('6666').expect(200);
+    expect((await other.shop.owner.get(other.path)).body.claim).toMatchObject({
       isRepeated: true,
       carriedFrom: null,
     });

@@ -18,7 +18,9 @@ type Repeats = Awaited<ReturnType<typeof listFlaggedClaims>>[number]['repeats'];
 
 /** The same customer's transfer for an order that was lost, as far as it has not been refunded. */
 async function findCarried(db: Db, { customerId, restaurantId }: StoredOrder, repeats: Repeats) {
-  for (const { claimId, orderId, status } of repeats) {
+  // One that is in the ledger comes first, or its money would be counted in a second time.
+  const isHeld = ({ status }: Repeats[number]) => Number(status === 'refund-due');
+  for (const { claimId, orderId, status } of [...repeats].sort((a, b) => isHeld(b) - isHeld(a))) {
     if (!canMoveClaim(status, 'carry')) continue;
     const seen = found(await findOrder(db, orderId));
     if (seen.customerId !== customerId || !isLostSale(seen.status)) continue;
@@ -36,7 +38,7 @@ async function findCarried(db: Db, { customerId, restaurantId }: StoredOrder, re
 /** What staff must know of the transfer that an order waits on, given the restaurant's others. */
 export async function examineClaim(db: Db, order: StoredOrder, claimId: string) {
   const claims = await listFlaggedClaims(db, [order.id]);
-  const { id, reference, account, amount, isRepeated, repeats } = found(
+  const { id, reference, account, amount, wasRefundsReference, repeats } = found(
     claims.find((claim) => claim.id === claimId),
   );
   const carried = await findCarried(db, order, repeats);
@@ -46,7 +48,8 @@ export async function examineClaim(db: Db, order: StoredOrder, claimId: string) 
     // A carried transfer is where it was first sent, whichever account this order names.
     account: carried?.claim.account ?? account,
     amount: carried?.amount ?? amount,
-    isRepeated,
+    // Its use on the order that it comes from is expected. Any other is not.
+    isRepeated: wasRefundsReference || repeats.some((other) => other.claimId !== carried?.claim.id),
     carriedFrom: carried?.order.number ?? null,
   };
   return { waiting, carried };

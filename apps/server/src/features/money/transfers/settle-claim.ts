@@ -10,11 +10,11 @@ import {
 } from '@food-delivery/contract';
 import {
   canMoveClaim,
-  cashDue,
   type ClaimEvent,
   isClaimUnconfirmed,
   type Move,
   refundDue,
+  stillPayable,
 } from '@food-delivery/domain';
 import { found } from '../../../infra/http/found';
 import type { Caller } from '../../../infra/http/routes';
@@ -96,7 +96,7 @@ export async function recordArrival(settling: Settling, input: ArrivalInput): Pr
   if (!isClaimUnconfirmed(claim.status)) return correctAmount(settling, amount);
   if (amount === 0) return recordNoMoney(settling);
 
-  const isExtra = cashDue(order) === 0;
+  const isExtra = stillPayable(order) === 0;
   await move('confirm');
   if (isExtra) await move('owe');
   await correctClaim(db, claim.id, { amount });

@@ -142,14 +142,14 @@ describe('a claim', () => {
       await placeTransferOrder(server),
     ];
 
-    const replies = await Promise.all([
+    await Promise.all([
       first.claim('5555 1234'),
       second.claim('55551234'),
       elsewhere.claim('55551234'),
     ]);
 
-    const [a, b, c] = replies.map(({ body }) => body.claim.isRepeated);
-    expect([[a, b].sort(), c]).toEqual([[false, true], false]);
+    const flags = [first, second, elsewhere].map(({ isFlagged }) => isFlagged());
+    expect(await Promise.all(flags)).toEqual([true, true, false]);
   });
 
   test('that was not received can be corrected; an answer to the mistyped number does not touch it', async () => {
@@ -175,10 +175,11 @@ describe('a claim', () => {
   });
 
   test('that is tried again is still one claim, so one transfer cannot be kept and refunded', async () => {
-    const { claim, answer, toSettle } = await placeTransferOrder(server);
+    const { claim, answer, toSettle, isFlagged } = await placeTransferOrder(server);
     await claim('1111').expect(200);
     await answer('refuseClaim');
-    expect((await claim('1111').expect(200)).body.claim.isRepeated).toBe(false);
+    await claim('1111').expect(200);
+    expect(await isFlagged()).toBe(false);
     await answer('confirmClaim');
     await claim('1111').expect(200);
 
