@@ -249,7 +249,7 @@ test('a short transfer leaves cash for the door, and once cancelled it pays for 
   await expect(heading(page, 'You already sent ₱250.00')).toBeVisible();
   await press(page, 'Use that transfer');
   await expect(card(board, 'Payments to confirm', '2')).toContainText(
-    'Sent earlier for cancelled order 1',
+    'First given for cancelled order 1',
   );
   await press(board, 'Received, and accept at 20 min, order 2');
   await expect(card(board, 'Preparing', '2')).toContainText('₱49.00 due in cash');

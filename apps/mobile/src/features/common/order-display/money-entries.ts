@@ -28,6 +28,7 @@ function stepOf({ kind, from, to, means, provider }: Movement) {
       return to === 'customer' ? 'carriedOn' : 'carriedHere';
     case 'correction':
       if (to !== 'customer') return 'correction';
+      if (from === 'written-off') return 'recovered';
       return means === 'cash' ? 'neverCollected' : 'neverArrived';
     default:
       return kind;
@@ -55,8 +56,8 @@ export function entriesOf(
     const { recordedBy } = movement;
     const own = claimsOf(movement);
     const isRepeated = movement.isRepeated || own.some((claim) => claim.isRepeated);
-    const details = [
-      account,
+    const details: (string | false | null)[] = [
+      account && t(movement.kind === 'refund' ? 'money.sentFrom' : 'transfer.sentTo', { account }),
       reference && t('transfer.referenceIs', { reference }),
       correctedReference && t('money.correctedTo', { reference: correctedReference }),
       isOwner && holderName && t('money.cashOf', { name: holderName }),
@@ -84,7 +85,10 @@ export function entriesOf(
         title: t(`money.${audience}.claim.${status}`),
         amount,
         hasMoved: false,
-        details: [account, t('transfer.referenceIs', { reference })].filter(Boolean),
+        details: [
+          account && t('transfer.sentTo', { account }),
+          t('transfer.referenceIs', { reference }),
+        ].filter(Boolean),
         warning: isOwner && claim.isRepeated ? describeRepeats([claim], t) : null,
       };
     });

@@ -1,5 +1,6 @@
-import type { OrderMoney } from '@food-delivery/contract';
+import type { Order, OrderMoney } from '@food-delivery/contract';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { reportedCash } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDateTime } from '../../../i18n/format-time';
@@ -12,20 +13,24 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { entriesOf, type MoneyAudience, type MoneyEntry } from './money-entries';
 
-const SUMS = ['due', 'refundDue', 'kept'] as const;
+const SUMS = ['reported', 'due', 'refundDue', 'kept'] as const;
 
 interface MoneyHistoryProps {
+  order: Order;
   money: OrderMoney;
   audience: MoneyAudience;
 }
 
 /** What happened to an order's money, oldest first, and what is left. It goes inside a card. */
-export function MoneyHistory({ money, audience }: MoneyHistoryProps) {
+export function MoneyHistory({ order, money, audience }: MoneyHistoryProps) {
   const { t } = useTranslation();
   const format = useMoney();
   const entries = entriesOf(money, audience, t);
+  const reported = reportedCash(order);
+  // Cash that a rider says they took is not asked for again while the kitchen confirms it.
+  const amounts = { ...money, reported, due: money.due - reported };
   // Until some money has moved, what is due is the order's total, which stands elsewhere.
-  const sums = money.movements.length > 0 ? SUMS.filter((sum) => money[sum] > 0) : [];
+  const sums = money.movements.length > 0 ? SUMS.filter((sum) => amounts[sum] > 0) : [];
 
   if (entries.length === 0) return <Text tone="muted">{t('money.nothing')}</Text>;
   return (
@@ -41,7 +46,7 @@ export function MoneyHistory({ money, audience }: MoneyHistoryProps) {
           key={sum}
           variant="total"
           label={t(`money.${audience}.${sum}`)}
-          amount={format(money[sum])}
+          amount={format(amounts[sum])}
         />
       ))}
     </Stack>

@@ -1,5 +1,5 @@
 import type { ArrivalInput, FlaggedClaim, Order } from '@food-delivery/contract';
-import { cashDue, type Centavos, isClaimUnconfirmed } from '@food-delivery/domain';
+import { cashDue, type Centavos, isClaimUnconfirmed, stillPayable } from '@food-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../data/api';
 import { AmountSheet } from '../../../forms/amount-sheet';
@@ -19,9 +19,10 @@ export function useArrivalOutcome(order: Order, claim: FlaggedClaim) {
   return (arrived: Centavos): string => {
     if (arrived === 0) return t('settle.arrival.none');
     if (!isClaimUnconfirmed(claim.status)) return t('settle.arrival.corrected');
-    const extra = arrived - cashDue(order);
+    const extra = arrived - stillPayable(order);
+    const unpaid = cashDue(order) - arrived;
     if (extra > 0) return t('settle.willBeDue', { amount: money(extra) });
-    if (extra < 0) return t('settle.willBeOwed', { amount: money(-extra) });
+    if (unpaid > 0) return t('settle.willBeOwed', { amount: money(unpaid) });
     return t('settle.arrival.pays');
   };
 }

@@ -153,6 +153,7 @@ test('too much comes back, to an account that is a number and that the customer 
   });
   await see('₱1.00 was refunded to you.');
   expect(await see('Ref. 9999')).toBeVisible();
+  expect(await see('From GCash 0917 123 4567')).toBeVisible();
 });
 
 test('one tap confirms a transfer and accepts its order, and a short one leaves cash to collect', async () => {

@@ -41,7 +41,7 @@ export function YourMoney({ order, onCorrect }: YourMoneyProps) {
       {shown && (
         <>
           <Card>
-            <MoneyHistory money={shown} audience="customer" />
+            <MoneyHistory order={order} money={shown} audience="customer" />
           </Card>
           <RefundAccount order={order} money={shown} />
         </>

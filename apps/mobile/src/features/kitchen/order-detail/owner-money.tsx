@@ -42,7 +42,7 @@ export function OwnerMoney({ order }: { order: Order }) {
       <QueryView query={query}>
         {(money) => (
           <Card aria-label={t('money.title')}>
-            <MoneyHistory money={money} audience="owner" />
+            <MoneyHistory order={order} money={money} audience="owner" />
             {money.claims.filter(isHeld).map(({ id: claimId, reference }, _, transfers) => (
               <Button
                 key={claimId}

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { DateTime } from 'luxon';
 import { openTab, press, restartApp, see, until } from '../../../../test/app';
 import { device } from '../../../../test/device';
 import { cashShop, openFromMore, transferShop } from '../../../../test/money';
+import { api } from '../../../data/api';
 
 jest.mock('../../../platform/server-url', () => ({ serverUrl: process.env.TRANSFER_SERVER_URL }));
 
@@ -52,9 +54,39 @@ test('ticks belong to their day, and outlast a restart', async () => {
   expect(await see('All done')).toBeVisible();
 });
 
-test('a corrected transfer is one line, with the amount that the wallet shows', async () => {
-  const { shop, leftUnpaid } = await transferShop();
-  await leftUnpaid('10010002', 25_000);
+test('a count that runs past midnight stays on its day, with its ticks', async () => {
+  const { shop, delivered } = await cashShop();
+  const { today } = await shop.owner.api.getClosing({ params: shop.params, query: {} });
+  const eve = DateTime.fromISO(today).minus({ days: 1 }).toISODate();
+  const { getClosing } = api;
+  const beforeMidnight = jest.spyOn(api, 'getClosing').mockImplementation(async ({ params }) => ({
+    ...(await getClosing({ params, query: { date: eve } })),
+    today: eve,
+  }));
+  await openFromMore(shop.owner, CLOSE);
+  await countTill();
+  await see('All done');
+
+  beforeMidnight.mockRestore();
+  await delivered();
+
+  await see('As of now, from any day');
+  await see('Sample Rider holds ₱299.00');
+  expect(await see('Not done yet: some things are still open')).toBeVisible();
+});
+
+test('a corrected transfer is one line, with the amount and reference that the wallet shows', async () => {
+  const { shop, customer, paid, delivered, moneyOf } = await transferShop();
+  const order = await delivered(await paid('10010009'));
+  const claimId = (await moneyOf(order)).claims[0].id;
+  await customer.api.claimPayment({
+    params: { orderId: order.id },
+    body: { reference: '10010002', corrects: claimId },
+  });
+  await shop.owner.api.recordArrival({
+    params: { ...shop.params, claimId },
+    body: { amount: 25_000 },
+  });
   await openFromMore(shop.owner, CLOSE);
 
   await see('₱250.00 · Ref. 10010002');

@@ -12,8 +12,8 @@ export interface WalletLine {
 
 /** A wallet shows what really came, so a transfer and that day's corrections to it are one line. */
 function linesOf(movements: Movement[]): WalletLine[] {
-  const transferOf = ({ id, kind, orderId, reference }: Movement) =>
-    kind === 'refund' ? id : `${orderId} ${reference}`;
+  const transferOf = ({ id, kind, orderId, reference, correctedReference }: Movement) =>
+    kind === 'refund' ? id : `${orderId} ${correctedReference || reference}`;
   const corrected = new Set(movements.filter(({ kind }) => kind === 'correction').map(transferOf));
   const lines = new Map<string, { movement: Movement; gain: Centavos }>();
   for (const movement of movements) {

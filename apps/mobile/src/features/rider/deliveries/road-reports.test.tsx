@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { newTown, openApp, press, restartApp, see, until } from '../../../../test/app';
+import { newTown, openApp, openTab, press, restartApp, see, until } from '../../../../test/app';
 import { device } from '../../../../test/device';
 import { storage } from '../../../platform/storage';
 
@@ -15,7 +15,7 @@ async function scene(changes = {}) {
   const report = () =>
     expect(rider.api.deliverOrder({ ...on, body: { cash: 29_900 } })).rejects.toThrow('isReported');
   const onServer = () => shop.owner.api.getOrder(on);
-  return { shop, rider, order, giveTo, report, onServer };
+  return { shop, customer, rider, order, giveTo, report, onServer };
 }
 
 async function tapOffline(...steps: string[]) {
@@ -103,6 +103,18 @@ test('the rider who has the order now hears of the report', async () => {
   await see('Someone has reported this order delivered');
   await see('Order 1 may have been delivered already.');
   expect(device.chimes()).toBe(1);
+});
+
+test('the customer is not asked for cash that a rider has reported', async () => {
+  const { shop, customer, giveTo, report } = await scene();
+  await giveTo(shop.owner.id);
+  await report();
+  await openApp(customer);
+  await openTab('Orders');
+  await press(/^Order 1 from/);
+
+  await see('Cash being confirmed');
+  expect(screen.queryByText('Left to pay')).toBeNull();
 });
 
 test('the kitchen hears a report on an order that it marked delivered, and denying it takes the cash back', async () => {

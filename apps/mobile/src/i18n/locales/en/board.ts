@@ -75,7 +75,8 @@ export const board = {
     amountHint: '{{amount}} was expected, with ref. {{reference}}.',
     short: 'The total is {{total}}, so {{amount}} will be collected in cash.',
     over: 'The total is {{total}}, so {{amount}} will be due back to the customer.',
-    carried: 'Sent earlier for cancelled order {{number}}. Received moves it here.',
+    carried:
+      'First given for cancelled order {{number}}. If it is in your wallet, Received moves it here.',
   },
   report: {
     news_one: 'A rider says that order {{numbers}} was delivered.',

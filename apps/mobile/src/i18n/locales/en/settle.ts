@@ -39,7 +39,7 @@ export const settle = {
   markRefunded: 'Mark as refunded',
   paidSince:
     'This order was paid under another reference. Say that it arrived only if both transfers did.',
-  sentTo: 'Sent to your {{account}}',
+  sentTo: 'To your {{account}}',
   arrived: 'It arrived',
   otherAmount: 'A different amount arrived',
   findFirst: 'Find {{amount}} with ref. {{reference}} in your own wallet first.',

@@ -78,7 +78,8 @@ export const board: Translation<typeof english> = {
     amountHint: '{{amount}} ang inaasahan, sa ref. {{reference}}.',
     short: '{{total}} ang total, kaya {{amount}} ang sisingiling cash.',
     over: '{{total}} ang total, kaya {{amount}} ang ibabalik sa customer.',
-    carried: 'Ipinadala noon para sa nakanselang order {{number}}. Ililipat ito rito ng Natanggap.',
+    carried:
+      'Unang ibinigay para sa nakanselang order {{number}}. Kung nasa wallet mo ito, ililipat ito rito ng Natanggap.',
   },
   report: {
     news_one: 'Naihatid na raw ng rider ang order {{numbers}}.',

@@ -43,7 +43,7 @@ export const settle: Translation<typeof english> = {
   markRefunded: 'Na-refund ko na',
   paidSince:
     'Nabayaran ang order na ito gamit ang ibang reference number. Sabihing dumating lang kung parehong dumating ang dalawang padala.',
-  sentTo: 'Ipinadala sa {{account}} mo',
+  sentTo: 'Sa {{account}} mo',
   arrived: 'Dumating',
   otherAmount: 'Ibang halaga ang dumating',
   findFirst: 'Hanapin muna sa sarili mong wallet ang {{amount}} na may ref. {{reference}}.',
