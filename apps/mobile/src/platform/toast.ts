@@ -18,7 +18,11 @@ export function dismissToast(toast: Toast): void {
   useToasts.setState(({ news }) => ({ news: news === toast ? undefined : news }));
 }
 
-/** Short news goes to the phone's own toast, and the app draws the rest. */
-export function showToast(toast: Omit<Toast, 'action'>): void {
+/**
+ * Short news goes to the phone's own toast, and the app draws the rest. The function that comes
+ * back takes the toast away early, once it is no longer true.
+ */
+export function showToast(toast: Omit<Toast, 'action'>): () => void {
   if (!showSystemToast(toast.title, toast.kind)) useToasts.setState({ news: toast });
+  return () => dismissToast(toast);
 }
