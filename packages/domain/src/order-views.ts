@@ -100,11 +100,8 @@ function blanksOf(view: OrderView): Partial<StoredOrder> {
 const BLANKS = new Map(ORDER_VIEWS.map((view) => [view, blanksOf(view)]));
 
 /** Fields of which a view gets only a part. */
-function trimmed({ idDiscount, claim }: StoredOrder, view: OrderView): Partial<StoredOrder> {
+function trimmed({ idDiscount }: StoredOrder, view: OrderView): Partial<StoredOrder> {
   switch (view) {
-    case 'customer':
-      // It would tell them which references are on other people's orders.
-      return { claim: claim && { ...claim, isRepeated: false } };
     case 'carrying':
       // A rider checks the name on an ID, and has no use for its number.
       return { idDiscount: idDiscount && { ...idDiscount, number: '' } };

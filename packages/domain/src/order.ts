@@ -44,6 +44,8 @@ export interface WaitingClaim {
   account: string;
   amount: Centavos;
   isRepeated: boolean;
+  /** How many other uses its reference has. The order that it is carried from is one. */
+  repeatCount: number;
   /** The number of the cancelled order from which this transfer is carried, if staff confirm it. */
   carriedFrom: string | null;
 }

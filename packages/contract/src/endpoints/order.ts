@@ -118,6 +118,8 @@ export const orderFields = {
     amount: out.money,
     /** Always false for the customer. A carried transfer's first order is no repeat. */
     isRepeated: out.flag,
+    /** How many other uses its reference has. The order that it is carried from is one. */
+    repeatCount: out.integer,
     /** The number of the cancelled order from which it is carried, if staff confirm it. */
     carriedFrom: out.text.nullable(),
   }).nullable(),

@@ -11,7 +11,7 @@ import { TransferDifference } from '../../common/order-display/transfer-differen
 /** What to look for in the restaurant's wallet. */
 export function ClaimFacts({
   order,
-  claim: { reference, account, amount, isRepeated, carriedFrom },
+  claim: { reference, account, amount, repeatCount, carriedFrom },
 }: {
   order: Order;
   claim: WaitingClaim;
@@ -32,7 +32,8 @@ export function ClaimFacts({
           {t('transfer.sentTo', { account })}
         </Text>
       ) : null}
-      {isRepeated && (
+      {/* Its use on the order that it comes from is expected. Any other is not. */}
+      {repeatCount > (carriedFrom === null ? 0 : 1) && (
         <Badge tone="danger" isSolid icon={TriangleAlert} label={t('transfer.repeated')} />
       )}
       {carriedFrom && (

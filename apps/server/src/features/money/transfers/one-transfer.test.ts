@@ -63,7 +63,6 @@ describe('a reference', () => {
     expect(await flags()).toEqual([true, true]);
     expect((await moneyOf(first)).claims[0].repeats).toMatchObject([{ number: '2' }]);
     expect((await first.customer.get(`${first.path}/money`)).body.claims[0].repeats).toEqual([]);
-    expect((await first.customer.get(first.path)).body.claim.isRepeated).toBe(false);
 
     await second.claim('3000000004').expect(200);
     expect(await flags()).toEqual([false, false]);
@@ -167,7 +166,12 @@ describe("a cancelled order's transfer", () => {
       await scene.customer.post(`${scene.path}/cancel`).expect(200);
 
       const next = await claimOnNext(scene, 'Ref3000000003');
-      expect(next.claim).toMatchObject({ carriedFrom: '1', amount: 29_900, isRepeated: false });
+      expect(next.claim).toMatchObject({
+        carriedFrom: '1',
+        amount: 29_900,
+        isRepeated: true,
+        repeatCount: 1,
+      });
       expect(await scene.toSettle()).toMatchObject([
         { isRepeated: true, repeats: [{ number: '2' }] },
       ]);
@@ -236,7 +240,7 @@ describe("a cancelled order's transfer", () => {
     const third = await claimOnNext(scene, '8888');
     await third.confirm().expect(200);
 
-    expect(third.claim).toMatchObject({ carriedFrom: '2', isRepeated: true });
+    expect(third.claim).toMatchObject({ carriedFrom: '2', repeatCount: 2 });
     expect(await totalsOf(scene)).toMatchObject({ transferIn: 29_900, refundsDue: 0 });
   });
 

@@ -38,7 +38,7 @@ async function findCarried(db: Db, { customerId, restaurantId }: StoredOrder, re
 /** What staff must know of the transfer that an order waits on, given the restaurant's others. */
 export async function examineClaim(db: Db, order: StoredOrder, claimId: string) {
   const claims = await listFlaggedClaims(db, [order.id]);
-  const { id, reference, account, amount, wasRefundsReference, repeats } = found(
+  const { id, reference, account, amount, isRepeated, wasRefundsReference, repeats } = found(
     claims.find((claim) => claim.id === claimId),
   );
   const carried = await findCarried(db, order, repeats);
@@ -48,8 +48,8 @@ export async function examineClaim(db: Db, order: StoredOrder, claimId: string) 
     // A carried transfer is where it was first sent, whichever account this order names.
     account: carried?.claim.account ?? account,
     amount: carried?.amount ?? amount,
-    // Its use on the order that it comes from is expected. Any other is not.
-    isRepeated: wasRefundsReference || repeats.some((other) => other.claimId !== carried?.claim.id),
+    isRepeated,
+    repeatCount: repeats.length + Number(wasRefundsReference),
     carriedFrom: carried?.order.number ?? null,
   };
   return { waiting, carried };

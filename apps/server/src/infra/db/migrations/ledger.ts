@@ -176,7 +176,8 @@ const sums = /* sql */ `
     ),
     has_loose_claim = claimed_at is not null and exists (
       select from claims where order_id = orders.id and status in ('unanswered', 'overtaken', 'late')),
-    claim = claim || jsonb_build_object('amount', total, 'carriedFrom', null),
+    claim = claim || jsonb_build_object('amount', total, 'carriedFrom', null,
+      'repeatCount', (claim ->> 'isRepeated')::boolean::integer),
     lines = (select jsonb_agg(line || jsonb_build_object('id', position::text) order by position)
       from jsonb_array_elements(lines) with ordinality as listed (line, position));
 `;
