@@ -1,6 +1,7 @@
 import {
   check,
   type Endpoint,
+  type FieldError,
   hintsOf,
   isId,
   membershipOf,
@@ -92,7 +93,13 @@ function assertIdsWellFormed(params: Params) {
 function parse(schema: AnyObjectSchema | undefined, input: unknown): unknown {
   if (!schema) return undefined;
   const checked = check(schema, input);
-  if (checked.errors)
-    throw problem('invalid-input', { errors: checked.errors.slice(0, MAX_ERRORS_LISTED) });
+  if (checked.errors) throw problem('invalid-input', { errors: firstOf(checked.errors) });
   return checked.value;
+}
+
+/** Of too many errors to list, that of a whole list must not be lost among those of its items. */
+function firstOf(errors: FieldError[]): FieldError[] {
+  if (errors.length <= MAX_ERRORS_LISTED) return errors;
+  const depthOf = ({ field }: FieldError) => field.split('.').length;
+  return errors.toSorted((a, b) => depthOf(a) - depthOf(b)).slice(0, MAX_ERRORS_LISTED);
 }

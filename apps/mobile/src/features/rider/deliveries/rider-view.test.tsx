@@ -50,7 +50,9 @@ test('a rider has Deliveries, cash and an account, and nothing of the kitchen is
 
   expect([device.isRinging(), device.chimes(), device.notifications()]).toEqual([false, 0, []]);
   const ofRestaurant = requests().filter((path) => path.includes(shop.id));
-  expect(new Set(ofRestaurant)).toEqual(new Set([`/restaurants/${shop.id}/cash`]));
+  expect(new Set(ofRestaurant)).toEqual(
+    new Set(['cash', 'shortfalls'].map((page) => `/restaurants/${shop.id}/${page}`)),
+  );
   expect(requests().join()).not.toContain(waiting.id);
 });
 
