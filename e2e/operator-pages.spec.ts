@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import type { Locator } from '@playwright/test';
 import { ROOT } from '../scripts/lib/root';
 import type { RunningServer } from '../scripts/lib/start-server';
 import { button, fill, press, text } from './support/actions';
@@ -64,13 +65,21 @@ test('the API reference lists the routes and can call one, with nothing from ano
   page.on('request', (request) => hosts.add(new URL(request.url()).host));
   await page.goto('/docs');
 
-  await expect(
-    page.getByRole('link', { name: 'restaurants: promotions', exact: true }),
-  ).toBeVisible();
-  await page.getByText('What the app needs to know about this server').click();
+  // The page draws only the routes that are near the window.
+  const scrollTo = (target: Locator) =>
+    expect(async () => {
+      if (!(await target.isVisible())) await page.mouse.wheel(0, 400);
+      await expect(target).toBeVisible({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 60_000 });
+  const about = page.getByText('What the app needs to know about this server');
+
+  await expect(page.getByRole('link', { name: 'addresses', exact: true })).toBeVisible();
+  await scrollTo(about);
+  await about.click();
   await press(page, 'Try it out');
   await press(page, 'Execute');
 
   await expect(page.locator('.live-responses-table')).toContainText('"currency": "PHP"');
+  await scrollTo(page.getByRole('link', { name: 'restaurants: promotions', exact: true }));
   expect([...hosts].filter(Boolean)).toEqual([new URL(server.url).host]);
 });

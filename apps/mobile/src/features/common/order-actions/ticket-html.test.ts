@@ -22,9 +22,12 @@ test('a ticket follows the balance of a part payment', async () => {
   const shop = await town.openShop();
   const order = await shop.advance(await shop.order(await town.newCustomer()), 'accept');
   const amountsOf = (changes: Partial<typeof order>) =>
-    ticketHtml({ ...order, ...changes }, 58, { t: i18n.t, money: formatAmount })
-      .replace(/<[^>]+>/g, '')
-      .match(/Total299.00(.*)This is not/)?.[1];
+    /Total299.00(.*)This is not/.exec(
+      ticketHtml({ ...order, ...changes }, 58, { t: i18n.t, money: formatAmount }).replace(
+        /<[^>]+>/g,
+        '',
+      ),
+    )?.[1];
   const delivered = { status: 'delivered', closedAt: order.updatedAt } as const;
 
   expect(amountsOf({ paidOnline: 25_000 })).toBe('Paid online250.00Collect in cash49.00');

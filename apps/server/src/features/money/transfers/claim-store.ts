@@ -131,9 +131,9 @@ export async function forgetSettledRefundAccounts(
     .select('id')
     .where((row) => row.and(which))
     .where(sql<boolean>`${orderRules.isUnsettled} is not true`)
-    .where(({ not, exists }) =>
-      not(
-        exists(
+    .where((row) =>
+      row.not(
+        row.exists(
           unsettledClaims(db)
             .select('id')
             .where(sql<boolean>`order_id = orders.id`),
