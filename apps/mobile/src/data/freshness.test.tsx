@@ -1,11 +1,12 @@
 import { subjects } from '@food-delivery/contract';
+import { QueryObserver } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { newTown, openApp, press, see, until } from '../../test/app';
 import { device } from '../../test/device';
 import { cutSockets, PhoneWebSocket } from '../../test/network';
 import { serverUrl } from '../platform/server-url';
 import { useConnection } from './connection';
-import { isHearing } from './live';
+import { isHearing, listenTo } from './live';
 import { orderKeys } from './order-cache';
 import { queryClient } from './query-client';
 
@@ -42,6 +43,23 @@ test('a dish sells out on an open menu with no request, unless the menu has miss
   await sellOut(true);
   await until(() => expect(screen.queryByText('Unavailable')).toBeNull());
   expect(menuRequests()).toHaveLength(1);
+});
+
+test('a query hears of a change just after its request, on a topic that was open before it', async () => {
+  const shop = await newTown().openShop();
+  await openApp(await newTown().newCustomer());
+  const subject = subjects.menu(shop.id);
+  const stopListening = listenTo(subject.topic, jest.fn());
+  await until(() => expect(isHearing(subject.topic)).toBe(true));
+  const queryFn = jest.fn(() => 'menu');
+  const options = { queryKey: ['just opened'], queryFn, meta: { dependsOn: [subject] } };
+
+  const stopObserving = new QueryObserver(queryClient, options).subscribe(jest.fn());
+  await shop.addItem({ name: 'Lomi' });
+
+  await until(() => expect(queryFn).toHaveBeenCalledTimes(2));
+  stopObserving();
+  stopListening();
 });
 
 test('a dish that sells out under its open sheet cannot be added until it is back', async () => {

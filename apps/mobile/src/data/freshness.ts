@@ -138,6 +138,8 @@ queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || event.action.type !== 'fetch' || event.action.meta?.fetchMore)
     return;
   Object.assign(standingOf(event.query), { askedAt: performance.now(), dueAt: Infinity });
+  // Its topic may be open already for another listener, and then no `subscribed` makes up for lost news.
+  reviewSoon();
 });
 
 /** This device's own write shows at once, whatever has become of the socket. */
