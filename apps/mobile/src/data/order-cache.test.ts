@@ -16,6 +16,7 @@ const order = (id: string, version: number, changes: Partial<Order> = {}) =>
     submittedAt: 'earlier',
     customerId: 'someone',
     idDiscount: null,
+    roadReports: [],
     ...changes,
   }) as Order;
 

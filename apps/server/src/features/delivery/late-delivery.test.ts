@@ -116,6 +116,30 @@ test.each(['switched off', 'removed'])(
   },
 );
 
+test('it is kept when the steps before it were refused, and the order is theirs to take again', async () => {
+  const {
+    shop,
+    riders: [rider],
+    cook,
+    sendOut,
+    holders,
+  } = await openWithRiders(server);
+  const neverStarted = await cook();
+  const neverChecked = await sendOut(rider, 1, {
+    idPortions: [{ lineIndex: 0, qty: 1 }],
+    idCard: { type: 'senior', name: 'Sample Senior', number: '12-345', consent: true },
+  });
+
+  for (const { path } of [neverStarted, neverChecked]) {
+    const tap = async (body?: object) =>
+      (await rider.post(`${path}/deliver`, body)).body.isReported;
+    expect(await tap()).toBeUndefined();
+    expect(await tap({ cash: 29_900, seen: { riderId: rider.id } })).toBe(true);
+  }
+
+  expect(await holders(shop.owner)).toMatchObject([{ amount: 59_800 }]);
+});
+
 test('it is not taken from someone who never had the order, nor when the kitchen tapped for them', async () => {
   const {
     shop,

@@ -15,6 +15,14 @@ import { findUser } from '../people';
 type Delivered = Omit<OrderCommand<'deliver'>, 'type'>;
 type Events = Awaited<ReturnType<typeof listEvents>>;
 
+const TOO_LATE = [
+  'order-conflict',
+  'order-changed',
+  'id-unchecked',
+  'forbidden',
+  'not-found',
+] as const;
+
 /** A Delivered that comes too late is refused, but its rider still has the customer's money. */
 export const deliveryCommandHandlers = {
   async deliver(call, services) {
@@ -22,8 +30,7 @@ export const deliveryCommandHandlers = {
     try {
       return await giveCommand(call, services, { ...body, type: 'deliver' });
     } catch (error) {
-      if (!isProblem(error, 'order-conflict', 'order-changed', 'forbidden', 'not-found'))
-        throw error;
+      if (!isProblem(error, ...TOO_LATE)) throw error;
       const isReported = await transact(services, (tx) => report(tx, params.orderId, caller, body));
       throw isReported ? new Problem({ ...error.document, isReported }) : error;
     }
@@ -47,14 +54,16 @@ async function report(tx: Tx, orderId: string, caller: Caller, input: Delivered)
   const rights = membershipOf(rider, order.restaurantId);
   const couldHaveIt =
     latest !== undefined ||
-    (order.status === 'cancelled' &&
-      (order.riderId === rider.id || (!!rights && sender.roles.includes('kitchen')))) ||
+    order.riderId === rider.id ||
+    (order.status === 'cancelled' && !!rights && sender.roles.includes('kitchen')) ||
     (rights && (rights.isRider || !rights.isKitchen) && wasOffered(order, events));
   const isStillTheirsToTake =
     order.closedAt === null &&
     (order.riderId === rider.id ||
       (order.riderId === null && order.status === 'ready' && rights?.isRider === true));
-  if (!couldHaveIt || isStillTheirsToTake || order.readyBy === null) return false;
+  // Someone who saw it in their hands did take the steps before this, even if those were refused.
+  const isPremature = isStillTheirsToTake && input.seen?.riderId !== rider.id;
+  if (!couldHaveIt || isPremature || order.readyBy === null) return false;
 
   const actor: Actor = { ...sender, roles: ['rider'] };
   const cash = input.cash ?? cashAtDoor(order);

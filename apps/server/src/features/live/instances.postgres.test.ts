@@ -19,7 +19,7 @@ test('instances start together on an empty database, share events, and resync af
 
     const guest = await listen(second, undefined, `restaurant:${shop.id}`);
     await shop.owner.put(`${shop.path}/busy`, { extraMinutes: 10 }).expect(200);
-    expect(await guest.next('storefront')).toBeDefined();
+    expect(await guest.next('rush')).toBeDefined();
 
     const resyncs = board.heard.filter(({ type }) => type === 'resync').length;
     await sql`select pg_terminate_backend(pid) from pg_stat_activity
