@@ -140,6 +140,17 @@ test('it is kept when the steps before it were refused, and the order is theirs 
   expect(await holders(shop.owner)).toMatchObject([{ amount: 59_800 }]);
 });
 
+test('it is kept from a cook who took it with no signal, and has since had Rider switched off', async () => {
+  const { shop, riders, deliver, holders } = await openWithRiders(server);
+  const cook = await shop.hire({ isRider: true, isKitchen: true });
+  const { path } = await deliver(riders[0]);
+  await shop.owner.patch(`${shop.path}/staff/${cook.staffId}`, { isRider: false }).expect(200);
+
+  const { body } = await cook.post(`${path}/deliver`, { cash: 29_900, seen: { riderId: cook.id } });
+
+  expect([body.isReported, await holders(cook)]).toMatchObject([true, [{ amount: 29_900 }]]);
+});
+
 test('it is not taken from someone who never had the order, nor when the kitchen tapped for them', async () => {
   const {
     shop,

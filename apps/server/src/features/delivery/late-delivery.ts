@@ -52,18 +52,18 @@ async function report(tx: Tx, orderId: string, caller: Caller, input: Delivered)
   if (hasDelivered(order, events, rider.id)) return false;
 
   const rights = membershipOf(rider, order.restaurantId);
+  // Someone who saw it in their hands took the steps before this, even if those were refused.
+  const hadItInHand = input.seen?.riderId === rider.id;
   const couldHaveIt =
     latest !== undefined ||
     order.riderId === rider.id ||
     (order.status === 'cancelled' && !!rights && sender.roles.includes('kitchen')) ||
-    (rights && (rights.isRider || !rights.isKitchen) && wasOffered(order, events));
+    (rights && (hadItInHand || rights.isRider || !rights.isKitchen) && wasOffered(order, events));
   const isStillTheirsToTake =
     order.closedAt === null &&
     (order.riderId === rider.id ||
       (order.riderId === null && order.status === 'ready' && rights?.isRider === true));
-  // Someone who saw it in their hands did take the steps before this, even if those were refused.
-  const isPremature = isStillTheirsToTake && input.seen?.riderId !== rider.id;
-  if (!couldHaveIt || isPremature || order.readyBy === null) return false;
+  if (!couldHaveIt || (isStillTheirsToTake && !hadItInHand) || order.readyBy === null) return false;
 
   const actor: Actor = { ...sender, roles: ['rider'] };
   const cash = input.cash ?? cashAtDoor(order);
