@@ -4,6 +4,10 @@ import { cashShop, openFromMore } from '../../../../test/money';
 
 const CASH = /^Cash hand-over/;
 
+/** The list behind a sheet can change first, and nobody can press it until the sheet has gone. */
+const sheetCloses = (field: string) =>
+  until(() => expect(screen.queryByLabelText(field)).toBeNull());
+
 test('a shortfall is corrected, repaid in part and forgiven', async () => {
   const { shop, delivered, handOver } = await cashShop();
   await delivered();
@@ -14,10 +18,12 @@ test('a shortfall is corrected, repaid in part and forgiven', async () => {
   await fill('Amount received', '250');
   await press('Save');
   await see('₱49.00 short');
+  await sheetCloses('Amount received');
   await press('Repaid');
   await fill('Amount repaid', '40');
   await press('Record repayment');
   await see('₱9.00 short');
+  await sheetCloses('Amount repaid');
   await press('Forgive');
   await press('Forgive this amount');
 
