@@ -47,7 +47,9 @@ export function createWitness() {
     // The kitchen can pick someone whose Rider has just been switched off, though.
     const action = path.split('/').at(-1) ?? '';
     const isNoRider = action === 'assign' && text.includes('"unknown"');
-    if ((status === 400 && !isNoRider) || status === 415)
+    // And a void can lift a shortfall while its hand-over is being counted again.
+    const isLifted = action === 'received' && text.includes('"more-than-held"');
+    if ((status === 400 && !isNoRider && !isLifted) || status === 415)
       faults.add(`A request was malformed: ${path} ${text}`);
     if (init.method === 'GET' || status >= 500 || status === 401) return;
     const sent = JSON.parse(typeof init.body === 'string' ? init.body : '{}');

@@ -151,6 +151,15 @@ test('it is kept from a cook who took it with no signal, and has since had Rider
   expect([body.isReported, await holders(cook)]).toMatchObject([true, [{ amount: 29_900 }]]);
 });
 
+test('a repeat adds nothing, even after the order has been given to that rider and taken away', async () => {
+  const { shop, ana, ben, order, report, held } = await givenToAnother();
+  await report();
+  for (const { id } of [ana, ben])
+    await shop.owner.post(`${order.path}/assign`, { riderId: id }).expect(200);
+
+  expect([(await report()).body.isReported, await held()]).toEqual([true, [['ana', 29_900]]]);
+});
+
 test('it is not taken from someone who never had the order, nor when the kitchen tapped for them', async () => {
   const {
     shop,

@@ -47,15 +47,15 @@ async function report(tx: Tx, orderId: string, caller: Caller, input: Delivered)
   if (!rider) return false;
 
   const events = await listEvents(tx.db, orderId);
-  const latest = events.findLast((event) => event.riderId === rider.id);
-  if (latest?.type === 'reportDelivery' || latest?.type === 'noteStrayCash') return true;
+  const own = events.filter((event) => event.riderId === rider.id);
+  if (own.some(({ type }) => type === 'reportDelivery' || type === 'noteStrayCash')) return true;
   if (hasDelivered(order, events, rider.id)) return false;
 
   const rights = membershipOf(rider, order.restaurantId);
   // Someone who saw it in their hands took the steps before this, even if those were refused.
   const hadItInHand = input.seen?.riderId === rider.id;
   const couldHaveIt =
-    latest !== undefined ||
+    own.length > 0 ||
     order.riderId === rider.id ||
     (order.status === 'cancelled' && !!rights && sender.roles.includes('kitchen')) ||
     (rights && (hadItInHand || rights.isRider || !rights.isKitchen) && wasOffered(order, events));
